@@ -5,13 +5,7 @@ export type { Song };
 /** The fields that a favorite's snapshot shares with a catalog song. */
 export type SongSummary = Pick<
   Song,
-  | 'id'
-  | 'brand'
-  | 'number'
-  | 'title'
-  | 'artist'
-  | 'equivalentSongs'
-  | 'artworkUrl'
+  'id' | 'brand' | 'number' | 'title' | 'artist' | 'equivalentSongs' | 'artworkUrl'
 >;
 
 export type ChartTag = Song['chartTags'][number];

@@ -15,9 +15,7 @@ function getReconnectDelayMs(failureCount: number): number {
   return upperBoundMs * (0.5 + Math.random() / 2);
 }
 
-export function createWebSocketCatalogUpdates(
-  apiBaseUrl: string,
-): CatalogUpdates {
+export function createWebSocketCatalogUpdates(apiBaseUrl: string): CatalogUpdates {
   const url = `${apiBaseUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/catalog/updates`;
 
   function subscribe(listener: (meta: CatalogMeta) => void): () => void {
@@ -37,10 +35,7 @@ export function createWebSocketCatalogUpdates(
         }
       };
       socket.onclose = () => {
-        reconnectTimer = setTimeout(
-          openSocket,
-          getReconnectDelayMs(failureCount),
-        );
+        reconnectTimer = setTimeout(openSocket, getReconnectDelayMs(failureCount));
         failureCount += 1;
       };
     }

@@ -1,0 +1,26 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  save: 'Save',
+  retry: 'Retry',
+  tryAgain: 'Try again',
+  undo: 'Undo',
+  loading: 'Loading',
+  limitReached: 'Limit reached',
+  saveFailed: "Couldn't save. Check this phone's free space.",
+  songCount_one: '{{count, number}} song',
+  songCount_other: '{{count, number}} songs',
+  todayAt: 'today, {{time}}',
+  tabs: {
+    Charts: 'Charts',
+    Search: 'Search',
+    Favorites: 'Favorites',
+    Settings: 'Settings',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your favorites are still on this phone.',
+    shareDetails: 'Share error details',
+  },
+};

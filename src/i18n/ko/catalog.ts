@@ -1,0 +1,42 @@
+import type { catalog as english } from '../en/catalog';
+import type { Translation } from '../translation';
+
+export const catalog: Translation<typeof english> = {
+  brandSwitch: '노래방 기기',
+  brandNames: { KY: '금영' },
+  songLabel: '{{title}}, {{artist}}, {{brand}} {{number}}',
+  favorite: '즐겨찾는 곡',
+  unknownArtist: '가수 미상',
+  charts: { new: '신곡', popular: '인기곡', classic: '애창곡' },
+  offline: '오프라인 – {{date}} 업데이트',
+  downloading: '곡 목록을 받고 있어요',
+  downloadPaused: '다운로드가 멈췄어요',
+  noCache: {
+    title: '처음 한 번만 인터넷에 연결해 주세요',
+    message: '곡 목록을 받아 두면 인터넷 없이도 차트와 검색을 쓸 수 있어요.',
+  },
+  storageFull: {
+    title: '곡 목록을 담을 공간이 부족해요',
+    message: '저장 공간을 30MB쯤 비운 뒤 다시 시도해 주세요.',
+  },
+  refreshFailed: '곡 목록을 업데이트하지 못했어요',
+  emptyChart: {
+    title: '아직 이 차트에는 곡이 없어요',
+    message: '검색에서는 모든 곡을 찾을 수 있어요.',
+    action: '노래 검색',
+  },
+  song: {
+    released: '{{date}} 발매',
+    machineNumber: '곡 번호 · {{brand}}',
+    allSongsBy: '{{artist}} 노래 모두 보기',
+    missingTitle: '목록에 없는 곡이에요',
+    missingMessage: '노래방 기기에서 빠진 곡일 수 있어요.',
+  },
+  lyrics: {
+    heading: '가사',
+    unavailable: '가사를 볼 수 없어요',
+    needsConnection: '인터넷에 연결하면 찾아볼게요.',
+    showAll: '전체 보기',
+    showLess: '접기',
+  },
+};

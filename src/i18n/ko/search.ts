@@ -1,0 +1,26 @@
+import type { search as english } from '../en/search';
+import type { Translation } from '../translation';
+
+export const search: Translation<typeof english> = {
+  fieldLabel: '노래 검색',
+  placeholder: '제목, 가수, 번호, 초성',
+  shortPlaceholder: '제목, 가수, 초성',
+  clearField: '검색어 지우기',
+  recentSearches: '최근 검색어',
+  clearRecent: '전체 삭제',
+  firstResults: '상위 {{count}}곡만 표시',
+  similarResults: '비슷한 검색 결과',
+  offlineResults: '오프라인 결과',
+  incomplete: '곡 목록을 아직 다 받지 못해 빠진 곡이 있을 수 있어요.',
+  noResults: {
+    title: '검색 결과가 없어요',
+    message: '초성이나 더 짧은 단어로 찾아보세요.',
+    action: '영상으로 찾아보기',
+  },
+  hints: {
+    heading: '이렇게 찾아보세요',
+    initials: { title: '초성만 입력', detail: '밤편지를 찾아요' },
+    alias: { title: '한글·영문 이름 모두', detail: '아이유도 함께 찾아요' },
+    combined: { title: '가수와 제목을 함께', detail: '순서는 상관없어요' },
+  },
+};

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+import type { DocumentFormat } from '../storage/stored-document';
+
+// Each field has its own fallback, so one invalid value does not reset the others.
+const settingsSchema = z.object({
+  textScale: z.enum(['S', 'M', 'L']).catch('M'),
+  selectedBrand: z.string().nullable().catch(null),
+  recentSearches: z.array(z.string()).catch([]),
+  adsRemoved: z.boolean().catch(false),
+  userId: z.string().nullable().catch(null),
+  userEmail: z.string().nullable().catch(null),
+  lastBackupAt: z.iso.datetime({ offset: true }).nullable().catch(null),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+export type TextScale = Settings['textScale'];
+
+export const SETTINGS_KEY = 'settings';
+export const SETTINGS_FORMAT: DocumentFormat<Settings> = {
+  schemaVersion: 1,
+  schema: settingsSchema,
+};
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
