@@ -1,0 +1,65 @@
+"""Development entry point: the real application, with local stand-ins for external services."""
+
+from contextlib import ExitStack
+from pathlib import Path
+from typing import Annotated
+
+import typer
+import uvicorn
+from starlette.middleware.cors import CORSMiddleware
+
+from dev.ports import LOOPBACK_HOST
+from dev.settings import create_dev_settings
+from dev.smtp_inbox import create_inbox_router, run_smtp_inbox
+from hangok.app import create_app
+from hangok.cli import MAX_WEBSOCKET_MESSAGE_BYTES
+from hangok.database import create_database_engine
+from hangok.migrations.runner import apply_migrations
+from hangok.services import create_production_services
+from hangok.settings import Settings
+
+DEFAULT_DATA_DIRECTORY = Path(__file__).parent.parent / ".dev-data"
+PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
+
+
+def prepare_database(settings: Settings) -> None:
+    engine = create_database_engine(settings.database_url)
+    apply_migrations(engine)
+    engine.dispose()
+
+
+def serve_dev_api(
+    port: Annotated[int, typer.Option(help="Port to listen on.")] = 8000,
+    host: Annotated[str, typer.Option(help="Address to listen on.")] = LOOPBACK_HOST,
+    data_directory: Annotated[
+        Path, typer.Option(file_okay=False, resolve_path=True, help="Holds the database file.")
+    ] = DEFAULT_DATA_DIRECTORY,
+) -> None:
+    """Run the development API."""
+    data_directory.mkdir(parents=True, exist_ok=True)
+    with ExitStack() as exit_stack:
+        inbox = exit_stack.enter_context(run_smtp_inbox())
+        settings = create_dev_settings(data_directory, smtp_port=inbox.port)
+        prepare_database(settings)
+
+        app = create_app(settings, create_production_services(settings))
+        app.include_router(create_inbox_router(inbox))
+        app_with_cors = CORSMiddleware(
+            app,
+            allow_origin_regex=PREVIEW_ORIGIN_PATTERN,
+            allow_methods=["*"],
+            allow_headers=["*"],
+            expose_headers=["*"],
+        )
+        uvicorn.run(
+            app_with_cors,
+            host=host,
+            port=port,
+            proxy_headers=False,
+            access_log=False,
+            ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+        )
+
+
+if __name__ == "__main__":
+    typer.run(serve_dev_api)

@@ -1,0 +1,32 @@
+import secrets
+from pathlib import Path
+
+from pydantic import SecretStr
+
+from dev.ports import LOOPBACK_HOST
+from hangok.settings import Settings
+
+# Parallel end-to-end tests all connect from the loopback address.
+LIMIT_PER_CLIENT = 1_000_000
+
+
+def create_dev_settings(data_directory: Path, *, smtp_port: int) -> Settings:
+    """Return settings whose database and mail server ignore the environment."""
+    return Settings(
+        database_url=f"sqlite:///{data_directory / 'hangok-dev.sqlite3'}",
+        jwt_secret=_load_jwt_secret(data_directory / "jwt-secret"),
+        sign_in_hourly_limit_per_client=LIMIT_PER_CLIENT,
+        smtp_host=LOOPBACK_HOST,
+        smtp_port=smtp_port,
+        smtp_security="none",
+        smtp_sender="Hangok <no-reply@example.com>",
+        smtp_username=None,
+        smtp_password=None,
+    )
+
+
+def _load_jwt_secret(secret_path: Path) -> SecretStr:
+    """Generate the secret on the first run and keep it, so that sessions survive a restart."""
+    if not secret_path.exists():
+        secret_path.write_text(secrets.token_hex())
+    return SecretStr(secret_path.read_text())

@@ -1,0 +1,62 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from anyio.to_thread import current_default_thread_limiter
+from fastapi import FastAPI
+
+from hangok.body_limit import BodyLimitMiddleware
+from hangok.database import create_database_engine, create_session_factory, get_pool_size
+from hangok.error_handlers import register_error_handlers
+from hangok.errors import BadRequestError, BodyTooLargeError, InvalidRequestError, document_errors
+from hangok.health.routes import router as health_router
+from hangok.scheduler import create_scheduler
+from hangok.services import Services, create_production_services
+from hangok.settings import Settings
+
+# Worker threads that remain when every pooled connection is blocked in a thread of its own.
+SPARE_THREAD_COUNT = 40
+
+
+def create_app(settings: Settings, services: Services) -> FastAPI:
+    engine = create_database_engine(settings.database_url)
+    pool_size = get_pool_size(settings.database_url)
+    session_factory = create_session_factory(engine)
+    scheduler = create_scheduler(session_factory, services.clock)
+
+    @asynccontextmanager
+    async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        current_default_thread_limiter().total_tokens = pool_size + SPARE_THREAD_COUNT
+        scheduler.start()
+        yield
+        scheduler.shutdown()
+        engine.dispose()
+
+    app = FastAPI(
+        title="Hangok API",
+        version=version("hangok"),
+        lifespan=manage_lifespan,
+        generate_unique_id_function=lambda route: route.name,
+        separate_input_output_schemas=False,
+        responses=document_errors(BadRequestError, BodyTooLargeError, InvalidRequestError),
+        # Both documentation pages load scripts from a third-party CDN.
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.state.settings = settings
+    app.state.services = services
+    app.state.session_factory = session_factory
+    app.state.pool_semaphore = asyncio.Semaphore(pool_size)
+
+    register_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={})
+
+    app.include_router(health_router)
+    return app
+
+
+def create_production_app() -> FastAPI:
+    """Build the application from the environment; uvicorn calls this once in each worker."""
+    settings = Settings()
+    return create_app(settings, create_production_services(settings))

@@ -1,0 +1,58 @@
+from typing import Annotated
+
+import typer
+import uvicorn
+
+from hangok.cli_support import load_settings, open_engine, open_migrated_engine
+from hangok.migrations.runner import apply_migrations
+from hangok.settings import Settings
+
+# Clients only listen on the WebSocket.
+MAX_WEBSOCKET_MESSAGE_BYTES = 1024
+
+app = typer.Typer(
+    help="Operate the Hangok server. Settings are HANGOK_* environment variables.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
+
+
+@app.command("migrate")
+def migrate_database() -> None:
+    """Create the database schema, or upgrade it to this version."""
+    with open_engine() as engine:
+        apply_migrations(engine)
+        typer.echo(f"The schema of {engine.url} is current.")
+
+
+@app.command("serve")
+def serve_api(
+    host: Annotated[str, typer.Option(help="Address to listen on.")] = "127.0.0.1",
+    port: Annotated[int, typer.Option(min=0, max=65535, help="Port to listen on.")] = 8000,
+    workers: Annotated[int, typer.Option(min=1, help="Number of worker processes.")] = 1,
+    trusted_proxies: Annotated[
+        str,
+        typer.Option(
+            envvar="HANGOK_TRUSTED_PROXIES",
+            help="Comma-separated addresses or networks whose X-Forwarded-For header is used.",
+        ),
+    ] = "",
+) -> None:
+    """Run the HTTP API."""
+    settings = load_settings(Settings)
+    with open_migrated_engine() as engine:
+        typer.echo(f"Database: {engine.url}")
+    if settings.smtp_host is None:
+        typer.echo("HANGOK_SMTP_HOST is not set, so sign-in answers 503.", err=True)
+    uvicorn.run(
+        "hangok.app:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        proxy_headers=bool(trusted_proxies),
+        forwarded_allow_ips=trusted_proxies,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+        server_header=False,
+    )

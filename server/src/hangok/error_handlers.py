@@ -1,0 +1,57 @@
+"""Converts every exception, the framework's included, to an `ErrorResponse`."""
+
+from collections.abc import Mapping
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from starlette.exceptions import HTTPException
+
+from hangok.errors import (
+    ApiError,
+    BadRequestError,
+    BodyTooLargeError,
+    ErrorResponse,
+    InvalidRequestError,
+    MethodNotAllowedError,
+    NotFoundError,
+)
+
+MAX_REPORTED_ERROR_COUNT = 5
+CODE_BY_STATUS = {
+    error_type.status_code: error_type.code
+    for error_type in (BadRequestError, NotFoundError, MethodNotAllowedError, BodyTooLargeError)
+}
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+        return _build_response(error.status_code, error.code, str(error), error.headers)
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_exception(_request: Request, error: HTTPException) -> JSONResponse:
+        code = CODE_BY_STATUS.get(error.status_code, "http_error")
+        return _build_response(error.status_code, code, error.detail, error.headers)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(
+        _request: Request, error: RequestValidationError
+    ) -> JSONResponse:
+        message = "; ".join(
+            f"{'.'.join(map(str, detail['loc']))}: {detail['msg']}"
+            for detail in error.errors()[:MAX_REPORTED_ERROR_COUNT]
+        )
+        return _build_response(InvalidRequestError.status_code, InvalidRequestError.code, message)
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+        # Starlette raises the exception again after this response, so uvicorn logs it.
+        return _build_response(ApiError.status_code, ApiError.code, "Internal server error")
+
+
+def _build_response(
+    status_code: int, code: str, message: str, headers: Mapping[str, str] | None = None
+) -> JSONResponse:
+    body = ErrorResponse(code=code, message=message)
+    return JSONResponse(body.model_dump(), status_code, headers)

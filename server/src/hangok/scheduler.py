@@ -1,0 +1,30 @@
+"""Periodic jobs. Every worker runs its own scheduler, so each job is idempotent."""
+
+from collections.abc import Callable
+from datetime import UTC, datetime
+
+from apscheduler.schedulers.background import BackgroundScheduler
+from sqlalchemy.orm import Session, sessionmaker
+
+from hangok.clock import Clock
+from hangok.rate_limits.service import delete_expired_counters
+
+CleanupJob = Callable[[Session, datetime], None]
+
+CLEANUP_INTERVAL_MINUTES = 5
+CLEANUP_JOBS: list[CleanupJob] = [
+    delete_expired_counters,
+]
+
+
+def create_scheduler(session_factory: sessionmaker[Session], clock: Clock) -> BackgroundScheduler:
+    def run_job(job: CleanupJob) -> None:
+        with session_factory.begin() as database:
+            job(database, clock.get_current_time())
+
+    scheduler = BackgroundScheduler(timezone=UTC)
+    for job in CLEANUP_JOBS:
+        scheduler.add_job(
+            run_job, "interval", args=[job], id=job.__name__, minutes=CLEANUP_INTERVAL_MINUTES
+        )
+    return scheduler

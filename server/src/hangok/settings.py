@@ -1,0 +1,59 @@
+"""Configuration, read from `HANGOK_*` environment variables."""
+
+from typing import Annotated, Literal, Self
+
+from pydantic import Field, SecretStr, field_validator, model_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
+
+ENVIRONMENT_PREFIX = "HANGOK_"
+MIN_JWT_SECRET_LENGTH = 32
+DRIVER_BY_BACKEND = {
+    "sqlite": "sqlite",
+    "postgres": "postgresql+psycopg",
+    "postgresql": "postgresql+psycopg",
+}
+
+
+class DatabaseSettings(BaseSettings):
+    """The only settings that `hangok migrate` and `hangok import` need."""
+
+    model_config = SettingsConfigDict(
+        env_prefix=ENVIRONMENT_PREFIX, env_ignore_empty=True, frozen=True, hide_input_in_errors=True
+    )
+
+    database_url: str = Field(default="sqlite:///hangok.sqlite3", repr=False)
+
+    @field_validator("database_url")
+    @classmethod
+    def select_driver(cls, database_url: str) -> str:
+        try:
+            backend = make_url(database_url).get_backend_name()
+        except ArgumentError as error:
+            raise ValueError("expected sqlite:///PATH or postgresql://HOST/DATABASE") from error
+        if backend not in DRIVER_BY_BACKEND:
+            raise ValueError(f"expected a sqlite or postgresql URL, got backend={backend!r}")
+        _, location = database_url.split("://", maxsplit=1)
+        return f"{DRIVER_BY_BACKEND[backend]}://{location}"
+
+
+class Settings(DatabaseSettings):
+    jwt_secret: Annotated[SecretStr, Field(min_length=MIN_JWT_SECRET_LENGTH)]
+    # Mobile carriers put many subscribers behind one IPv4 address.
+    sign_in_hourly_limit_per_client: Annotated[int, Field(ge=1)] = 30
+
+    smtp_host: str | None = None
+    smtp_port: Annotated[int, Field(ge=1, le=65535)] = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_sender: str | None = None
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+
+    @model_validator(mode="after")
+    def require_complete_smtp_settings(self) -> Self:
+        if self.smtp_host and not self.smtp_sender:
+            raise ValueError("HANGOK_SMTP_HOST requires HANGOK_SMTP_SENDER")
+        if bool(self.smtp_username) != bool(self.smtp_password):
+            raise ValueError("HANGOK_SMTP_USERNAME and HANGOK_SMTP_PASSWORD must be set together")
+        return self

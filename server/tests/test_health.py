@@ -1,0 +1,6 @@
+def test_health_reports_ok(client):
+    assert client.get("/health").json() == {"status": "ok"}
+
+
+def test_health_answers_head(client):
+    assert client.head("/health").status_code == 200
