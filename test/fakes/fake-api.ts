@@ -1,3 +1,5 @@
+import type { FetchFunction } from '../../src/api/fetch-with-timeout';
+
 export const FAKE_API_URL = 'http://api.test';
 
 type HttpMethod = 'GET' | 'POST' | 'PUT' | 'DELETE';
@@ -24,18 +26,14 @@ interface Route {
 }
 
 export interface FakeApi {
-  fetch: typeof fetch;
+  fetch: FetchFunction;
   /** The requests that reached the server, oldest first. */
   requests: RecordedRequest[];
   /**
    * Registers `path`, such as `/lyrics/:songId`, ahead of all earlier routes.
    * Returns a function that removes the route.
    */
-  addRoute(
-    method: HttpMethod,
-    path: string,
-    handleRequest: RouteHandler,
-  ): () => void;
+  addRoute(method: HttpMethod, path: string, handleRequest: RouteHandler): () => void;
   setReachable(isReachable: boolean): void;
 }
 
@@ -81,8 +79,7 @@ export function createFakeApi(): FakeApi {
     requests.push({ method, path, query });
 
     const route = routes.find(
-      candidate =>
-        candidate.method === method && candidate.pathPattern.test(path),
+      candidate => candidate.method === method && candidate.pathPattern.test(path),
     );
     if (route === undefined) {
       return createErrorResponse(404, 'not_found');
@@ -102,20 +99,15 @@ export function createFakeApi(): FakeApi {
 
   return {
     requests,
-    async fetch(input, init) {
+    async fetch(request) {
       if (!isReachable) {
         throw new TypeError('Network request failed');
       }
-      const request = new Request(input, init);
-      return Promise.race([
-        routeRequest(request),
-        rejectOnAbort(request.signal),
-      ]);
+      request.signal.throwIfAborted();
+      return Promise.race([routeRequest(request), rejectOnAbort(request.signal)]);
     },
     addRoute(method, path, handleRequest) {
-      const pathPattern = new RegExp(
-        `^${path.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`,
-      );
+      const pathPattern = new RegExp(`^${path.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`);
       const route = { method, pathPattern, handleRequest };
       routes = [route, ...routes];
       return () => {

@@ -38,14 +38,10 @@ export function createFakeKeyValueStorage(
     for (const [key, value] of entries) {
       const byteCount = new TextEncoder().encode(value).length;
       if (byteCount > MAX_VALUE_BYTES) {
-        throw new Error(
-          `Value of key=${key} has byteCount=${byteCount}, above ${MAX_VALUE_BYTES}`,
-        );
+        throw new Error(`Value of key=${key} has byteCount=${byteCount}, above ${MAX_VALUE_BYTES}`);
       }
     }
-    commitTransaction(() =>
-      entries.forEach(([key, value]) => values.set(key, value)),
-    );
+    commitTransaction(() => entries.forEach(([key, value]) => values.set(key, value)));
   }
 
   async function removeMany(keys: string[]): Promise<void> {
@@ -55,8 +51,7 @@ export function createFakeKeyValueStorage(
   return {
     values,
     getItem: async key => values.get(key) ?? null,
-    getMany: async keys =>
-      Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
+    getMany: async keys => Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
     getAllKeys: async () => [...values.keys()],
     setItem: (key, value) => setMany({ [key]: value }),
     setMany,

@@ -4,9 +4,7 @@ export interface FakeNetworkMonitor extends NetworkMonitor {
   setOnline(isOnline: boolean): void;
 }
 
-export function createFakeNetworkMonitor(
-  isInitiallyOnline = true,
-): FakeNetworkMonitor {
+export function createFakeNetworkMonitor(isInitiallyOnline = true): FakeNetworkMonitor {
   const listeners = new Set<() => void>();
   let isOnline = isInitiallyOnline;
 

@@ -1,0 +1,117 @@
+import type { ApiClient } from '../api/api-client';
+import { hasHttpStatus } from '../api/api-error';
+import { getCatalogDelta, getCatalogMeta } from '../api/generated/sdk.gen';
+import type { CatalogMeta } from '../api/generated/types.gen';
+import { readResponse } from '../api/read-response';
+import { applyDeltaPage } from './apply-delta-page';
+import { isCatalogComplete, type Catalog, type CatalogSongs } from './catalog';
+import { isCatalogCurrent } from './refresh-policy';
+import { countSongs } from './song-shards';
+import { yieldToEventLoop } from './time-slice';
+
+const MAX_ATTEMPT_COUNT = 3;
+const NO_SONGS: CatalogSongs = { chartSongs: [], shardsByBrand: new Map() };
+
+export interface DownloadProgress {
+  downloadedCount: number;
+  totalCount: number;
+}
+
+interface DownloadOptions {
+  apiClient: ApiClient;
+  signal: AbortSignal;
+  /** Receives the incomplete catalog after each page but the last. */
+  onPage: (catalog: Catalog, progress: DownloadProgress) => Promise<void>;
+}
+
+/** An import was published between the request for the meta and the request for a page. */
+class VersionChangedError extends Error {}
+
+/** The pages did not produce the number of songs that the server has. */
+class SongCountError extends Error {}
+
+/** A complete catalog can take a delta, and an incomplete one can resume its own version. */
+function canExtendCatalog(catalog: Catalog, meta: CatalogMeta): boolean {
+  const { catalogId, version } = catalog.summary;
+  return (
+    catalogId === meta.catalogId &&
+    (isCatalogComplete(catalog) ? version < meta.version : version === meta.version)
+  );
+}
+
+async function downloadPages(
+  base: Catalog | null,
+  meta: CatalogMeta,
+  { apiClient, signal, onPage }: DownloadOptions,
+): Promise<Catalog> {
+  const since = base !== null && isCatalogComplete(base) ? base.summary.version : 0;
+  let songs = base ?? NO_SONGS;
+  let cursor = base?.summary.nextCursor ?? undefined;
+  let downloadedCount = cursor === undefined ? 0 : countSongs(songs.shardsByBrand);
+
+  while (true) {
+    const page = await readResponse(
+      getCatalogDelta({ client: apiClient, signal, query: { since, cursor } }),
+    );
+    if (page.version !== meta.version) {
+      throw new VersionChangedError(`Expected version=${meta.version}, received ${page.version}`);
+    }
+    await yieldToEventLoop();
+    songs = await applyDeltaPage(songs, page);
+
+    const now = new Date().toISOString();
+    const summary = { ...meta, downloadedAt: now, checkedAt: now, nextCursor: page.nextCursor };
+    if (page.nextCursor === null) {
+      return { ...songs, summary };
+    }
+    cursor = page.nextCursor;
+    downloadedCount += page.songs.length;
+    if (downloadedCount > page.totalCount) {
+      throw new SongCountError(`Received more songs than totalCount=${page.totalCount}`);
+    }
+    await onPage({ ...songs, summary }, { downloadedCount, totalCount: page.totalCount });
+  }
+}
+
+async function downloadCurrentVersion(
+  cached: Catalog | null,
+  options: DownloadOptions,
+): Promise<Catalog> {
+  const meta = await readResponse(
+    getCatalogMeta({ client: options.apiClient, signal: options.signal }),
+  );
+  if (cached !== null && isCatalogCurrent(cached, meta)) {
+    return { ...cached, summary: { ...cached.summary, checkedAt: new Date().toISOString() } };
+  }
+  const base = cached !== null && canExtendCatalog(cached, meta) ? cached : null;
+  const catalog = await downloadPages(base, meta, options);
+  const songCount = countSongs(catalog.shardsByBrand);
+  if (songCount !== meta.songCount) {
+    throw new SongCountError(`Expected songCount=${meta.songCount}, received ${songCount}`);
+  }
+  return catalog;
+}
+
+/** Returns the server's complete catalog, downloading only what `cached` lacks. Stores nothing. */
+export async function downloadCatalog(
+  cached: Catalog | null,
+  options: DownloadOptions,
+): Promise<Catalog> {
+  let base = cached;
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      return await downloadCurrentVersion(base, options);
+    } catch (error) {
+      const hasVersionChanged = error instanceof VersionChangedError || hasHttpStatus(error, 409);
+      // Status 422 means that the server no longer understands the stored cursor.
+      const isBaseUnusable = error instanceof SongCountError || hasHttpStatus(error, 422);
+      const canRestart = hasVersionChanged || (isBaseUnusable && base !== null);
+      if (!canRestart || attemptCount === MAX_ATTEMPT_COUNT) {
+        throw error;
+      }
+      if (isBaseUnusable || !isCatalogComplete(base)) {
+        base = null;
+      }
+    }
+  }
+}

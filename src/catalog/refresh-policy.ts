@@ -1,0 +1,29 @@
+import type { CatalogMeta } from '../api/generated/types.gen';
+import { isCatalogComplete, type Catalog } from './catalog';
+
+const CHECK_INTERVAL_MS = 24 * 60 * 60 * 1_000;
+
+export function isCatalogCurrent(catalog: Catalog | null, meta: CatalogMeta): boolean {
+  return (
+    isCatalogComplete(catalog) &&
+    catalog?.summary.catalogId === meta.catalogId &&
+    catalog.summary.version === meta.version &&
+    catalog.summary.songCount === meta.songCount
+  );
+}
+
+/** Returns whether a return to the foreground or to the network should refresh `catalog`. */
+export function isRefreshDue(
+  catalog: Catalog | null,
+  launchedAtMs: number,
+  nowMs: number,
+): boolean {
+  if (catalog === null || !isCatalogComplete(catalog)) {
+    return true;
+  }
+  const checkedAtMs = Date.parse(catalog.summary.checkedAt);
+  // A check in the future means that the device's clock was set back.
+  return (
+    checkedAtMs < launchedAtMs || checkedAtMs > nowMs || nowMs - checkedAtMs >= CHECK_INTERVAL_MS
+  );
+}

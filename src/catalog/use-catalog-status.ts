@@ -1,0 +1,35 @@
+import { useShallow } from 'zustand/react/shallow';
+
+import { isCatalogComplete } from './catalog';
+import { useCatalog } from './catalog-context';
+import type { CatalogState } from './catalog-store';
+
+type CatalogAvailability = 'loading' | 'missing' | 'partial' | 'complete';
+
+interface CatalogStatus extends Pick<CatalogState, 'isRefreshing' | 'progress' | 'failure'> {
+  availability: CatalogAvailability;
+  /** The time of the last successful check, in ISO 8601. */
+  checkedAt: string | null;
+  /** The size of the complete catalog, also while it is partial. */
+  songCount: number;
+}
+
+function getAvailability({ catalog, isLoading }: CatalogState): CatalogAvailability {
+  if (catalog === null) {
+    return isLoading ? 'loading' : 'missing';
+  }
+  return isCatalogComplete(catalog) ? 'complete' : 'partial';
+}
+
+export function useCatalogStatus(): CatalogStatus {
+  return useCatalog(
+    useShallow(state => ({
+      availability: getAvailability(state),
+      isRefreshing: state.isRefreshing,
+      progress: state.progress,
+      failure: state.failure,
+      checkedAt: state.catalog?.summary.checkedAt ?? null,
+      songCount: state.catalog?.summary.songCount ?? 0,
+    })),
+  );
+}

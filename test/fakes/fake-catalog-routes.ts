@@ -1,0 +1,93 @@
+import type { CatalogDelta, CatalogMeta, Lyrics } from '../../src/api/generated/types.gen';
+import type { Song } from '../../src/catalog/song';
+import { createErrorResponse, createJsonResponse, type FakeApi } from './fake-api';
+
+interface FakeCatalogOptions {
+  songs: Song[];
+  lyricsBySongId?: Record<string, string>;
+  pageSize?: number;
+  catalogId?: string;
+}
+
+export interface FakeCatalog {
+  lyricsBySongId: Record<string, string>;
+  getMeta(): CatalogMeta;
+  /** Makes `songs` the whole catalog of the next version. */
+  publishSongs(songs: Song[]): void;
+}
+
+/** Returns the changes from `oldSongs` to `newSongs`, chart songs first. */
+function getChanges(
+  oldSongs: Song[],
+  newSongs: Song[],
+): Pick<CatalogDelta, 'songs' | 'removedSongIds'> {
+  const oldTexts = new Set(oldSongs.map(song => JSON.stringify(song)));
+  const newIds = new Set(newSongs.map(song => song.id));
+  const songs = newSongs.filter(song => !oldTexts.has(JSON.stringify(song)));
+  return {
+    songs: [
+      ...songs.filter(song => song.chartTags.length > 0),
+      ...songs.filter(song => song.chartTags.length === 0),
+    ],
+    removedSongIds: oldSongs.map(song => song.id).filter(songId => !newIds.has(songId)),
+  };
+}
+
+/** Serves `songs` as version 1. */
+export function addFakeCatalogRoutes(
+  api: FakeApi,
+  {
+    songs: initialSongs,
+    lyricsBySongId = {},
+    pageSize = 2_000,
+    catalogId = 'catalog-1',
+  }: FakeCatalogOptions,
+): FakeCatalog {
+  const songsByVersion = [[], initialSongs];
+  let currentSongs = initialSongs;
+
+  function getMeta(): CatalogMeta {
+    return {
+      catalogId,
+      version: songsByVersion.length - 1,
+      songCount: currentSongs.length,
+      brands: [...new Set(currentSongs.map(song => song.brand))],
+    };
+  }
+
+  api.addRoute('GET', '/catalog/meta', () => createJsonResponse(getMeta()));
+
+  api.addRoute('GET', '/catalog/delta', ({ query }) => {
+    const { version } = getMeta();
+    const [cursorVersion = version, start = 0] = query.cursor?.split(':').map(Number) ?? [];
+    const oldSongs = songsByVersion[Number(query.since)];
+    if (oldSongs === undefined || cursorVersion !== version) {
+      return createErrorResponse(409, 'catalog_version_changed');
+    }
+    const { songs, removedSongIds } = getChanges(oldSongs, currentSongs);
+    const end = start + pageSize;
+    return createJsonResponse<CatalogDelta>({
+      version,
+      songs: songs.slice(start, end),
+      removedSongIds: start === 0 ? removedSongIds : [],
+      totalCount: songs.length,
+      nextCursor: end < songs.length ? `${version}:${end}` : null,
+    });
+  });
+
+  api.addRoute('GET', '/lyrics/:songId', ({ pathParameters: { songId = '' } }) => {
+    const lyrics = lyricsBySongId[songId];
+    return lyrics === undefined
+      ? createErrorResponse(404, 'lyrics_not_found')
+      : createJsonResponse<Lyrics>({ lyrics });
+  });
+
+  return {
+    lyricsBySongId,
+    getMeta,
+    publishSongs(songs) {
+      songsByVersion.push(songs);
+      currentSongs = songs;
+    },
+  };
+}
