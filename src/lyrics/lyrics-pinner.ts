@@ -1,0 +1,80 @@
+import { logError } from '../logging/logger';
+import { createTaskQueue } from '../storage/task-queue';
+import { fetchLyrics, type LyricsDependencies } from './load-lyrics';
+import {
+  areLyricsExpired,
+  readLyrics,
+  removeExpiredLyrics,
+  updatePins,
+  writeLyrics,
+} from './lyrics-storage';
+
+// A restored backup can need 2,000 requests.
+const REQUEST_INTERVAL_MS = 250;
+
+interface PinOptions {
+  canDownload: boolean;
+  /** Stops the downloads. */
+  signal: AbortSignal;
+}
+
+/** Makes `songIds` the pinned set. A failure stops the downloads, and the next call continues them. */
+type PinLyrics = (songIds: readonly string[], options: PinOptions) => Promise<void>;
+
+function waitForDelay(delayMs: number): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, delayMs));
+}
+
+export function createLyricsPinner({
+  apiClient,
+  keyValueStorage: storage,
+}: LyricsDependencies): PinLyrics {
+  const enqueueTask = createTaskQueue();
+  // Songs whose pinned lyrics were found current since launch, so that starring reads one value.
+  let verifiedSongIds = new Set<string>();
+  let hasRemovedExpiredLyrics = false;
+
+  async function updateStorage(songIds: readonly string[]): Promise<void> {
+    verifiedSongIds = new Set(songIds.filter(songId => verifiedSongIds.has(songId)));
+    await updatePins(storage, new Set(songIds));
+    if (!hasRemovedExpiredLyrics) {
+      hasRemovedExpiredLyrics = true;
+      await removeExpiredLyrics(storage);
+    }
+  }
+
+  async function downloadLyrics(songIds: readonly string[], signal: AbortSignal): Promise<void> {
+    let isFirstRequest = true;
+    for (const songId of songIds.filter(candidate => !verifiedSongIds.has(candidate))) {
+      if (signal.aborted) {
+        return;
+      }
+      const stored = await readLyrics(storage, songId);
+      if (!stored?.isPinned || areLyricsExpired(stored)) {
+        if (!isFirstRequest) {
+          await waitForDelay(REQUEST_INTERVAL_MS);
+        }
+        isFirstRequest = false;
+        const fetched = await fetchLyrics(apiClient, songId, signal);
+        // A favorite keeps its lyrics after the song leaves the catalog.
+        const lyrics = fetched.lyrics ?? stored?.lyrics ?? null;
+        await writeLyrics(storage, songId, { ...fetched, lyrics, isPinned: true });
+      }
+      verifiedSongIds.add(songId);
+    }
+  }
+
+  return (songIds, { canDownload, signal }) =>
+    enqueueTask(async () => {
+      try {
+        await updateStorage(songIds);
+        if (canDownload) {
+          await downloadLyrics(songIds, signal);
+        }
+      } catch (error) {
+        if (!signal.aborted) {
+          logError(error);
+        }
+      }
+    });
+}

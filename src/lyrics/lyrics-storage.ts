@@ -1,0 +1,103 @@
+import { z } from 'zod';
+
+import type { KeyValueStorage } from '../services/key-value-storage';
+import { CACHE_KEY_PREFIX } from '../storage/cache-keys';
+import {
+  parseDocument,
+  readDocument,
+  writeDocument,
+  type DocumentFormat,
+} from '../storage/stored-document';
+
+const LYRICS_TTL_MS = 30 * 24 * 60 * 60 * 1_000;
+const CACHED_KEY_PREFIX = `${CACHE_KEY_PREFIX}lyrics/`;
+// Outside CACHE_KEY_PREFIX, so Clear cache keeps these.
+const PINNED_KEY_PREFIX = 'pinned-lyrics/';
+
+const storedLyricsSchema = z.object({
+  /** `null` records that the server has no lyrics for the song. */
+  lyrics: z.string().nullable(),
+  fetchedAt: z.iso.datetime(),
+});
+
+export type StoredLyrics = z.infer<typeof storedLyricsSchema>;
+
+const LYRICS_FORMAT: DocumentFormat<StoredLyrics> = {
+  schemaVersion: 1,
+  schema: storedLyricsSchema,
+};
+
+interface LyricsEntry extends StoredLyrics {
+  isPinned: boolean;
+}
+
+async function listSongIds(storage: KeyValueStorage, keyPrefix: string): Promise<string[]> {
+  const keys = await storage.getAllKeys();
+  return keys.filter(key => key.startsWith(keyPrefix)).map(key => key.slice(keyPrefix.length));
+}
+
+async function moveValue(
+  storage: KeyValueStorage,
+  sourceKey: string,
+  targetKey: string,
+): Promise<void> {
+  const value = await storage.getItem(sourceKey);
+  if (value !== null) {
+    await storage.setItem(targetKey, value);
+    await storage.removeItem(sourceKey);
+  }
+}
+
+export function areLyricsExpired({ fetchedAt }: StoredLyrics): boolean {
+  return Date.now() - Date.parse(fetchedAt) >= LYRICS_TTL_MS;
+}
+
+export async function readLyrics(
+  storage: KeyValueStorage,
+  songId: string,
+): Promise<LyricsEntry | null> {
+  const pinnedKey = PINNED_KEY_PREFIX + songId;
+  const cachedKey = CACHED_KEY_PREFIX + songId;
+  // One read of both keys cannot miss a value that is being moved between them.
+  const values = await storage.getMany([pinnedKey, cachedKey]);
+  const stored = parseDocument(LYRICS_FORMAT, values[pinnedKey] ?? values[cachedKey]);
+  return stored.status === 'valid'
+    ? { ...stored.value, isPinned: Boolean(values[pinnedKey]) }
+    : null;
+}
+
+export function writeLyrics(
+  storage: KeyValueStorage,
+  songId: string,
+  { isPinned, ...stored }: LyricsEntry,
+): Promise<void> {
+  const keyPrefix = isPinned ? PINNED_KEY_PREFIX : CACHED_KEY_PREFIX;
+  return writeDocument(storage, keyPrefix + songId, LYRICS_FORMAT, stored);
+}
+
+/** Pins the cached lyrics of `songIds`. Other pinned lyrics return to the cache, where Undo finds them. */
+export async function updatePins(
+  storage: KeyValueStorage,
+  songIds: ReadonlySet<string>,
+): Promise<void> {
+  for (const songId of await listSongIds(storage, CACHED_KEY_PREFIX)) {
+    if (songIds.has(songId)) {
+      await moveValue(storage, CACHED_KEY_PREFIX + songId, PINNED_KEY_PREFIX + songId);
+    }
+  }
+  for (const songId of await listSongIds(storage, PINNED_KEY_PREFIX)) {
+    if (!songIds.has(songId)) {
+      await moveValue(storage, PINNED_KEY_PREFIX + songId, CACHED_KEY_PREFIX + songId);
+    }
+  }
+}
+
+export async function removeExpiredLyrics(storage: KeyValueStorage): Promise<void> {
+  for (const songId of await listSongIds(storage, CACHED_KEY_PREFIX)) {
+    const key = CACHED_KEY_PREFIX + songId;
+    const stored = await readDocument(storage, key, LYRICS_FORMAT);
+    if (stored.status !== 'valid' || areLyricsExpired(stored.value)) {
+      await storage.removeItem(key);
+    }
+  }
+}
