@@ -1,7 +1,6 @@
 export const catalog = {
   brandSwitch: 'Karaoke machine',
   brandNames: { KY: 'KY' },
-  songLabel: '{{title}}, {{artist}}, {{brand}} {{number}}',
   favorite: 'Favorite',
   unknownArtist: 'Unknown artist',
   charts: { new: 'New', popular: 'Popular', classic: 'Classics' },

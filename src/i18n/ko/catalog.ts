@@ -4,7 +4,6 @@ import type { Translation } from '../translation';
 export const catalog: Translation<typeof english> = {
   brandSwitch: '노래방 기기',
   brandNames: { KY: '금영' },
-  songLabel: '{{title}}, {{artist}}, {{brand}} {{number}}',
   favorite: '즐겨찾는 곡',
   unknownArtist: '가수 미상',
   charts: { new: '신곡', popular: '인기곡', classic: '애창곡' },

@@ -1,0 +1,66 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { colors } from '../theme/colors';
+import { spacing } from '../theme/metrics';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface CardRowProps {
+  icon: LucideIcon;
+  title: string;
+  detail?: string;
+  /** Without it the row is not interactive. */
+  onPress?: () => void;
+  showsChevron?: boolean;
+  isDestructive?: boolean;
+  /** Replaces the chevron with a spinner and ignores presses. */
+  isBusy?: boolean;
+  /** Content at the trailing edge. */
+  children?: ReactNode;
+}
+
+export function CardRow({
+  icon: Icon,
+  title,
+  detail,
+  onPress,
+  showsChevron = onPress !== undefined,
+  isDestructive = false,
+  isBusy = false,
+  children,
+}: CardRowProps): ReactNode {
+  const content = (
+    <>
+      <Icon size={20} color={isDestructive ? colors.error : colors.primary} />
+      <View style={styles.text}>
+        <AppText variant="title" color={isDestructive ? 'error' : 'textPrimary'}>
+          {title}
+        </AppText>
+        {detail ? (
+          <AppText variant="caption" color="textSecondary">
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+      {children}
+      {isBusy && <ActivityIndicator aria-hidden color={colors.primary} />}
+      {showsChevron && !isBusy && <ChevronRight size={20} color={colors.textSecondary} />}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable aria-busy={isBusy} disabled={isBusy} onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1, gap: 1, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,74 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { colors } from '../theme/colors';
+import { radii, spacing } from '../theme/metrics';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import type { LabeledAction } from './labeled-action';
+import { ScreenScrollView } from './ScreenScrollView';
+import { useIsKeyboardVisible } from './use-is-keyboard-visible';
+
+const MIN_WINDOW_HEIGHT_FOR_RINGS = 700;
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  title: string;
+  message?: string;
+  action?: LabeledAction;
+  /** Content under the action. */
+  children?: ReactNode;
+}
+
+/** Fills the free height of a `Screen` with an explanation and the next action. */
+export function EmptyState({
+  icon: Icon,
+  title,
+  message,
+  action,
+  children,
+}: EmptyStateProps): ReactNode {
+  const { height } = useWindowDimensions();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const showsRings = height >= MIN_WINDOW_HEIGHT_FOR_RINGS && !isKeyboardVisible;
+  return (
+    <ScreenScrollView contentContainerStyle={styles.content}>
+      <View style={[styles.illustration, showsRings && styles.ring]}>
+        <View style={showsRings && styles.ring}>
+          <View style={[styles.ring, showsRings && styles.innerRing]}>
+            <Icon size={showsRings ? 36 : 28} color={colors.primary} />
+          </View>
+        </View>
+      </View>
+      <AppText role="heading" variant="heading" isCentered>
+        {title}
+      </AppText>
+      {message ? (
+        <AppText color="textSecondary" isCentered>
+          {message}
+        </AppText>
+      ) : null}
+      {action && <Button {...action} style={styles.action} />}
+      {children}
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xxxl,
+  },
+  illustration: { marginBottom: spacing.md },
+  ring: {
+    padding: spacing.lg,
+    borderRadius: radii.capsule,
+    backgroundColor: colors.primaryContainerSubtle,
+  },
+  innerRing: { padding: spacing.xxl },
+  action: { minWidth: 120, marginTop: spacing.md, paddingHorizontal: spacing.xxl },
+});

@@ -1,0 +1,122 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors } from '../theme/colors';
+import { MAX_CONTENT_WIDTH, radii, spacing } from '../theme/metrics';
+import { AppText } from './AppText';
+import { useIsKeyboardVisible } from './use-is-keyboard-visible';
+import { useSheetMotion } from './use-sheet-motion';
+
+export interface SheetPanelProps {
+  isVisible: boolean;
+  /** Called for the scrim, a drag down and the Android back button. */
+  onClose: () => void;
+  title?: string;
+  subtitle?: string;
+  /** Content that stays visible under the scrolling `children`. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** Keeps its last children while `isFrozen`, so a closing sheet survives its owner's reset state. */
+const Freezable = memo(
+  ({ children }: { isFrozen: boolean; children: ReactNode }) => children,
+  (_previousProps, nextProps) => nextProps.isFrozen,
+);
+
+export function SheetPanel({
+  isVisible,
+  onClose,
+  title,
+  subtitle,
+  footer,
+  children,
+}: SheetPanelProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const { dragGesture, scrimStyle, panelStyle, measurePanel } = useSheetMotion(isVisible, onClose);
+  const insetStyle = {
+    marginTop: insets.top + spacing.lg,
+    paddingBottom: Math.max(isKeyboardVisible ? 0 : insets.bottom + spacing.xs, spacing.lg),
+  };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.container, !isVisible && styles.inert]}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={() => onClose()}
+          style={styles.container}
+        />
+      </Animated.View>
+      <Animated.View
+        testID="sheet"
+        onLayout={measurePanel}
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, insetStyle, panelStyle]}
+      >
+        <Freezable isFrozen={!isVisible}>
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false} style={styles.header}>
+              <View testID="sheet-handle" style={styles.handle} />
+              {title ? (
+                <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
+                  {title}
+                </AppText>
+              ) : null}
+              {subtitle ? (
+                <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+                  {subtitle}
+                </AppText>
+              ) : null}
+            </View>
+          </GestureDetector>
+          <ScrollView
+            alwaysBounceVertical={false}
+            indicatorStyle="white"
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
+        </Freezable>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: 'flex-end' },
+  inert: { pointerEvents: 'none' },
+  scrim: { backgroundColor: colors.scrim },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.outlineStrong,
+    backgroundColor: colors.surface,
+  },
+  header: { gap: 2, paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
+  handle: {
+    width: 38,
+    height: 5,
+    alignSelf: 'center',
+    marginTop: 10,
+    marginBottom: spacing.lg,
+    borderRadius: radii.capsule,
+    backgroundColor: colors.outlineStrong,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl },
+  footer: { paddingTop: spacing.md },
+});

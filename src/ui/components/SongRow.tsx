@@ -1,0 +1,134 @@
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { SongSummary } from '../../catalog/song';
+import type { TextRange } from '../../search/text-range';
+import { colors } from '../theme/colors';
+import { ROW_HEIGHT, spacing } from '../theme/metrics';
+import { surfaces } from '../theme/surfaces';
+import { useEffectiveWidth } from '../theme/use-text-scale';
+import { AppText } from './AppText';
+import { Artwork } from './Artwork';
+import { HighlightedText } from './HighlightedText';
+import { MachineNumber } from './MachineNumber';
+import { Touchable, type TouchableProps } from './Touchable';
+import { useBrandName } from './use-brand-name';
+
+const MIN_WIDTH_FOR_ARTWORK = 295;
+const MIN_WIDTH_FOR_NUMBER_COLUMN = 220;
+
+interface SongRowProps extends Pick<
+  TouchableProps,
+  'accessibilityActions' | 'onAccessibilityAction' | 'onLongPress' | 'style'
+> {
+  song: Pick<SongSummary, 'title' | 'artist' | 'brand' | 'number' | 'artworkUrl'>;
+  /** Without it the row is not interactive. */
+  onPress?: () => void;
+  isFavorite?: boolean;
+  /** Labels the number with its brand. */
+  showsBrand?: boolean;
+  titleRanges?: readonly TextRange[];
+  artistRanges?: readonly TextRange[];
+  /** Follows the artist on the same line. */
+  detail?: string;
+  /** The text of `children` for screen readers. */
+  accessibilityDetail?: string;
+  leading?: ReactNode;
+  /** A separate control after the number, such as a drag handle. */
+  trailing?: ReactNode;
+  /** Additional lines under the artist. */
+  children?: ReactNode;
+}
+
+export function SongRow({
+  song,
+  onPress,
+  isFavorite = false,
+  showsBrand = false,
+  titleRanges,
+  artistRanges,
+  detail,
+  accessibilityDetail,
+  leading,
+  trailing,
+  children,
+  style,
+  ...touchableProps
+}: SongRowProps): ReactNode {
+  const { t } = useTranslation();
+  const brandName = useBrandName()(song.brand);
+  const effectiveWidth = useEffectiveWidth();
+  const hasNumberColumn = effectiveWidth >= MIN_WIDTH_FOR_NUMBER_COLUMN;
+  const artist = song.artist || t('catalog.unknownArtist');
+  const labelParts = [
+    song.title,
+    artist,
+    `${brandName} ${song.number}`,
+    isFavorite && t('catalog.favorite'),
+    detail,
+    accessibilityDetail,
+  ];
+
+  return (
+    <View style={[surfaces.row, styles.row, style]}>
+      <Touchable
+        testID="song-row"
+        role={onPress ? 'button' : 'img'}
+        aria-label={labelParts.filter(Boolean).join(', ')}
+        disabled={!onPress}
+        onPress={onPress}
+        {...touchableProps}
+        style={[styles.content, !trailing && styles.contentWithoutTrailing]}
+      >
+        {leading}
+        {effectiveWidth >= MIN_WIDTH_FOR_ARTWORK && <Artwork song={song} />}
+        <View style={[styles.columns, hasNumberColumn && styles.horizontalColumns]}>
+          <View style={hasNumberColumn && styles.textColumn}>
+            <HighlightedText variant="title" text={song.title} ranges={titleRanges} />
+            <View style={styles.artistLine}>
+              {isFavorite && <Star size={13} color={colors.primary} fill={colors.primary} />}
+              <HighlightedText
+                variant="caption"
+                color="textSecondary"
+                text={detail ? `${artist} · ${detail}` : artist}
+                ranges={artistRanges}
+                style={styles.artist}
+              />
+            </View>
+            {children}
+          </View>
+          <View style={styles.numberColumn}>
+            {showsBrand && (
+              <AppText variant="label" color="textSecondary">
+                {brandName}
+              </AppText>
+            )}
+            <MachineNumber number={song.number} />
+          </View>
+        </View>
+      </Touchable>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: ROW_HEIGHT, flexDirection: 'row' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.md,
+    paddingVertical: 10,
+  },
+  contentWithoutTrailing: { paddingRight: spacing.lg },
+  columns: { flex: 1 },
+  horizontalColumns: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  textColumn: { flex: 1 },
+  artistLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: 1 },
+  artist: { flex: 1 },
+  numberColumn: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,99 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+
+import { colors } from '../theme/colors';
+import { CONTROL_HEIGHT, radii, spacing } from '../theme/metrics';
+import { getTextStyle } from '../theme/typography';
+import { useTextScale } from '../theme/use-text-scale';
+import { FieldError } from './FieldError';
+
+// `value` and `maxLength` interrupt Hangul composition. To replace the text, remount the field
+// with a new `key` and `defaultValue`; to limit its length, validate on submit.
+interface TextFieldProps extends Omit<TextInputProps, 'value' | 'maxLength' | 'style'> {
+  /** The accessibility label. */
+  label: string;
+  error?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  frameStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  error,
+  leading,
+  trailing,
+  frameStyle,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const [isFocused, setIsFocused] = useState(false);
+  // A line height moves the text of a single-line input off center on iOS.
+  const { fontFamily, fontSize } = getTextStyle('input', useTextScale());
+
+  return (
+    <View style={styles.field}>
+      <View
+        style={[
+          styles.frame,
+          frameStyle,
+          isFocused && styles.focusedFrame,
+          error !== undefined && styles.invalidFrame,
+        ]}
+      >
+        {leading}
+        <TextInput
+          aria-label={label}
+          keyboardAppearance="dark"
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.primaryOutline}
+          cursorColor={colors.primary}
+          {...inputProps}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, { fontFamily, fontSize }]}
+        />
+        {trailing}
+      </View>
+      {error !== undefined && <FieldError message={error} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  frame: {
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.row,
+    borderWidth: 1,
+    borderColor: colors.outlineStrong,
+    backgroundColor: colors.background,
+  },
+  focusedFrame: { borderColor: colors.primaryOutline },
+  invalidFrame: { borderColor: colors.error },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    padding: spacing.sm,
+    color: colors.textPrimary,
+  },
+});

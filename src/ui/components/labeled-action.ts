@@ -1,0 +1,4 @@
+export interface LabeledAction {
+  label: string;
+  onPress: () => void;
+}
