@@ -49,15 +49,15 @@ export function createBillingClient(): BillingClient {
     getPrice: async () => (await NativeBilling.getPrice(PRODUCT_ID)) ?? null,
     purchase: purchaseProduct,
     async restore() {
-      const isCancelled = (await NativeBilling.synchronizePurchases?.()) === false;
-      return isCancelled ? { status: 'cancelled' } : getPurchaseState();
+      const isSynchronized = await NativeBilling.synchronizePurchases();
+      return isSynchronized ? getPurchaseState() : { status: 'cancelled' };
     },
     getPurchaseState,
     isEntitled: async () => (await getPurchaseState()).status === 'purchased',
     acknowledgePurchase: purchase => NativeBilling.acknowledgePurchase(purchase.id),
     subscribe(listener) {
       const subscription = NativeBilling.onPurchaseUpdate(listener);
-      NativeBilling.observeTransactions?.();
+      NativeBilling.observePurchases();
       return () => subscription.remove();
     },
   };

@@ -11,7 +11,7 @@ export type NativePurchase = {
   isAcknowledged: boolean;
 };
 
-export type NativePurchaseResult = {
+type NativePurchaseResult = {
   status: 'purchased' | 'pending' | 'cancelled' | 'already_owned';
   /** Present when `status` is `purchased`. */
   purchase?: NativePurchase;
@@ -22,11 +22,11 @@ export interface Spec extends TurboModule {
   purchaseProduct(productId: string): Promise<NativePurchaseResult>;
   /** Resolves to `null` if the product was never purchased or was refunded. */
   getPurchase(productId: string): Promise<NativePurchase | null>;
-  /** iOS only; Play synchronizes on each query. Resolves to `false` if sign-in was cancelled. */
-  readonly synchronizePurchases?: () => Promise<boolean>;
+  /** Resolves to `false` if the user cancelled the store's sign-in prompt. */
+  synchronizePurchases(): Promise<boolean>;
   acknowledgePurchase(purchaseId: string): Promise<void>;
-  /** iOS only; Play reports updates once connected. Enables `onPurchaseUpdate`. Idempotent. */
-  readonly observeTransactions?: () => void;
+  /** Enables `onPurchaseUpdate`. Idempotent. */
+  observePurchases(): void;
 
   readonly onPurchaseUpdate: CodegenTypes.EventEmitter<void>;
 }
