@@ -1,4 +1,72 @@
 import type { favorites as english } from '../en/favorites';
 import type { Translation } from '../translation';
 
-export const favorites: Translation<typeof english> = {};
+export const favorites: Translation<typeof english> = {
+  unsorted: '미분류',
+  folderCount_other: '폴더 {{count, number}}개',
+  emptyTitle: '별을 눌러 노래를 담아 보세요',
+  emptyMessage: '담아 둔 노래와 번호는 인터넷 없이도 볼 수 있어요.',
+  emptyFolderTitle: '아직 담은 노래가 없어요',
+  emptyFolderMessage: '노래 화면에서 별을 누르고 이 폴더를 골라 보세요.',
+  browseCharts: '차트 둘러보기',
+  unreadableTitle: '즐겨찾기를 열지 못했어요',
+  unreadableMessage: '바뀐 내용은 없어요. 저장 공간을 확인하고 다시 시도해 주세요.',
+  recoveryTitle: '일부 즐겨찾기를 읽지 못했어요',
+  recoveryMessage: '손상된 데이터는 휴대폰에 보관해 뒀어요. 백업이 있다면 설정에서 복원해 주세요.',
+  notInCatalog: '곡 목록에서 빠진 노래',
+  noBrandNumber: '{{brand}} 번호 없음',
+
+  newFolder: '새 폴더',
+  folderName: '폴더 이름',
+  folderNamePlaceholder: '발라드, 듀엣곡, 고음 도전…',
+  create: '만들기',
+  rename: '이름 바꾸기',
+  renameFolder: '폴더 이름 바꾸기',
+  deleteFolder: '폴더 삭제',
+  folderOptions: '{{name}} 메뉴',
+  pickRandomSong: '랜덤으로 한 곡 뽑기',
+  randomSongTitle: '이 노래 어때요?',
+  pickAgain: '다시 뽑기',
+  openSong: '노래 보기',
+  shareFolder: '폴더 공유',
+  shareSong: '노래 공유',
+  shareFailed: '공유 화면을 열지 못했어요',
+
+  reorder: '{{name}} 순서 바꾸기',
+  moveUp: '위로 이동',
+  moveDown: '아래로 이동',
+  moveToTop: '맨 위로 이동',
+  move: '이동',
+  moveToFolder: '다른 폴더로 이동',
+  remove: '빼기',
+  removeFromFolder: '폴더에서 빼기',
+  swipeHint: '노래를 왼쪽으로 밀면 옮기거나 뺄 수 있어요',
+
+  addToFavorites: '즐겨찾기에 담기',
+  editFavorite: '즐겨찾기 편집',
+  pickerTitle: '폴더에 담기',
+  newFolderPlaceholder: '+ 새 폴더',
+  removalWarning: '폴더를 고르지 않고 저장하면 즐겨찾기에서 빠져요.',
+
+  songSaved: '즐겨찾기에 담았어요',
+  songRemoved: '‘{{title}}’ 노래를 뺐어요',
+  songMoved: '{{name}} 폴더로 옮겼어요',
+  folderDeleted: '‘{{name}}’ 폴더를 삭제했어요',
+  folderDeletedWithSongs_other:
+    '‘{{name}}’ 폴더를 삭제하고 {{count, number}}곡을 미분류로 옮겼어요',
+
+  keyAndMemo: '내 키와 메모',
+  keyOffset: '{{offset}}키',
+  originalKey: '원키',
+  lowerKey: '키 낮추기',
+  raiseKey: '키 올리기',
+  memo: '메모',
+  memoPlaceholder: '메모 남기기 (예: 2절은 간주 점프)',
+  memoTooLong: '앞의 {{maxLength}}자까지만 저장돼요.',
+
+  nameErrors: {
+    name_empty: '폴더 이름을 입력해 주세요.',
+    name_too_long: '{{maxLength}}자 이하로 입력해 주세요.',
+    name_duplicate: '같은 이름의 폴더가 이미 있어요.',
+  },
+};

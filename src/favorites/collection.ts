@@ -1,0 +1,80 @@
+import type { Favorite, Folder } from '../api/generated/types.gen';
+
+export const MAX_FOLDER_COUNT = 50;
+export const MAX_FAVORITE_COUNT = 2000;
+export const MAX_SAVED_VIDEO_COUNT = 5;
+export const MAX_KEY_OFFSET = 6;
+export const MAX_MEMO_LENGTH = 100;
+
+/** Immutable. Operations keep the object identity of every record that they do not change. */
+export interface FavoritesCollection {
+  folders: Folder[];
+  favorites: Favorite[];
+}
+
+export const UNSORTED_FOLDER: Folder = {
+  id: '00000000-0000-4000-8000-000000000000',
+  name: 'Unsorted',
+  sortOrder: 0,
+  isDefault: true,
+  createdAt: '1970-01-01T00:00:00Z',
+};
+
+export const EMPTY_COLLECTION: FavoritesCollection = { folders: [UNSORTED_FOLDER], favorites: [] };
+
+/** A restored backup may identify its default folder by an ID other than `UNSORTED_FOLDER.id`. */
+export function getDefaultFolderId(folders: Folder[]): string {
+  const defaultFolder = folders.find(folder => folder.isDefault);
+  if (!defaultFolder) {
+    throw new Error(`None of ${folders.length} folders has isDefault=true`);
+  }
+  return defaultFolder.id;
+}
+
+export function sortFolders(folders: Folder[]): Folder[] {
+  return [...folders].sort((first, second) => first.sortOrder - second.sortOrder);
+}
+
+/** Orders favorites from the first added to the last added. */
+export function compareFavorites(first: Favorite, second: Favorite): number {
+  return first.sortOrder - second.sortOrder || (first.id < second.id ? -1 : 1);
+}
+
+export function getSortOrderInFolder(favorite: Favorite, folderId: string): number {
+  return favorite.folderSortOrders[folderId] ?? favorite.sortOrder;
+}
+
+/** Returns the favorites of `folderId` in that folder's own order. */
+export function listFolderFavorites(favorites: Favorite[], folderId: string): Favorite[] {
+  return favorites
+    .filter(favorite => favorite.folderIds.includes(folderId))
+    .sort(
+      (first, second) =>
+        getSortOrderInFolder(first, folderId) - getSortOrderInFolder(second, folderId) ||
+        compareFavorites(first, second),
+    );
+}
+
+/** Returns the favorites of each non-empty folder, in the order of `favorites`. */
+export function groupFavoritesByFolderId(favorites: Favorite[]): Map<string, Favorite[]> {
+  return groupFavorites(favorites, favorite => favorite.folderIds);
+}
+
+/** Lists each favorite under every key that `getKeys` returns for it. */
+export function groupFavorites(
+  favorites: Favorite[],
+  getKeys: (favorite: Favorite) => string[],
+): Map<string, Favorite[]> {
+  const groups = new Map<string, Favorite[]>();
+  for (const favorite of favorites) {
+    for (const key of getKeys(favorite)) {
+      const group = groups.get(key);
+      if (group) {
+        group.push(favorite);
+      } else {
+        groups.set(key, [favorite]);
+      }
+    }
+  }
+  return groups;
+}

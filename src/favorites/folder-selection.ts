@@ -1,0 +1,54 @@
+import type { Favorite, VideoRef } from '../api/generated/types.gen';
+import type { SongSummary } from '../catalog/song';
+import { type FavoritesCollection, MAX_FAVORITE_COUNT } from './collection';
+import { findFavorite } from './favorite-lookup';
+import { saveVideo, updateFolderIds } from './favorite-operations';
+import { assertWithinLimit } from './favorites-error';
+import { createFolder, type NewFolder } from './folder-operations';
+import type { RecordIdentity } from './record-identity';
+import { createSongSnapshot } from './song-snapshot';
+import { getNextSortOrder } from './sort-order';
+
+export interface FolderSelection {
+  song: SongSummary;
+  /** The checked folders, which may include `newFolders`. An empty list removes the favorite. */
+  folderIds: string[];
+  newFolders: NewFolder[];
+  /** Used only if `song` is not a favorite yet. */
+  favoriteIdentity: RecordIdentity;
+  video?: VideoRef;
+}
+
+/** Applies everything that the Folder Picker saves as one edit. */
+export function applyFolderSelection(
+  collection: FavoritesCollection,
+  { song, folderIds, newFolders, favoriteIdentity, video }: FolderSelection,
+): FavoritesCollection {
+  const { folders } = newFolders.reduce(createFolder, collection);
+  const existingFavorite = findFavorite(collection.favorites, song);
+  const favorite = existingFavorite ?? createFavorite(collection, song, favoriteIdentity);
+  const favorites = existingFavorite ? collection.favorites : [...collection.favorites, favorite];
+
+  const nextCollection = updateFolderIds({ folders, favorites }, favorite.id, () => folderIds);
+  assertWithinLimit('favoriteCount', nextCollection.favorites.length, MAX_FAVORITE_COUNT);
+  return video ? saveVideo(nextCollection, favorite.id, video) : nextCollection;
+}
+
+function createFavorite(
+  collection: FavoritesCollection,
+  song: SongSummary,
+  { id, createdAt }: RecordIdentity,
+): Favorite {
+  return {
+    id,
+    songId: song.id,
+    songSnapshot: createSongSnapshot(song),
+    folderIds: [],
+    folderSortOrders: {},
+    savedVideos: [],
+    sortOrder: getNextSortOrder(collection.favorites.map(favorite => favorite.sortOrder)),
+    addedAt: createdAt,
+    keyOffset: 0,
+    memo: '',
+  };
+}

@@ -1,0 +1,106 @@
+import type { Favorite } from '../api/generated/types.gen';
+import {
+  type FavoritesCollection,
+  getSortOrderInFolder,
+  MAX_FAVORITE_COUNT,
+  MAX_FOLDER_COUNT,
+} from './collection';
+import { assertWithinLimit } from './favorites-error';
+import { assignFolders, repairFolderReferences } from './folder-membership';
+import { assertUniqueFolderNames } from './folder-name';
+
+/** A value before an edit, directly after it, and after any later edits. */
+interface Versions<T> {
+  before: T;
+  after: T;
+  current: T;
+}
+
+/**
+ * Reverts the edit from `before` to `after` by a three-way merge that keeps later edits. Throws
+ * `FavoritesError` if those edits took a folder name or capacity that the result needs.
+ */
+export function revertEdit({
+  before,
+  after,
+  current,
+}: Versions<FavoritesCollection>): FavoritesCollection {
+  const folders = revertRecords(
+    { before: before.folders, after: after.folders, current: current.folders },
+    revertFields,
+  );
+  const favorites = revertFavorites({
+    before: before.favorites,
+    after: after.favorites,
+    current: current.favorites,
+  });
+
+  assertWithinLimit('folderCount', folders.length, MAX_FOLDER_COUNT);
+  assertWithinLimit('favoriteCount', favorites.length, MAX_FAVORITE_COUNT);
+  assertUniqueFolderNames(folders);
+  return repairFolderReferences({ folders, favorites });
+}
+
+/** Removes the records that the edit added, restores those it deleted, and merges the others. */
+function revertRecords<T extends { id: string }>(
+  versions: Versions<T[]>,
+  revertRecord: (recordVersions: Versions<T>) => T,
+): T[] {
+  const beforeById = indexById(versions.before);
+  const afterById = indexById(versions.after);
+  const currentById = indexById(versions.current);
+
+  const remainingRecords = versions.current.flatMap(current => {
+    const before = beforeById.get(current.id);
+    const after = afterById.get(current.id);
+    if (!after || after === before) {
+      return [current];
+    }
+    return before ? [revertRecord({ before, after, current })] : [];
+  });
+  const deletedRecords = versions.before.filter(
+    ({ id }) => !afterById.has(id) && !currentById.has(id),
+  );
+  return [...remainingRecords, ...deletedRecords];
+}
+
+/** Restores each field that no later edit changed. */
+function revertFields<T extends object>({ before, after, current }: Versions<T>): T {
+  const revertedRecord = { ...current };
+  for (const field in current) {
+    if (current[field] === after[field]) {
+      revertedRecord[field] = before[field];
+    }
+  }
+  return revertedRecord;
+}
+
+/** A removed song that a later edit starred again keeps only its newer favorite. */
+function revertFavorites(versions: Versions<Favorite[]>): Favorite[] {
+  const afterById = indexById(versions.after);
+  const currentById = indexById(versions.current);
+  const laterSongIds = new Set(
+    versions.current.filter(({ id }) => !afterById.has(id)).map(({ songId }) => songId),
+  );
+  return revertRecords(versions, revertFavorite).filter(
+    ({ id, songId }) => currentById.has(id) || !laterSongIds.has(songId),
+  );
+}
+
+function revertFavorite(versions: Versions<Favorite>): Favorite {
+  const { before, after, current } = versions;
+  const favorite = revertFields(versions);
+  const addedIds = after.folderIds.filter(id => !before.folderIds.includes(id));
+  const removedIds = before.folderIds.filter(id => !after.folderIds.includes(id));
+  const folderIds = [...favorite.folderIds.filter(id => !addedIds.includes(id)), ...removedIds];
+  const folderSortOrders = { ...before.folderSortOrders, ...favorite.folderSortOrders };
+  return assignFolders(
+    { ...favorite, folderSortOrders },
+    folderIds.length > 0 ? folderIds : current.folderIds,
+    folderId => getSortOrderInFolder(before, folderId),
+  );
+}
+
+function indexById<T extends { id: string }>(records: T[]): Map<string, T> {
+  return new Map(records.map(record => [record.id, record]));
+}

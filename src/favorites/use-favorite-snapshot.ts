@@ -1,0 +1,43 @@
+import { useMemo } from 'react';
+
+import type { SongSummary } from '../catalog/song';
+import { useSong } from '../catalog/use-song';
+import { useSongLookup } from '../catalog/use-song-lookup';
+import { isFavoriteOfSong } from './favorite-lookup';
+import { useFavoritesStore } from './favorites-context';
+import { getSongForBrand, isRemovedFromCatalog } from './song-snapshot';
+
+interface FavoriteSnapshot {
+  song: SongSummary;
+  isRemovedFromCatalog: boolean;
+}
+
+/**
+ * Returns the snapshot of `favoriteId` while the catalog lacks `songId` or lists another song under
+ * it, and null otherwise.
+ */
+export function useFavoriteSnapshot(
+  songId: string,
+  favoriteId: string | undefined,
+): FavoriteSnapshot | null {
+  const store = useFavoritesStore();
+  // Read without subscribing, so that the screen keeps its song after the user unstars it.
+  const favorite = useMemo(
+    () => store.getState().collection.favorites.find(({ id }) => id === favoriteId),
+    [store, favoriteId],
+  );
+  const songResult = useSong(songId);
+  const catalogSong = songResult.status === 'available' ? songResult.song : undefined;
+  const findSong = useSongLookup();
+
+  return useMemo(() => {
+    if (!favorite || (catalogSong && isFavoriteOfSong(favorite, catalogSong))) {
+      return null;
+    }
+    const linkedSong = favorite.songSnapshot.equivalentSongs.find(song => song.songId === songId);
+    return {
+      song: getSongForBrand(favorite, linkedSong?.brand ?? null),
+      isRemovedFromCatalog: isRemovedFromCatalog(favorite, songId, findSong),
+    };
+  }, [favorite, catalogSong, songId, findSong]);
+}
