@@ -1,0 +1,39 @@
+/* Removes the differences between browser defaults and a phone. */
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  background: #12100d;
+}
+
+body {
+  word-break: keep-all;
+  overflow-wrap: break-word;
+  user-select: none;
+  -webkit-font-smoothing: antialiased;
+  -webkit-tap-highlight-color: transparent;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea,
+:focus:not([role]) {
+  outline: none;
+}
+
+/* native-stack hides covered screens with `display: none`, where FlashList never ends its layout. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,0 +1,16 @@
+import { createApiClient } from '../../src/api/api-client';
+import type { Services } from '../../src/services/services';
+import { languageSetting } from './device-settings';
+import { fetchWhileOnline, previewNetworkMonitor } from './stand-ins/network';
+import { previewStorage } from './stand-ins/storage';
+
+export function createPreviewServices(): Services {
+  const apiUrl = `${location.origin}/api`;
+  const apiClient = createApiClient({ baseUrl: apiUrl, fetch: fetchWhileOnline });
+  return {
+    apiClient,
+    deviceLocale: languageSetting.getValue(),
+    keyValueStorage: previewStorage,
+    networkMonitor: previewNetworkMonitor,
+  };
+}

@@ -1,0 +1,26 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../../src/App';
+import './app.css';
+import { createPreviewServices } from './create-preview-services';
+import { languageSetting } from './device-settings';
+import { installShareStandIn } from './stand-ins/share';
+import { SystemBars } from './SystemBars';
+
+export async function mountApp(
+  rootElement: HTMLElement,
+  { hasSystemBars }: { hasSystemBars: boolean },
+): Promise<void> {
+  // A phone has its fonts before the first layout.
+  await Promise.all(Array.from(document.fonts, font => font.load()));
+  installShareStandIn();
+  // A phone restarts the app when the device language changes.
+  languageSetting.subscribe(() => location.reload());
+  document.documentElement.lang = languageSetting.getValue();
+
+  createRoot(rootElement).render(
+    <>
+      <App services={createPreviewServices()} />
+      {hasSystemBars && <SystemBars />}
+    </>,
+  );
+}

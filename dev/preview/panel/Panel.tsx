@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { DeviceSection } from './DeviceSection';
+import './panel.css';
+import { ShareSection } from './ShareSection';
+
+export function Panel(): ReactNode {
+  return (
+    <aside className="panel">
+      <header>
+        <h1>
+          Hangok <span lang="ko">한곡</span>
+        </h1>
+        <p>The phone app in a browser. These controls stand in for the device.</p>
+      </header>
+      <ShareSection />
+      <DeviceSection />
+    </aside>
+  );
+}

@@ -1,0 +1,32 @@
+import concurrently from 'concurrently';
+import { DEFAULT_API_PORT, DEFAULT_METRO_PORT } from '../dev/ports';
+
+// HANGOK_DEV_HOST=0.0.0.0 exposes the API and Metro to a phone on the local network.
+const host = process.env.HANGOK_DEV_HOST ?? '127.0.0.1';
+const apiPort = process.env.HANGOK_DEV_API_PORT ?? DEFAULT_API_PORT;
+const metroPort = process.env.RCT_METRO_PORT ?? DEFAULT_METRO_PORT;
+
+const { result } = concurrently(
+  [
+    {
+      name: 'api',
+      command: `uv run --directory server python -m dev --host ${host} --port ${apiPort}`,
+    },
+    {
+      name: 'metro',
+      command: `react-native start --host ${host} --port ${metroPort} --no-interactive`,
+    },
+    {
+      name: 'preview',
+      command: 'vite dev/preview',
+      env: {
+        HANGOK_PREVIEW_API_URL: process.env.HANGOK_PREVIEW_API_URL ?? `http://127.0.0.1:${apiPort}`,
+      },
+    },
+  ],
+  { killOthersOn: ['failure'], prefixColors: 'auto' },
+);
+
+result.catch(() => {
+  process.exitCode = 1;
+});
