@@ -1,0 +1,45 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './test/e2e/support/find-chromium';
+import { getServerAddresses } from './test/e2e/support/server-addresses';
+
+const { apiPort, apiUrl, previewPort, previewUrl } = getServerAddresses(0);
+const reuseExistingServer = process.env.HANGOK_E2E_REUSE_SERVERS === '1';
+const SERVER_START_TIMEOUT_MS = 300_000;
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: previewUrl,
+    locale: 'en-US',
+    timezoneId: 'Asia/Seoul',
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: [
+    {
+      name: 'api',
+      // Playwright empties test-results/ before it starts the servers.
+      command: `uv run --directory server python -m dev --port ${apiPort} --data-directory ../test-results/api-data`,
+      url: `${apiUrl}/health`,
+      reuseExistingServer,
+      timeout: SERVER_START_TIMEOUT_MS,
+    },
+    {
+      name: 'preview',
+      command: 'npx vite dev/preview',
+      env: { HANGOK_PREVIEW_PORT: String(previewPort), HANGOK_PREVIEW_API_URL: apiUrl },
+      url: previewUrl,
+      reuseExistingServer,
+      timeout: SERVER_START_TIMEOUT_MS,
+    },
+  ],
+});

@@ -1,0 +1,145 @@
+import { expect, type JSHandle, type Locator, type Page } from '@playwright/test';
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+import type { TFunction } from 'i18next';
+
+import { PREVIEW_SETTING_KEY_PREFIX } from '../../../dev/preview/preview-setting';
+import {
+  DEFAULT_SETTINGS,
+  SETTINGS_FORMAT,
+  SETTINGS_KEY,
+  type Settings,
+  type TextScale,
+} from '../../../src/settings/settings';
+import { serializeDocument } from '../../../src/storage/stored-document';
+
+// The first launch waits for Vite to bundle the dependencies.
+const LAUNCH_TIMEOUT_MS = 120_000;
+
+type TabName = 'Charts' | 'Search' | 'Favorites' | 'Settings';
+type Orientation = 'portrait' | 'landscape';
+
+interface OpenOptions {
+  /** Values of `createPreviewSetting` by name, such as `{ network: 'offline' }`. */
+  previewSettings?: Record<string, string>;
+  settings?: Partial<Settings>;
+  storageEntries?: Record<string, string>;
+  previewUrl?: string;
+}
+
+/** Operates the app in the browser preview as its user would. */
+export class AppDriver {
+  private previewUrl = '';
+
+  constructor(
+    private readonly page: Page,
+    private readonly t: TFunction,
+    private readonly textScale: TextScale,
+  ) {}
+
+  /** Launches a new installation. */
+  async open(options: OpenOptions = {}): Promise<void> {
+    this.previewUrl = options.previewUrl ?? '';
+    await this.terminate();
+    for (const [name, value] of Object.entries(options.previewSettings ?? {})) {
+      await this.setPreviewSetting(name, value);
+    }
+    const settings = { ...DEFAULT_SETTINGS, textScale: this.textScale, ...options.settings };
+    const storageHandle = await this.getStorageHandle();
+    await storageHandle.evaluate((storage, entries) => storage.setMany(entries), {
+      [SETTINGS_KEY]: serializeDocument(SETTINGS_FORMAT, settings),
+      ...options.storageEntries,
+    });
+    await this.launch();
+  }
+
+  async restart(): Promise<void> {
+    // IndexedDB orders transactions, so this read completes after the app's pending writes.
+    const storageHandle = await this.getStorageHandle();
+    await storageHandle.evaluate(storage => storage.getAllKeys());
+    await this.launch();
+  }
+
+  /** Clears the app's storage and launches it again. Preview settings remain. */
+  async deleteAppData(): Promise<void> {
+    await this.terminate();
+    const storageHandle = await this.getStorageHandle();
+    await storageHandle.evaluate(storage => storage.clear());
+    await this.launch();
+  }
+
+  async setPreviewSetting(name: string, value: string): Promise<void> {
+    await this.page.evaluate(
+      ({ key, newValue }) => {
+        localStorage.setItem(key, newValue);
+        window.dispatchEvent(new StorageEvent('storage', { key }));
+      },
+      { key: PREVIEW_SETTING_KEY_PREFIX + name, newValue: value },
+    );
+  }
+
+  getPreviewSetting(name: string): Promise<string | null> {
+    return this.page.evaluate(key => localStorage.getItem(key), PREVIEW_SETTING_KEY_PREFIX + name);
+  }
+
+  goOffline(): Promise<void> {
+    return this.setPreviewSetting('network', 'offline');
+  }
+
+  goOnline(): Promise<void> {
+    return this.setPreviewSetting('network', 'online');
+  }
+
+  async rotateTo(orientation: Orientation): Promise<void> {
+    const { width, height } = this.page.viewportSize()!;
+    const currentOrientation = width > height ? 'landscape' : 'portrait';
+    if (orientation !== currentOrientation) {
+      await this.page.setViewportSize({ width: height, height: width });
+    }
+  }
+
+  openTab(tabName: TabName): Promise<void> {
+    return this.getTab(tabName).click();
+  }
+
+  async searchSongs(query: string): Promise<void> {
+    await this.openTab('Search');
+    await this.page.getByLabel(this.t('search.fieldLabel'), { exact: true }).fill(query);
+  }
+
+  /** Returns the song rows of the current screen whose label contains `text`. */
+  getSongRows(text: string | RegExp = /./): Locator {
+    const machineNumber = this.page.getByTestId('machine-number');
+    return this.page.getByRole('button', { name: text }).filter({ has: machineNumber });
+  }
+
+  /** Searches for `title` and opens the first result. */
+  async openSong(title: string): Promise<void> {
+    await this.searchSongs(title);
+    await this.getSongRows(title).first().click();
+  }
+
+  private getTab(tabName: TabName): Locator {
+    return this.page.getByRole('tab', { name: this.t(`common.tabs.${tabName}`), exact: true });
+  }
+
+  private async launch(): Promise<void> {
+    await this.page.goto(`${this.previewUrl}/?systemBars`);
+    await expect(this.getTab('Charts')).toBeVisible({ timeout: LAUNCH_TIMEOUT_MS });
+  }
+
+  /** Replaces the app with an empty page that has access to the same storage. */
+  private async terminate(): Promise<void> {
+    await this.page.route(
+      '**/empty',
+      route => route.fulfill({ contentType: 'text/html', body: '' }),
+      { times: 1 },
+    );
+    await this.page.goto(`${this.previewUrl}/empty`);
+  }
+
+  private getStorageHandle(): Promise<JSHandle<AsyncStorage>> {
+    return this.page.evaluateHandle<AsyncStorage>(
+      "import('/stand-ins/storage.ts').then(module => module.previewStorage)",
+    );
+  }
+}
