@@ -1,6 +1,6 @@
 import { NativeModules } from 'react-native';
 
-import { DEFAULT_API_PORT } from './ports';
+import defaultPorts from './default-ports.json';
 
 /**
  * Returns the dev API on the host that served this bundle: 10.0.2.2 from an Android emulator,
@@ -8,5 +8,5 @@ import { DEFAULT_API_PORT } from './ports';
  */
 export function getDevApiUrl(): string {
   const { scriptURL } = NativeModules.SourceCode.getConstants();
-  return `http://${new URL(scriptURL).hostname}:${DEFAULT_API_PORT}`;
+  return `http://${new URL(scriptURL).hostname}:${defaultPorts.api}`;
 }

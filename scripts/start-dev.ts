@@ -1,10 +1,10 @@
 import concurrently from 'concurrently';
-import { DEFAULT_API_PORT, DEFAULT_METRO_PORT } from '../dev/ports';
+import defaultPorts from '../dev/default-ports.json';
 
 // HANGOK_DEV_HOST=0.0.0.0 exposes the API and Metro to a phone on the local network.
 const host = process.env.HANGOK_DEV_HOST ?? '127.0.0.1';
-const apiPort = process.env.HANGOK_DEV_API_PORT ?? DEFAULT_API_PORT;
-const metroPort = process.env.RCT_METRO_PORT ?? DEFAULT_METRO_PORT;
+const apiPort = process.env.HANGOK_DEV_API_PORT ?? defaultPorts.api;
+const metroPort = process.env.RCT_METRO_PORT ?? defaultPorts.metro;
 
 const { result } = concurrently(
   [

@@ -1,14 +1,14 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
-import { DEFAULT_API_PORT, DEFAULT_PREVIEW_PORT } from '../ports.ts';
+import defaultPorts from '../default-ports.json' with { type: 'json' };
 import { createWorkletsPlugin } from './worklets-plugin.mts';
 
 // Libraries publish their browser implementations as `.web.*` files.
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 const GLOBALS = { global: 'globalThis', __DEV__: 'true' };
 
-const port = Number(process.env.HANGOK_PREVIEW_PORT ?? DEFAULT_PREVIEW_PORT);
-const apiUrl = process.env.HANGOK_PREVIEW_API_URL ?? `http://127.0.0.1:${DEFAULT_API_PORT}`;
+const port = Number(process.env.HANGOK_PREVIEW_PORT ?? defaultPorts.preview);
+const apiUrl = process.env.HANGOK_PREVIEW_API_URL ?? `http://127.0.0.1:${defaultPorts.api}`;
 
 export default defineConfig({
   plugins: [react(), createWorkletsPlugin()],
@@ -30,7 +30,7 @@ export default defineConfig({
     host: '127.0.0.1',
     port,
     strictPort: true,
-    // The API sends no CORS headers, because its only production client is the phone app.
+    // The proxy gives the API the origin of the preview, so the API needs no CORS headers.
     proxy: {
       '/api/': {
         target: apiUrl,
