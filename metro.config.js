@@ -1,11 +1,6 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
-
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Keeps the Python environment and the test output out of Metro's file watcher.
+  resolver: { blockList: [/[\\/]server[\\/]\.venv[\\/]/, /[\\/]test-results[\\/]/] },
+});
