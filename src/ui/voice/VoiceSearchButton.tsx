@@ -1,0 +1,62 @@
+import Mic from 'lucide-react-native/icons/mic';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { logError } from '../../logging/logger';
+import { useServices } from '../../services/ServicesContext';
+import { useVoiceSearch } from '../../voice/use-voice-search';
+import { IconButton } from '../components/IconButton';
+import { showToast } from '../components/show-toast';
+import { colors } from '../theme/colors';
+import { CONTROL_HEIGHT, radii } from '../theme/metrics';
+import { ListeningSheet } from './ListeningSheet';
+
+interface VoiceSearchButtonProps {
+  onTranscript: (transcript: string) => void;
+}
+
+export function VoiceSearchButton({ onTranscript }: VoiceSearchButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { microphonePermission } = useServices();
+  const { phase, startSearch, retrySearch, finishSearch, cancelSearch } = useVoiceSearch();
+
+  function showPermissionToast(): void {
+    showToast({
+      icon: MicOff,
+      message: t('voice.permissionDenied'),
+      action: {
+        label: t('voice.openSettings'),
+        onPress: () => microphonePermission.openSystemSettings().catch(logError),
+      },
+    });
+  }
+
+  return (
+    <>
+      <IconButton
+        icon={Mic}
+        label={t('voice.start')}
+        color="onPrimary"
+        onPress={() => startSearch({ onTranscript, onPermissionDenied: showPermissionToast })}
+        style={styles.button}
+      />
+      <ListeningSheet
+        phase={phase}
+        onFinish={finishSearch}
+        onRetry={retrySearch}
+        onClose={cancelSearch}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: CONTROL_HEIGHT,
+    height: CONTROL_HEIGHT,
+    borderRadius: radii.capsule,
+    backgroundColor: colors.primary,
+  },
+});

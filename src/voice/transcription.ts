@@ -1,0 +1,74 @@
+import type { SpeechErrorCode, SpeechRecognizer } from '../services/speech-recognizer';
+
+const SPEECH_LOCALE = 'ko-KR';
+const FIRST_TRANSCRIPT_TIMEOUT_MS = 8_000;
+const SILENCE_TIMEOUT_MS = 2_000;
+/** Music in a karaoke room can keep changing the transcript, so that silence never occurs. */
+const MAX_DURATION_MS = 15_000;
+
+interface TranscriptionListener {
+  /** Called with an empty `transcript` when recording starts, then on each change. */
+  onProgress: (transcript: string) => void;
+  onSuccess: (transcript: string) => void;
+  onFailure: (code: SpeechErrorCode) => void;
+}
+
+export interface Transcription {
+  /** Ends with the transcript recognized so far. */
+  finish: () => void;
+  /** Ends without a result. */
+  cancel: () => void;
+}
+
+/** Transcribes one utterance. The microphone is released before `onSuccess` or `onFailure`. */
+export function startTranscription(
+  speechRecognizer: SpeechRecognizer,
+  listener: TranscriptionListener,
+): Transcription {
+  let transcript = '';
+  let silenceTimer = setTimeout(finish, FIRST_TRANSCRIPT_TIMEOUT_MS);
+  const durationTimer = setTimeout(finish, MAX_DURATION_MS);
+
+  const session = speechRecognizer.start(SPEECH_LOCALE, {
+    onStart: () => listener.onProgress(transcript),
+    onPartialTranscript: updateTranscript,
+    onFinalTranscript(finalTranscript) {
+      updateTranscript(finalTranscript);
+      finish();
+    },
+    onError: reportResult,
+  });
+
+  function updateTranscript(rawTranscript: string): void {
+    // During silence Android repeats its last result, and iOS can end with an empty one.
+    const nextTranscript = rawTranscript.trim();
+    if (nextTranscript === '' || nextTranscript === transcript) {
+      return;
+    }
+    transcript = nextTranscript;
+    clearTimeout(silenceTimer);
+    silenceTimer = setTimeout(finish, SILENCE_TIMEOUT_MS);
+    listener.onProgress(transcript);
+  }
+
+  function reportResult(errorCodeIfEmpty: SpeechErrorCode): void {
+    cancel();
+    if (transcript === '') {
+      listener.onFailure(errorCodeIfEmpty);
+    } else {
+      listener.onSuccess(transcript);
+    }
+  }
+
+  function finish(): void {
+    reportResult('no_speech');
+  }
+
+  function cancel(): void {
+    clearTimeout(silenceTimer);
+    clearTimeout(durationTimer);
+    session.close();
+  }
+
+  return { finish, cancel };
+}

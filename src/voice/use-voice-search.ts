@@ -1,0 +1,25 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../services/ServicesContext';
+import { useIsForeground } from '../services/use-is-foreground';
+import { createVoiceSearchStore, type VoiceSearchState } from './voice-search-store';
+
+/** Releases the microphone when the app enters the background or the component unmounts. */
+export function useVoiceSearch(): VoiceSearchState {
+  const services = useServices();
+  const isForeground = useIsForeground();
+  const [store] = useState(() => createVoiceSearchStore(services));
+  const voiceSearch = useStore(store);
+  const { cancelSearch, handleAppBackground } = voiceSearch;
+
+  useEffect(() => {
+    if (!isForeground) {
+      handleAppBackground();
+    }
+  }, [isForeground, handleAppBackground]);
+
+  useEffect(() => cancelSearch, [cancelSearch]);
+
+  return voiceSearch;
+}
