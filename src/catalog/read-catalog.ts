@@ -1,4 +1,4 @@
-import { openShard } from '../search/shard';
+import { openShard } from '../search/shard-format';
 import type { KeyValueStorage } from '../services/key-value-storage';
 import { parseDocument, type DocumentFormat } from '../storage/stored-document';
 import type { Catalog } from './catalog';

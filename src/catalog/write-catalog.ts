@@ -1,5 +1,5 @@
 import { logError } from '../logging/logger';
-import { serializeShard } from '../search/shard';
+import { serializeShard } from '../search/shard-format';
 import type { KeyValueStorage } from '../services/key-value-storage';
 import { serializeDocument, writeDocument } from '../storage/stored-document';
 import type { Catalog } from './catalog';
