@@ -10,7 +10,11 @@ const TRANSPARENT_TEXT_STYLE = `
   text, tspan { fill: transparent !important; }
 `;
 
-function auditControl({ label, role, bounds }: ScreenMeasurements['controls'][number]): string[] {
+function auditControl({
+  label,
+  hasRole,
+  bounds,
+}: ScreenMeasurements['controls'][number]): string[] {
   const width = Math.round(bounds.width);
   const height = Math.round(bounds.height);
   const description = `Control "${label}" at x=${Math.round(bounds.x)} y=${Math.round(bounds.y)}`;
@@ -18,7 +22,7 @@ function auditControl({ label, role, bounds }: ScreenMeasurements['controls'][nu
   if (label === '') {
     violations.push(`${description} has no label`);
   }
-  if (role === null) {
+  if (!hasRole) {
     violations.push(`${description} has no role`);
   }
   if (Math.min(width, height) < MIN_TARGET_SIZE) {

@@ -6,7 +6,7 @@ export interface Bounds {
 }
 
 export interface ScreenMeasurements {
-  controls: { label: string; role: string | null; bounds: Bounds }[];
+  controls: { label: string; hasRole: boolean; bounds: Bounds }[];
   machineNumbers: { text: string; isClipped: boolean }[];
   texts: { text: string; bounds: Bounds }[];
 }
@@ -79,7 +79,7 @@ export function measureScreen(): ScreenMeasurements {
       .filter(isAccessible)
       .map(element => ({
         label: element.ariaLabel ?? element.textContent.trim(),
-        role: element.role ?? (element.matches('input, textarea') ? 'textbox' : null),
+        hasRole: element.matches('[role], input, textarea, button'),
         bounds: element.getBoundingClientRect().toJSON(),
       })),
     machineNumbers: findElements('[data-testid="machine-number"]')
