@@ -11,7 +11,12 @@ export async function fetchWithTimeout(
 ): Promise<Response> {
   // React Native's AbortSignal has no `timeout` method.
   const abortController = new AbortController();
-  const timer = setTimeout(() => abortController.abort(), timeoutMs);
+  const abortRequest = (): void => abortController.abort();
+  const timer = setTimeout(abortRequest, timeoutMs);
+  request.signal.addEventListener('abort', abortRequest);
+  if (request.signal.aborted) {
+    abortRequest();
+  }
   try {
     const response = await fetchResponse(new Request(request, { signal: abortController.signal }));
     const body = await response.text();
@@ -20,10 +25,11 @@ export async function fetchWithTimeout(
     headers.delete('Content-Length');
     return new Response(body || null, { status: response.status, headers });
   } catch (error) {
-    throw abortController.signal.aborted
+    throw abortController.signal.aborted && !request.signal.aborted
       ? new ApiError('timeout', `${describeRequest(request)} exceeded timeoutMs=${timeoutMs}`)
       : new ApiError('network', `${describeRequest(request)} failed: ${String(error)}`);
   } finally {
     clearTimeout(timer);
+    request.signal.removeEventListener('abort', abortRequest);
   }
 }
