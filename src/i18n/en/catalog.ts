@@ -19,8 +19,8 @@ export const catalog = {
   emptyChart: {
     title: 'No songs in this chart yet',
     message: 'Every song is still there in Search.',
-    action: 'Search songs',
   },
+  searchSongs: 'Search songs',
   song: {
     released: 'Released {{date}}',
     machineNumber: 'Machine number · {{brand}}',

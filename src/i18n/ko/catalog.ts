@@ -22,8 +22,8 @@ export const catalog: Translation<typeof english> = {
   emptyChart: {
     title: '아직 이 차트에는 곡이 없어요',
     message: '검색에서는 모든 곡을 찾을 수 있어요.',
-    action: '노래 검색',
   },
+  searchSongs: '노래 검색',
   song: {
     released: '{{date}} 발매',
     machineNumber: '곡 번호 · {{brand}}',

@@ -1,0 +1,78 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { I18nextProvider, useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { createQueryClient } from './api/create-query-client';
+import { CatalogProvider } from './catalog/CatalogProvider';
+import { createI18n } from './i18n/create-i18n';
+import { logError } from './logging/logger';
+import type { Services } from './services/services';
+import { ServicesContext } from './services/ServicesContext';
+import { SettingsProvider } from './settings/SettingsProvider';
+import { SheetQueueProvider } from './ui/components/SheetQueueProvider';
+import { showToast } from './ui/components/show-toast';
+import { ToastHost } from './ui/components/ToastHost';
+import { AppNavigator } from './ui/navigation/AppNavigator';
+import { ErrorScreen } from './ui/navigation/ErrorScreen';
+import { colors } from './ui/theme/colors';
+
+export function App({ services }: { services: Services }): ReactNode {
+  return (
+    <AppProviders services={services}>
+      <AppNavigator />
+    </AppProviders>
+  );
+}
+
+interface AppProvidersProps {
+  services: Services;
+  children: ReactNode;
+}
+
+export function AppProviders({ services, children }: AppProvidersProps): ReactNode {
+  const [queryClient] = useState(createQueryClient);
+  const [i18n] = useState(() => createI18n(services.deviceLocale));
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <ServicesContext value={services}>
+          <I18nextProvider i18n={i18n}>
+            <QueryClientProvider client={queryClient}>
+              <DomainProviders>
+                <SheetQueueProvider>
+                  <ErrorBoundary FallbackComponent={ErrorScreen} onError={logError}>
+                    {children}
+                  </ErrorBoundary>
+                  <ToastHost />
+                </SheetQueueProvider>
+              </DomainProviders>
+            </QueryClientProvider>
+          </I18nextProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function DomainProviders({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+
+  function showSaveError(): void {
+    showToast({ message: t('common.saveFailed'), icon: TriangleAlert });
+  }
+
+  return (
+    <SettingsProvider onSaveError={showSaveError}>
+      <CatalogProvider>{children}</CatalogProvider>
+    </SettingsProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.background },
+});

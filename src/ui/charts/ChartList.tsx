@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import ListMusic from 'lucide-react-native/icons/list-music';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
+
+import type { ChartTag, Song } from '../../catalog/song';
+import { EmptyState } from '../components/EmptyState';
+import { SongList } from '../song/SongList';
+import { colors } from '../theme/colors';
+import { ChartRow } from './ChartRow';
+import { useManualRefresh } from './use-manual-refresh';
+
+interface ChartListProps {
+  chartTag: ChartTag;
+  songs: readonly Song[];
+}
+
+export function ChartList({ chartTag, songs }: ChartListProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isRefreshing, startRefresh } = useManualRefresh();
+  const refreshControl = (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={startRefresh}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.surfaceElevated}
+    />
+  );
+
+  const [firstSong] = songs;
+  if (!firstSong) {
+    return (
+      <EmptyState
+        icon={ListMusic}
+        title={t('catalog.emptyChart.title')}
+        message={t('catalog.emptyChart.message')}
+        action={{
+          label: t('catalog.searchSongs'),
+          onPress: () => navigation.navigate('Main', { screen: 'Search' }),
+        }}
+        refreshControl={refreshControl}
+      />
+    );
+  }
+
+  return (
+    <SongList
+      contentKey={`${firstSong.brand}/${chartTag}`}
+      data={songs}
+      keyExtractor={song => song.id}
+      renderItem={({ item, index }) => (
+        <ChartRow song={item} rank={chartTag === 'new' ? undefined : index + 1} />
+      )}
+      refreshControl={refreshControl}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { ArtistScreen } from '../song/ArtistScreen';
+import { SongDetailScreen } from '../song/SongDetailScreen';
+import { colors } from '../theme/colors';
+import { MainTabs } from './MainTabs';
+import type { RootStackParamList } from './routes';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const NAVIGATION_THEME: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.background, primary: colors.primary },
+};
+
+export function AppNavigator(): ReactNode {
+  return (
+    <NavigationContainer theme={NAVIGATION_THEME}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, orientation: 'portrait_up', statusBarStyle: 'light' }}
+      >
+        <Stack.Screen name="Main" component={MainTabs} />
+        <Stack.Screen name="SongDetail" component={SongDetailScreen} />
+        <Stack.Screen name="Artist" component={ArtistScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

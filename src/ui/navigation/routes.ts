@@ -1,0 +1,28 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type MainTabParamList = {
+  Charts: undefined;
+  Search: undefined;
+  Favorites: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Main: NavigatorScreenParams<MainTabParamList> | undefined;
+  /** `favoriteId` selects that favorite's snapshot if the catalog no longer has its song. */
+  SongDetail: { songId: string; favoriteId?: string };
+  /** Lists all songs by the artist of `songId`. */
+  Artist: { songId: string };
+};
+
+export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  RouteName
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

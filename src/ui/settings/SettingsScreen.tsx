@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CapsuleHeader } from '../components/CapsuleHeader';
+import { Screen } from '../components/Screen';
+import { ScreenScrollView } from '../components/ScreenScrollView';
+import { StorageSection } from './StorageSection';
+import { TextSizeSection } from './TextSizeSection';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <CapsuleHeader title={t('common.tabs.Settings')} />
+      <ScreenScrollView>
+        <TextSizeSection />
+        <StorageSection />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

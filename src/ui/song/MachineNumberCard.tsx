@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { SongSummary } from '../../catalog/song';
+import { AppText } from '../components/AppText';
+import { Card } from '../components/Card';
+import { MachineNumber } from '../components/MachineNumber';
+import { useBrandName } from '../components/use-brand-name';
+import { spacing } from '../theme/metrics';
+
+interface MachineNumberCardProps {
+  song: SongSummary;
+  /** Content under the numbers. */
+  children?: ReactNode;
+}
+
+export function MachineNumberCard({ song, children }: MachineNumberCardProps): ReactNode {
+  const { t } = useTranslation();
+  const getBrandName = useBrandName();
+  return (
+    <Card style={styles.card}>
+      <View>
+        <AppText variant="label" color="textSecondary">
+          {t('catalog.song.machineNumber', { brand: getBrandName(song.brand) })}
+        </AppText>
+        <View style={styles.numbers}>
+          <MachineNumber number={song.number} isLarge />
+          {song.equivalentSongs.map(({ songId, brand, number }) => (
+            <View key={songId} accessible style={styles.equivalentNumber}>
+              <AppText variant="label" color="textSecondary">
+                {getBrandName(brand)}
+              </AppText>
+              <MachineNumber number={number} color="textPrimary" />
+            </View>
+          ))}
+        </View>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, marginBottom: spacing.md },
+  numbers: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: spacing.lg,
+  },
+  equivalentNumber: { alignItems: 'flex-end', marginLeft: 'auto', paddingBottom: 6 },
+});

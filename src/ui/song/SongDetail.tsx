@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+
+import type { Song, SongSummary } from '../../catalog/song';
+import { CapsuleHeader } from '../components/CapsuleHeader';
+import { ScreenScrollView } from '../components/ScreenScrollView';
+import { LyricsSection } from './LyricsSection';
+import { MachineNumberCard } from './MachineNumberCard';
+import { SongHeading } from './SongHeading';
+
+// The scroll offset at which the first line of the large title is under the header.
+const HEADER_TITLE_OFFSET = 52;
+
+interface SongDetailProps {
+  song: SongSummary & Partial<Song>;
+  /** `snapshot` and `removed` are favorites that the cached catalog does not contain. */
+  source: 'catalog' | 'snapshot' | 'removed';
+}
+
+export function SongDetail({ song, source }: SongDetailProps): ReactNode {
+  const navigation = useNavigation();
+  const [showsHeaderTitle, setShowsHeaderTitle] = useState(false);
+  const canOpenArtist = source === 'catalog' && song.artist !== '';
+
+  function openArtist(): void {
+    navigation.navigate('Artist', { songId: song.id });
+  }
+
+  return (
+    <>
+      <CapsuleHeader title={showsHeaderTitle ? song.title : undefined} onBack={navigation.goBack} />
+      <ScreenScrollView
+        testID="song-detail"
+        scrollEventThrottle={32}
+        onScroll={event =>
+          setShowsHeaderTitle(event.nativeEvent.contentOffset.y > HEADER_TITLE_OFFSET)
+        }
+      >
+        <SongHeading song={song} onOpenArtist={canOpenArtist ? openArtist : undefined} />
+        <MachineNumberCard song={song} />
+        <LyricsSection songId={song.id} />
+      </ScreenScrollView>
+    </>
+  );
+}

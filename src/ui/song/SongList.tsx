@@ -1,0 +1,40 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
+
+import { FadingEdges } from '../components/FadingEdges';
+import { useScrollContentStyle } from '../components/use-scroll-content-style';
+
+const DISABLED = { disabled: true };
+
+interface SongListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'data' | 'renderItem' | 'keyExtractor' | 'refreshControl'
+> {
+  /** The list scrolls to its top when this changes, and keeps its offset for other new `data`. */
+  contentKey: string;
+}
+
+export function SongList<Item>({ contentKey, ...listProps }: SongListProps<Item>): ReactNode {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const contentStyle = useScrollContentStyle();
+  useScrollToTop(listRef);
+  useLayoutEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [contentKey]);
+
+  return (
+    <FadingEdges>
+      <FlashList
+        ref={listRef}
+        testID="song-list"
+        indicatorStyle="white"
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={DISABLED}
+        contentContainerStyle={contentStyle}
+        {...listProps}
+      />
+    </FadingEdges>
+  );
+}
