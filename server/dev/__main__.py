@@ -11,6 +11,7 @@ from starlette.middleware.cors import CORSMiddleware
 from dev.ports import LOOPBACK_HOST
 from dev.settings import create_dev_settings
 from dev.smtp_inbox import create_inbox_router, run_smtp_inbox
+from dev.video_platform.app import VIDEO_PLATFORM_PATH, video_platform
 from hangok.app import create_app
 from hangok.cli import MAX_WEBSOCKET_MESSAGE_BYTES
 from hangok.database import create_database_engine
@@ -39,11 +40,12 @@ def serve_dev_api(
     data_directory.mkdir(parents=True, exist_ok=True)
     with ExitStack() as exit_stack:
         inbox = exit_stack.enter_context(run_smtp_inbox())
-        settings = create_dev_settings(data_directory, smtp_port=inbox.port)
+        settings = create_dev_settings(data_directory, api_port=port, smtp_port=inbox.port)
         prepare_database(settings)
 
         app = create_app(settings, create_production_services(settings))
         app.include_router(create_inbox_router(inbox))
+        app.mount(VIDEO_PLATFORM_PATH, video_platform)
         app_with_cors = CORSMiddleware(
             app,
             allow_origin_regex=PREVIEW_ORIGIN_PATTERN,

@@ -4,13 +4,14 @@ from pathlib import Path
 from pydantic import SecretStr
 
 from dev.ports import LOOPBACK_HOST
+from dev.video_platform.app import write_provider_file
 from hangok.settings import Settings
 
 # Parallel end-to-end tests all connect from the loopback address.
 LIMIT_PER_CLIENT = 1_000_000
 
 
-def create_dev_settings(data_directory: Path, *, smtp_port: int) -> Settings:
+def create_dev_settings(data_directory: Path, *, api_port: int, smtp_port: int) -> Settings:
     """Return settings whose database and mail server ignore the environment."""
     return Settings(
         database_url=f"sqlite:///{data_directory / 'hangok-dev.sqlite3'}",
@@ -22,6 +23,8 @@ def create_dev_settings(data_directory: Path, *, smtp_port: int) -> Settings:
         smtp_sender="Hangok <no-reply@example.com>",
         smtp_username=None,
         smtp_password=None,
+        video_provider_file=write_provider_file(data_directory, api_port),
+        video_search_hourly_limit_per_client=LIMIT_PER_CLIENT,
     )
 
 

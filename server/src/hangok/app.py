@@ -14,6 +14,7 @@ from hangok.health.routes import router as health_router
 from hangok.scheduler import create_scheduler
 from hangok.services import Services, create_production_services
 from hangok.settings import Settings
+from hangok.videos.routes import router as videos_router
 
 # Worker threads that remain when every pooled connection is blocked in a thread of its own.
 SPARE_THREAD_COUNT = 40
@@ -53,6 +54,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={})
 
     app.include_router(health_router)
+    app.include_router(videos_router)
     return app
 
 

@@ -3,9 +3,11 @@ from typing import Annotated
 import typer
 import uvicorn
 
-from hangok.cli_support import load_settings, open_engine, open_migrated_engine
+from hangok.cli_support import exit_with_error, load_settings, open_engine, open_migrated_engine
 from hangok.migrations.runner import apply_migrations
 from hangok.settings import Settings
+from hangok.videos.provider import create_video_provider
+from hangok.videos.provider_config import ProviderConfigError
 
 # Clients only listen on the WebSocket.
 MAX_WEBSOCKET_MESSAGE_BYTES = 1024
@@ -45,6 +47,11 @@ def serve_api(
         typer.echo(f"Database: {engine.url}")
     if settings.smtp_host is None:
         typer.echo("HANGOK_SMTP_HOST is not set, so sign-in answers 503.", err=True)
+    try:
+        if create_video_provider(settings.video_provider_file) is None:
+            typer.echo("HANGOK_VIDEO_PROVIDER_FILE is not set, so videos answer 503.", err=True)
+    except ProviderConfigError as error:
+        exit_with_error(str(error))
     uvicorn.run(
         "hangok.app:create_production_app",
         factory=True,

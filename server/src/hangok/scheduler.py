@@ -8,12 +8,14 @@ from sqlalchemy.orm import Session, sessionmaker
 
 from hangok.clock import Clock
 from hangok.rate_limits.service import delete_expired_counters
+from hangok.videos.cache import delete_expired_searches
 
 CleanupJob = Callable[[Session, datetime], None]
 
 CLEANUP_INTERVAL_MINUTES = 5
 CLEANUP_JOBS: list[CleanupJob] = [
     delete_expired_counters,
+    delete_expired_searches,
 ]
 
 

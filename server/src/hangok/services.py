@@ -5,16 +5,19 @@ from dataclasses import dataclass
 from hangok.clock import Clock, SystemClock
 from hangok.mail import MailSender, SmtpMailSender
 from hangok.settings import Settings
+from hangok.videos.provider import VideoProvider, create_video_provider
 
 
 @dataclass(frozen=True)
 class Services:
     clock: Clock
     mail_sender: MailSender
+    video_provider: VideoProvider | None
 
 
 def create_production_services(settings: Settings) -> Services:
     return Services(
         clock=SystemClock(),
         mail_sender=SmtpMailSender(settings),
+        video_provider=create_video_provider(settings.video_provider_file),
     )

@@ -1,5 +1,6 @@
 """Configuration, read from `HANGOK_*` environment variables."""
 
+from pathlib import Path
 from typing import Annotated, Literal, Self
 
 from pydantic import Field, SecretStr, field_validator, model_validator
@@ -49,6 +50,9 @@ class Settings(DatabaseSettings):
     smtp_sender: str | None = None
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
+
+    video_provider_file: Path | None = None
+    video_search_hourly_limit_per_client: Annotated[int, Field(ge=1)] = 60
 
     @model_validator(mode="after")
     def require_complete_smtp_settings(self) -> Self:
