@@ -1,0 +1,79 @@
+"""Pydantic types that accept a cell in the forms in which spreadsheets save it."""
+
+import re
+import unicodedata
+from datetime import date, datetime
+from typing import Annotated
+
+from pydantic import BeforeValidator, Field
+
+from hangok.catalog.schemas import MAX_ALIAS_COUNT, Alias, Brand
+
+ALIAS_SEPARATOR = "|"
+
+# 48879, 048879, 48879.0 or 48,879.
+INTEGER_PATTERN = re.compile(r"(\d{1,9}|\d{1,3}(?:,\d{3}){1,2})(?:\.00?)?")
+# 2017-03-24, 2017.3.24, 2017. 3. 24. or 2017년 3월 24일, optionally followed by a time.
+SEPARATED_DATE_PATTERN = re.compile(
+    r"(\d{4}) ?[-./년] ?(\d\d?) ?[-./월] ?(\d\d?) ?[.일]?(?:[ T](?:오[전후] )?\d\d?:\d\d.*)?"
+)
+COMPACT_DATE_PATTERN = re.compile(r"(\d{4})(\d\d)(\d\d)(?:\.0)?")
+YEAR_RANGE = range(1800, 2100)
+ZERO_WIDTH_PATTERN = re.compile("[\u200b\u2060\ufeff]")
+# Control characters other than whitespace, and the replacement character of a failed decoding.
+CORRUPT_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0e-\x1f\x7f\ufffd]")
+
+
+def parse_text(cell: object) -> str:
+    """Return `cell` as one line of NFC text with single spaces."""
+    if not isinstance(cell, str):
+        raise ValueError("the spreadsheet stored a date or time; format the column as text")
+    if match := CORRUPT_CHARACTER_PATTERN.search(cell):
+        raise ValueError(f"the text contains the invalid character U+{ord(match[0]):04X}")
+    return " ".join(unicodedata.normalize("NFC", ZERO_WIDTH_PATTERN.sub("", cell)).split())
+
+
+def parse_optional_text(cell: object) -> str | None:
+    return parse_text(cell) or None
+
+
+def parse_multiline_text(cell: object) -> str:
+    return "\n".join(parse_text(line) for line in str(cell).splitlines()).strip()
+
+
+def parse_brand(cell: object) -> str:
+    return parse_text(cell).upper()
+
+
+def parse_integer(cell: object) -> int:
+    match = INTEGER_PATTERN.fullmatch(parse_text(cell))
+    if match is None:
+        raise ValueError("expected an integer of at most 9 digits")
+    return int(match[1].replace(",", ""))
+
+
+def parse_date(cell: object) -> date | None:
+    """Parse a date that starts with its year; 03/04/2017 is ambiguous and therefore invalid."""
+    if isinstance(cell, date):
+        return cell.date() if isinstance(cell, datetime) else cell
+    text = parse_text(str(cell))
+    if not text:
+        return None
+    match = SEPARATED_DATE_PATTERN.fullmatch(text) or COMPACT_DATE_PATTERN.fullmatch(text)
+    if match is None or int(match[1]) not in YEAR_RANGE:
+        raise ValueError("expected a date as year, month and day, such as 2017-03-24")
+    return date(*map(int, match.groups()))
+
+
+def parse_aliases(cell: object) -> tuple[str, ...]:
+    aliases = (alias.strip() for alias in parse_text(cell).split(ALIAS_SEPARATOR))
+    return tuple(dict.fromkeys(alias for alias in aliases if alias))
+
+
+TextCell = Annotated[str, BeforeValidator(parse_text)]
+BrandCell = Annotated[Brand, BeforeValidator(parse_brand)]
+PositiveIntegerCell = Annotated[int, Field(gt=0), BeforeValidator(parse_integer)]
+DateCell = Annotated[date | None, BeforeValidator(parse_date)]
+AliasesCell = Annotated[
+    tuple[Alias, ...], Field(max_length=MAX_ALIAS_COUNT), BeforeValidator(parse_aliases)
+]

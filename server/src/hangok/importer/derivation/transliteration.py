@@ -1,0 +1,88 @@
+"""Tells 엑소(EXO), one name in two scripts, from 백현(EXO), a member and a group.
+
+Vowels are spelled too freely to compare, so both names are reduced to classes of consonants:
+k (ㄱ ㅋ), t (ㄷ ㅌ), p (ㅂ ㅍ), s (ㅅ ㅈ ㅊ), l (ㄹ), m (ㅁ), n (ㄴ, final ㅇ) and h (ㅎ).
+"""
+
+import re
+import unicodedata
+
+HANGUL_PATTERN = re.compile("[가-힣]")
+
+# One class per jamo in Unicode order, where "-" is silent: initials from U+1100, finals from U+11A8.
+CLASSES_BY_JAMO = {
+    chr(code_point): consonant_class
+    for classes, first_code_point in [
+        ("kknttlmppss-sssktph", 0x1100),
+        ("kkknnntlkmlllplmpptsnssktp-", 0x11A8),
+    ]
+    for code_point, consonant_class in enumerate(classes, start=first_code_point)
+    if consonant_class != "-"
+}
+
+# The consonants that a character can stand for, in a word or spelled out. Others are silent.
+READINGS_BY_CHARACTER = {
+    "b": ["p"],
+    "c": ["k", "s"],
+    "d": ["t", "s"],
+    "f": ["p", "h"],
+    "g": ["k", "s", ""],
+    "h": ["h", "s", ""],
+    "j": ["s"],
+    "k": ["k"],
+    "l": ["l"],
+    "m": ["m"],
+    "n": ["n"],
+    "p": ["p"],
+    "q": ["k"],
+    "r": ["l", ""],
+    "s": ["s"],
+    "t": ["t", "s"],
+    "v": ["p"],
+    "w": ["tpl", ""],
+    "x": ["ks", "s"],
+    "z": ["s", "st"],
+    "0": ["sl", "kn", "n", ""],
+    "1": ["n", "l", "tn", "sp"],
+    "2": ["t", ""],
+    "3": ["sl", "sm"],
+    "4": ["p", "s"],
+    "5": ["p", ""],
+    "6": ["sks", "k"],
+    "7": ["spn", "sl"],
+    "8": ["t", "pl"],
+    "9": ["n", "k"],
+}
+
+
+def contains_hangul(text: str) -> bool:
+    return HANGUL_PATTERN.search(text) is not None
+
+
+def are_transliterations(first_name: str, second_name: str) -> bool:
+    """Return whether one name is in Hangul and the other can be read with the same consonants."""
+    if contains_hangul(first_name) == contains_hangul(second_name):
+        return False
+    latin_name, hangul_name = sorted([first_name, second_name], key=contains_hangul)
+    consonants = _extract_consonants(hangul_name)
+    # The lengths of the prefixes of `consonants` that the characters so far can stand for.
+    offsets = {0}
+    for character in _decompose_text(latin_name):
+        offsets = {
+            start + len(reading)
+            for offset in offsets
+            for reading in READINGS_BY_CHARACTER.get(character, [""])
+            # A doubled consonant, as in "Jessi" or "Black", repeats the previous class.
+            for start in ({offset, offset - 1} if reading and offset else {offset})
+            if consonants.startswith(reading, start)
+        }
+    return len(consonants) in offsets
+
+
+def _extract_consonants(hangul_name: str) -> str:
+    consonants = "".join(CLASSES_BY_JAMO.get(jamo, "") for jamo in _decompose_text(hangul_name))
+    return re.sub(r"(.)\1+", r"\1", consonants)
+
+
+def _decompose_text(text: str) -> str:
+    return unicodedata.normalize("NFKD", text).lower()

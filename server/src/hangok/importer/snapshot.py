@@ -1,0 +1,74 @@
+"""The catalog in memory. An import edits a copy of it and then writes the differences."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass
+from datetime import date
+from typing import NamedTuple
+
+from sqlalchemy import Connection, select
+
+from hangok.catalog.models import CatalogState, ImportedArtistAlias, ImportedChart, StoredSong
+from hangok.catalog.schemas import Chart
+
+READ_BATCH_SIZE = 10_000
+
+
+class SongRecord(NamedTuple):
+    """The columns of `StoredSong` that determine whether a song has changed."""
+
+    id: str
+    brand: str
+    number: int
+    title: str = ""
+    artist: str = ""
+    release_date: date | None = None
+    artwork_url: str | None = None
+    title_aliases: tuple[str, ...] = ()
+    imported_artist_aliases: tuple[str, ...] = ()
+    added_date: date | None = None
+    artist_aliases: tuple[str, ...] = ()
+    equivalent_song_ids: tuple[str, ...] = ()
+    new_rank: int | None = None
+    popular_rank: int | None = None
+    classic_rank: int | None = None
+
+
+RanksBySongId = dict[str, int]
+ChartsByKey = Mapping[tuple[str, Chart], RanksBySongId]
+
+
+@dataclass(frozen=True)
+class CatalogSnapshot:
+    version: int
+    import_count: int
+    brands: tuple[str, ...]
+    songs: Mapping[str, SongRecord]
+    # Keyed by brand and chart.
+    imported_charts: ChartsByKey
+    # Pairs of artist and alias.
+    imported_aliases: frozenset[tuple[str, str]]
+
+
+def load_snapshot(connection: Connection) -> CatalogSnapshot:
+    # The state is read first: if an import commits during the other reads, `import_count` is stale.
+    state = connection.execute(select(CatalogState)).one()
+    charts = connection.execute(select(ImportedChart)).all()
+    aliases = connection.execute(select(ImportedArtistAlias)).all()
+    return CatalogSnapshot(
+        version=state.version,
+        import_count=state.import_count,
+        brands=tuple(state.brands),
+        songs=_load_songs(connection),
+        imported_charts={(row.brand, row.chart): row.ranks_by_song_id for row in charts},
+        imported_aliases=frozenset((row.artist, row.alias) for row in aliases),
+    )
+
+
+def _load_songs(connection: Connection) -> dict[str, SongRecord]:
+    columns = [StoredSong.__table__.columns[field] for field in SongRecord._fields]
+    query = select(*columns).where(~StoredSong.is_removed)
+    songs = (
+        SongRecord._make([tuple(value) if isinstance(value, list) else value for value in row])
+        for row in connection.execute(query.execution_options(yield_per=READ_BATCH_SIZE))
+    )
+    return {song.id: song for song in songs}

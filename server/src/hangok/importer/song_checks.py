@@ -1,0 +1,54 @@
+"""Refuses a valid song list that was probably imported by mistake."""
+
+from collections.abc import Collection
+
+from hangok.catalog.song_ids import build_song_id
+from hangok.importer.errors import ImportRefusedError
+from hangok.importer.snapshot import CatalogSnapshot, SongRecord
+from hangok.importer.text import normalize_text
+
+# A file may correct this many numbers, or this share of the existing numbers that it lists.
+MAX_REASSIGNED_COUNT = 2
+MAX_REASSIGNED_SHARE = 0.1
+
+
+def check_song_list(songs: Collection[SongRecord], brand: str, catalog: CatalogSnapshot) -> None:
+    if not songs:
+        raise ImportRefusedError("The file has a header but no songs.")
+    stored_pairs = [(catalog.songs[song.id], song) for song in songs if song.id in catalog.songs]
+    reassigned_pairs = [pair for pair in stored_pairs if _are_different_songs(*pair)]
+    if len(reassigned_pairs) > max(MAX_REASSIGNED_COUNT, MAX_REASSIGNED_SHARE * len(stored_pairs)):
+        stored_song, file_song = reassigned_pairs[0]
+        raise ImportRefusedError(
+            f"The file would give {len(reassigned_pairs):,} of {len(stored_pairs):,} existing "
+            f"{brand} numbers another title and artist. For example, {stored_song.number} would "
+            f"change from {_describe_song(stored_song)} to {_describe_song(file_song)}.\n"
+            f"{_describe_likely_cause(songs, brand, catalog)} "
+            "If the change is intended, pass --force."
+        )
+
+
+def _are_different_songs(first: SongRecord, second: SongRecord) -> bool:
+    text_pairs = [(first.title, second.title), (first.artist, second.artist)]
+    return all(normalize_text(left) != normalize_text(right) for left, right in text_pairs)
+
+
+def _describe_song(song: SongRecord) -> str:
+    return f"{song.title!r} by {song.artist!r}"
+
+
+def _describe_likely_cause(
+    songs: Collection[SongRecord], brand: str, catalog: CatalogSnapshot
+) -> str:
+    for other_brand in catalog.brands:
+        if other_brand != brand and _count_matches(songs, other_brand, catalog) > len(songs) / 2:
+            return f"The file matches the {other_brand} list: use --brand {other_brand}."
+    return "The file is probably another brand's list (check --brand), or its numbers are shifted."
+
+
+def _count_matches(songs: Collection[SongRecord], brand: str, catalog: CatalogSnapshot) -> int:
+    return sum(
+        not _are_different_songs(stored_song, song)
+        for song in songs
+        if (stored_song := catalog.songs.get(build_song_id(brand, song.number)))
+    )

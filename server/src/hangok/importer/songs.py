@@ -1,0 +1,101 @@
+"""Imports one brand's song list."""
+
+from collections.abc import Mapping
+from dataclasses import replace
+from datetime import date
+from pathlib import Path
+from typing import Annotated
+
+from pydantic import BaseModel, BeforeValidator, Field
+
+from hangok.catalog.schemas import MAX_BRAND_COUNT, Artist, ArtworkUrl, Title
+from hangok.catalog.song_ids import build_song_id
+from hangok.importer.cells import (
+    AliasesCell,
+    BrandCell,
+    DateCell,
+    PositiveIntegerCell,
+    parse_optional_text,
+    parse_text,
+)
+from hangok.importer.errors import ImportRefusedError, InvalidCellError
+from hangok.importer.pipeline import ImportContext, run_import
+from hangok.importer.snapshot import CatalogSnapshot, SongRecord
+from hangok.importer.song_checks import check_song_list
+from hangok.importer.summary import ChangeCounts, ImportSummary, count_changes
+from hangok.importer.table import read_table
+
+
+class SongRow(BaseModel):
+    number: PositiveIntegerCell
+    title: Annotated[Title, BeforeValidator(parse_text)] = ""
+    artist: Annotated[Artist, BeforeValidator(parse_text)] = ""
+    release_date: DateCell = None
+    title_aliases: AliasesCell = ()
+    artist_aliases: AliasesCell = Field(default=(), serialization_alias="imported_artist_aliases")
+    artwork_url: Annotated[ArtworkUrl | None, BeforeValidator(parse_optional_text)] = None
+    brand: BrandCell | None = None
+
+
+def import_songs(
+    context: ImportContext,
+    file_path: Path,
+    brand: str,
+    *,
+    remove_missing: bool = False,
+    force: bool = False,
+) -> ImportSummary:
+    """Add and update the songs of `brand`. `force` skips the checks for a mistaken file."""
+
+    def edit_catalog(catalog: CatalogSnapshot) -> tuple[CatalogSnapshot, ChangeCounts]:
+        added_date = context.current_time.date() if brand in catalog.brands else None
+        file_songs = _read_songs(file_path, brand, catalog.songs, added_date)
+        if not force:
+            check_song_list(file_songs.values(), brand, catalog)
+        retained_songs = {
+            song.id: song
+            for song in catalog.songs.values()
+            if not (remove_missing and song.brand == brand)
+        }
+        songs = retained_songs | file_songs
+        edited = replace(catalog, songs=songs, brands=_list_brands((*catalog.brands, brand), songs))
+        return edited, count_changes(catalog.songs, songs)
+
+    return run_import(context, edit_catalog)
+
+
+def _read_songs(
+    file_path: Path, brand: str, stored_songs: Mapping[str, SongRecord], added_date: date | None
+) -> dict[str, SongRecord]:
+    """Read the file's songs. A field whose column is absent keeps its stored value."""
+    songs: dict[str, SongRecord] = {}
+    row_numbers: dict[str, int] = {}
+    for row_number, row in read_table(file_path, SongRow):
+        if row.brand not in (None, brand):
+            raise InvalidCellError(row_number, "brand", row.brand, f"--brand is {brand}")
+        song_id = build_song_id(brand, row.number)
+        base_song = stored_songs.get(song_id)
+        if base_song is None:
+            _check_new_song(row_number, row)
+            base_song = SongRecord(song_id, brand, row.number, added_date=added_date)
+        song = base_song._replace(**row.model_dump(exclude_unset=True, by_alias=True))
+        if songs.setdefault(song_id, song) != song:
+            reason = f"row {row_numbers[song_id]} has this number with different values"
+            raise InvalidCellError(row_number, "number", row.number, reason)
+        row_numbers[song_id] = row_number
+    return songs
+
+
+def _check_new_song(row_number: int, row: SongRow) -> None:
+    for field in ("title", "artist"):
+        if field not in row.model_fields_set:
+            reason = f"the number is new, so the file needs the column {field!r}"
+            raise InvalidCellError(row_number, "number", row.number, reason)
+
+
+def _list_brands(candidates: tuple[str, ...], songs: Mapping[str, SongRecord]) -> tuple[str, ...]:
+    """Return the distinct `candidates` that have songs, in their order."""
+    brands = {song.brand for song in songs.values()}
+    if len(brands) > MAX_BRAND_COUNT:
+        raise ImportRefusedError(f"The catalog is limited to {MAX_BRAND_COUNT} brands.")
+    return tuple(sorted(brands, key=candidates.index))
