@@ -1,0 +1,92 @@
+import { findRowIndex } from './column';
+import { isMatchAt, type Pattern } from './pattern';
+import type { SearchIndex } from './search-index';
+import { NAME_SEPARATOR } from './search-keys';
+import type { KeyColumn, SearchField, Shard } from './shard';
+import { hashTrigrams, mayContainTrigrams } from './trigram-filter';
+
+/** The part of a name that a pattern must cover. */
+export type Anchor = 'whole' | 'prefix' | 'substring';
+
+/** What matched in each field of a song. */
+export type MatchTerms = Partial<Record<SearchField, Pattern>>;
+
+export interface Match {
+  shard: Shard;
+  rowIndex: number;
+  /** Identifies the song, and increases in scan order. */
+  position: number;
+  /** The offset in the key column that was scanned. */
+  offset: number;
+  terms: MatchTerms;
+}
+
+/** A literal text to find with `indexOf`, and a test for each of its occurrences. */
+export interface Scan {
+  field: SearchField;
+  source: 'text' | 'initials';
+  needle: string;
+  terms: MatchTerms;
+  verify?: (column: KeyColumn, offset: number) => boolean;
+}
+
+/** Plans the scan for `pattern`, choosing the needle that is likely to occur least. */
+export function planScan(field: SearchField, pattern: Pattern, anchor: Anchor): Scan {
+  const { text, initials, literalPrefix } = pattern;
+  const start = anchor === 'substring' ? '' : NAME_SEPARATOR;
+  const end = anchor === 'whole' ? NAME_SEPARATOR : '';
+  const terms: MatchTerms = {};
+  terms[field] = pattern;
+  if (literalPrefix === text) {
+    return { field, source: 'text', needle: start + text + end, terms };
+  }
+  if (initials === text) {
+    return { field, source: 'initials', needle: start + text + end, terms };
+  }
+
+  function verify(column: KeyColumn, offset: number): boolean {
+    return isMatchAt(pattern, column.text, column.initials, offset);
+  }
+  // One syllable occurs about as rarely as two initials.
+  return anchor !== 'whole' && literalPrefix.length * 2 >= text.length
+    ? { field, source: 'text', needle: start + literalPrefix, terms, verify }
+    : { field, source: 'initials', needle: start + initials + end, terms, verify };
+}
+
+/** Returns the part of `index` whose trigram filters admit the needle of `scan`. */
+export function narrowIndex(index: SearchIndex, { field, source, needle }: Scan): SearchIndex {
+  const hashes = hashTrigrams(needle);
+  const filterName = source === 'text' ? 'textFilter' : 'initialsFilter';
+  return index.filter(({ shard }) => mayContainTrigrams(shard.keys[field][filterName], hashes));
+}
+
+/** Returns the occurrences of `scan` in scan order, until they cover `maxSongCount` songs. */
+export function runScan(index: SearchIndex, scan: Scan, maxSongCount = Infinity): Match[] {
+  const { field, source, needle, terms, verify } = scan;
+  const separatorLength = needle.startsWith(NAME_SEPARATOR) ? 1 : 0;
+  const matches: Match[] = [];
+  let songCount = 0;
+  let previousPosition = -1;
+
+  for (const { shard, basePosition, skippedRowCount } of narrowIndex(index, scan)) {
+    const column = shard.keys[field];
+    const text = column[source];
+    for (let hit = text.indexOf(needle); hit !== -1; hit = text.indexOf(needle, hit + 1)) {
+      const offset = hit + separatorLength;
+      if (verify && !verify(column, offset)) {
+        continue;
+      }
+      const rowIndex = findRowIndex(column, offset);
+      if (rowIndex < skippedRowCount) {
+        continue;
+      }
+      const position = basePosition + rowIndex;
+      if (position !== previousPosition && ++songCount > maxSongCount) {
+        return matches;
+      }
+      previousPosition = position;
+      matches.push({ shard, rowIndex, position, offset, terms });
+    }
+  }
+  return matches;
+}
