@@ -1,0 +1,105 @@
+"""Imports the operator's ad campaigns."""
+
+from datetime import date
+from pathlib import Path
+from typing import Annotated, Any
+
+from pydantic import (
+    BaseModel,
+    BeforeValidator,
+    Field,
+    HttpUrl,
+    ValidationError,
+    ValidationInfo,
+    field_validator,
+)
+from sqlalchemy import delete, insert, select
+
+from hangok.ads.models import StoredCampaign
+from hangok.ads.schemas import Language, Placement
+from hangok.importer.cells import DateCell, parse_optional_text, parse_text
+from hangok.importer.errors import ImportRefusedError, InvalidCellError
+from hangok.importer.pipeline import ImportContext
+from hangok.importer.summary import ChangeCounts, count_changes
+from hangok.importer.table import read_table
+
+# GET /ads is not paged.
+MAX_CAMPAIGN_COUNT = 200
+
+
+def parse_https_url(cell: object) -> str:
+    """Return the URL in ASCII, with Hangul in its path or query percent-encoded."""
+    message = "expected a URL that starts with https://"
+    try:
+        url = HttpUrl(parse_text(cell))
+    except ValidationError as error:
+        raise ValueError(message) from error
+    if url.scheme != "https":
+        raise ValueError(message)
+    return str(url)
+
+
+def parse_optional_https_url(cell: object) -> str | None:
+    return parse_https_url(cell) if parse_text(cell) else None
+
+
+def parse_optional_keyword(cell: object) -> str | None:
+    return parse_text(cell).lower() or None
+
+
+class CampaignRow(BaseModel):
+    id: Annotated[str, Field(min_length=1, max_length=50), BeforeValidator(parse_text)]
+    headline: Annotated[str, Field(min_length=1, max_length=40), BeforeValidator(parse_text)]
+    link_url: Annotated[str, BeforeValidator(parse_https_url)]
+    body: Annotated[str | None, Field(max_length=120), BeforeValidator(parse_optional_text)] = None
+    action_label: Annotated[
+        str | None, Field(max_length=15), BeforeValidator(parse_optional_text)
+    ] = None
+    image_url: Annotated[str | None, BeforeValidator(parse_optional_https_url)] = None
+    language: Annotated[Language | None, BeforeValidator(parse_optional_keyword)] = None
+    placement: Annotated[Placement | None, BeforeValidator(parse_optional_keyword)] = None
+    start_date: DateCell = None
+    end_date: DateCell = None
+
+    @field_validator("end_date")
+    @classmethod
+    def require_ordered_dates(cls, end_date: date | None, info: ValidationInfo) -> date | None:
+        start_date = info.data.get("start_date")
+        if start_date and end_date and end_date < start_date:
+            raise ValueError(f"expected a date on or after start_date={start_date}")
+        return end_date
+
+
+def import_campaigns(
+    context: ImportContext, file_path: Path, *, remove_missing: bool = False
+) -> ChangeCounts:
+    """Add the file's campaigns; each row replaces the stored campaign that has its `id`."""
+    file_campaigns = _read_campaigns(file_path)
+    with context.engine.begin() as connection:
+        stored_rows = connection.execute(select(StoredCampaign)).mappings()
+        stored_campaigns = {row["id"]: dict(row) for row in stored_rows}
+        campaigns = file_campaigns if remove_missing else stored_campaigns | file_campaigns
+        _check_campaign_count(len(campaigns))
+        if not context.is_dry_run:
+            connection.execute(delete(StoredCampaign))
+            if campaigns:
+                connection.execute(insert(StoredCampaign), list(campaigns.values()))
+    return count_changes(stored_campaigns, campaigns)
+
+
+def _read_campaigns(file_path: Path) -> dict[str, dict[str, Any]]:
+    campaigns: dict[str, dict[str, Any]] = {}
+    for row_number, row in read_table(file_path, CampaignRow):
+        if row.id in campaigns:
+            raise InvalidCellError(row_number, "id", row.id, "an earlier row has the same id")
+        campaigns[row.id] = row.model_dump()
+        _check_campaign_count(len(campaigns))
+    return campaigns
+
+
+def _check_campaign_count(campaign_count: int) -> None:
+    if campaign_count > MAX_CAMPAIGN_COUNT:
+        raise ImportRefusedError(
+            f"At most {MAX_CAMPAIGN_COUNT} campaigns can be stored. "
+            "Import only the current ones, with --remove-missing."
+        )
