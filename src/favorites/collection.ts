@@ -55,11 +55,6 @@ export function listFolderFavorites(favorites: Favorite[], folderId: string): Fa
     );
 }
 
-/** Returns the favorites of each non-empty folder, in the order of `favorites`. */
-export function groupFavoritesByFolderId(favorites: Favorite[]): Map<string, Favorite[]> {
-  return groupFavorites(favorites, favorite => favorite.folderIds);
-}
-
 /** Lists each favorite under every key that `getKeys` returns for it. */
 export function groupFavorites(
   favorites: Favorite[],

@@ -1,6 +1,6 @@
 import type { Favorite, SongSnapshot } from '../api/generated/types.gen';
 import type { SongSummary } from '../catalog/song';
-import { normalizeText } from '../search/normalize-text';
+import { normalizeText } from '../search/normalize';
 import { groupFavorites } from './collection';
 
 /** Lists each favorite under its own song ID and under those of its equivalent songs. */

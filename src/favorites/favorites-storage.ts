@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Favorite, Folder } from '../api/generated/types.gen';
 import { zFavorite, zFolder } from '../api/generated/zod.gen';
 import { type DocumentFormat, serializeDocument } from '../storage/stored-document';
-import { hashString } from '../storage/hash-string';
+import { hashText } from '../storage/hash-text';
 import { type FavoritesCollection, groupFavorites } from './collection';
 
 // 2,000 favorites of the largest legal size leave the fullest shard under 200 kB. Every shard and
@@ -33,7 +33,7 @@ function formatShardKey(shardIndex: number): string {
 }
 
 function getShardKey(favorite: Favorite): string {
-  return formatShardKey(hashString(favorite.id) % SHARD_COUNT);
+  return formatShardKey(hashText(favorite.id) % SHARD_COUNT);
 }
 
 function subtractFavorites(favorites: Favorite[], excludedFavorites: Favorite[]): Favorite[] {

@@ -4,7 +4,6 @@ export const favorites = {
   folderCount_other: '{{count, number}} folders',
   emptyTitle: 'Star a song to keep it here',
   emptyMessage: 'Your songs and their numbers, ready even without a connection.',
-  emptyFolderTitle: 'No songs in this folder yet',
   emptyFolderMessage: 'Open a song, tap its star and choose this folder.',
   browseCharts: 'Browse charts',
   unreadableTitle: "Couldn't open your favorites",
@@ -37,6 +36,7 @@ export const favorites = {
   moveToTop: 'Move to top',
   move: 'Move',
   moveToFolder: 'Move to folder',
+  noOtherFolders: 'Create another folder to move this song into.',
   remove: 'Remove',
   removeFromFolder: 'Remove from folder',
   swipeHint: 'Swipe a song left to move or remove it',
@@ -45,9 +45,9 @@ export const favorites = {
   editFavorite: 'Edit favorite',
   pickerTitle: 'Save to folders',
   newFolderPlaceholder: '+ New folder',
+  addFolder: 'Add folder',
   removalWarning: 'With no folder checked, Save removes this favorite.',
 
-  songSaved: 'Saved to favorites',
   songRemoved: 'Removed “{{title}}”',
   songMoved: 'Moved to {{name}}',
   folderDeleted: 'Deleted “{{name}}”',
@@ -63,9 +63,7 @@ export const favorites = {
   memoPlaceholder: 'Add a memo, like “skip verse 2”',
   memoTooLong: 'Only the first {{maxLength}} characters are saved.',
 
-  nameErrors: {
-    name_empty: 'Enter a folder name.',
-    name_too_long: 'Use {{maxLength}} characters or fewer.',
-    name_duplicate: 'You already have a folder with this name.',
-  },
+  nameEmpty: 'Enter a folder name.',
+  nameTooLong: 'Use {{maxLength}} characters or fewer.',
+  nameDuplicate: 'You already have a folder with this name.',
 };

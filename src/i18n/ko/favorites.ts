@@ -6,7 +6,6 @@ export const favorites: Translation<typeof english> = {
   folderCount_other: '폴더 {{count, number}}개',
   emptyTitle: '별을 눌러 노래를 담아 보세요',
   emptyMessage: '담아 둔 노래와 번호는 인터넷 없이도 볼 수 있어요.',
-  emptyFolderTitle: '아직 담은 노래가 없어요',
   emptyFolderMessage: '노래 화면에서 별을 누르고 이 폴더를 골라 보세요.',
   browseCharts: '차트 둘러보기',
   unreadableTitle: '즐겨찾기를 열지 못했어요',
@@ -38,6 +37,7 @@ export const favorites: Translation<typeof english> = {
   moveToTop: '맨 위로 이동',
   move: '이동',
   moveToFolder: '다른 폴더로 이동',
+  noOtherFolders: '노래를 옮길 폴더를 먼저 만들어 주세요.',
   remove: '빼기',
   removeFromFolder: '폴더에서 빼기',
   swipeHint: '노래를 왼쪽으로 밀면 옮기거나 뺄 수 있어요',
@@ -46,9 +46,9 @@ export const favorites: Translation<typeof english> = {
   editFavorite: '즐겨찾기 편집',
   pickerTitle: '폴더에 담기',
   newFolderPlaceholder: '+ 새 폴더',
+  addFolder: '폴더 추가',
   removalWarning: '폴더를 고르지 않고 저장하면 즐겨찾기에서 빠져요.',
 
-  songSaved: '즐겨찾기에 담았어요',
   songRemoved: '‘{{title}}’ 노래를 뺐어요',
   songMoved: '{{name}} 폴더로 옮겼어요',
   folderDeleted: '‘{{name}}’ 폴더를 삭제했어요',
@@ -64,9 +64,7 @@ export const favorites: Translation<typeof english> = {
   memoPlaceholder: '메모 남기기 (예: 2절은 간주 점프)',
   memoTooLong: '앞의 {{maxLength}}자까지만 저장돼요.',
 
-  nameErrors: {
-    name_empty: '폴더 이름을 입력해 주세요.',
-    name_too_long: '{{maxLength}}자 이하로 입력해 주세요.',
-    name_duplicate: '같은 이름의 폴더가 이미 있어요.',
-  },
+  nameEmpty: '폴더 이름을 입력해 주세요.',
+  nameTooLong: '{{maxLength}}자 이하로 입력해 주세요.',
+  nameDuplicate: '같은 이름의 폴더가 이미 있어요.',
 };

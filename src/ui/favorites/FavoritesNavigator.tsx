@@ -1,0 +1,23 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { useFavorites } from '../../favorites/favorites-context';
+import type { FavoritesStackParamList } from './favorites-routes';
+import { FolderListScreen } from './FolderListScreen';
+import { FolderScreen } from './FolderScreen';
+import { UnreadableFavoritesScreen } from './UnreadableFavoritesScreen';
+
+const Stack = createNativeStackNavigator<FavoritesStackParamList>();
+
+export function FavoritesNavigator(): ReactNode {
+  const hasLoadFailed = useFavorites(state => state.loadStatus === 'failed');
+  if (hasLoadFailed) {
+    return <UnreadableFavoritesScreen />;
+  }
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="FolderList" component={FolderListScreen} />
+      <Stack.Screen name="Folder" component={FolderScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,95 @@
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import Star from 'lucide-react-native/icons/star';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFavorites } from '../../favorites/favorites-context';
+import { reorderFolder } from '../../favorites/folder-operations';
+import { useFolderSummaries, type FolderSummary } from '../../favorites/use-folder-summaries';
+import { CapsuleHeader } from '../components/CapsuleHeader';
+import { EmptyStateContent } from '../components/EmptyState';
+import { IconButton } from '../components/IconButton';
+import { Screen } from '../components/Screen';
+import { SectionLabel } from '../components/SectionLabel';
+import type { FavoritesScreenProps } from './favorites-routes';
+import { FolderMenu } from './FolderMenu';
+import { FolderMenuButton } from './FolderMenuButton';
+import { FolderNameSheet } from './FolderNameSheet';
+import { FolderRow } from './FolderRow';
+import { formatFolderName } from './format-text';
+import { RecoveryNotice } from './RecoveryNotice';
+import { ReorderableList } from './ReorderableList';
+import { useBrowseChartsAction } from './use-browse-charts-action';
+import { useCollectionEdit } from './use-collection-edit';
+
+export function FolderListScreen({ navigation }: FavoritesScreenProps<'FolderList'>): ReactNode {
+  const { t } = useTranslation();
+  const folders = useFolderSummaries();
+  const favoriteCount = useFavorites(state => state.collection.favorites.length);
+  const editCollection = useCollectionEdit();
+  const browseChartsAction = useBrowseChartsAction();
+  const [menuFolder, setMenuFolder] = useState<FolderSummary>();
+  const [isCreatingFolder, setIsCreatingFolder] = useState(false);
+
+  const getFolderName = useCallback((folder: FolderSummary) => formatFolderName(t, folder), [t]);
+
+  const moveFolder = useCallback(
+    (folderId: string, targetIndex: number) =>
+      editCollection(collection => reorderFolder(collection, folderId, targetIndex)),
+    [editCollection],
+  );
+
+  const renderRow = useCallback(
+    (folder: FolderSummary, dragHandle: ReactNode) => (
+      <FolderRow
+        folder={folder}
+        onPress={() => navigation.navigate('Folder', { folderId: folder.id })}
+      >
+        <FolderMenuButton folder={folder} onPress={setMenuFolder} />
+        {dragHandle}
+      </FolderRow>
+    ),
+    [navigation],
+  );
+
+  const totals = [
+    t('favorites.folderCount', { count: folders.length }),
+    t('common.songCount', { count: favoriteCount }),
+  ];
+  const emptyState = (
+    <EmptyStateContent
+      icon={Star}
+      title={t('favorites.emptyTitle')}
+      message={t('favorites.emptyMessage')}
+      action={browseChartsAction}
+    />
+  );
+
+  return (
+    <Screen>
+      <CapsuleHeader title={t('common.tabs.Favorites')}>
+        <IconButton
+          icon={FolderPlus}
+          label={t('favorites.newFolder')}
+          color="primary"
+          onPress={() => setIsCreatingFolder(true)}
+        />
+      </CapsuleHeader>
+      <ReorderableList
+        items={folders}
+        getItemName={getFolderName}
+        renderRow={renderRow}
+        onReorder={moveFolder}
+        header={
+          <>
+            <RecoveryNotice />
+            {favoriteCount > 0 && <SectionLabel text={totals.join(' · ')} />}
+          </>
+        }
+        footer={favoriteCount === 0 ? emptyState : null}
+      />
+      <FolderMenu folder={menuFolder} onClose={() => setMenuFolder(undefined)} />
+      <FolderNameSheet isVisible={isCreatingFolder} onClose={() => setIsCreatingFolder(false)} />
+    </Screen>
+  );
+}

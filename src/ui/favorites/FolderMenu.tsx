@@ -1,0 +1,106 @@
+import Dices from 'lucide-react-native/icons/dices';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share2 from 'lucide-react-native/icons/share-2';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Favorite, Folder } from '../../api/generated/types.gen';
+import { useBrands } from '../../catalog/use-brands';
+import { listFolderFavorites } from '../../favorites/collection';
+import { deleteFolder } from '../../favorites/folder-operations';
+import { pickRandomFavorite } from '../../favorites/pick-random-favorite';
+import { getSongForBrand } from '../../favorites/song-snapshot';
+import type { FolderSummary } from '../../favorites/use-folder-summaries';
+import { MenuSheet, type MenuItem } from '../components/MenuSheet';
+import { FolderNameSheet } from './FolderNameSheet';
+import { formatFolderName } from './format-text';
+import { RandomSongSheet } from './RandomSongSheet';
+import { useCollectionEdit } from './use-collection-edit';
+import { useShareSongs } from './use-share-songs';
+
+interface FolderMenuProps {
+  /** The menu is open while it is set. */
+  folder: FolderSummary | undefined;
+  onClose: () => void;
+}
+
+/** The folder menu and the sheets that its items open. */
+export function FolderMenu({ folder: menuFolder, onClose }: FolderMenuProps): ReactNode {
+  const { t } = useTranslation();
+  const { selectedBrand } = useBrands();
+  const editCollection = useCollectionEdit();
+  const shareSongs = useShareSongs();
+  const [renamedFolder, setRenamedFolder] = useState<Folder>();
+  const [randomPick, setRandomPick] = useState<{ candidates: Favorite[]; favorite?: Favorite }>();
+
+  function pickSong(candidates: Favorite[]): void {
+    setRandomPick({ candidates, favorite: pickRandomFavorite(candidates, randomPick?.favorite) });
+  }
+
+  function shareFolder(folder: FolderSummary): void {
+    const favorites = listFolderFavorites(folder.favorites, folder.id);
+    const songs = favorites.map(favorite => getSongForBrand(favorite, selectedBrand));
+    shareSongs(songs, formatFolderName(t, folder));
+  }
+
+  function deleteWithUndo({ id, name, favorites }: FolderSummary): void {
+    const movedCount = favorites.filter(favorite => favorite.folderIds.length === 1).length;
+    editCollection(
+      collection => deleteFolder(collection, id),
+      movedCount > 0
+        ? t('favorites.folderDeletedWithSongs', { name, count: movedCount })
+        : t('favorites.folderDeleted', { name }),
+    );
+  }
+
+  function listMenuItems(folder: FolderSummary): MenuItem[] {
+    const songItems = [
+      {
+        icon: Dices,
+        label: t('favorites.pickRandomSong'),
+        onPress: () => pickSong(folder.favorites),
+      },
+      { icon: Share2, label: t('favorites.shareFolder'), onPress: () => shareFolder(folder) },
+    ];
+    const editItems = [
+      { icon: Pencil, label: t('favorites.rename'), onPress: () => setRenamedFolder(folder) },
+      {
+        icon: Trash2,
+        label: t('favorites.deleteFolder'),
+        isDestructive: true,
+        onPress: () => deleteWithUndo(folder),
+      },
+    ];
+    return [
+      ...(folder.favorites.length > 0 ? songItems : []),
+      ...(folder.isDefault ? [] : editItems),
+    ];
+  }
+
+  return (
+    <>
+      <MenuSheet
+        isVisible={menuFolder !== undefined}
+        title={menuFolder ? formatFolderName(t, menuFolder) : ''}
+        subtitle={menuFolder && t('common.songCount', { count: menuFolder.favorites.length })}
+        items={menuFolder ? listMenuItems(menuFolder) : []}
+        onClose={onClose}
+      />
+      <FolderNameSheet
+        isVisible={renamedFolder !== undefined}
+        folder={renamedFolder}
+        onClose={() => setRenamedFolder(undefined)}
+      />
+      <RandomSongSheet
+        favorite={randomPick?.favorite}
+        onPickAgain={
+          randomPick && randomPick.candidates.length > 1
+            ? () => pickSong(randomPick.candidates)
+            : undefined
+        }
+        onClose={() => setRandomPick(undefined)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { VideoRef } from '../../api/generated/types.gen';
+import type { SongSummary } from '../../catalog/song';
+import { useFavorites } from '../../favorites/favorites-context';
+import { applyFolderSelection } from '../../favorites/folder-selection';
+import { generateRecordIdentity } from '../../favorites/record-identity';
+import { useFavorite } from '../../favorites/use-favorite';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { IconButton } from '../components/IconButton';
+import { Sheet } from '../components/Sheet';
+import { TextField } from '../components/TextField';
+import { FolderCheckboxList } from './FolderCheckboxList';
+import { formatSongName } from './format-text';
+import { useEditSubmit } from './use-collection-edit';
+import { getErrorMessage } from './use-edit-feedback';
+import { usePickerDraft } from './use-picker-draft';
+
+interface FolderPickerProps {
+  song: SongSummary;
+  /** Saved together with the favorite. */
+  video?: VideoRef;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function FolderPicker({ song, video, isVisible, onClose }: FolderPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const folders = useFavorites(state => state.collection.folders);
+  const favorite = useFavorite(song);
+  const draft = usePickerDraft(folders, favorite);
+  const { isSubmitting, submitEdit } = useEditSubmit(onClose);
+  const removesFavorite =
+    favorite !== undefined && draft.folderIds.length === 0 && !draft.hasTypedName;
+
+  function saveSelection(): void {
+    const draftSelection = draft.commitTypedName();
+    if (!draftSelection || isSubmitting) {
+      return;
+    }
+    const selection = {
+      ...draftSelection,
+      song,
+      video,
+      favoriteIdentity: generateRecordIdentity(),
+    };
+    submitEdit(
+      collection => applyFolderSelection(collection, selection),
+      removesFavorite ? t('favorites.songRemoved', { title: song.title }) : undefined,
+    );
+  }
+
+  const footer = (
+    <>
+      <TextField
+        key={draft.newFolders.length}
+        label={t('favorites.newFolder')}
+        placeholder={t('favorites.newFolderPlaceholder')}
+        returnKeyType="done"
+        error={draft.errorCode && getErrorMessage(t, draft.errorCode)}
+        onChangeText={draft.setTypedName}
+        onSubmitEditing={draft.commitTypedName}
+        trailing={
+          draft.hasTypedName && (
+            <IconButton
+              icon={Plus}
+              label={t('favorites.addFolder')}
+              color="primary"
+              onPress={draft.commitTypedName}
+            />
+          )
+        }
+      />
+      {removesFavorite && (
+        <AppText aria-live="polite" variant="caption" color="error" isCentered>
+          {t('favorites.removalWarning')}
+        </AppText>
+      )}
+      <Button label={t('common.save')} onPress={saveSelection} />
+    </>
+  );
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={t('favorites.pickerTitle')}
+      subtitle={formatSongName(song)}
+      footer={footer}
+      onClose={onClose}
+      onDismissed={draft.resetDraft}
+    >
+      <FolderCheckboxList
+        checkedFolderIds={draft.folderIds}
+        newFolders={draft.newFolders}
+        onToggle={draft.toggleFolder}
+      />
+    </Sheet>
+  );
+}

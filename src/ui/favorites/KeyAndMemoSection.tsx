@@ -1,0 +1,76 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Favorite } from '../../api/generated/types.gen';
+import type { SongSummary } from '../../catalog/song';
+import { MAX_MEMO_LENGTH } from '../../favorites/collection';
+import { setMemo, shiftKeyOffset } from '../../favorites/favorite-operations';
+import { useFavorite } from '../../favorites/use-favorite';
+import { Card } from '../components/Card';
+import { Section } from '../components/Section';
+import { TextField } from '../components/TextField';
+import { spacing } from '../theme/metrics';
+import { KeyStepper } from './KeyStepper';
+import { useCollectionEdit } from './use-collection-edit';
+
+/** Renders nothing unless `song` is a favorite. */
+export function KeyAndMemoSection({ song }: { song: SongSummary }): ReactNode {
+  const { t } = useTranslation();
+  const favorite = useFavorite(song);
+  const editCollection = useCollectionEdit();
+  if (!favorite) {
+    return null;
+  }
+
+  return (
+    <Section title={t('favorites.keyAndMemo')}>
+      <Card style={styles.card}>
+        <KeyStepper
+          keyOffset={favorite.keyOffset}
+          onShift={semitoneCount =>
+            editCollection(collection => shiftKeyOffset(collection, favorite.id, semitoneCount))
+          }
+        />
+        <MemoField key={favorite.id} favorite={favorite} />
+      </Card>
+    </Section>
+  );
+}
+
+/** Stores every change at once, so that leaving the screen or the app loses no text. */
+function MemoField({ favorite }: { favorite: Favorite }): ReactNode {
+  const { t } = useTranslation();
+  const editCollection = useCollectionEdit();
+  // A changing `defaultValue` replaces the native text, which interrupts Hangul composition.
+  const [initialMemo] = useState(favorite.memo);
+  const [text, setText] = useState(initialMemo);
+  const isTooLong = text.trim().length > MAX_MEMO_LENGTH;
+
+  function saveMemo(input: string): void {
+    setText(input);
+    editCollection(collection => setMemo(collection, favorite.id, input));
+  }
+
+  function retryFailedSave(): void {
+    if (text.trim() !== favorite.memo) {
+      saveMemo(text);
+    }
+  }
+
+  return (
+    <TextField
+      label={t('favorites.memo')}
+      placeholder={t('favorites.memoPlaceholder')}
+      defaultValue={initialMemo}
+      returnKeyType="done"
+      error={isTooLong ? t('favorites.memoTooLong', { maxLength: MAX_MEMO_LENGTH }) : undefined}
+      onChangeText={saveMemo}
+      onBlur={retryFailedSave}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+});

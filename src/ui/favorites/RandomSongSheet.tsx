@@ -1,0 +1,115 @@
+import Dices from 'lucide-react-native/icons/dices';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Favorite } from '../../api/generated/types.gen';
+import { AppText } from '../components/AppText';
+import { Artwork } from '../components/Artwork';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { MachineNumber } from '../components/MachineNumber';
+import { Sheet } from '../components/Sheet';
+import { useBrandName } from '../components/use-brand-name';
+import { spacing } from '../theme/metrics';
+import { useDisplayedFavorite } from './use-displayed-favorite';
+
+const ARTWORK_SIZE = 64;
+
+interface RandomSongProps {
+  favorite: Favorite;
+  /** Undefined if the folder has no other song. */
+  onPickAgain?: () => void;
+  onClose: () => void;
+}
+
+type RandomSongSheetProps = Omit<RandomSongProps, 'favorite'> & {
+  /** The sheet is open while it is set. */
+  favorite: Favorite | undefined;
+};
+
+export function RandomSongSheet({
+  favorite,
+  onPickAgain,
+  onClose,
+}: RandomSongSheetProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      isVisible={favorite !== undefined}
+      title={t('favorites.randomSongTitle')}
+      footer={
+        favorite && (
+          <RandomSongButtons favorite={favorite} onPickAgain={onPickAgain} onClose={onClose} />
+        )
+      }
+      onClose={onClose}
+    >
+      {favorite && <RandomSongCard favorite={favorite} />}
+    </Sheet>
+  );
+}
+
+function RandomSongCard({ favorite }: { favorite: Favorite }): ReactNode {
+  const getBrandName = useBrandName();
+  const { song, keyText, notes } = useDisplayedFavorite(favorite);
+  return (
+    <Card style={styles.card}>
+      <View aria-live="polite" style={styles.song}>
+        <Artwork song={song} size={ARTWORK_SIZE} />
+        <View style={styles.songText}>
+          <AppText variant="heading" numberOfLines={2}>
+            {song.title}
+          </AppText>
+          <AppText color="textSecondary" numberOfLines={1}>
+            {song.artist}
+          </AppText>
+        </View>
+      </View>
+      <View>
+        <AppText variant="label" color="textSecondary">
+          {[getBrandName(song.brand), keyText].filter(Boolean).join(' · ')}
+        </AppText>
+        <MachineNumber number={song.number} isLarge />
+        {notes.map(({ text, color }) => (
+          <AppText key={color} color={color}>
+            {text}
+          </AppText>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+function RandomSongButtons({ favorite, onPickAgain, onClose }: RandomSongProps): ReactNode {
+  const { t } = useTranslation();
+  const { openSong } = useDisplayedFavorite(favorite);
+
+  function closeAndOpenSong(): void {
+    onClose();
+    openSong();
+  }
+
+  return (
+    <View style={styles.buttons}>
+      {onPickAgain && (
+        <Button
+          icon={Dices}
+          label={t('favorites.pickAgain')}
+          variant="secondary"
+          onPress={onPickAgain}
+          style={styles.button}
+        />
+      )}
+      <Button label={t('favorites.openSong')} onPress={closeAndOpenSong} style={styles.button} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg, marginTop: spacing.sm },
+  song: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  songText: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,106 @@
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import DraggableFlatList, {
+  ScaleDecorator,
+  type RenderItemParams,
+} from 'react-native-draggable-flatlist';
+
+import { FadingEdges } from '../components/FadingEdges';
+import { IconButton } from '../components/IconButton';
+import { useScrollContentStyle } from '../components/use-scroll-content-style';
+import { colors, shadows } from '../theme/colors';
+import { radii, ROW_GAP } from '../theme/metrics';
+
+// Without a vertical threshold the list's pan gesture would capture the rows' horizontal swipes.
+const DRAG_ACTIVATION_DISTANCE = 10;
+const DROP_SPRING = { mass: 0.2, damping: 18, stiffness: 400, energyThreshold: 1e-4 };
+const RENDERED_VIEWPORT_COUNT = 7;
+
+interface ReorderableListProps<Item> {
+  items: Item[];
+  /** Names the item in its drag handle's accessibility label. */
+  getItemName: (item: Item) => string;
+  /** A row re-renders only when its item or one of the three callbacks changes. */
+  renderRow: (item: Item, dragHandle: ReactNode) => ReactNode;
+  onReorder: (itemId: string, targetIndex: number) => void;
+  header?: ReactElement | null;
+  /** Fills the height that the rows leave free. */
+  footer?: ReactElement | null;
+}
+
+export function ReorderableList<Item extends { id: string }>({
+  items,
+  getItemName,
+  renderRow,
+  onReorder,
+  header,
+  footer,
+}: ReorderableListProps<Item>): ReactNode {
+  const { t } = useTranslation();
+  const contentStyle = useScrollContentStyle();
+
+  const renderItem = useCallback(
+    ({ item, drag, isActive, getIndex }: RenderItemParams<Item>) => {
+      const dragHandle = (
+        <IconButton
+          testID="drag-handle"
+          icon={GripVertical}
+          label={t('favorites.reorder', { name: getItemName(item) })}
+          color={isActive ? 'primary' : 'textSecondary'}
+          onPressIn={drag}
+          accessibilityActions={[
+            { name: 'moveUp', label: t('favorites.moveUp') },
+            { name: 'moveDown', label: t('favorites.moveDown') },
+          ]}
+          onAccessibilityAction={({ nativeEvent }) =>
+            onReorder(item.id, (getIndex() ?? 0) + (nativeEvent.actionName === 'moveUp' ? -1 : 1))
+          }
+        />
+      );
+      return (
+        <ScaleDecorator activeScale={1.03}>
+          <View style={[styles.row, isActive && styles.draggedRow]}>
+            {renderRow(item, dragHandle)}
+          </View>
+        </ScaleDecorator>
+      );
+    },
+    [t, getItemName, renderRow, onReorder],
+  );
+
+  function completeDrag({ from, to }: { from: number; to: number }): void {
+    const item = items[from];
+    if (item && from !== to) {
+      onReorder(item.id, to);
+    }
+  }
+
+  return (
+    <FadingEdges>
+      <DraggableFlatList
+        data={items}
+        keyExtractor={item => item.id}
+        renderItem={renderItem}
+        onDragEnd={completeDrag}
+        activationDistance={DRAG_ACTIVATION_DISTANCE}
+        animationConfig={DROP_SPRING}
+        windowSize={RENDERED_VIEWPORT_COUNT}
+        indicatorStyle="white"
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        ListFooterComponentStyle={styles.growing}
+        containerStyle={styles.container}
+        contentContainerStyle={[contentStyle, styles.growing]}
+      />
+    </FadingEdges>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  growing: { flexGrow: 1 },
+  row: { marginBottom: ROW_GAP, borderRadius: radii.row },
+  draggedRow: { backgroundColor: colors.surfaceElevated, boxShadow: shadows.elevated },
+});

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+
+import { AppText } from '../components/AppText';
+import type { MenuItem } from '../components/MenuSheet';
+import { Touchable } from '../components/Touchable';
+import { colors } from '../theme/colors';
+import { radii, spacing } from '../theme/metrics';
+import { useTextScale } from '../theme/use-text-scale';
+
+const ACTION_WIDTH = 76;
+
+interface SwipeActionsProps {
+  actions: MenuItem[];
+  /** The horizontal offset of the card, which is negative while it is swiped left. */
+  translation: SharedValue<number>;
+  /** While false only the width is reserved, so that a closed row mounts no buttons. */
+  isRevealed: boolean;
+}
+
+/** The actions follow the card's trailing edge, because they would show through it from behind. */
+export function SwipeActions({ actions, translation, isRevealed }: SwipeActionsProps): ReactNode {
+  const width = Math.round(actions.length * ACTION_WIDTH * useTextScale());
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: width + translation.get() }],
+  }));
+
+  return (
+    <Animated.View style={[styles.actions, { width }, offsetStyle]}>
+      {isRevealed &&
+        actions.map(({ icon: Icon, label, isDestructive, onPress }) => {
+          const color = isDestructive ? 'onPrimary' : 'textPrimary';
+          return (
+            <Touchable
+              key={label}
+              onPress={() => onPress()}
+              style={[styles.action, isDestructive && styles.destructiveAction]}
+            >
+              <Icon size={22} color={colors[color]} />
+              <AppText variant="button" color={color} maxFontSizeMultiplier={1.2}>
+                {label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderTopRightRadius: radii.row,
+    borderBottomRightRadius: radii.row,
+  },
+  action: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs / 2,
+    backgroundColor: colors.outlineStrong,
+  },
+  destructiveAction: { backgroundColor: colors.error },
+});

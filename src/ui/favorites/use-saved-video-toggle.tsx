@@ -1,0 +1,41 @@
+import { useState, type ReactNode } from 'react';
+
+import type { VideoRef } from '../../api/generated/types.gen';
+import type { SongSummary } from '../../catalog/song';
+import { hasSavedVideo, removeSavedVideo, saveVideo } from '../../favorites/favorite-operations';
+import { useFavorite } from '../../favorites/use-favorite';
+import { FolderPicker } from './FolderPicker';
+import { useCollectionEdit } from './use-collection-edit';
+
+interface SavedVideoToggle {
+  /** Opens `folderPicker` if `song` is not a favorite yet. */
+  toggleSavedVideo: (video: VideoRef) => void;
+  /** The caller renders it once. */
+  folderPicker: ReactNode;
+}
+
+export function useSavedVideoToggle(song: SongSummary): SavedVideoToggle {
+  const favorite = useFavorite(song);
+  const editCollection = useCollectionEdit();
+  const [pendingVideo, setPendingVideo] = useState<VideoRef>();
+
+  function toggleSavedVideo(video: VideoRef): void {
+    if (!favorite) {
+      setPendingVideo(video);
+    } else if (hasSavedVideo(favorite, video.videoId)) {
+      editCollection(collection => removeSavedVideo(collection, favorite.id, video.videoId));
+    } else {
+      editCollection(collection => saveVideo(collection, favorite.id, video));
+    }
+  }
+
+  const folderPicker = (
+    <FolderPicker
+      song={song}
+      video={pendingVideo}
+      isVisible={pendingVideo !== undefined}
+      onClose={() => setPendingVideo(undefined)}
+    />
+  );
+  return { toggleSavedVideo, folderPicker };
+}
