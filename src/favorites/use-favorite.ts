@@ -21,6 +21,6 @@ export function useIsFavorite(song: SongSummary): boolean {
   return useFavorites(state => selectFavorite(state, song) !== undefined);
 }
 
-export function useSavedVideos(song: SongSummary): VideoRef[] {
-  return useFavorites(state => selectFavorite(state, song)?.savedVideos ?? NO_VIDEOS);
+export function useSavedVideos(song: SongSummary | undefined): VideoRef[] {
+  return useFavorites(state => (song && selectFavorite(state, song))?.savedVideos ?? NO_VIDEOS);
 }
