@@ -12,6 +12,7 @@ export const favorites = {
   recoveryMessage:
     'The damaged data was kept on this phone. If you have a backup, restore it in Settings.',
   notInCatalog: 'no longer in catalog',
+  notInCatalogDetail: 'This is the number you saved. It may no longer play this song.',
   noBrandNumber: 'No {{brand}} number',
 
   newFolder: 'New folder',

@@ -13,6 +13,7 @@ export const favorites: Translation<typeof english> = {
   recoveryTitle: '일부 즐겨찾기를 읽지 못했어요',
   recoveryMessage: '손상된 데이터는 휴대폰에 보관해 뒀어요. 백업이 있다면 설정에서 복원해 주세요.',
   notInCatalog: '곡 목록에서 빠진 노래',
+  notInCatalogDetail: '담아 둘 때의 번호예요. 지금은 이 노래가 나오지 않을 수 있어요.',
   noBrandNumber: '{{brand}} 번호 없음',
 
   newFolder: '새 폴더',
