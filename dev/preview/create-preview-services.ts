@@ -1,4 +1,5 @@
 import { createApiClient } from '../../src/api/api-client';
+import { createWebSocketCatalogUpdates } from '../../src/platform/web-socket-catalog-updates';
 import type { Services } from '../../src/services/services';
 import { languageSetting } from './device-settings';
 import { fetchWhileOnline, previewNetworkMonitor } from './stand-ins/network';
@@ -9,6 +10,7 @@ export function createPreviewServices(): Services {
   const apiClient = createApiClient({ baseUrl: apiUrl, fetch: fetchWhileOnline });
   return {
     apiClient,
+    catalogUpdates: createWebSocketCatalogUpdates(apiUrl),
     deviceLocale: languageSetting.getValue(),
     keyValueStorage: previewStorage,
     networkMonitor: previewNetworkMonitor,

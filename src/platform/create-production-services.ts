@@ -2,7 +2,11 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
 import { createApiClient } from '../api/api-client';
 import type { Services } from '../services/services';
-import { createNetworkMonitor } from './create-network-monitor';
+import { getAppConfig } from './app-config';
+import { createMicrophonePermission } from './microphone-permission';
+import { createNetworkMonitor } from './network-monitor';
+import { createSpeechRecognizer } from './speech-recognizer';
+import { createWebSocketCatalogUpdates } from './web-socket-catalog-updates';
 
 interface ProductionOptions {
   apiUrl: string;
@@ -13,8 +17,11 @@ export function createProductionServices({ apiUrl, storageName }: ProductionOpti
   const apiClient = createApiClient({ baseUrl: apiUrl, fetch });
   return {
     apiClient,
-    deviceLocale: new Intl.DateTimeFormat().resolvedOptions().locale,
+    catalogUpdates: createWebSocketCatalogUpdates(apiUrl),
+    deviceLocale: getAppConfig().locale,
     keyValueStorage: createAsyncStorage(storageName),
+    microphonePermission: createMicrophonePermission(),
     networkMonitor: createNetworkMonitor(apiUrl),
+    speechRecognizer: createSpeechRecognizer(),
   };
 }

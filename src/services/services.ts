@@ -1,12 +1,18 @@
 import type { ApiClient } from '../api/api-client';
+import type { CatalogUpdates } from './catalog-updates';
 import type { KeyValueStorage } from './key-value-storage';
+import type { MicrophonePermission } from './microphone-permission';
 import type { NetworkMonitor } from './network-monitor';
+import type { SpeechRecognizer } from './speech-recognizer';
 
 /** Everything that the app needs from its environment. An entry point builds it once. */
 export interface Services {
   apiClient: ApiClient;
+  catalogUpdates: CatalogUpdates;
   /** A BCP 47 tag such as `ko-KR`. */
   deviceLocale: string;
   keyValueStorage: KeyValueStorage;
+  microphonePermission: MicrophonePermission;
   networkMonitor: NetworkMonitor;
+  speechRecognizer: SpeechRecognizer;
 }

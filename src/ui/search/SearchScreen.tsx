@@ -9,6 +9,7 @@ import { CapsuleHeader } from '../components/CapsuleHeader';
 import { Screen } from '../components/Screen';
 import { ScreenScrollView } from '../components/ScreenScrollView';
 import { SCREEN_MARGIN, spacing } from '../theme/metrics';
+import { VoiceSearchButton } from '../voice/VoiceSearchButton';
 import { RecentSearches } from './RecentSearches';
 import { SearchField } from './SearchField';
 import { SearchHints } from './SearchHints';
@@ -31,6 +32,7 @@ export function SearchScreen(): ReactNode {
           onChangeText={changeText}
           onSubmit={submitText}
         />
+        <VoiceSearchButton onTranscript={replaceText} />
       </View>
     </Screen>
   );

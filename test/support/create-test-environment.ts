@@ -1,0 +1,46 @@
+import { createApiClient } from '../../src/api/api-client';
+import type { Song } from '../../src/catalog/song';
+import type { Services } from '../../src/services/services';
+import { createFakeApi, FAKE_API_URL } from '../fakes/fake-api';
+import { addFakeCatalogRoutes } from '../fakes/fake-catalog-routes';
+import { createFakeCatalogUpdates } from '../fakes/fake-catalog-updates';
+import { createFakeKeyValueStorage } from '../fakes/fake-key-value-storage';
+import { createFakeMicrophonePermission } from '../fakes/fake-microphone-permission';
+import { createFakeNetworkMonitor } from '../fakes/fake-network-monitor';
+import { createFakeSpeechRecognizer } from '../fakes/fake-speech-recognizer';
+import { SAMPLE_SONGS } from './sample-songs';
+
+interface TestEnvironmentOptions {
+  songs?: Song[];
+  lyricsBySongId?: Record<string, string>;
+  pageSize?: number;
+  deviceLocale?: string;
+}
+
+export type TestEnvironment = ReturnType<typeof createTestEnvironment>;
+
+/** Builds one fake phone and the fake server that it talks to. */
+export function createTestEnvironment({
+  deviceLocale = 'en-US',
+  ...catalogOptions
+}: TestEnvironmentOptions = {}) {
+  const api = createFakeApi();
+  const catalog = addFakeCatalogRoutes(api, { songs: SAMPLE_SONGS, ...catalogOptions });
+  const apiClient = createApiClient({ baseUrl: FAKE_API_URL, fetch: api.fetch });
+  const services = {
+    apiClient,
+    catalogUpdates: createFakeCatalogUpdates(),
+    deviceLocale,
+    keyValueStorage: createFakeKeyValueStorage(),
+    microphonePermission: createFakeMicrophonePermission(),
+    networkMonitor: createFakeNetworkMonitor(),
+    speechRecognizer: createFakeSpeechRecognizer(),
+  } satisfies Services;
+
+  function setOnline(isOnline: boolean): void {
+    api.setReachable(isOnline);
+    services.networkMonitor.setOnline(isOnline);
+  }
+
+  return { api, catalog, services, setOnline };
+}

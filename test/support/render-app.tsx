@@ -1,0 +1,79 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import type { ReactNode } from 'react';
+
+import { App, AppProviders } from '../../src/App';
+import { createTestEnvironment, type TestEnvironment } from './create-test-environment';
+
+// Longer than the search debounce and a sheet's animation, and shorter than a toast.
+const IDLE_DURATION_MS = 300;
+const IDLE_STEP_COUNT = 3;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+export async function advanceTime(durationMs: number): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Advances time in several steps, because React runs effects only between two of them. */
+export async function waitUntilIdle(): Promise<void> {
+  for (let step = 0; step < IDLE_STEP_COUNT; step++) {
+    await advanceTime(IDLE_DURATION_MS);
+  }
+}
+
+export async function renderApp(environment = createTestEnvironment()): Promise<TestEnvironment> {
+  render(<App services={environment.services} />);
+  await waitUntilIdle();
+  return environment;
+}
+
+/** Renders `element` instead of the navigator. */
+export async function renderWithProviders(
+  element: ReactNode,
+  environment = createTestEnvironment(),
+): Promise<TestEnvironment> {
+  render(
+    <AppProviders services={environment.services}>
+      <NavigationContainer>{element}</NavigationContainer>
+    </AppProviders>,
+  );
+  await waitUntilIdle();
+  return environment;
+}
+
+export async function restartApp(environment: TestEnvironment): Promise<void> {
+  screen.unmount();
+  await renderApp(environment);
+}
+
+export async function changeConnection(
+  environment: TestEnvironment,
+  isOnline: boolean,
+): Promise<void> {
+  act(() => environment.setOnline(isOnline));
+  await waitUntilIdle();
+}
+
+export async function pressControl(role: string, name: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await waitUntilIdle();
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
+}
+
+export function openTab(name: string): Promise<void> {
+  return pressControl('tab', name);
+}
+
+export function openSong(title: string): Promise<void> {
+  return pressButton(new RegExp(`^${title},`));
+}
+
+export function getSongRowLabels(): string[] {
+  return screen.queryAllByTestId('song-row').map(row => row.props.accessibilityLabel);
+}
