@@ -9,6 +9,7 @@ import uvicorn
 from starlette.middleware.cors import CORSMiddleware
 
 from dev.ports import LOOPBACK_HOST
+from dev.sample_catalog import load_sample_catalog
 from dev.settings import create_dev_settings
 from dev.smtp_inbox import create_inbox_router, run_smtp_inbox
 from dev.video_platform.app import VIDEO_PLATFORM_PATH, video_platform
@@ -26,6 +27,7 @@ PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 def prepare_database(settings: Settings) -> None:
     engine = create_database_engine(settings.database_url)
     apply_migrations(engine)
+    load_sample_catalog(engine)
     engine.dispose()
 
 

@@ -7,6 +7,9 @@ from anyio.to_thread import current_default_thread_limiter
 from fastapi import FastAPI
 
 from hangok.body_limit import BodyLimitMiddleware
+from hangok.catalog.page_cache import create_page_loader
+from hangok.catalog.routes import router as catalog_router
+from hangok.catalog.updates import CatalogUpdateNotifier
 from hangok.database import create_database_engine, create_session_factory, get_pool_size
 from hangok.error_handlers import register_error_handlers
 from hangok.errors import BadRequestError, BodyTooLargeError, InvalidRequestError, document_errors
@@ -49,12 +52,17 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.services = services
     app.state.session_factory = session_factory
     app.state.pool_semaphore = asyncio.Semaphore(pool_size)
+    app.state.load_catalog_page = create_page_loader()
+    app.state.catalog_update_notifier = CatalogUpdateNotifier(
+        session_factory, settings.max_websocket_connections
+    )
 
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={})
 
     app.include_router(health_router)
     app.include_router(videos_router)
+    app.include_router(catalog_router)
     return app
 
 

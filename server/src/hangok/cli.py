@@ -4,6 +4,7 @@ import typer
 import uvicorn
 
 from hangok.cli_support import exit_with_error, load_settings, open_engine, open_migrated_engine
+from hangok.importer.cli import import_app
 from hangok.migrations.runner import apply_migrations
 from hangok.settings import Settings
 from hangok.videos.provider import create_video_provider
@@ -18,6 +19,7 @@ app = typer.Typer(
     add_completion=False,
     pretty_exceptions_enable=False,
 )
+app.add_typer(import_app, name="import")
 
 
 @app.command("migrate")

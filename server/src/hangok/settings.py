@@ -43,6 +43,8 @@ class Settings(DatabaseSettings):
     jwt_secret: Annotated[SecretStr, Field(min_length=MIN_JWT_SECRET_LENGTH)]
     # Mobile carriers put many subscribers behind one IPv4 address.
     sign_in_hourly_limit_per_client: Annotated[int, Field(ge=1)] = 30
+    # Per worker, and below the common limit of 1,024 open files per process.
+    max_websocket_connections: Annotated[int, Field(ge=0)] = 500
 
     smtp_host: str | None = None
     smtp_port: Annotated[int, Field(ge=1, le=65535)] = 587
