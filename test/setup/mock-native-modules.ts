@@ -1,4 +1,8 @@
-import { AppState } from 'react-native';
+import { AppState, NativeModules } from 'react-native';
+
+import { fakeNativeModules } from '../fakes/fake-native-modules';
+
+Object.assign(NativeModules, fakeNativeModules);
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),

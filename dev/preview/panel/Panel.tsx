@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { DeviceSection } from './DeviceSection';
 import './panel.css';
 import { ShareSection } from './ShareSection';
+import { VoiceSection } from './VoiceSection';
 
 export function Panel(): ReactNode {
   return (
@@ -14,6 +15,7 @@ export function Panel(): ReactNode {
       </header>
       <ShareSection />
       <DeviceSection />
+      <VoiceSection />
     </aside>
   );
 }
