@@ -3,6 +3,7 @@ import { createWebSocketCatalogUpdates } from '../../src/platform/web-socket-cat
 import type { Services } from '../../src/services/services';
 import { languageSetting } from './device-settings';
 import { fetchWhileOnline, previewNetworkMonitor } from './stand-ins/network';
+import { previewMicrophonePermission, previewSpeechRecognizer } from './stand-ins/speech';
 import { previewStorage } from './stand-ins/storage';
 
 export function createPreviewServices(): Services {
@@ -13,6 +14,8 @@ export function createPreviewServices(): Services {
     catalogUpdates: createWebSocketCatalogUpdates(apiUrl),
     deviceLocale: languageSetting.getValue(),
     keyValueStorage: previewStorage,
+    microphonePermission: previewMicrophonePermission,
     networkMonitor: previewNetworkMonitor,
+    speechRecognizer: previewSpeechRecognizer,
   };
 }
