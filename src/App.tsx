@@ -9,6 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createQueryClient } from './api/create-query-client';
 import { CatalogProvider } from './catalog/CatalogProvider';
+import { FavoritesProvider } from './favorites/FavoritesProvider';
 import { createI18n } from './i18n/create-i18n';
 import { logError } from './logging/logger';
 import type { Services } from './services/services';
@@ -68,7 +69,9 @@ function DomainProviders({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <SettingsProvider onSaveError={showSaveError}>
-      <CatalogProvider>{children}</CatalogProvider>
+      <CatalogProvider>
+        <FavoritesProvider>{children}</FavoritesProvider>
+      </CatalogProvider>
     </SettingsProvider>
   );
 }

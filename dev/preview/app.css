@@ -37,3 +37,8 @@ textarea,
   display: flex !important;
   visibility: hidden;
 }
+
+/* A browser would scroll the list instead of passing the touch to the drag gesture. */
+[data-testid='drag-handle'] {
+  touch-action: none !important;
+}

@@ -22,7 +22,16 @@ interface EmptyStateProps {
 }
 
 /** Fills the free height of a `Screen` with an explanation and the next action. */
-export function EmptyState({
+export function EmptyState(props: EmptyStateProps): ReactNode {
+  return (
+    <ScreenScrollView contentContainerStyle={styles.scrollContent}>
+      <EmptyStateContent {...props} />
+    </ScreenScrollView>
+  );
+}
+
+/** `EmptyState` without its scroll view, for the footer of a list. */
+export function EmptyStateContent({
   icon: Icon,
   title,
   message,
@@ -33,7 +42,7 @@ export function EmptyState({
   const isKeyboardVisible = useIsKeyboardVisible();
   const showsRings = height >= MIN_WINDOW_HEIGHT_FOR_RINGS && !isKeyboardVisible;
   return (
-    <ScreenScrollView contentContainerStyle={styles.content}>
+    <View style={styles.content}>
       <View style={[styles.illustration, showsRings && styles.ring]}>
         <View style={showsRings && styles.ring}>
           <View style={[styles.ring, showsRings && styles.innerRing]}>
@@ -51,17 +60,18 @@ export function EmptyState({
       ) : null}
       {action && <Button {...action} style={styles.action} />}
       {children}
-    </ScreenScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1 },
   content: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xxxl,
+    paddingHorizontal: spacing.lg,
   },
   illustration: { marginBottom: spacing.md },
   ring: {

@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import type { ReactNode } from 'react';
 
 import { ChartsScreen } from '../charts/ChartsScreen';
+import { FavoritesNavigator } from '../favorites/FavoritesNavigator';
 import { SearchScreen } from '../search/SearchScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { MainTabBar } from './MainTabBar';
@@ -18,6 +19,7 @@ export function MainTabs(): ReactNode {
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Charts" component={ChartsScreen} />
       <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Favorites" component={FavoritesNavigator} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

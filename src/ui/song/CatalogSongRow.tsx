@@ -3,6 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import type { Song } from '../../catalog/song';
+import { useIsFavorite } from '../../favorites/use-favorite';
 import { SongRow } from '../components/SongRow';
 import { ROW_GAP } from '../theme/metrics';
 
@@ -17,6 +18,7 @@ interface CatalogSongRowProps extends Omit<
 /** A row of a `SongList` that marks a favorite and opens Song Detail. */
 export function CatalogSongRow({ song, onOpen, ...rowProps }: CatalogSongRowProps): ReactNode {
   const navigation = useNavigation();
+  const isFavorite = useIsFavorite(song);
 
   function openSong(): void {
     Keyboard.dismiss();
@@ -24,7 +26,15 @@ export function CatalogSongRow({ song, onOpen, ...rowProps }: CatalogSongRowProp
     navigation.navigate('SongDetail', { songId: song.id });
   }
 
-  return <SongRow song={song} onPress={openSong} style={styles.row} {...rowProps} />;
+  return (
+    <SongRow
+      song={song}
+      isFavorite={isFavorite}
+      onPress={openSong}
+      style={styles.row}
+      {...rowProps}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -4,6 +4,10 @@ import { useState, type ReactNode } from 'react';
 import type { Song, SongSummary } from '../../catalog/song';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { ScreenScrollView } from '../components/ScreenScrollView';
+import { FavoriteButton } from '../favorites/FavoriteButton';
+import { KeyAndMemoSection } from '../favorites/KeyAndMemoSection';
+import { RemovedSongNotice } from '../favorites/RemovedSongNotice';
+import { ShareSongButton } from '../favorites/ShareSongButton';
 import { LyricsSection } from './LyricsSection';
 import { MachineNumberCard } from './MachineNumberCard';
 import { SongHeading } from './SongHeading';
@@ -28,7 +32,10 @@ export function SongDetail({ song, source }: SongDetailProps): ReactNode {
 
   return (
     <>
-      <CapsuleHeader title={showsHeaderTitle ? song.title : undefined} onBack={navigation.goBack} />
+      <CapsuleHeader title={showsHeaderTitle ? song.title : undefined} onBack={navigation.goBack}>
+        <ShareSongButton song={song} />
+        <FavoriteButton song={song} />
+      </CapsuleHeader>
       <ScreenScrollView
         testID="song-detail"
         scrollEventThrottle={32}
@@ -37,7 +44,9 @@ export function SongDetail({ song, source }: SongDetailProps): ReactNode {
         }
       >
         <SongHeading song={song} onOpenArtist={canOpenArtist ? openArtist : undefined} />
+        {source === 'removed' && <RemovedSongNotice />}
         <MachineNumberCard song={song} />
+        <KeyAndMemoSection song={song} />
         <LyricsSection songId={song.id} />
       </ScreenScrollView>
     </>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useSong } from '../../catalog/use-song';
+import { useFavoriteSnapshot } from '../../favorites/use-favorite-snapshot';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { Screen } from '../components/Screen';
 import type { RootScreenProps } from '../navigation/routes';
@@ -9,8 +10,20 @@ import { SongDetail } from './SongDetail';
 import { SongDetailSkeleton } from './SongDetailSkeleton';
 
 export function SongDetailScreen({ navigation, route }: RootScreenProps<'SongDetail'>): ReactNode {
-  const songState = useSong(route.params.songId);
+  const { songId, favoriteId } = route.params;
+  const songState = useSong(songId);
+  const snapshot = useFavoriteSnapshot(songId, favoriteId);
 
+  if (snapshot) {
+    return (
+      <Screen>
+        <SongDetail
+          song={snapshot.song}
+          source={snapshot.isRemovedFromCatalog ? 'removed' : 'snapshot'}
+        />
+      </Screen>
+    );
+  }
   if (songState.status === 'available') {
     return (
       <Screen>
