@@ -1,0 +1,84 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import { createApiClient } from '../../src/api/api-client';
+import { createCatalogStore, type CatalogState } from '../../src/catalog/catalog-store';
+import type { Song } from '../../src/catalog/song';
+import { decodeSong, type Shard } from '../../src/search/shard';
+import { createFakeApi, FAKE_API_URL, type FakeApi } from '../fakes/fake-api';
+import { addFakeCatalogRoutes, type FakeCatalog } from '../fakes/fake-catalog-routes';
+import {
+  createFakeKeyValueStorage,
+  type FakeKeyValueStorage,
+} from '../fakes/fake-key-value-storage';
+import { buildSong } from '../support/build-song';
+
+type CatalogStore = StoreApi<CatalogState>;
+
+interface CatalogFixture {
+  api: FakeApi;
+  server: FakeCatalog;
+  storage: FakeKeyValueStorage;
+  /** Returns a new store that has read `storage`, as after an app launch. */
+  loadStore(): Promise<CatalogStore>;
+}
+
+/** Returns songs numbered 400, 800, 1200 and so on, which span several shards. The first is in a chart. */
+export function buildSongs(songCount: number, title = '사랑했지만'): Song[] {
+  return Array.from({ length: songCount }, (_, index) =>
+    buildSong({ number: String((index + 1) * 400), title, chartTags: index === 0 ? ['new'] : [] }),
+  );
+}
+
+export function createCatalogFixture(songs: Song[], pageSize = 2): CatalogFixture {
+  const api = createFakeApi();
+  const server = addFakeCatalogRoutes(api, { songs, pageSize });
+  const storage = createFakeKeyValueStorage();
+  const apiClient = createApiClient({ baseUrl: FAKE_API_URL, fetch: api.fetch });
+
+  async function loadStore(): Promise<CatalogStore> {
+    const store = createCatalogStore({ apiClient, keyValueStorage: storage });
+    await store.getState().loadCatalog(null);
+    return store;
+  }
+
+  return { api, server, storage, loadStore };
+}
+
+/** Returns a fixture whose `store` has downloaded `songs`, with an empty request log. */
+export async function createDownloadedFixture(
+  songs: Song[],
+  pageSize?: number,
+): Promise<CatalogFixture & { store: CatalogStore }> {
+  const fixture = createCatalogFixture(songs, pageSize);
+  const store = await fixture.loadStore();
+  await store.getState().refreshCatalog();
+  fixture.api.requests.length = 0;
+  return { ...fixture, store };
+}
+
+export function sortSongs(songs: readonly Song[]): Song[] {
+  return [...songs].sort((left, right) => left.id.localeCompare(right.id, 'en', { numeric: true }));
+}
+
+function decodeSongs(shard: Shard): Song[] {
+  return Array.from({ length: shard.songCount }, (_, rowIndex) => decodeSong(shard, rowIndex));
+}
+
+export function listSongs(store: CatalogStore): Song[] {
+  const brandShards = [...(store.getState().catalog?.shardsByBrand.values() ?? [])];
+  return sortSongs(brandShards.flatMap(shards => [...shards.values()].flatMap(decodeSongs)));
+}
+
+export function listDeltaQueries(api: FakeApi): Record<string, string>[] {
+  return api.requests.filter(({ path }) => path === '/catalog/delta').map(({ query }) => query);
+}
+
+/** Calls `action` once, between the first and the second page of the next download. */
+export function runAfterFirstPage(store: CatalogStore, action: () => void): void {
+  const unsubscribe = store.subscribe(({ progress }) => {
+    if (progress !== null) {
+      unsubscribe();
+      action();
+    }
+  });
+}

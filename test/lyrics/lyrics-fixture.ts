@@ -1,0 +1,32 @@
+import { createApiClient } from '../../src/api/api-client';
+import type { LyricsDependencies } from '../../src/lyrics/load-lyrics';
+import { createFakeApi, FAKE_API_URL, type FakeApi } from '../fakes/fake-api';
+import { addFakeCatalogRoutes } from '../fakes/fake-catalog-routes';
+import {
+  createFakeKeyValueStorage,
+  type FakeKeyValueStorage,
+} from '../fakes/fake-key-value-storage';
+
+const DAY_MS = 24 * 60 * 60 * 1_000;
+
+export interface LyricsFixture extends LyricsDependencies {
+  api: FakeApi;
+  keyValueStorage: FakeKeyValueStorage;
+  lyricsBySongId: Record<string, string>;
+}
+
+export function createLyricsFixture(lyricsBySongId: Record<string, string>): LyricsFixture {
+  const api = createFakeApi();
+  addFakeCatalogRoutes(api, { songs: [], lyricsBySongId });
+  return {
+    api,
+    apiClient: createApiClient({ baseUrl: FAKE_API_URL, fetch: api.fetch }),
+    keyValueStorage: createFakeKeyValueStorage(),
+    lyricsBySongId,
+  };
+}
+
+/** Requires fake timers. */
+export function advanceDays(dayCount: number): void {
+  jest.setSystemTime(Date.now() + dayCount * DAY_MS);
+}

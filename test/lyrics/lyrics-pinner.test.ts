@@ -1,0 +1,116 @@
+import { createCatalogStore } from '../../src/catalog/catalog-store';
+import { loadLyrics } from '../../src/lyrics/load-lyrics';
+import { createLyricsPinner } from '../../src/lyrics/lyrics-pinner';
+import { createErrorResponse } from '../fakes/fake-api';
+import { advanceDays, createLyricsFixture, type LyricsFixture } from './lyrics-fixture';
+
+const ONLINE = { canDownload: true, signal: new AbortController().signal };
+const OFFLINE = { ...ONLINE, canDownload: false };
+
+async function createPinnedFixture(): Promise<LyricsFixture> {
+  const fixture = createLyricsFixture({ 'tj-1': '아리랑' });
+  await createLyricsPinner(fixture)(['tj-1'], ONLINE);
+  return fixture;
+}
+
+function loadLyricsOffline(fixture: LyricsFixture): Promise<string | null> {
+  fixture.api.setReachable(false);
+  return loadLyrics(fixture, 'tj-1');
+}
+
+beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+afterEach(() => jest.useRealTimers());
+
+describe('pinned lyrics', () => {
+  it('are available offline after 30 days', async () => {
+    const fixture = await createPinnedFixture();
+    advanceDays(31);
+
+    await createLyricsPinner(fixture)(['tj-1'], OFFLINE);
+
+    expect(await loadLyricsOffline(fixture)).toBe('아리랑');
+  });
+
+  it('survive Clear cache', async () => {
+    const fixture = await createPinnedFixture();
+
+    await createCatalogStore(fixture).getState().clearCache();
+
+    expect(await loadLyricsOffline(fixture)).toBe('아리랑');
+  });
+
+  it('receive a correction after 30 days', async () => {
+    const fixture = await createPinnedFixture();
+    fixture.lyricsBySongId['tj-1'] = '아라리요';
+    advanceDays(30);
+
+    await createLyricsPinner(fixture)(['tj-1'], ONLINE);
+
+    expect(await loadLyricsOffline(fixture)).toBe('아라리요');
+  });
+
+  it('remain after the song leaves the catalog', async () => {
+    const fixture = await createPinnedFixture();
+    delete fixture.lyricsBySongId['tj-1'];
+    advanceDays(30);
+
+    await createLyricsPinner(fixture)(['tj-1'], ONLINE);
+
+    expect(await loadLyricsOffline(fixture)).toBe('아리랑');
+  });
+
+  it('return to the cache when the song is unpinned', async () => {
+    const fixture = await createPinnedFixture();
+
+    await createLyricsPinner(fixture)([], OFFLINE);
+
+    expect(await fixture.keyValueStorage.getAllKeys()).toEqual(['cache/lyrics/tj-1']);
+  });
+});
+
+describe('createLyricsPinner', () => {
+  it('pins cached lyrics without a connection', async () => {
+    const fixture = createLyricsFixture({ 'tj-1': '아리랑' });
+    await loadLyrics(fixture, 'tj-1');
+
+    await createLyricsPinner(fixture)(['tj-1'], OFFLINE);
+
+    expect(await fixture.keyValueStorage.getAllKeys()).toEqual(['pinned-lyrics/tj-1']);
+  });
+
+  it('does not request a song without lyrics again at the next launch', async () => {
+    const fixture = createLyricsFixture({});
+    await createLyricsPinner(fixture)(['tj-1'], ONLINE);
+
+    await createLyricsPinner(fixture)(['tj-1'], ONLINE);
+
+    expect(fixture.api.requests).toHaveLength(1);
+  });
+
+  it('waits 250 ms between requests', async () => {
+    const startMs = Date.now();
+
+    await createLyricsPinner(createLyricsFixture({}))(['tj-1', 'tj-2', 'tj-3'], ONLINE);
+
+    expect(Date.now() - startMs).toBeGreaterThanOrEqual(500);
+  });
+
+  it('stops at the first failed request', async () => {
+    const fixture = createLyricsFixture({});
+    fixture.api.addRoute('GET', '/lyrics/:songId', () => createErrorResponse(429, 'rate_limited'));
+
+    await createLyricsPinner(fixture)(['tj-1', 'tj-2'], ONLINE);
+
+    expect(fixture.api.requests).toHaveLength(1);
+  });
+
+  it('removes expired lyrics from the cache', async () => {
+    const fixture = createLyricsFixture({ 'tj-1': '아리랑' });
+    await loadLyrics(fixture, 'tj-1');
+    advanceDays(30);
+
+    await createLyricsPinner(fixture)([], OFFLINE);
+
+    expect(await fixture.keyValueStorage.getAllKeys()).toEqual([]);
+  });
+});
