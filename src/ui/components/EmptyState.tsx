@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
 
 import { colors } from '../theme/colors';
 import { radii, spacing } from '../theme/metrics';
@@ -22,10 +22,13 @@ interface EmptyStateProps {
 }
 
 /** Fills the free height of a `Screen` with an explanation and the next action. */
-export function EmptyState(props: EmptyStateProps): ReactNode {
+export function EmptyState({
+  refreshControl,
+  ...contentProps
+}: EmptyStateProps & Pick<ScrollViewProps, 'refreshControl'>): ReactNode {
   return (
-    <ScreenScrollView contentContainerStyle={styles.scrollContent}>
-      <EmptyStateContent {...props} />
+    <ScreenScrollView refreshControl={refreshControl} contentContainerStyle={styles.scrollContent}>
+      <EmptyStateContent {...contentProps} />
     </ScreenScrollView>
   );
 }

@@ -8,7 +8,7 @@ import type { TextRange } from '../../search/text-range';
 import { colors } from '../theme/colors';
 import { ROW_HEIGHT, spacing } from '../theme/metrics';
 import { surfaces } from '../theme/surfaces';
-import { useEffectiveWidth } from '../theme/use-text-scale';
+import { useEffectiveWidth, useTextScale } from '../theme/use-text-scale';
 import { AppText } from './AppText';
 import { Artwork } from './Artwork';
 import { HighlightedText } from './HighlightedText';
@@ -18,6 +18,7 @@ import { useBrandName } from './use-brand-name';
 
 const MIN_WIDTH_FOR_ARTWORK = 295;
 const MIN_WIDTH_FOR_NUMBER_COLUMN = 220;
+const VERTICAL_PADDING = 11;
 
 interface SongRowProps extends Pick<
   TouchableProps,
@@ -60,6 +61,7 @@ export function SongRow({
   const { t } = useTranslation();
   const brandName = useBrandName()(song.brand);
   const effectiveWidth = useEffectiveWidth();
+  const paddingVertical = VERTICAL_PADDING * useTextScale();
   const hasNumberColumn = effectiveWidth >= MIN_WIDTH_FOR_NUMBER_COLUMN;
   const artist = song.artist || t('catalog.unknownArtist');
   const labelParts = [
@@ -80,7 +82,7 @@ export function SongRow({
         disabled={!onPress}
         onPress={onPress}
         {...touchableProps}
-        style={[styles.content, !trailing && styles.contentWithoutTrailing]}
+        style={[styles.content, { paddingVertical }, !trailing && styles.contentWithoutTrailing]}
       >
         {leading}
         {effectiveWidth >= MIN_WIDTH_FOR_ARTWORK && <Artwork song={song} />}
@@ -122,7 +124,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingLeft: spacing.md,
-    paddingVertical: 10,
   },
   contentWithoutTrailing: { paddingRight: spacing.lg },
   columns: { flex: 1 },

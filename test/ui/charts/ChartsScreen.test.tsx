@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { createErrorResponse, createJsonResponse } from '../../fakes/fake-api';
+import { createErrorResponse } from '../../fakes/fake-api';
 import { buildSong } from '../../support/build-song';
 import { createTestEnvironment } from '../../support/create-test-environment';
 import {
@@ -14,6 +14,7 @@ import {
   waitUntilIdle,
 } from '../../support/render-app';
 import { NIGHT_LETTER, SAMPLE_SONGS } from '../../support/sample-songs';
+import { createPartialDownloadEnvironment } from './create-partial-download-environment';
 
 async function pullToRefresh(): Promise<void> {
   act(() => {
@@ -25,22 +26,6 @@ async function pullToRefresh(): Promise<void> {
 async function renderOfflineApp() {
   const environment = createTestEnvironment();
   environment.setOnline(false);
-  return renderApp(environment);
-}
-
-/** Serves the first of four pages, and answers the second with `getSecondPage`. */
-async function renderPartialDownload(getSecondPage: () => Response | Promise<Response>) {
-  const environment = createTestEnvironment();
-  const firstPage = {
-    version: 1,
-    songs: [NIGHT_LETTER],
-    removedSongIds: [],
-    totalCount: 4,
-    nextCursor: '1',
-  };
-  environment.api.addRoute('GET', '/catalog/delta', ({ query }) =>
-    query.cursor ? getSecondPage() : createJsonResponse(firstPage),
-  );
   return renderApp(environment);
 }
 
@@ -109,19 +94,21 @@ describe('brand switch', () => {
 
 describe('first download', () => {
   it('shows the charts after the first page', async () => {
-    await renderPartialDownload(() => new Promise(() => {}));
+    await renderApp(createPartialDownloadEnvironment(() => new Promise(() => {})));
 
     expect(getSongRowLabels()).toEqual(['밤편지, 아이유, TJ 40001']);
   });
 
   it('shows its progress', async () => {
-    await renderPartialDownload(() => new Promise(() => {}));
+    await renderApp(createPartialDownloadEnvironment(() => new Promise(() => {})));
 
     expect(screen.getByText('25%')).toBeOnTheScreen();
   });
 
   it('reports a pause when a later page fails', async () => {
-    await renderPartialDownload(() => createErrorResponse(500, 'internal_error'));
+    await renderApp(
+      createPartialDownloadEnvironment(() => createErrorResponse(500, 'internal_error')),
+    );
 
     expect(screen.getByText('Download paused')).toBeOnTheScreen();
   });

@@ -1,0 +1,23 @@
+import { loadSettingsStore } from '../../src/settings/settings-store';
+import { createFakeKeyValueStorage } from '../fakes/fake-key-value-storage';
+
+it('keeps the valid fields beside an invalid one', async () => {
+  const settings = JSON.stringify({
+    schemaVersion: 1,
+    value: { textScale: 'XL', adsRemoved: true },
+  });
+
+  const store = await loadSettingsStore(createFakeKeyValueStorage({ settings }), jest.fn());
+
+  expect(store.getState()).toMatchObject({ textScale: 'M', adsRemoved: true });
+});
+
+it('stores both of two simultaneous updates', async () => {
+  const storage = createFakeKeyValueStorage();
+  const { updateSettings } = (await loadSettingsStore(storage, jest.fn())).getState();
+
+  await Promise.all([updateSettings({ textScale: 'L' }), updateSettings({ selectedBrand: 'KY' })]);
+
+  const reloadedStore = await loadSettingsStore(storage, jest.fn());
+  expect(reloadedStore.getState()).toMatchObject({ textScale: 'L', selectedBrand: 'KY' });
+});

@@ -1,0 +1,90 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createTestEnvironment } from '../../support/create-test-environment';
+import {
+  getSongRowLabels,
+  openSong,
+  pressButton,
+  renderApp,
+  waitUntilIdle,
+} from '../../support/render-app';
+import { NIGHT_LETTER, SAMPLE_SONGS } from '../../support/sample-songs';
+
+const SEVEN_LINES = 'one\ntwo\nthree\nfour\nfive\nsix\nseven';
+
+async function renderSongDetail(lyrics?: string) {
+  const lyricsBySongId = lyrics ? { [NIGHT_LETTER.id]: lyrics } : {};
+  const environment = await renderApp(createTestEnvironment({ lyricsBySongId }));
+  await openSong('밤편지');
+  return environment;
+}
+
+it('shows the numbers of both brands', async () => {
+  await renderSongDetail();
+
+  const numbers = screen.getAllByTestId('machine-number').map(text => text.props.children);
+
+  expect(numbers).toEqual(['40001', '50001']);
+});
+
+it('shows the artist with their aliases', async () => {
+  await renderSongDetail();
+
+  expect(screen.getByText('아이유 · IU')).toBeOnTheScreen();
+});
+
+it('shows the release date', async () => {
+  await renderSongDetail();
+
+  expect(screen.getByText('Released Mar 24, 2017')).toBeOnTheScreen();
+});
+
+it('repeats the title in the header after scrolling', async () => {
+  await renderSongDetail();
+
+  fireEvent.scroll(screen.getByTestId('song-detail'), {
+    nativeEvent: { contentOffset: { y: 200 } },
+  });
+
+  expect(screen.getAllByRole('heading', { name: '밤편지' })).toHaveLength(2);
+});
+
+it("lists the artist's songs when the artist is pressed", async () => {
+  await renderSongDetail();
+
+  await pressButton('아이유 · IU');
+
+  expect(getSongRowLabels()).toEqual(['밤편지, 아이유, TJ 40001', '좋은 날, 아이유, TJ 40002']);
+});
+
+it('explains that a catalog update removed the open song', async () => {
+  const { catalog, services } = await renderSongDetail();
+
+  catalog.publishSongs(SAMPLE_SONGS.filter(song => song !== NIGHT_LETTER));
+  act(() => services.catalogUpdates.announce(catalog.getMeta()));
+  await waitUntilIdle();
+
+  expect(screen.getByText("This song isn't in the catalog")).toBeOnTheScreen();
+});
+
+describe('lyrics', () => {
+  it('are unavailable when the server has none', async () => {
+    await renderSongDetail();
+
+    expect(screen.getByText('Lyrics unavailable')).toBeOnTheScreen();
+  });
+
+  it('collapse to six lines', async () => {
+    await renderSongDetail(SEVEN_LINES);
+
+    expect(screen.getByText('one two three four five six')).toBeOnTheScreen();
+  });
+
+  it('expand on Show all', async () => {
+    await renderSongDetail(SEVEN_LINES);
+
+    await pressButton('Show all');
+
+    expect(screen.getByText('one two three four five six seven')).toBeOnTheScreen();
+  });
+});
