@@ -1,1 +1,19 @@
-export const videos = {};
+export const videos = {
+  play: 'Play karaoke video',
+  sectionTitle: 'Karaoke videos',
+  moreVideos: 'More videos',
+  loadingVideo: 'Loading video',
+  connectionTitle: 'Videos need a connection',
+  connectionMessage: 'Check your connection and try again.',
+  emptyTitle: 'No videos found',
+  emptyMessage: 'Try another spelling, or fewer words.',
+  editSearch: 'Edit search',
+  blocked: "This video can't play here",
+  nextVideo: 'Next video',
+  openExternally: 'Open outside the app',
+  openFailed: "Couldn't open the video",
+  fullScreen: 'Full screen',
+  exitFullScreen: 'Exit full screen',
+  saveWithFavorite: 'Save with favorite',
+  saved: 'Saved',
+};

@@ -1,0 +1,57 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { WebView, type WebViewMessageEvent } from 'react-native-webview';
+
+import { isPlayerPageMessage, type VideoPlayerProps } from '../services/video-player';
+
+const MAX_REMOUNT_COUNT = 2;
+
+// WebView opens a URL outside originWhitelist in another app, without asking
+// onShouldStartLoadWithRequest.
+const ALL_ORIGINS = ['*'];
+
+export function WebViewVideoPlayer({ pageUrl, onStatusChange }: VideoPlayerProps): ReactNode {
+  const [remountCount, setRemountCount] = useState(0);
+
+  function handleMessage({ nativeEvent }: WebViewMessageEvent): void {
+    if (isPlayerPageMessage(nativeEvent.data)) {
+      onStatusChange(nativeEvent.data);
+    }
+  }
+
+  // A WebView whose renderer process ended cannot load again.
+  function handleRendererExit(): void {
+    if (remountCount === MAX_REMOUNT_COUNT) {
+      onStatusChange('failed');
+      return;
+    }
+    setRemountCount(remountCount + 1);
+    onStatusChange('loading');
+  }
+
+  return (
+    <WebView
+      key={remountCount}
+      source={{ uri: pageUrl }}
+      style={styles.webView}
+      mediaPlaybackRequiresUserAction={false}
+      allowsInlineMediaPlayback
+      allowsFullscreenVideo
+      mediaCapturePermissionGrantType="deny"
+      scrollEnabled={false}
+      originWhitelist={ALL_ORIGINS}
+      onShouldStartLoadWithRequest={({ url, isTopFrame }) => !isTopFrame || url === pageUrl}
+      // Without this handler, iOS loads a link that targets a new window over the player.
+      onOpenWindow={() => undefined}
+      onMessage={handleMessage}
+      onError={() => onStatusChange('failed')}
+      onHttpError={() => onStatusChange('failed')}
+      onRenderProcessGone={handleRendererExit}
+      onContentProcessDidTerminate={handleRendererExit}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  webView: { backgroundColor: 'transparent' },
+});

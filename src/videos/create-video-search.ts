@@ -1,0 +1,15 @@
+import type { ApiClient } from '../api/api-client';
+import { searchVideos } from '../api/generated/sdk.gen';
+import { readResponse } from '../api/read-response';
+import type { VideoSearch } from '../services/video-search';
+
+export function createVideoSearch(apiClient: ApiClient): VideoSearch {
+  return {
+    async search(query) {
+      const { videos } = await readResponse(
+        searchVideos({ client: apiClient, query: { q: query } }),
+      );
+      return videos;
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import { useEffect, useRef, useState } from 'react';
+
+import type { VideoRef } from '../api/generated/types.gen';
+import type { PlayerStatus } from '../services/video-player';
+import { useVideos } from './videos-context';
+
+const LOAD_TIMEOUT_MS = 15_000;
+
+export interface Playback {
+  video: VideoRef;
+  status: PlayerStatus;
+  hasError: boolean;
+  /** Starts `video`. Passing the current video retries it after a failure. */
+  playVideo: (video: VideoRef) => void;
+  handleStatusChange: (status: PlayerStatus) => void;
+}
+
+/** Tracks the current video. `onVideoStart` is not called again when the same video reloads. */
+export function usePlayback(initialVideo: VideoRef, onVideoStart?: () => void): Playback {
+  const [video, setVideo] = useState(initialVideo);
+  const [status, setStatus] = useState<PlayerStatus>('loading');
+  const startedVideoId = useRef<string>(null);
+  const setVideoBlocked = useVideos(state => state.setVideoBlocked);
+
+  // An embedded player that cannot be reached reports nothing.
+  useEffect(() => {
+    if (status !== 'loading') {
+      return undefined;
+    }
+    const timer = setTimeout(() => setStatus('failed'), LOAD_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [status, video]);
+
+  function playVideo(nextVideo: VideoRef): void {
+    setVideo(nextVideo);
+    setStatus('loading');
+  }
+
+  function handleStatusChange(nextStatus: PlayerStatus): void {
+    setStatus(nextStatus);
+    if (nextStatus === 'ready' || nextStatus === 'unavailable') {
+      setVideoBlocked(video.videoId, nextStatus === 'unavailable');
+    }
+    if (nextStatus === 'ready' && startedVideoId.current !== video.videoId) {
+      startedVideoId.current = video.videoId;
+      onVideoStart?.();
+    }
+  }
+
+  const hasError = status === 'unavailable' || status === 'failed';
+  return { video, status, hasError, playVideo, handleStatusChange };
+}

@@ -1,0 +1,45 @@
+import { useQuery } from '@tanstack/react-query';
+
+import type { VideoRef } from '../api/generated/types.gen';
+import { useSavedVideos } from '../favorites/use-favorite';
+import { useServices } from '../services/ServicesContext';
+import { useIsOnline } from '../services/use-is-online';
+import { loadSongVideos } from './video-cache';
+import { mergeVideos, type VideoSource } from './video-list';
+import { searchVideosByText } from './video-queries';
+
+// Applies to the copy in memory. `loadSongVideos` applies the stored cache's 7 days.
+const STALE_TIME_MS = 5 * 60 * 1000;
+
+export interface VideoList {
+  /** The saved videos, followed by the search results once `status` is `success`. */
+  videos: VideoRef[];
+  status: 'pending' | 'success' | 'error';
+  /** Joins or repeats the search. Resolves with its results, or `undefined` if it fails. */
+  loadResults: () => Promise<VideoRef[] | undefined>;
+}
+
+export function useVideoList(source: VideoSource): VideoList {
+  const services = useServices();
+  const isOnline = useIsOnline();
+  const savedVideos = useSavedVideos(source.song);
+  const { data, status, refetch } = useQuery({
+    queryKey: ['videos', { songId: source.song?.id, query: source.query }],
+    queryFn: () =>
+      source.song
+        ? loadSongVideos(services, source.song)
+        : searchVideosByText(services.videoSearch, source.query),
+    staleTime: STALE_TIME_MS,
+    enabled: isOnline,
+  });
+
+  // Cached results are withheld offline, because none of them can play.
+  if (!isOnline) {
+    return { videos: savedVideos, status: 'error', loadResults: async () => undefined };
+  }
+  return {
+    videos: mergeVideos(savedVideos, data ?? []),
+    status,
+    loadResults: async () => (await refetch({ cancelRefetch: false })).data,
+  };
+}

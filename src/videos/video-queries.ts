@@ -1,0 +1,36 @@
+import type { VideoRef } from '../api/generated/types.gen';
+import type { SongSummary } from '../catalog/song';
+import type { VideoSearch } from '../services/video-search';
+
+const KARAOKE_KEYWORD = '노래방';
+// GET /videos accepts 300 code points, including the keyword.
+const MAX_SUBJECT_LENGTH = 290;
+// The innermost bracketed text. Song lists truncate long titles, so the closing bracket is optional.
+const ANNOTATION_PATTERN = /[([（【][^()[\]（）【】]*([)\]）】]|$)/;
+
+function appendKaraokeKeyword(subject: string): string {
+  return `${Array.from(subject).slice(0, MAX_SUBJECT_LENGTH).join('')} ${KARAOKE_KEYWORD}`;
+}
+
+/** Removes annotations such as `(도깨비 OST)` and `(Feat.개코)`, unless nothing else remains. */
+function removeAnnotations(text: string): string {
+  const remainder = text.replace(ANNOTATION_PATTERN, ' ').replace(/\s+/g, ' ').trim();
+  return remainder === text || remainder === '' ? text : removeAnnotations(remainder);
+}
+
+export async function searchSongVideos(
+  videoSearch: VideoSearch,
+  { title, artist }: Pick<SongSummary, 'title' | 'artist'>,
+): Promise<VideoRef[]> {
+  const query = appendKaraokeKeyword(`${title} ${artist}`);
+  const videos = await videoSearch.search(query);
+  const fallbackQuery = appendKaraokeKeyword(
+    `${removeAnnotations(title)} ${removeAnnotations(artist)}`,
+  );
+  return videos.length > 0 || fallbackQuery === query ? videos : videoSearch.search(fallbackQuery);
+}
+
+export function searchVideosByText(videoSearch: VideoSearch, text: string): Promise<VideoRef[]> {
+  const subject = text.replace(KARAOKE_KEYWORD, '').trim();
+  return videoSearch.search(appendKaraokeKeyword(subject));
+}

@@ -1,0 +1,16 @@
+import type { ApiClient } from '../api/api-client';
+import type { GetPlayerPageData, RedirectToWatchPageData } from '../api/generated/types.gen';
+
+export function buildPlayerPageUrl(apiClient: ApiClient, videoId: string): string {
+  return apiClient.buildUrl<GetPlayerPageData>({
+    url: '/videos/{video_id}/player',
+    path: { video_id: videoId },
+  });
+}
+
+export function buildWatchPageUrl(apiClient: ApiClient, videoId: string): string {
+  return apiClient.buildUrl<RedirectToWatchPageData>({
+    url: '/videos/{video_id}/watch',
+    path: { video_id: videoId },
+  });
+}

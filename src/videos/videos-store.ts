@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand';
+
+import { logError } from '../logging/logger';
+import type { KeyValueStorage } from '../services/key-value-storage';
+import { CACHE_KEY_PREFIX } from '../storage/cache-keys';
+import { readDocument, writeDocument, type DocumentFormat } from '../storage/stored-document';
+import { createTaskQueue } from '../storage/task-queue';
+import { isWithinVideoCacheTtl } from './video-cache';
+
+const BLOCKED_VIDEOS_KEY = `${CACHE_KEY_PREFIX}blocked-videos`;
+
+const BLOCKED_VIDEOS_FORMAT: DocumentFormat<[videoId: string, blockedAt: string][]> = {
+  schemaVersion: 1,
+  schema: z.array(z.tuple([z.string(), z.iso.datetime()])),
+};
+
+export interface VideosState {
+  /** Maps a `videoId` to the time at which the platform refused to play it. */
+  blockedVideos: ReadonlyMap<string, string>;
+  loadBlockedVideos(): Promise<void>;
+  setVideoBlocked(videoId: string, isBlocked: boolean): Promise<void>;
+}
+
+/** The actions never reject: a lost mark only means that the video is tried again. */
+export function createVideosStore(storage: KeyValueStorage): StoreApi<VideosState> {
+  const enqueueTask = createTaskQueue();
+
+  return createStore<VideosState>((setState, getState) => ({
+    blockedVideos: new Map(),
+
+    loadBlockedVideos: () =>
+      enqueueTask(async () => {
+        const document = await readDocument(storage, BLOCKED_VIDEOS_KEY, BLOCKED_VIDEOS_FORMAT);
+        if (document.status === 'valid') {
+          const entries = document.value.filter(([, blockedAt]) =>
+            isWithinVideoCacheTtl(blockedAt),
+          );
+          setState({ blockedVideos: new Map(entries) });
+        }
+      }).catch(logError),
+
+    setVideoBlocked: (videoId, isBlocked) =>
+      enqueueTask(async () => {
+        const blockedVideos = new Map(getState().blockedVideos);
+        if (isBlocked) {
+          blockedVideos.set(videoId, new Date().toISOString());
+        } else if (!blockedVideos.delete(videoId)) {
+          return;
+        }
+        setState({ blockedVideos });
+        await writeDocument(storage, BLOCKED_VIDEOS_KEY, BLOCKED_VIDEOS_FORMAT, [...blockedVideos]);
+      }).catch(logError),
+  }));
+}

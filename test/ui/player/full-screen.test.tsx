@@ -1,0 +1,113 @@
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Dimensions } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
+
+import { advanceTime, pressButton, waitUntilIdle } from '../../support/render-app';
+import {
+  getPlayingVideoId,
+  openSongDetail,
+  reportPlayerStatus,
+  selectVideo,
+} from './video-screens';
+
+const PORTRAIT = { width: 390, height: 844, scale: 3, fontScale: 1 };
+const LANDSCAPE = { ...PORTRAIT, width: 844, height: 390 };
+
+async function resizeWindow(window: typeof PORTRAIT): Promise<void> {
+  act(() => Dimensions.set({ window }));
+  await waitUntilIdle();
+}
+
+async function pressHardwareBack(): Promise<void> {
+  const [, handleBackPress] = jest.mocked(BackHandler.addEventListener).mock.lastCall!;
+  await act(async () => handleBackPress({ type: 'hardwareBackPress', timeStamp: 0 }));
+  await waitUntilIdle();
+}
+
+function getNativeScreenProps() {
+  return screen.UNSAFE_getAllByType(ScreenStackItem).at(-1)!.props;
+}
+
+function isFullScreen(): boolean {
+  return screen.queryByRole('button', { name: 'Exit full screen' }) !== null;
+}
+
+beforeEach(async () => {
+  jest.spyOn(BackHandler, 'addEventListener');
+  Dimensions.set({ window: PORTRAIT });
+  await openSongDetail();
+  await selectVideo('a');
+  await reportPlayerStatus('ready');
+});
+
+it('lets only the Player rotate', async () => {
+  expect(getNativeScreenProps().screenOrientation).toBe('default');
+
+  await pressButton('Back');
+
+  expect(getNativeScreenProps().screenOrientation).toBe('portrait_up');
+});
+
+it('follows the rotation into and out of full screen', async () => {
+  await resizeWindow(LANDSCAPE);
+  expect(isFullScreen()).toBe(true);
+
+  await resizeWindow(PORTRAIT);
+  expect(isFullScreen()).toBe(false);
+});
+
+it('requests landscape and hides the system bars on Full screen', async () => {
+  await pressButton('Full screen');
+
+  expect(getNativeScreenProps()).toMatchObject({
+    screenOrientation: 'landscape',
+    statusBarHidden: true,
+    navigationBarHidden: true,
+    homeIndicatorHidden: true,
+  });
+});
+
+it('keeps the same video player mounted across a rotation', async () => {
+  const player = screen.getByTestId('video-player');
+
+  await resizeWindow(LANDSCAPE);
+
+  expect(screen.getByTestId('video-player')).toBe(player);
+});
+
+it('locks portrait for 4 s after leaving full screen', async () => {
+  await resizeWindow(LANDSCAPE);
+
+  await pressButton('Exit full screen');
+  expect(getNativeScreenProps().screenOrientation).toBe('portrait_up');
+
+  await advanceTime(4_000);
+  expect(getNativeScreenProps().screenOrientation).toBe('default');
+});
+
+it('hides the title over the video after 4 s', async () => {
+  await resizeWindow(LANDSCAPE);
+  expect(screen.getByText('밤편지')).toBeOnTheScreen();
+
+  await advanceTime(4_000);
+
+  expect(screen.queryByText('밤편지')).toBeNull();
+});
+
+it('leaves only full screen on the first hardware Back', async () => {
+  await resizeWindow(LANDSCAPE);
+
+  await pressHardwareBack();
+
+  expect(isFullScreen()).toBe(false);
+  expect(getPlayingVideoId()).toBe('a');
+});
+
+it('returns to Song Detail on the second hardware Back', async () => {
+  await resizeWindow(LANDSCAPE);
+
+  await pressHardwareBack();
+  await pressHardwareBack();
+
+  expect(screen.getByRole('button', { name: 'Play karaoke video' })).toBeOnTheScreen();
+});
