@@ -61,7 +61,7 @@ it('explains that a catalog update removed the open song', async () => {
   const { catalog, services } = await renderSongDetail();
 
   catalog.publishSongs(SAMPLE_SONGS.filter(song => song !== NIGHT_LETTER));
-  act(() => services.catalogUpdates.announce(catalog.getMeta()));
+  act(() => services.catalogUpdates.announceCatalog(catalog.getMeta()));
   await waitUntilIdle();
 
   expect(screen.getByText("This song isn't in the catalog")).toBeOnTheScreen();
