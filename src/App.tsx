@@ -21,6 +21,7 @@ import { ToastHost } from './ui/components/ToastHost';
 import { AppNavigator } from './ui/navigation/AppNavigator';
 import { ErrorScreen } from './ui/navigation/ErrorScreen';
 import { colors } from './ui/theme/colors';
+import { VideosProvider } from './videos/VideosProvider';
 
 export function App({ services }: { services: Services }): ReactNode {
   return (
@@ -70,7 +71,9 @@ function DomainProviders({ children }: { children: ReactNode }): ReactNode {
   return (
     <SettingsProvider onSaveError={showSaveError}>
       <CatalogProvider>
-        <FavoritesProvider>{children}</FavoritesProvider>
+        <VideosProvider>
+          <FavoritesProvider>{children}</FavoritesProvider>
+        </VideosProvider>
       </CatalogProvider>
     </SettingsProvider>
   );

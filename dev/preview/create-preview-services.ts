@@ -1,7 +1,9 @@
 import { createApiClient } from '../../src/api/api-client';
 import { createWebSocketCatalogUpdates } from '../../src/platform/web-socket-catalog-updates';
 import type { Services } from '../../src/services/services';
+import { createVideoSearch } from '../../src/videos/create-video-search';
 import { languageSetting } from './device-settings';
+import { IframeVideoPlayer } from './stand-ins/IframeVideoPlayer';
 import { fetchWhileOnline, previewNetworkMonitor } from './stand-ins/network';
 import { previewMicrophonePermission, previewSpeechRecognizer } from './stand-ins/speech';
 import { previewStorage } from './stand-ins/storage';
@@ -17,5 +19,7 @@ export function createPreviewServices(): Services {
     microphonePermission: previewMicrophonePermission,
     networkMonitor: previewNetworkMonitor,
     speechRecognizer: previewSpeechRecognizer,
+    VideoPlayer: IframeVideoPlayer,
+    videoSearch: createVideoSearch(apiClient),
   };
 }

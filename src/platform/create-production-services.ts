@@ -2,11 +2,13 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
 import { createApiClient } from '../api/api-client';
 import type { Services } from '../services/services';
+import { createVideoSearch } from '../videos/create-video-search';
 import { getAppConfig } from './app-config';
 import { createMicrophonePermission } from './microphone-permission';
 import { createNetworkMonitor } from './network-monitor';
 import { createSpeechRecognizer } from './speech-recognizer';
 import { createWebSocketCatalogUpdates } from './web-socket-catalog-updates';
+import { WebViewVideoPlayer } from './WebViewVideoPlayer';
 
 interface ProductionOptions {
   apiUrl: string;
@@ -23,5 +25,7 @@ export function createProductionServices({ apiUrl, storageName }: ProductionOpti
     microphonePermission: createMicrophonePermission(),
     networkMonitor: createNetworkMonitor(apiUrl),
     speechRecognizer: createSpeechRecognizer(),
+    VideoPlayer: WebViewVideoPlayer,
+    videoSearch: createVideoSearch(apiClient),
   };
 }

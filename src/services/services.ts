@@ -4,6 +4,8 @@ import type { KeyValueStorage } from './key-value-storage';
 import type { MicrophonePermission } from './microphone-permission';
 import type { NetworkMonitor } from './network-monitor';
 import type { SpeechRecognizer } from './speech-recognizer';
+import type { VideoPlayer } from './video-player';
+import type { VideoSearch } from './video-search';
 
 /** Everything that the app needs from its environment. An entry point builds it once. */
 export interface Services {
@@ -15,4 +17,6 @@ export interface Services {
   microphonePermission: MicrophonePermission;
   networkMonitor: NetworkMonitor;
   speechRecognizer: SpeechRecognizer;
+  VideoPlayer: VideoPlayer;
+  videoSearch: VideoSearch;
 }

@@ -1,6 +1,7 @@
 import { createApiClient } from '../../src/api/api-client';
 import type { Song } from '../../src/catalog/song';
 import type { Services } from '../../src/services/services';
+import { createVideoSearch } from '../../src/videos/create-video-search';
 import { createFakeApi, FAKE_API_URL } from '../fakes/fake-api';
 import { addFakeCatalogRoutes } from '../fakes/fake-catalog-routes';
 import { createFakeCatalogUpdates } from '../fakes/fake-catalog-updates';
@@ -8,6 +9,8 @@ import { createFakeKeyValueStorage } from '../fakes/fake-key-value-storage';
 import { createFakeMicrophonePermission } from '../fakes/fake-microphone-permission';
 import { createFakeNetworkMonitor } from '../fakes/fake-network-monitor';
 import { createFakeSpeechRecognizer } from '../fakes/fake-speech-recognizer';
+import { addFakeVideoRoutes } from '../fakes/fake-video-routes';
+import { FakeVideoPlayer } from '../fakes/FakeVideoPlayer';
 import { SAMPLE_SONGS } from './sample-songs';
 
 interface TestEnvironmentOptions {
@@ -26,6 +29,7 @@ export function createTestEnvironment({
 }: TestEnvironmentOptions = {}) {
   const api = createFakeApi();
   const catalog = addFakeCatalogRoutes(api, { songs: SAMPLE_SONGS, ...catalogOptions });
+  addFakeVideoRoutes(api, []);
   const apiClient = createApiClient({ baseUrl: FAKE_API_URL, fetch: api.fetch });
   const services = {
     apiClient,
@@ -35,6 +39,8 @@ export function createTestEnvironment({
     microphonePermission: createFakeMicrophonePermission(),
     networkMonitor: createFakeNetworkMonitor(),
     speechRecognizer: createFakeSpeechRecognizer(),
+    VideoPlayer: FakeVideoPlayer,
+    videoSearch: createVideoSearch(apiClient),
   } satisfies Services;
 
   function setOnline(isOnline: boolean): void {

@@ -2,6 +2,8 @@ import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/na
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { PlayerScreen } from '../player/PlayerScreen';
+import { VideoResultsScreen } from '../player/VideoResultsScreen';
 import { ArtistScreen } from '../song/ArtistScreen';
 import { SongDetailScreen } from '../song/SongDetailScreen';
 import { colors } from '../theme/colors';
@@ -24,6 +26,8 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen name="Main" component={MainTabs} />
         <Stack.Screen name="SongDetail" component={SongDetailScreen} />
         <Stack.Screen name="Artist" component={ArtistScreen} />
+        <Stack.Screen name="Player" component={PlayerScreen} />
+        <Stack.Screen name="VideoResults" component={VideoResultsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,6 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { VideoRef } from '../../api/generated/types.gen';
+import type { VideoSource } from '../../videos/video-list';
+
 export type MainTabParamList = {
   Charts: undefined;
   Search: undefined;
@@ -14,6 +17,9 @@ export type RootStackParamList = {
   SongDetail: { songId: string; favoriteId?: string };
   /** Lists all songs by the artist of `songId`. */
   Artist: { songId: string };
+  /** Carries the whole `video`, which keeps playing if it leaves the list of `source`. */
+  Player: { source: VideoSource; video: VideoRef };
+  VideoResults: { query: string };
 };
 
 export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<

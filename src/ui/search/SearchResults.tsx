@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { useBrands } from '../../catalog/use-brands';
 import { useCatalogStatus } from '../../catalog/use-catalog-status';
@@ -18,11 +19,18 @@ import { SearchSummary } from './SearchSummary';
 
 export function SearchResults({ query }: { query: string }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const response = useSongSearch(query);
   const { selectedBrand } = useBrands();
   const { availability } = useCatalogStatus();
   const recordSearch = useRecordSearch();
   const recordQuery = useCallback(() => recordSearch(query), [recordSearch, query]);
+
+  function searchVideos(): void {
+    Keyboard.dismiss();
+    recordQuery();
+    navigation.navigate('VideoResults', { query });
+  }
 
   if (response === null) {
     return <SongListSkeleton />;
@@ -44,6 +52,7 @@ export function SearchResults({ query }: { query: string }): ReactNode {
           icon={SearchX}
           title={t('search.noResults.title')}
           message={t('search.noResults.message')}
+          action={{ label: t('search.noResults.action'), onPress: searchVideos }}
         />
       ) : (
         <SongList

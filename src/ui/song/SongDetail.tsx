@@ -8,6 +8,8 @@ import { FavoriteButton } from '../favorites/FavoriteButton';
 import { KeyAndMemoSection } from '../favorites/KeyAndMemoSection';
 import { RemovedSongNotice } from '../favorites/RemovedSongNotice';
 import { ShareSongButton } from '../favorites/ShareSongButton';
+import { PlayVideoButton } from '../player/PlayVideoButton';
+import { SongVideoSection } from '../player/SongVideoSection';
 import { LyricsSection } from './LyricsSection';
 import { MachineNumberCard } from './MachineNumberCard';
 import { SongHeading } from './SongHeading';
@@ -45,9 +47,12 @@ export function SongDetail({ song, source }: SongDetailProps): ReactNode {
       >
         <SongHeading song={song} onOpenArtist={canOpenArtist ? openArtist : undefined} />
         {source === 'removed' && <RemovedSongNotice />}
-        <MachineNumberCard song={song} />
+        <MachineNumberCard song={song}>
+          <PlayVideoButton song={song} />
+        </MachineNumberCard>
         <KeyAndMemoSection song={song} />
         <LyricsSection songId={song.id} />
+        <SongVideoSection song={song} />
       </ScreenScrollView>
     </>
   );
