@@ -8,6 +8,7 @@ import typer
 import uvicorn
 from starlette.middleware.cors import CORSMiddleware
 
+from dev.fake_play_store import FakePlayStore, create_play_store_router
 from dev.ports import LOOPBACK_HOST
 from dev.sample_catalog import load_sample_catalog
 from dev.settings import create_dev_settings
@@ -42,11 +43,18 @@ def serve_dev_api(
     data_directory.mkdir(parents=True, exist_ok=True)
     with ExitStack() as exit_stack:
         inbox = exit_stack.enter_context(run_smtp_inbox())
-        settings = create_dev_settings(data_directory, api_port=port, smtp_port=inbox.port)
+        play_store = FakePlayStore()
+        settings = create_dev_settings(
+            data_directory,
+            api_port=port,
+            smtp_port=inbox.port,
+            google_play_public_key=play_store.base64_public_key,
+        )
         prepare_database(settings)
 
         app = create_app(settings, create_production_services(settings))
         app.include_router(create_inbox_router(inbox))
+        app.include_router(create_play_store_router(play_store))
         app.mount(VIDEO_PLATFORM_PATH, video_platform)
         app_with_cors = CORSMiddleware(
             app,

@@ -11,12 +11,15 @@ from hangok.settings import Settings
 LIMIT_PER_CLIENT = 1_000_000
 
 
-def create_dev_settings(data_directory: Path, *, api_port: int, smtp_port: int) -> Settings:
+def create_dev_settings(
+    data_directory: Path, *, api_port: int, smtp_port: int, google_play_public_key: str
+) -> Settings:
     """Return settings whose database and mail server ignore the environment."""
     return Settings(
         database_url=f"sqlite:///{data_directory / 'hangok-dev.sqlite3'}",
         jwt_secret=_load_jwt_secret(data_directory / "jwt-secret"),
         sign_in_hourly_limit_per_client=LIMIT_PER_CLIENT,
+        google_play_public_key=google_play_public_key,
         smtp_host=LOOPBACK_HOST,
         smtp_port=smtp_port,
         smtp_security="none",

@@ -6,6 +6,7 @@ from importlib.metadata import version
 from anyio.to_thread import current_default_thread_limiter
 from fastapi import FastAPI
 
+from hangok.ads.routes import router as ads_router
 from hangok.body_limit import BodyLimitMiddleware
 from hangok.catalog.page_cache import create_page_loader
 from hangok.catalog.routes import router as catalog_router
@@ -14,6 +15,7 @@ from hangok.database import create_database_engine, create_session_factory, get_
 from hangok.error_handlers import register_error_handlers
 from hangok.errors import BadRequestError, BodyTooLargeError, InvalidRequestError, document_errors
 from hangok.health.routes import router as health_router
+from hangok.purchase.routes import router as purchase_router
 from hangok.scheduler import create_scheduler
 from hangok.services import Services, create_production_services
 from hangok.settings import Settings
@@ -63,6 +65,8 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.include_router(health_router)
     app.include_router(videos_router)
     app.include_router(catalog_router)
+    app.include_router(ads_router)
+    app.include_router(purchase_router)
     return app
 
 

@@ -3,6 +3,7 @@ from typing import Annotated
 import typer
 import uvicorn
 
+from hangok.ads.cli import import_ads_file
 from hangok.cli_support import exit_with_error, load_settings, open_engine, open_migrated_engine
 from hangok.importer.cli import import_app
 from hangok.migrations.runner import apply_migrations
@@ -19,6 +20,7 @@ app = typer.Typer(
     add_completion=False,
     pretty_exceptions_enable=False,
 )
+import_app.command("ads")(import_ads_file)
 app.add_typer(import_app, name="import")
 
 

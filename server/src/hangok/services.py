@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from hangok.clock import Clock, SystemClock
 from hangok.mail import MailSender, SmtpMailSender
+from hangok.purchase.receipt_verifier import ReceiptVerifier
 from hangok.settings import Settings
 from hangok.videos.provider import VideoProvider, create_video_provider
 
@@ -12,6 +13,7 @@ from hangok.videos.provider import VideoProvider, create_video_provider
 class Services:
     clock: Clock
     mail_sender: MailSender
+    receipt_verifier: ReceiptVerifier
     video_provider: VideoProvider | None
 
 
@@ -19,5 +21,6 @@ def create_production_services(settings: Settings) -> Services:
     return Services(
         clock=SystemClock(),
         mail_sender=SmtpMailSender(settings),
+        receipt_verifier=ReceiptVerifier(settings),
         video_provider=create_video_provider(settings.video_provider_file),
     )

@@ -8,6 +8,8 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
 
+from hangok.purchase.settings import PurchaseSettings
+
 ENVIRONMENT_PREFIX = "HANGOK_"
 MIN_JWT_SECRET_LENGTH = 32
 DRIVER_BY_BACKEND = {
@@ -39,7 +41,7 @@ class DatabaseSettings(BaseSettings):
         return f"{DRIVER_BY_BACKEND[backend]}://{location}"
 
 
-class Settings(DatabaseSettings):
+class Settings(DatabaseSettings, PurchaseSettings):
     jwt_secret: Annotated[SecretStr, Field(min_length=MIN_JWT_SECRET_LENGTH)]
     # Mobile carriers put many subscribers behind one IPv4 address.
     sign_in_hourly_limit_per_client: Annotated[int, Field(ge=1)] = 30
