@@ -1,12 +1,10 @@
 """Development entry point: the real application, with local stand-ins for external services."""
 
-from contextlib import ExitStack
 from pathlib import Path
 from typing import Annotated
 
 import typer
 import uvicorn
-from starlette.middleware.cors import CORSMiddleware
 
 from dev.fake_play_store import FakePlayStore, create_play_store_router
 from dev.ports import LOOPBACK_HOST
@@ -22,7 +20,6 @@ from hangok.services import create_production_services
 from hangok.settings import Settings
 
 DEFAULT_DATA_DIRECTORY = Path(__file__).parent.parent / ".dev-data"
-PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 
 
 def prepare_database(settings: Settings) -> None:
@@ -41,8 +38,7 @@ def serve_dev_api(
 ) -> None:
     """Run the development API."""
     data_directory.mkdir(parents=True, exist_ok=True)
-    with ExitStack() as exit_stack:
-        inbox = exit_stack.enter_context(run_smtp_inbox())
+    with run_smtp_inbox() as inbox:
         play_store = FakePlayStore()
         settings = create_dev_settings(
             data_directory,
@@ -56,15 +52,8 @@ def serve_dev_api(
         app.include_router(create_inbox_router(inbox))
         app.include_router(create_play_store_router(play_store))
         app.mount(VIDEO_PLATFORM_PATH, video_platform)
-        app_with_cors = CORSMiddleware(
-            app,
-            allow_origin_regex=PREVIEW_ORIGIN_PATTERN,
-            allow_methods=["*"],
-            allow_headers=["*"],
-            expose_headers=["*"],
-        )
         uvicorn.run(
-            app_with_cors,
+            app,
             host=host,
             port=port,
             proxy_headers=False,
