@@ -3,6 +3,7 @@ from datetime import date, datetime
 from sqlalchemy import JSON, ForeignKey, Index, String
 from sqlalchemy.orm import Mapped, mapped_column
 
+from hangok.catalog.column_types import TextLines
 from hangok.catalog.schemas import Chart
 from hangok.database import Base
 
@@ -33,14 +34,14 @@ class StoredSong(Base):
     artist: Mapped[str]
     release_date: Mapped[date | None]
     artwork_url: Mapped[str | None]
-    title_aliases: Mapped[list[str]] = mapped_column(JSON)
-    imported_artist_aliases: Mapped[list[str]] = mapped_column(JSON)
+    title_aliases: Mapped[tuple[str, ...]] = mapped_column(TextLines)
+    imported_artist_aliases: Mapped[tuple[str, ...]] = mapped_column(TextLines)
     # NULL for the songs of a brand's first import.
     added_date: Mapped[date | None]
 
     # Every import derives these again from the whole catalog.
-    artist_aliases: Mapped[list[str]] = mapped_column(JSON)
-    equivalent_song_ids: Mapped[list[str]] = mapped_column(JSON)
+    artist_aliases: Mapped[tuple[str, ...]] = mapped_column(TextLines)
+    equivalent_song_ids: Mapped[tuple[str, ...]] = mapped_column(TextLines)
     new_rank: Mapped[int | None]
     popular_rank: Mapped[int | None]
     classic_rank: Mapped[int | None]

@@ -7,6 +7,7 @@ from pydantic.json_schema import SkipJsonSchema
 from hangok.schemas import ApiModel
 
 MAX_TEXT_LENGTH = 200
+MAX_ARTWORK_URL_LENGTH = 500
 MAX_ALIAS_COUNT = 50
 MAX_BRAND_COUNT = 8
 BRAND_PATTERN = "[A-Z0-9]{1,16}"
@@ -17,7 +18,7 @@ MachineNumber = Annotated[str, Field(pattern="^[0-9]{1,9}$")]
 Title = Annotated[str, Field(min_length=1, max_length=MAX_TEXT_LENGTH)]
 Artist = Annotated[str, Field(max_length=MAX_TEXT_LENGTH)]
 Alias = Annotated[str, Field(max_length=MAX_TEXT_LENGTH)]
-ArtworkUrl = Annotated[str, Field(pattern=r"^https://\S+$", max_length=500)]
+ArtworkUrl = Annotated[str, Field(pattern="^https://[!-~]+$", max_length=MAX_ARTWORK_URL_LENGTH)]
 LyricsText = Annotated[str, Field(min_length=1, max_length=20_000)]
 Chart = Literal["new", "popular", "classic"]
 

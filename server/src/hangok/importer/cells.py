@@ -1,9 +1,11 @@
 """Pydantic types that accept a cell in the forms in which spreadsheets save it."""
 
 import re
+import string
 import unicodedata
 from datetime import date, datetime
 from typing import Annotated
+from urllib.parse import quote
 
 from pydantic import BeforeValidator, Field
 
@@ -28,13 +30,20 @@ def parse_text(cell: object) -> str:
     """Return `cell` as one line of NFC text with single spaces."""
     if not isinstance(cell, str):
         raise ValueError("the spreadsheet stored a date or time; format the column as text")
-    if match := CORRUPT_CHARACTER_PATTERN.search(cell):
-        raise ValueError(f"the text contains the invalid character U+{ord(match[0]):04X}")
-    return " ".join(unicodedata.normalize("NFC", ZERO_WIDTH_PATTERN.sub("", cell)).split())
+    if not cell.isprintable():
+        if match := CORRUPT_CHARACTER_PATTERN.search(cell):
+            raise ValueError(f"the text contains the invalid character U+{ord(match[0]):04X}")
+        cell = ZERO_WIDTH_PATTERN.sub("", cell)
+    return " ".join(unicodedata.normalize("NFC", cell).split())
 
 
 def parse_optional_text(cell: object) -> str | None:
     return parse_text(cell) or None
+
+
+def parse_optional_url(cell: object) -> str | None:
+    """Percent-encode the spaces and non-ASCII characters of a URL."""
+    return quote(parse_text(cell), safe=string.punctuation) or None
 
 
 def parse_multiline_text(cell: object) -> str:
@@ -66,6 +75,8 @@ def parse_date(cell: object) -> date | None:
 
 
 def parse_aliases(cell: object) -> tuple[str, ...]:
+    if cell == "":
+        return ()
     aliases = (alias.strip() for alias in parse_text(cell).split(ALIAS_SEPARATOR))
     return tuple(dict.fromkeys(alias for alias in aliases if alias))
 

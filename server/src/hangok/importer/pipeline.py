@@ -7,9 +7,11 @@ from datetime import datetime
 from sqlalchemy import Engine
 
 from hangok.importer.console import report_progress
-from hangok.importer.derivation.artist_aliases import derive_artist_aliases, learn_aliases
+from hangok.importer.derivation.alias_index import build_alias_index
+from hangok.importer.derivation.artist_aliases import list_artist_aliases
 from hangok.importer.derivation.chart_ranks import derive_chart_ranks
 from hangok.importer.derivation.links import link_songs
+from hangok.importer.derivation.titles import group_by_title
 from hangok.importer.snapshot import CatalogSnapshot, SongRecord, load_snapshot
 from hangok.importer.summary import ChangeCounts, ImportSummary, count_changes
 from hangok.importer.writer import write_snapshot
@@ -45,9 +47,13 @@ def run_import(context: ImportContext, edit_catalog: CatalogEdit) -> ImportSumma
 
 def _derive_songs(catalog: CatalogSnapshot) -> dict[str, SongRecord]:
     songs = catalog.songs.values()
-    alias_index = learn_aliases(songs, catalog.imported_aliases)
-    artist_aliases = derive_artist_aliases(songs, alias_index)
-    links = link_songs(songs, alias_index)
+    title_groups = group_by_title(catalog)
+    alias_index = build_alias_index(catalog, title_groups)
+    artist_aliases = {
+        credit: list_artist_aliases(credit, alias_index)
+        for credit in {song.artist for song in songs}
+    }
+    links = link_songs(title_groups, alias_index)
     ranks = derive_chart_ranks(catalog, links)
     return {
         song.id: song._replace(

@@ -10,7 +10,7 @@ from sqlalchemy import Connection, select
 from hangok.catalog.models import CatalogState, ImportedArtistAlias, ImportedChart, StoredSong
 from hangok.catalog.schemas import Chart
 
-READ_BATCH_SIZE = 10_000
+READ_BATCH_SIZE = 1000
 
 
 class SongRecord(NamedTuple):
@@ -32,6 +32,8 @@ class SongRecord(NamedTuple):
     popular_rank: int | None = None
     classic_rank: int | None = None
 
+
+SONG_RECORD_COLUMNS = [StoredSong.__table__.columns[field] for field in SongRecord._fields]
 
 RanksBySongId = dict[str, int]
 ChartsByKey = Mapping[tuple[str, Chart], RanksBySongId]
@@ -65,10 +67,6 @@ def load_snapshot(connection: Connection) -> CatalogSnapshot:
 
 
 def _load_songs(connection: Connection) -> dict[str, SongRecord]:
-    columns = [StoredSong.__table__.columns[field] for field in SongRecord._fields]
-    query = select(*columns).where(~StoredSong.is_removed)
-    songs = (
-        SongRecord._make([tuple(value) if isinstance(value, list) else value for value in row])
-        for row in connection.execute(query.execution_options(yield_per=READ_BATCH_SIZE))
-    )
-    return {song.id: song for song in songs}
+    query = select(*SONG_RECORD_COLUMNS).where(~StoredSong.is_removed)
+    rows = connection.execute(query.execution_options(yield_per=READ_BATCH_SIZE))
+    return {song.id: song for song in map(SongRecord._make, rows)}

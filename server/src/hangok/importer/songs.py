@@ -15,7 +15,7 @@ from hangok.importer.cells import (
     BrandCell,
     DateCell,
     PositiveIntegerCell,
-    parse_optional_text,
+    parse_optional_url,
     parse_text,
 )
 from hangok.importer.errors import ImportRefusedError, InvalidCellError
@@ -33,7 +33,7 @@ class SongRow(BaseModel):
     release_date: DateCell = None
     title_aliases: AliasesCell = ()
     artist_aliases: AliasesCell = Field(default=(), serialization_alias="imported_artist_aliases")
-    artwork_url: Annotated[ArtworkUrl | None, BeforeValidator(parse_optional_text)] = None
+    artwork_url: Annotated[ArtworkUrl | None, BeforeValidator(parse_optional_url)] = None
     brand: BrandCell | None = None
 
 

@@ -2,11 +2,13 @@
 
 import re
 import unicodedata
+from functools import cache
 
 NON_ALPHANUMERIC_PATTERN = re.compile(r"[\W_]+")
-PARENTHESIS_PATTERN = re.compile(r"([()（）])")
+PARENTHESIS_PATTERN = re.compile(r"([()（）\[\]])")
 
 
+@cache
 def normalize_text(text: str) -> str:
     """Return a comparison key without case, width, spaces and punctuation.
 
@@ -21,13 +23,16 @@ def split_parentheses(text: str) -> list[str]:
 
     `A(B(C))D` gives `["A", "B(C)", "D"]`. An unclosed parenthesis extends to the end of `text`.
     """
+    tokens = PARENTHESIS_PATTERN.split(text)
+    if len(tokens) == 1:
+        return tokens
     segments = [""]
     depth = 0
-    for token in PARENTHESIS_PATTERN.split(text):
+    for token in tokens:
         previous_depth = depth
-        if token in {"(", "（"}:
+        if token in {"(", "（", "["}:
             depth += 1
-        elif token in {")", "）"} and depth > 0:
+        elif token in {")", "）", "]"} and depth > 0:
             depth -= 1
         if {previous_depth, depth} == {0, 1}:
             segments.append("")

@@ -7,19 +7,39 @@ temporary table, which takes no lock, and the transaction only copies them withi
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from datetime import datetime
+from typing import Any
 
-from sqlalchemy import Column, Connection, MetaData, Table, delete, exists, insert, select, update
+from sqlalchemy import (
+    Boolean,
+    Column,
+    ColumnElement,
+    Connection,
+    MetaData,
+    Table,
+    case,
+    delete,
+    exists,
+    false,
+    func,
+    insert,
+    literal,
+    select,
+    true,
+    update,
+)
 
 from hangok.catalog.models import CatalogState, ImportedArtistAlias, ImportedChart, StoredSong
+from hangok.database import UtcDateTime
 from hangok.importer.errors import ImportRefusedError
-from hangok.importer.snapshot import CatalogSnapshot, SongRecord
+from hangok.importer.snapshot import SONG_RECORD_COLUMNS, CatalogSnapshot, SongRecord
 
-WRITE_BATCH_SIZE = 10_000
+WRITE_BATCH_SIZE = 1000
 
 STAGED_SONGS = Table(
     "staged_songs",
     MetaData(),
-    *(Column(column.name, column.type) for column in StoredSong.__table__.columns),
+    *(Column(column.name, column.type) for column in SONG_RECORD_COLUMNS),
+    Column("is_removed", Boolean),
     prefixes=["TEMPORARY"],
 )
 
@@ -33,11 +53,12 @@ def write_snapshot(
     changed_songs = [song for song in current.songs.values() if song != previous.songs.get(song.id)]
     removed_songs = [song for song in previous.songs.values() if song.id not in current.songs]
     with _create_staging_table(connection):
-        _stage_songs(connection, changed_songs + removed_songs, current, current_time)
-        connection.commit()
+        with connection.begin():
+            _stage_songs(connection, changed_songs, is_removed=False)
+            _stage_songs(connection, removed_songs, is_removed=True)
         with connection.begin():
             _write_state(connection, current)
-            _copy_staged_songs(connection)
+            _copy_staged_songs(connection, current.version, current_time)
             if current.imported_charts != previous.imported_charts:
                 _write_charts(connection, current)
             if current.imported_aliases != previous.imported_aliases:
@@ -51,34 +72,16 @@ def _create_staging_table(connection: Connection) -> Iterator[None]:
     try:
         yield
     finally:
-        connection.rollback()
-        STAGED_SONGS.drop(connection)
+        # An interrupted statement invalidates the connection, which drops the table with it.
+        STAGED_SONGS.drop(connection, checkfirst=True)
         connection.commit()
 
 
-def _stage_songs(
-    connection: Connection,
-    songs: Sequence[SongRecord],
-    catalog: CatalogSnapshot,
-    current_time: datetime,
-) -> None:
-    statement = insert(STAGED_SONGS).values(
-        version=catalog.version, updated_at=current_time.replace(microsecond=0)
-    )
+def _stage_songs(connection: Connection, songs: Sequence[SongRecord], *, is_removed: bool) -> None:
+    statement = insert(STAGED_SONGS).values(is_removed=true() if is_removed else false())
     for start_index in range(0, len(songs), WRITE_BATCH_SIZE):
-        rows = [
-            {
-                **song._asdict(),
-                "delta_priority": _get_delta_priority(song),
-                "is_removed": song.id not in catalog.songs,
-            }
-            for song in songs[start_index : start_index + WRITE_BATCH_SIZE]
-        ]
-        connection.execute(statement, rows)
-
-
-def _get_delta_priority(song: SongRecord) -> int:
-    return 0 if song.new_rank or song.popular_rank or song.classic_rank else 1
+        batch = songs[start_index : start_index + WRITE_BATCH_SIZE]
+        connection.execute(statement, [song._asdict() for song in batch])
 
 
 def _write_state(connection: Connection, catalog: CatalogSnapshot) -> None:
@@ -96,12 +99,19 @@ def _write_state(connection: Connection, catalog: CatalogSnapshot) -> None:
         raise ImportRefusedError("Another import finished while this one ran. Run it again.")
 
 
-def _copy_staged_songs(connection: Connection) -> None:
-    has_same_id = StoredSong.id == STAGED_SONGS.c.id
-    values = {column.name: column for column in STAGED_SONGS.columns if column.name != "id"}
+def _copy_staged_songs(connection: Connection, version: int, current_time: datetime) -> None:
+    staged = STAGED_SONGS.columns
+    any_rank = func.coalesce(staged.new_rank, staged.popular_rank, staged.classic_rank)
+    values: dict[str, ColumnElement[Any]] = {
+        **{column.name: column for column in staged if column is not staged.id},
+        "delta_priority": case((any_rank.is_(None), 1), else_=0),
+        "version": literal(version),
+        "updated_at": literal(current_time.replace(microsecond=0), UtcDateTime),
+    }
+    has_same_id = StoredSong.id == staged.id
     connection.execute(update(StoredSong).where(has_same_id).values(values))
-    new_songs = select(STAGED_SONGS).where(~exists().where(has_same_id))
-    connection.execute(insert(StoredSong).from_select(STAGED_SONGS.columns.keys(), new_songs))
+    new_songs = select(staged.id, *values.values()).where(~exists().where(has_same_id))
+    connection.execute(insert(StoredSong).from_select(["id", *values], new_songs))
 
 
 def _write_charts(connection: Connection, catalog: CatalogSnapshot) -> None:

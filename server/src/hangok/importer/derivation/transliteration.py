@@ -8,8 +8,10 @@ import re
 import unicodedata
 
 HANGUL_PATTERN = re.compile("[가-힣]")
+LATIN_PATTERN = re.compile("[A-Za-z0-9]")
+SILENT_LETTER_PATTERN = re.compile(r"\bp(?=sy)|\bk(?=n)|(?<=m)b\b")
 
-# One class per jamo in Unicode order, where "-" is silent: initials from U+1100, finals from U+11A8.
+# The classes of the initials from U+1100 and of the finals from U+11A8, where "-" is silent.
 CLASSES_BY_JAMO = {
     chr(code_point): consonant_class
     for classes, first_code_point in [
@@ -64,10 +66,12 @@ def are_transliterations(first_name: str, second_name: str) -> bool:
     if contains_hangul(first_name) == contains_hangul(second_name):
         return False
     latin_name, hangul_name = sorted([first_name, second_name], key=contains_hangul)
+    if not LATIN_PATTERN.search(latin_name):
+        return False
     consonants = _extract_consonants(hangul_name)
     # The lengths of the prefixes of `consonants` that the characters so far can stand for.
     offsets = {0}
-    for character in _decompose_text(latin_name):
+    for character in SILENT_LETTER_PATTERN.sub("", _decompose_text(latin_name)):
         offsets = {
             start + len(reading)
             for offset in offsets
@@ -80,7 +84,11 @@ def are_transliterations(first_name: str, second_name: str) -> bool:
 
 
 def _extract_consonants(hangul_name: str) -> str:
-    consonants = "".join(CLASSES_BY_JAMO.get(jamo, "") for jamo in _decompose_text(hangul_name))
+    """Reduce a name to consonant classes. Its Latin letters, as in FT아일랜드, are read too."""
+    consonants = "".join(
+        CLASSES_BY_JAMO.get(character) or READINGS_BY_CHARACTER.get(character, [""])[0]
+        for character in _decompose_text(hangul_name)
+    )
     return re.sub(r"(.)\1+", r"\1", consonants)
 
 
