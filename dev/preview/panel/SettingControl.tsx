@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { usePreviewSetting, type PreviewSetting } from '../preview-setting';
 
-interface SettingControlProps<Value extends string> {
+export interface SettingControlProps<Value extends string> {
   label: string;
   setting: PreviewSetting<Value>;
   optionLabels: Record<Value, string>;

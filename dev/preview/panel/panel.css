@@ -48,7 +48,7 @@
   padding: 7px 10px;
   border: 0;
   border-radius: 10px;
-  background: rgb(255 244 228 / 7%);
+  background: #2e2822;
   color: #f4efe6;
   font: 13px 'Pretendard-Bold';
 }

@@ -1,1 +1,28 @@
-export const ads = {};
+export const ads = {
+  badge: 'AD',
+  closeAd: 'Close ad',
+  learnMore: 'Learn more',
+  linkFailed: "Couldn't open the link",
+  promotion: {
+    headline: 'Sing without ads, for good',
+    body: 'One purchase removes every banner and full-screen ad. No subscription.',
+  },
+  sectionTitle: 'Ads',
+  removeAds: 'Remove ads',
+  restorePurchase: 'Restore purchase',
+  adsRemoved: 'Ads removed',
+  thanks: 'Thank you for supporting Hangok',
+  pendingDetail: 'Waiting for payment approval',
+  unverifiedDetail: 'Confirming your purchase',
+  toasts: {
+    purchased: 'Ads removed. Thank you!',
+    restored: 'Purchase restored',
+    pending: 'Payment pending. Ads will go once it is approved.',
+    unverified: "Couldn't confirm your purchase yet. We'll keep trying.",
+    notPurchased: 'No purchase to restore',
+    refunded: 'This purchase was refunded',
+    unavailable: "Ad removal isn't available right now",
+    failed: "Couldn't reach the store",
+    offline: 'Purchases need a connection',
+  },
+};

@@ -1,0 +1,74 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import { logError } from '../logging/logger';
+import type { Ad } from '../services/ad-provider';
+import type { KeyValueStorage } from '../services/key-value-storage';
+import { createTaskQueue } from '../storage/task-queue';
+import { readPlayCount, writePlayCount } from './play-count-storage';
+
+const PLAY_COUNT_PER_INTERSTITIAL = 5;
+
+export interface InterstitialState {
+  /** The last ad shown. It remains after `hideInterstitial`, for the closing animation. */
+  ad: Ad | null;
+  isVisible: boolean;
+  enterPlayer: () => void;
+  recordVideoPlay: () => Promise<void>;
+  /** Shows a due ad if it has already loaded, so that it never appears with a delay. */
+  leavePlayer: () => Promise<void>;
+  hideInterstitial: () => void;
+}
+
+interface InterstitialDependencies {
+  storage: KeyValueStorage;
+  loadAd: () => Promise<Ad>;
+}
+
+export function createInterstitialStore({
+  storage,
+  loadAd,
+}: InterstitialDependencies): StoreApi<InterstitialState> {
+  const enqueueWrite = createTaskQueue();
+  let preloadedAd: Ad | null = null;
+  let isPlayerOpen = false;
+
+  async function incrementPlayCount(): Promise<number> {
+    const playCount = (await readPlayCount(storage)) + 1;
+    await writePlayCount(storage, playCount);
+    return playCount;
+  }
+
+  async function recordVideoPlay(): Promise<void> {
+    const playCount = await enqueueWrite(incrementPlayCount);
+    if (playCount >= PLAY_COUNT_PER_INTERSTITIAL) {
+      preloadedAd = await loadAd();
+    }
+  }
+
+  async function showDueAd(): Promise<void> {
+    const ad = preloadedAd;
+    preloadedAd = null;
+    if (ad === null || (await readPlayCount(storage)) < PLAY_COUNT_PER_INTERSTITIAL) {
+      return;
+    }
+    // The count is reset first, so a restart or a failed write cannot cause a second ad.
+    await writePlayCount(storage, 0);
+    store.setState({ ad, isVisible: !isPlayerOpen });
+  }
+
+  const store = createStore<InterstitialState>(set => ({
+    ad: null,
+    isVisible: false,
+    enterPlayer: () => {
+      isPlayerOpen = true;
+      set({ isVisible: false });
+    },
+    recordVideoPlay: () => recordVideoPlay().catch(logError),
+    leavePlayer: () => {
+      isPlayerOpen = false;
+      return enqueueWrite(showDueAd).catch(logError);
+    },
+    hideInterstitial: () => set({ isVisible: false }),
+  }));
+  return store;
+}

@@ -1,0 +1,59 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import { logError } from '../logging/logger';
+import { createTaskQueue } from '../storage/task-queue';
+import {
+  restorePurchase,
+  startPurchase,
+  synchronizePurchase,
+  type PurchaseDependencies,
+  type PurchaseOutcome,
+  type PurchaseStatus,
+} from './purchase-operations';
+
+const OPERATIONS_BY_ACTION = { purchase: startPurchase, restore: restorePurchase };
+
+export type PurchaseAction = keyof typeof OPERATIONS_BY_ACTION;
+
+export interface PurchaseStoreState {
+  status: PurchaseStatus;
+  activeAction: PurchaseAction | null;
+  /** Resolves to `cancelled` if another action is active. */
+  runAction: (action: PurchaseAction) => Promise<PurchaseOutcome>;
+  refreshStatus: () => Promise<PurchaseOutcome>;
+}
+
+export function createPurchaseStore(
+  dependencies: PurchaseDependencies,
+): StoreApi<PurchaseStoreState> {
+  // A store query that started before a payment must not be applied after it.
+  const enqueueOperation = createTaskQueue();
+
+  return createStore<PurchaseStoreState>((set, get) => {
+    async function runOperation(operation: typeof startPurchase): Promise<PurchaseOutcome> {
+      const outcome = await enqueueOperation(() => operation(dependencies)).catch(error => {
+        logError(error);
+        return 'failed' as const;
+      });
+      if (outcome !== 'cancelled' && outcome !== 'unavailable' && outcome !== 'failed') {
+        set({ status: outcome });
+      }
+      return outcome;
+    }
+
+    return {
+      status: 'not_purchased',
+      activeAction: null,
+      runAction: async action => {
+        if (get().activeAction !== null) {
+          return 'cancelled';
+        }
+        set({ activeAction: action });
+        const outcome = await runOperation(OPERATIONS_BY_ACTION[action]);
+        set({ activeAction: null });
+        return outcome;
+      },
+      refreshStatus: () => runOperation(synchronizePurchase),
+    };
+  });
+}

@@ -1,0 +1,46 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { logError } from '../../logging/logger';
+import type { Ad } from '../../services/ad-provider';
+import type { LabeledAction } from '../components/labeled-action';
+import { showToast } from '../components/show-toast';
+import { usePurchaseAction } from './use-purchase-action';
+
+export interface AdContent {
+  headline: string;
+  body: string | null;
+  imageUrl: string | null;
+  action: LabeledAction;
+}
+
+export function useAdContent(ad: Ad): AdContent {
+  const { t } = useTranslation();
+  const purchaseAdRemoval = usePurchaseAction('purchase');
+
+  async function openLink(url: string): Promise<void> {
+    try {
+      await Linking.openURL(url);
+    } catch (error) {
+      logError(error);
+      showToast({ message: t('ads.linkFailed'), icon: TriangleAlert });
+    }
+  }
+
+  if (ad.kind === 'remove_ads_promotion') {
+    return {
+      headline: t('ads.promotion.headline'),
+      body: t('ads.promotion.body'),
+      imageUrl: null,
+      action: { label: t('ads.removeAds'), onPress: purchaseAdRemoval },
+    };
+  }
+  const { headline, body, imageUrl, actionLabel, linkUrl } = ad.campaign;
+  return {
+    headline,
+    body,
+    imageUrl,
+    action: { label: actionLabel ?? t('ads.learnMore'), onPress: () => openLink(linkUrl) },
+  };
+}
