@@ -1,0 +1,148 @@
+import { createApiClient } from '../../src/api/api-client';
+import { createPurchaseStore } from '../../src/purchase/purchase-store';
+import { createErrorResponse, createFakeApi, FAKE_API_URL } from '../fakes/fake-api';
+import { createFakeBillingClient, STORE_PURCHASE } from '../fakes/fake-billing-client';
+import { addFakePurchaseRoutes, failVerification } from '../fakes/fake-purchase-routes';
+
+function createStore(settings = { adsRemoved: false }) {
+  const api = createFakeApi();
+  addFakePurchaseRoutes(api);
+  const billingClient = createFakeBillingClient();
+  const { runAction, refreshStatus } = createPurchaseStore({
+    apiClient: createApiClient({ baseUrl: FAKE_API_URL, fetch: api.fetch }),
+    billingClient,
+    getAdsRemoved: () => settings.adsRemoved,
+    setAdsRemoved: async adsRemoved => {
+      settings.adsRemoved = adsRemoved;
+    },
+  }).getState();
+  return { api, billingClient, settings, runAction, refreshStatus };
+}
+
+describe('the payment sheet', () => {
+  it('stays closed when the server cannot verify this store', async () => {
+    const { api, billingClient, runAction } = createStore();
+    addFakePurchaseRoutes(api, { stores: ['google_play'] });
+
+    await runAction('purchase');
+
+    expect(billingClient.purchase).not.toHaveBeenCalled();
+  });
+
+  it('stays closed when the server is unreachable', async () => {
+    const { api, billingClient, runAction } = createStore();
+    api.setReachable(false);
+
+    await runAction('purchase');
+
+    expect(billingClient.purchase).not.toHaveBeenCalled();
+  });
+
+  it('stays closed when the store does not offer the product', async () => {
+    const { billingClient, runAction } = createStore();
+    billingClient.getPrice.mockResolvedValue(null);
+
+    await runAction('purchase');
+
+    expect(billingClient.purchase).not.toHaveBeenCalled();
+  });
+
+  it('stays closed when the product is owned', async () => {
+    const { billingClient, runAction } = createStore();
+    billingClient.setStatus('purchased');
+
+    await runAction('purchase');
+
+    expect(billingClient.purchase).not.toHaveBeenCalled();
+  });
+
+  it('opens once for a double tap', async () => {
+    const { billingClient, runAction } = createStore();
+    billingClient.purchase.mockResolvedValue({ status: 'cancelled' });
+
+    await Promise.all([runAction('purchase'), runAction('purchase')]);
+
+    expect(billingClient.purchase).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('a payment', () => {
+  it('is acknowledged after verification', async () => {
+    const { billingClient, runAction } = createStore();
+
+    await runAction('purchase');
+
+    expect(billingClient.acknowledgePurchase).toHaveBeenCalledWith(STORE_PURCHASE);
+  });
+
+  it('is not acknowledged while verification fails', async () => {
+    const { api, billingClient, runAction } = createStore();
+    failVerification(api);
+
+    await runAction('purchase');
+
+    expect(billingClient.acknowledgePurchase).not.toHaveBeenCalled();
+  });
+
+  it('keeps the ads when the server rejects the receipt', async () => {
+    const { api, settings, runAction } = createStore();
+    api.addRoute('POST', '/purchase/verify', () => createErrorResponse(422, 'invalid_receipt'));
+
+    await runAction('purchase');
+
+    expect(settings.adsRemoved).toBe(false);
+  });
+
+  it.each(['pending', 'refunded'] as const)(
+    'keeps the ads when the server reports it as %s',
+    async verifiedStatus => {
+      const { api, settings, runAction } = createStore();
+      addFakePurchaseRoutes(api, { verifiedStatus });
+
+      await runAction('purchase');
+
+      expect(settings.adsRemoved).toBe(false);
+    },
+  );
+
+  it('becomes a restore when the store answers already_owned', async () => {
+    const { billingClient, settings, runAction } = createStore();
+    billingClient.purchase.mockResolvedValue({ status: 'already_owned' });
+    billingClient.restore.mockResolvedValue({ status: 'purchased', purchase: STORE_PURCHASE });
+
+    await runAction('purchase');
+
+    expect(settings.adsRemoved).toBe(true);
+  });
+
+  it('is not revoked by a slow store query that started before it', async () => {
+    const { billingClient, settings, runAction, refreshStatus } = createStore();
+    billingClient.getPurchaseState.mockReturnValueOnce(
+      new Promise(resolve => setTimeout(() => resolve({ status: 'not_purchased' }), 100)),
+    );
+
+    await Promise.all([refreshStatus(), runAction('purchase')]);
+
+    expect(settings.adsRemoved).toBe(true);
+  });
+});
+
+describe('a refresh', () => {
+  it('keeps ads removed when the store query fails', async () => {
+    const { billingClient, settings, refreshStatus } = createStore({ adsRemoved: true });
+    billingClient.getPurchaseState.mockRejectedValue(new Error('SERVICE_DISCONNECTED'));
+
+    await refreshStatus();
+
+    expect(settings.adsRemoved).toBe(true);
+  });
+
+  it('does not verify a completed purchase again', async () => {
+    const { api, runAction, refreshStatus } = createStore();
+    await runAction('purchase');
+
+    await refreshStatus();
+
+    expect(api.requests.filter(({ path }) => path === '/purchase/verify')).toHaveLength(1);
+  });
+});
