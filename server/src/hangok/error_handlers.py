@@ -6,6 +6,7 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from hangok.errors import (
     ApiError,
@@ -43,6 +44,11 @@ def register_error_handlers(app: FastAPI) -> None:
             for detail in error.errors()[:MAX_REPORTED_ERROR_COUNT]
         )
         return _build_response(InvalidRequestError.status_code, InvalidRequestError.code, message)
+
+    @app.exception_handler(ClientDisconnect)
+    async def handle_disconnect(_request: Request, _error: ClientDisconnect) -> JSONResponse:
+        message = "The client disconnected before the end of the request body"
+        return _build_response(BadRequestError.status_code, BadRequestError.code, message)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:

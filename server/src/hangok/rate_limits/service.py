@@ -34,7 +34,7 @@ class RateLimitedError(ApiError):
 def enforce_rate_limit(database: Session, limit: RateLimit, *, key: str, now: datetime) -> None:
     """Count one request for `key`, and raise `RateLimitedError` if it exceeds `limit`.
 
-    Commits `database`, so that a request that fails later still counts. Call it before any write.
+    Commits `database`, so that a request that fails later still counts.
     """
     is_expired = RateLimitCounter.expires_at <= now
     insert = build_upsert(database, RateLimitCounter).values(
@@ -56,6 +56,12 @@ def enforce_rate_limit(database: Session, limit: RateLimit, *, key: str, now: da
     database.commit()
     if request_count > limit.max_count:
         raise RateLimitedError(limit, math.ceil((expires_at - now).total_seconds()))
+
+
+def reset_rate_limit(database: Session, limit: RateLimit, *, key: str) -> None:
+    database.execute(
+        delete(RateLimitCounter).filter_by(limit_name=limit.name, key_hash=_hash_key(key))
+    )
 
 
 def delete_expired_counters(database: Session, now: datetime) -> None:

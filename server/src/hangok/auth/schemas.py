@@ -1,0 +1,36 @@
+from typing import Annotated
+from uuid import UUID
+
+from email_validator import validate_email
+from pydantic import AfterValidator, Field, StringConstraints
+
+from hangok.schemas import ApiModel
+
+CODE_LENGTH = 6
+MAX_EMAIL_LENGTH = 254
+
+
+def normalize_email(email: str) -> str:
+    """Return the lowercase ASCII form of `email`, or raise `ValueError`."""
+    address = validate_email(email, allow_smtputf8=False, check_deliverability=False)
+    return f"{address.local_part}@{address.ascii_domain}".lower()
+
+
+class CodeRequest(ApiModel):
+    email: Annotated[
+        str,
+        StringConstraints(strip_whitespace=True, max_length=MAX_EMAIL_LENGTH),
+        AfterValidator(normalize_email),
+        Field(json_schema_extra={"format": "email"}),
+    ]
+
+
+class CodeSubmission(CodeRequest):
+    code: Annotated[
+        str, StringConstraints(strip_whitespace=True, pattern=rf"^[0-9]{{{CODE_LENGTH}}}$")
+    ]
+
+
+class Credentials(ApiModel):
+    token: str
+    user_id: UUID

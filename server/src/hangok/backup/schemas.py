@@ -1,0 +1,143 @@
+import unicodedata
+from collections.abc import Sequence
+from typing import Annotated, Literal, Self
+from uuid import UUID
+
+import regex
+from pydantic import AwareDatetime, Field, field_validator, model_validator
+
+from hangok.catalog.schemas import (
+    MAX_BRAND_COUNT,
+    Artist,
+    ArtworkUrl,
+    Brand,
+    EquivalentSong,
+    MachineNumber,
+    SongId,
+    Title,
+)
+from hangok.schemas import ApiModel
+from hangok.videos.schemas import VideoRef
+
+MAX_FOLDER_COUNT = 50
+MAX_FAVORITE_COUNT = 2000
+MAX_SAVED_VIDEO_COUNT = 5
+MAX_FOLDER_NAME_GRAPHEME_COUNT = 30
+# In code points. One grapheme cluster, such as a family emoji, can consist of ten.
+MAX_FOLDER_NAME_LENGTH = 400
+MAX_MEMO_LENGTH = 100
+MAX_KEY_OFFSET = 6
+MAX_SORT_ORDER = 2**31 - 1
+
+# A string, because constructing a `UUID` for each of 200,000 folder references is much slower.
+EntityId = Annotated[str, Field(pattern=r"^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$")]
+SortOrder = Annotated[int, Field(ge=0, le=MAX_SORT_ORDER)]
+
+
+class Folder(ApiModel):
+    id: EntityId
+    name: str = Field(
+        min_length=1,
+        max_length=MAX_FOLDER_NAME_LENGTH,
+        description=f"1 to {MAX_FOLDER_NAME_GRAPHEME_COUNT} grapheme clusters.",
+    )
+    sort_order: SortOrder
+    is_default: bool
+    created_at: AwareDatetime
+
+    @field_validator("name")
+    @classmethod
+    def check_grapheme_count(cls, name: str) -> str:
+        grapheme_count = len(regex.findall(r"\X", name.strip(" ")))
+        if not 1 <= grapheme_count <= MAX_FOLDER_NAME_GRAPHEME_COUNT:
+            raise ValueError(
+                f"expected 1 to {MAX_FOLDER_NAME_GRAPHEME_COUNT} grapheme clusters, "
+                f"got {grapheme_count}"
+            )
+        return name
+
+
+class SongSnapshot(ApiModel):
+    brand: Brand
+    number: MachineNumber
+    title: Title
+    artist: Artist
+    equivalent_songs: list[EquivalentSong] = Field(max_length=MAX_BRAND_COUNT)
+    artwork_url: ArtworkUrl | None = None
+
+
+class Favorite(ApiModel):
+    id: EntityId
+    song_id: SongId
+    song_snapshot: SongSnapshot
+    folder_ids: list[EntityId] = Field(min_length=1, max_length=MAX_FOLDER_COUNT)
+    folder_sort_orders: dict[str, SortOrder] = Field(
+        max_length=MAX_FOLDER_COUNT,
+        fail_fast=True,
+        description="Position within each folder, by folder ID.",
+    )
+    saved_videos: list[VideoRef] = Field(max_length=MAX_SAVED_VIDEO_COUNT)
+    sort_order: SortOrder
+    added_at: AwareDatetime
+    key_offset: int = Field(ge=-MAX_KEY_OFFSET, le=MAX_KEY_OFFSET)
+    memo: str = Field(max_length=MAX_MEMO_LENGTH)
+
+    @model_validator(mode="after")
+    def check_folder_ids(self) -> Self:
+        _require_unique(self.folder_ids, "folderIds")
+        if not self.folder_sort_orders.keys() <= set(self.folder_ids):
+            raise ValueError("every key of folderSortOrders must be in folderIds")
+        return self
+
+
+class FavoritesCollection(ApiModel):
+    folders: list[Folder] = Field(min_length=1, max_length=MAX_FOLDER_COUNT, fail_fast=True)
+    favorites: list[Favorite] = Field(min_length=1, max_length=MAX_FAVORITE_COUNT, fail_fast=True)
+
+
+class BackupUpload(FavoritesCollection):
+    """A backup to store. Any userId, createdAt and sizeBytes in it are ignored."""
+
+    version: Literal[1]
+
+    @model_validator(mode="after")
+    def check_folders(self) -> Self:
+        _require_unique([folder.id for folder in self.folders], "folders[].id")
+        _require_unique(
+            [unicodedata.normalize("NFKC", folder.name).lower() for folder in self.folders],
+            "folders[].name",
+        )
+        default_count = sum(folder.is_default for folder in self.folders)
+        if default_count != 1:
+            raise ValueError(f"expected one folder with isDefault=true, got {default_count}")
+        return self
+
+    @model_validator(mode="after")
+    def check_favorites(self) -> Self:
+        # songId may repeat: a favorite outlives the reassignment of its number to another song.
+        _require_unique([favorite.id for favorite in self.favorites], "favorites[].id")
+        folder_ids = {folder.id for folder in self.folders}
+        for favorite in self.favorites:
+            if not folder_ids.issuperset(favorite.folder_ids):
+                raise ValueError(f"folderIds of favorite id={favorite.id} names a missing folder")
+        return self
+
+
+class BackupBlob(FavoritesCollection):
+    user_id: UUID
+    version: int
+    created_at: AwareDatetime
+    size_bytes: int = Field(description="Size of the uploaded JSON document.")
+
+
+class BackupMeta(ApiModel):
+    version: int
+    created_at: AwareDatetime
+    folder_count: int = Field(alias="folders", description="Number of folders.")
+    favorite_count: int = Field(alias="favorites", description="Number of favorites.")
+    size_bytes: int
+
+
+def _require_unique(values: Sequence[str], field_name: str) -> None:
+    if len(set(values)) != len(values):
+        raise ValueError(f"{field_name} contains a duplicate")

@@ -1,0 +1,115 @@
+"""Builders of backup documents, for the tests and the benchmark."""
+
+import random
+import string
+from uuid import UUID
+
+from hangok.backup import schemas as backup
+from hangok.catalog import schemas as catalog
+from hangok.videos import schemas as videos
+
+TIMESTAMP = "2026-12-24T12:00:00.123456+09:00"
+FOUR_BYTE_CHARACTERS = [chr(code_point) for code_point in range(0x1F400, 0x1F4FF)]
+
+
+def build_id(index):
+    return str(UUID(int=random.Random(index).getrandbits(128), version=4))
+
+
+def build_folder(index=0, **overrides):
+    return {
+        "id": build_id(index),
+        "name": f"Folder {index}",
+        "sortOrder": index,
+        "isDefault": index == 0,
+        "createdAt": TIMESTAMP,
+    } | overrides
+
+
+def build_video(**overrides):
+    return {
+        "videoId": "video-1",
+        "title": "밤편지 노래방",
+        "channel": "Karaoke",
+        "thumbnailUrl": "https://example.com/1.jpg",
+        "fetchedAt": TIMESTAMP,
+    } | overrides
+
+
+def build_snapshot(**overrides):
+    return {
+        "brand": "TJ",
+        "number": "48879",
+        "title": "밤편지",
+        "artist": "아이유",
+        "equivalentSongs": [{"songId": "ky-49492", "brand": "KY", "number": "49492"}],
+    } | overrides
+
+
+def build_favorite(index=0, **overrides):
+    return {
+        "id": build_id(index),
+        "songId": f"tj-{index}",
+        "songSnapshot": build_snapshot(),
+        "folderIds": [build_id(0)],
+        "folderSortOrders": {build_id(0): index},
+        "savedVideos": [build_video()],
+        "sortOrder": index,
+        "addedAt": TIMESTAMP,
+        "keyOffset": -2,
+        "memo": "2절부터 🎤",
+    } | overrides
+
+
+def build_document(**overrides):
+    return {"version": 1, "folders": [build_folder()], "favorites": [build_favorite()]} | overrides
+
+
+def build_largest_document(favorite_count=backup.MAX_FAVORITE_COUNT):
+    """Return a document with every field at its limit, in random text that compresses poorly."""
+    generator = random.Random(0)
+
+    def generate_text(length, alphabet=FOUR_BYTE_CHARACTERS):
+        return "".join(generator.choices(alphabet, k=length))
+
+    def generate_url(length):
+        return f"https://{generate_text(length, string.ascii_letters)}"[:length]
+
+    def generate_folder_name():
+        name = generate_text(backup.MAX_FOLDER_NAME_GRAPHEME_COUNT)
+        return name.ljust(backup.MAX_FOLDER_NAME_LENGTH, "\N{VARIATION SELECTOR-17}")
+
+    def generate_video():
+        return build_video(
+            videoId=generate_text(64, string.ascii_letters),
+            title=generate_text(videos.MAX_TITLE_LENGTH),
+            channel=generate_text(videos.MAX_CHANNEL_LENGTH),
+            thumbnailUrl=generate_url(videos.MAX_THUMBNAIL_URL_LENGTH),
+        )
+
+    folders = [
+        build_folder(index, name=generate_folder_name()) for index in range(backup.MAX_FOLDER_COUNT)
+    ]
+    folder_ids = [folder["id"] for folder in folders]
+    song = {"songId": f"{'b' * 22}-{'9' * 9}", "brand": "B" * 16, "number": "9" * 9}
+    favorites = [
+        build_favorite(
+            index,
+            songId=song["songId"],
+            songSnapshot=build_snapshot(
+                brand=song["brand"],
+                number=song["number"],
+                title=generate_text(catalog.MAX_TEXT_LENGTH),
+                artist=generate_text(catalog.MAX_TEXT_LENGTH),
+                equivalentSongs=[song] * catalog.MAX_BRAND_COUNT,
+                artworkUrl=generate_url(500),
+            ),
+            folderIds=folder_ids,
+            folderSortOrders=dict.fromkeys(folder_ids, backup.MAX_SORT_ORDER),
+            savedVideos=[generate_video() for _ in range(backup.MAX_SAVED_VIDEO_COUNT)],
+            sortOrder=backup.MAX_SORT_ORDER,
+            memo=generate_text(backup.MAX_MEMO_LENGTH),
+        )
+        for index in range(favorite_count)
+    ]
+    return build_document(folders=folders, favorites=favorites)
