@@ -6,7 +6,13 @@ from importlib.metadata import version
 from anyio.to_thread import current_default_thread_limiter
 from fastapi import FastAPI
 
+<<<<<<< Updated upstream
 from hangok.ads.routes import router as ads_router
+=======
+from hangok.auth.routes import router as auth_router
+from hangok.backup.routes import router as backup_router
+from hangok.backup.size_limit import MAX_BACKUP_BYTES_BY_PATH
+>>>>>>> Stashed changes
 from hangok.body_limit import BodyLimitMiddleware
 from hangok.catalog.page_cache import create_page_loader
 from hangok.catalog.routes import router as catalog_router
@@ -60,9 +66,11 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     )
 
     register_error_handlers(app)
-    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={})
+    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=MAX_BACKUP_BYTES_BY_PATH)
 
     app.include_router(health_router)
+    app.include_router(auth_router)
+    app.include_router(backup_router)
     app.include_router(videos_router)
     app.include_router(catalog_router)
     app.include_router(ads_router)
