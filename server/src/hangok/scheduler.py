@@ -6,6 +6,8 @@ from datetime import UTC, datetime
 from apscheduler.schedulers.background import BackgroundScheduler
 from sqlalchemy.orm import Session, sessionmaker
 
+from hangok.auth.codes import delete_expired_codes
+from hangok.auth.sessions import delete_expired_sessions
 from hangok.clock import Clock
 from hangok.rate_limits.service import delete_expired_counters
 from hangok.videos.cache import delete_expired_searches
@@ -14,6 +16,8 @@ CleanupJob = Callable[[Session, datetime], None]
 
 CLEANUP_INTERVAL_MINUTES = 5
 CLEANUP_JOBS: list[CleanupJob] = [
+    delete_expired_codes,
+    delete_expired_sessions,
     delete_expired_counters,
     delete_expired_searches,
 ]
