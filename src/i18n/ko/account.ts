@@ -1,4 +1,65 @@
 import type { account as english } from '../en/account';
 import type { Translation } from '../translation';
 
-export const account: Translation<typeof english> = {};
+export const account: Translation<typeof english> = {
+  sectionTitle: '계정과 백업',
+  signOut: '로그아웃',
+  signedOut: '로그아웃했어요. 즐겨찾기는 이 휴대폰에 그대로 있어요.',
+  failureCause: {
+    connection: '인터넷 연결을 확인해 주세요.',
+    other: '일시적인 오류가 생겼어요.',
+  },
+  signIn: {
+    action: '로그인',
+    detail: '휴대폰을 바꿔도 즐겨찾기는 그대로',
+    expired: '로그인이 만료됐어요. 다시 로그인해 주세요.',
+    emailMessage: '비밀번호 없이, 메일로 받은 인증번호 6자리로 로그인해요.',
+    emailLabel: '이메일',
+    emailPlaceholder: 'name@example.com',
+    sendCode: '인증번호 받기',
+    codeTitle: '메일을 확인해 주세요',
+    codeMessage: '{{email}} 주소로 보낸 인증번호 6자리를 10분 안에 입력해 주세요.',
+    codeLabel: '인증번호 6자리',
+    changeEmail: '이메일 변경',
+    resend: '인증번호 다시 받기',
+    resendIn: '{{time}} 후 다시 받기',
+    resent: '새 인증번호를 보냈어요',
+    invalidEmail: 'name@example.com 형식으로 입력해 주세요.',
+    incompleteCode: '6자리를 모두 입력해 주세요.',
+    invalidCode: '인증번호가 틀렸거나 만료됐어요.',
+    rateLimitedMinutes_other: '시도 횟수가 너무 많아요. {{count}}분 후에 다시 시도해 주세요.',
+    rateLimitedHours_other: '시도 횟수가 너무 많아요. {{count}}시간 후에 다시 시도해 주세요.',
+    mailUnavailable: '메일을 보내지 못했어요.',
+    failed: '로그인하지 못했어요. {{cause}}',
+  },
+  backup: {
+    action: '지금 백업',
+    detail: '노래, 폴더, 저장한 영상',
+    running: '백업하는 중…',
+    done: '{{time}} 백업 완료',
+    failed: '백업하지 못했어요. {{cause}}',
+    noFavorites: '아직 백업할 노래가 없어요. 먼저 즐겨찾기에 담아 주세요.',
+    confirmTitle: '백업을 덮어쓸까요?',
+    confirmMessage: '이 휴대폰에 없는 즐겨찾기가 백업에 있을 수 있어요. 덮어쓰면 되돌릴 수 없어요.',
+    confirm: '덮어쓰기',
+  },
+  restore: {
+    action: '복원',
+    running: '백업을 가져오는 중…',
+    done: '즐겨찾기를 복원했어요',
+    failed: '복원하지 못했어요. {{cause}}',
+    notFound: '저장된 백업이 없어요',
+    newerVersion: '더 새로운 버전의 한곡에서 만든 백업이에요. 앱을 업데이트한 뒤 복원해 주세요.',
+    confirmTitle: '즐겨찾기를 백업({{songs}}, {{folders}})으로 바꿀까요?',
+    confirm: '바꾸기',
+  },
+  comparison: { backup: '백업', phone: '이 휴대폰', kept: '그대로 남아요', replaced: '덮어써요' },
+  deletion: {
+    action: '계정 삭제',
+    confirmTitle: '계정을 삭제할까요?',
+    confirmMessage:
+      '{{email}} 계정과 백업이 삭제되고 되돌릴 수 없어요. 이 휴대폰의 즐겨찾기는 그대로 남아요.',
+    done: '계정을 삭제했어요',
+    failed: '계정을 삭제하지 못했어요. {{cause}}',
+  },
+};

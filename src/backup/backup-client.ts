@@ -1,0 +1,122 @@
+import type { StoreApi } from 'zustand';
+
+import type { AccountClient } from '../account/account-client';
+import { ApiError } from '../api/api-error';
+import { getBackup, getBackupMeta, putBackup } from '../api/generated/sdk.gen';
+import type { BackupBlob, BackupMeta } from '../api/generated/types.gen';
+import { readResponse } from '../api/read-response';
+import type { EditResult, FavoritesState } from '../favorites/favorites-store';
+import type { SettingsState } from '../settings/settings-store';
+
+const BACKUP_VERSION = 1;
+
+/** Repeat the call with `backup` once the user agrees. */
+interface ConfirmationRequired {
+  status: 'confirmation_required';
+  backup: BackupMeta;
+}
+
+type BackupResult =
+  ConfirmationRequired | { status: 'no_favorites' } | { status: 'uploaded'; createdAt: string };
+
+type RestoreResult =
+  ConfirmationRequired | EditResult | { status: 'not_found' } | { status: 'newer_version' };
+
+/** A confirmation applies to one backup. If the cloud copy changed since, another is required. */
+export interface BackupClient {
+  uploadBackup(confirmedBackup?: BackupMeta): Promise<BackupResult>;
+  restoreBackup(confirmedBackup?: BackupMeta): Promise<RestoreResult>;
+}
+
+interface BackupDependencies {
+  accountClient: AccountClient;
+  favoritesStore: StoreApi<FavoritesState>;
+  settingsStore: StoreApi<SettingsState>;
+}
+
+/** `lastBackupAt` holds the server's `createdAt` of the backup that this phone made or restored. */
+export function createBackupClient({
+  accountClient: { sendAuthorized },
+  favoritesStore,
+  settingsStore,
+}: BackupDependencies): BackupClient {
+  const { updateSettings } = settingsStore.getState();
+
+  async function fetchBackupMeta(): Promise<BackupMeta | null> {
+    try {
+      return await sendAuthorized(options => readResponse(getBackupMeta(options)));
+    } catch (error) {
+      // A 404 from a proxy does not prove that no backup exists.
+      if (error instanceof ApiError && error.code === 'backup_not_found') {
+        return null;
+      }
+      throw error;
+    }
+  }
+
+  function isSafeToOverwrite(backup: BackupMeta, localFavoriteCount: number): boolean {
+    return (
+      backup.createdAt === settingsStore.getState().lastBackupAt &&
+      backup.favorites <= localFavoriteCount
+    );
+  }
+
+  async function uploadBackup(confirmedBackup?: BackupMeta): Promise<BackupResult> {
+    const { folders, favorites } = favoritesStore.getState().collection;
+    if (favorites.length === 0) {
+      return { status: 'no_favorites' };
+    }
+    const backup = await fetchBackupMeta();
+    if (
+      backup &&
+      backup.createdAt !== confirmedBackup?.createdAt &&
+      !isSafeToOverwrite(backup, favorites.length)
+    ) {
+      return { status: 'confirmation_required', backup };
+    }
+    const { createdAt } = await sendAuthorized(options =>
+      readResponse(
+        putBackup({ ...options, body: { version: BACKUP_VERSION, folders, favorites } }),
+      ),
+    );
+    await updateSettings({ lastBackupAt: createdAt });
+    return { status: 'uploaded', createdAt };
+  }
+
+  async function replaceFavorites({
+    folders,
+    favorites,
+    createdAt,
+  }: BackupBlob): Promise<EditResult> {
+    const previousBackupAt = settingsStore.getState().lastBackupAt;
+    const result = await favoritesStore.getState().replaceCollection({ folders, favorites });
+    if (result.status === 'failed') {
+      return result;
+    }
+    await updateSettings({ lastBackupAt: createdAt });
+    return {
+      status: 'saved',
+      undo: async () => {
+        await updateSettings({ lastBackupAt: previousBackupAt });
+        return result.undo();
+      },
+    };
+  }
+
+  async function restoreBackup(confirmedBackup?: BackupMeta): Promise<RestoreResult> {
+    const backup = await fetchBackupMeta();
+    if (backup === null) {
+      return { status: 'not_found' };
+    }
+    if (backup.version > BACKUP_VERSION) {
+      return { status: 'newer_version' };
+    }
+    if (backup.createdAt !== confirmedBackup?.createdAt) {
+      return { status: 'confirmation_required', backup };
+    }
+    const blob = await sendAuthorized(options => readResponse(getBackup(options)));
+    return blob.createdAt === backup.createdAt ? replaceFavorites(blob) : restoreBackup();
+  }
+
+  return { uploadBackup, restoreBackup };
+}

@@ -1,0 +1,33 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AccountTaskContext } from '../../account/account-task-context';
+import { createAccountTaskStore } from '../../account/account-task-store';
+import { useSettings } from '../../settings/settings-context';
+import { RowCard } from '../components/Card';
+import { Section } from '../components/Section';
+import { AccountRow } from './AccountRow';
+import { BackupRow } from './BackupRow';
+import { DeleteAccountRow } from './DeleteAccountRow';
+import { RestoreRow } from './RestoreRow';
+import { SignInSheet } from './SignInSheet';
+
+export function AccountSection(): ReactNode {
+  const { t } = useTranslation();
+  const [taskStore] = useState(createAccountTaskStore);
+  const email = useSettings(settings => (settings.userId === null ? null : settings.userEmail));
+
+  return (
+    <AccountTaskContext value={taskStore}>
+      <Section title={t('account.sectionTitle')}>
+        <RowCard>
+          <AccountRow email={email} />
+          <BackupRow />
+          <RestoreRow />
+          {email !== null && <DeleteAccountRow email={email} />}
+        </RowCard>
+        <SignInSheet />
+      </Section>
+    </AccountTaskContext>
+  );
+}

@@ -1,0 +1,87 @@
+import Cloud from 'lucide-react-native/icons/cloud';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { BackupMeta } from '../../api/generated/types.gen';
+import { useFavorites } from '../../favorites/favorites-context';
+import { useDateFormatter } from '../../i18n/use-date-formatter';
+import { AppText } from '../components/AppText';
+import { colors } from '../theme/colors';
+import { spacing } from '../theme/metrics';
+import { surfaces } from '../theme/surfaces';
+
+const ICON_BY_COPY = { backup: Cloud, phone: Smartphone };
+
+type Copy = keyof typeof ICON_BY_COPY;
+
+interface BackupComparisonProps {
+  backup: BackupMeta;
+  replacedCopy: Copy;
+}
+
+/** The backup's date, and its counts beside those of this phone. */
+export function BackupComparison({ backup, replacedCopy }: BackupComparisonProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateAndTime } = useDateFormatter();
+  const { favorites, folders } = useFavorites(state => state.collection);
+  return (
+    <>
+      <AppText color="textSecondary">
+        {t('account.backup.done', { time: formatDateAndTime(backup.createdAt) })}
+      </AppText>
+      <View style={styles.copies}>
+        <CopySummary
+          copy="backup"
+          songCount={backup.favorites}
+          folderCount={backup.folders}
+          isReplaced={replacedCopy === 'backup'}
+        />
+        <CopySummary
+          copy="phone"
+          songCount={favorites.length}
+          folderCount={folders.length}
+          isReplaced={replacedCopy === 'phone'}
+        />
+      </View>
+    </>
+  );
+}
+
+interface CopySummaryProps {
+  copy: Copy;
+  songCount: number;
+  folderCount: number;
+  isReplaced: boolean;
+}
+
+function CopySummary({ copy, songCount, folderCount, isReplaced }: CopySummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const Icon = ICON_BY_COPY[copy];
+  return (
+    <View accessible testID={`${copy}-summary`} style={[surfaces.row, styles.summary]}>
+      <View style={styles.heading}>
+        <Icon size={18} color={colors.primary} />
+        <AppText variant="button" color="textSecondary">
+          {t(`account.comparison.${copy}`)}
+        </AppText>
+      </View>
+      <View>
+        <AppText variant="number">{t('common.songCount', { count: songCount })}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {t('favorites.folderCount', { count: folderCount })}
+        </AppText>
+      </View>
+      <AppText variant="caption" color={isReplaced ? 'error' : 'success'}>
+        {t(`account.comparison.${isReplaced ? 'replaced' : 'kept'}`)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  copies: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  summary: { flexGrow: 1, minWidth: '45%', gap: spacing.xs, padding: spacing.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

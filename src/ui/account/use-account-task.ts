@@ -1,0 +1,34 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+
+import { useAccountTasks } from '../../account/account-task-context';
+import type { AccountTask } from '../../account/account-task-store';
+import { showToast } from '../components/show-toast';
+import { describeFailureCause } from './error-messages';
+
+interface AccountTaskRunner {
+  isRunning: boolean;
+  /** Asks for sign-in if `execute` requires it, and offers "Try again" if it fails. */
+  startTask: (execute: AccountTask['execute']) => void;
+}
+
+export function useAccountTask(name: AccountTask['name']): AccountTaskRunner {
+  const { t } = useTranslation();
+  const runTask = useAccountTasks(state => state.runTask);
+  const isRunning = useAccountTasks(state => state.runningTaskName === name);
+
+  function startTask(execute: AccountTask['execute']): void {
+    runTask({
+      name,
+      execute,
+      onError: error =>
+        showToast({
+          icon: TriangleAlert,
+          message: t(`account.${name}.failed`, { cause: describeFailureCause(t, error) }),
+          action: { label: t('common.tryAgain'), onPress: () => startTask(execute) },
+        }),
+    });
+  }
+
+  return { isRunning, startTask };
+}
