@@ -1,13 +1,13 @@
 import type { ApiClient } from '../api/api-client';
 import { hasHttpStatus } from '../api/api-error';
-import { getCatalogDelta, getCatalogMeta } from '../api/generated/sdk.gen';
+import { getCatalogMeta } from '../api/generated/sdk.gen';
 import type { CatalogMeta } from '../api/generated/types.gen';
 import { readResponse } from '../api/read-response';
 import { applyDeltaPage } from './apply-delta-page';
 import { isCatalogComplete, type Catalog, type CatalogSongs } from './catalog';
+import { fetchDeltaPage } from './fetch-delta-page';
 import { isCatalogCurrent } from './refresh-policy';
 import { countSongs } from './song-shards';
-import { yieldToEventLoop } from './time-slice';
 
 const MAX_ATTEMPT_COUNT = 3;
 const NO_SONGS: CatalogSongs = { chartSongs: [], shardsByBrand: new Map() };
@@ -50,13 +50,10 @@ async function downloadPages(
   let downloadedCount = cursor === undefined ? 0 : countSongs(songs.shardsByBrand);
 
   while (true) {
-    const page = await readResponse(
-      getCatalogDelta({ client: apiClient, signal, query: { since, cursor } }),
-    );
+    const page = await fetchDeltaPage(apiClient, { since, cursor }, signal);
     if (page.version !== meta.version) {
       throw new VersionChangedError(`Expected version=${meta.version}, received ${page.version}`);
     }
-    await yieldToEventLoop();
     songs = await applyDeltaPage(songs, page);
 
     const now = new Date().toISOString();

@@ -10,8 +10,6 @@ interface CatalogStatus extends Pick<CatalogState, 'isRefreshing' | 'progress' |
   availability: CatalogAvailability;
   /** The time of the last successful check, in ISO 8601. */
   checkedAt: string | null;
-  /** The size of the complete catalog, also while it is partial. */
-  songCount: number;
 }
 
 function getAvailability({ catalog, isLoading }: CatalogState): CatalogAvailability {
@@ -29,7 +27,6 @@ export function useCatalogStatus(): CatalogStatus {
       progress: state.progress,
       failure: state.failure,
       checkedAt: state.catalog?.summary.checkedAt ?? null,
-      songCount: state.catalog?.summary.songCount ?? 0,
     })),
   );
 }
