@@ -1,4 +1,5 @@
 import re
+from pathlib import Path
 
 import pytest
 from typer.testing import CliRunner
@@ -6,6 +7,8 @@ from typer.testing import CliRunner
 from hangok import cli
 from hangok.videos.provider_config import ProviderConfigError, load_provider_config
 from tests.videos.provider_server import API_KEY, build_provider_file
+
+MANUAL_FILE = Path(__file__).parents[3] / "docs" / "video-provider.md"
 
 
 @pytest.fixture
@@ -72,3 +75,10 @@ def test_serve_exits_when_the_provider_file_is_missing(tmp_path, database_url):
 
     assert result.exit_code == 1
     assert "missing.toml" in result.stderr
+
+
+@pytest.mark.parametrize("example_index", [0, 1])
+def test_documented_example_is_valid(load_text, example_index):
+    examples = re.findall(r"```toml(.*?)```", MANUAL_FILE.read_text(encoding="utf-8"), re.DOTALL)
+
+    assert "/embed/a?" in load_text(examples[example_index]).player.build_embed_url("a")
