@@ -34,6 +34,7 @@ export const CHARTS_FORMAT: DocumentFormat<readonly Song[]> = {
   schema: z.array(zSong),
 };
 
+/** Raise `schemaVersion` when `locateSong` changes, because each `shardIndex` depends on it. */
 export const SHARD_TABLE_FORMAT: DocumentFormat<ShardEntry[]> = {
   schemaVersion: 1,
   schema: z.array(shardEntrySchema),

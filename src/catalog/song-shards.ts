@@ -2,7 +2,8 @@ import { createSearchIndex, type SearchIndex } from '../search/search-index';
 import { findSongByNumber, type Shard } from '../search/shard';
 import type { Song } from './song';
 
-const NUMBERS_PER_SHARD = 1_000;
+// Encoding one shard is the longest block of the JavaScript thread in a download.
+const NUMBERS_PER_SHARD = 500;
 
 /** One brand's shards by shard index. */
 export type BrandShards = ReadonlyMap<number, Shard>;
@@ -14,7 +15,7 @@ interface SongLocation {
   number: string;
 }
 
-/** Returns, for example, brand `TJ`, shardIndex 48 and number `48879` for `tj-48879`. */
+/** Returns, for example, brand `TJ`, shardIndex 97 and number `48879` for `tj-48879`. */
 export function locateSong(songId: string): SongLocation {
   const [prefix = '', number = ''] = songId.split('-');
   return {

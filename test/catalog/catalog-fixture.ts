@@ -22,10 +22,10 @@ interface CatalogFixture {
   loadStore(): Promise<CatalogStore>;
 }
 
-/** Returns songs numbered 400, 800, 1200 and so on, which span several shards. The first is in a chart. */
+/** Returns songs numbered 200, 400, 600 and so on, which span several shards. The first is in a chart. */
 export function buildSongs(songCount: number, title = '사랑했지만'): Song[] {
   return Array.from({ length: songCount }, (_, index) =>
-    buildSong({ number: String((index + 1) * 400), title, chartTags: index === 0 ? ['new'] : [] }),
+    buildSong({ number: String((index + 1) * 200), title, chartTags: index === 0 ? ['new'] : [] }),
   );
 }
 

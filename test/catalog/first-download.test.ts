@@ -37,7 +37,7 @@ describe('the first download', () => {
 
     await store.getState().refreshCatalog();
 
-    expect(chartSongIds).toEqual(['tj-400']);
+    expect(chartSongIds).toEqual(['tj-200']);
   });
 
   it('reports its progress after each page', async () => {
