@@ -102,7 +102,7 @@ def build_largest_document(favorite_count=backup.MAX_FAVORITE_COUNT):
                 title=generate_text(catalog.MAX_TEXT_LENGTH),
                 artist=generate_text(catalog.MAX_TEXT_LENGTH),
                 equivalentSongs=[song] * catalog.MAX_BRAND_COUNT,
-                artworkUrl=generate_url(500),
+                artworkUrl=generate_url(catalog.MAX_ARTWORK_URL_LENGTH),
             ),
             folderIds=folder_ids,
             folderSortOrders=dict.fromkeys(folder_ids, backup.MAX_SORT_ORDER),
