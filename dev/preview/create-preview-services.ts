@@ -7,6 +7,7 @@ import { IframeVideoPlayer } from './stand-ins/IframeVideoPlayer';
 import { fetchWhileOnline, previewNetworkMonitor } from './stand-ins/network';
 import { previewMicrophonePermission, previewSpeechRecognizer } from './stand-ins/speech';
 import { previewStorage } from './stand-ins/storage';
+import { previewTokenStore } from './stand-ins/token-store';
 
 export function createPreviewServices(): Services {
   const apiUrl = `${location.origin}/api`;
@@ -19,6 +20,7 @@ export function createPreviewServices(): Services {
     microphonePermission: previewMicrophonePermission,
     networkMonitor: previewNetworkMonitor,
     speechRecognizer: previewSpeechRecognizer,
+    tokenStore: previewTokenStore,
     VideoPlayer: IframeVideoPlayer,
     videoSearch: createVideoSearch(apiClient),
   };

@@ -4,6 +4,7 @@ import { createApiClient } from '../api/api-client';
 import type { Services } from '../services/services';
 import { createVideoSearch } from '../videos/create-video-search';
 import { getAppConfig } from './app-config';
+import { createKeychainTokenStore } from './keychain-token-store';
 import { createMicrophonePermission } from './microphone-permission';
 import { createNetworkMonitor } from './network-monitor';
 import { createSpeechRecognizer } from './speech-recognizer';
@@ -25,6 +26,7 @@ export function createProductionServices({ apiUrl, storageName }: ProductionOpti
     microphonePermission: createMicrophonePermission(),
     networkMonitor: createNetworkMonitor(apiUrl),
     speechRecognizer: createSpeechRecognizer(),
+    tokenStore: createKeychainTokenStore(storageName),
     VideoPlayer: WebViewVideoPlayer,
     videoSearch: createVideoSearch(apiClient),
   };

@@ -4,6 +4,7 @@ import type { KeyValueStorage } from './key-value-storage';
 import type { MicrophonePermission } from './microphone-permission';
 import type { NetworkMonitor } from './network-monitor';
 import type { SpeechRecognizer } from './speech-recognizer';
+import type { TokenStore } from './token-store';
 import type { VideoPlayer } from './video-player';
 import type { VideoSearch } from './video-search';
 
@@ -17,6 +18,7 @@ export interface Services {
   microphonePermission: MicrophonePermission;
   networkMonitor: NetworkMonitor;
   speechRecognizer: SpeechRecognizer;
+  tokenStore: TokenStore;
   VideoPlayer: VideoPlayer;
   videoSearch: VideoSearch;
 }

@@ -2,6 +2,7 @@ import { createApiClient } from '../../src/api/api-client';
 import type { Song } from '../../src/catalog/song';
 import type { Services } from '../../src/services/services';
 import { createVideoSearch } from '../../src/videos/create-video-search';
+import { addFakeAccountRoutes } from '../fakes/fake-account-routes';
 import { createFakeApi, FAKE_API_URL } from '../fakes/fake-api';
 import { addFakeCatalogRoutes } from '../fakes/fake-catalog-routes';
 import { createFakeCatalogUpdates } from '../fakes/fake-catalog-updates';
@@ -9,6 +10,7 @@ import { createFakeKeyValueStorage } from '../fakes/fake-key-value-storage';
 import { createFakeMicrophonePermission } from '../fakes/fake-microphone-permission';
 import { createFakeNetworkMonitor } from '../fakes/fake-network-monitor';
 import { createFakeSpeechRecognizer } from '../fakes/fake-speech-recognizer';
+import { createFakeTokenStore } from '../fakes/fake-token-store';
 import { addFakeVideoRoutes } from '../fakes/fake-video-routes';
 import { FakeVideoPlayer } from '../fakes/FakeVideoPlayer';
 import { SAMPLE_SONGS } from './sample-songs';
@@ -28,6 +30,7 @@ export function createTestEnvironment({
   ...catalogOptions
 }: TestEnvironmentOptions = {}) {
   const api = createFakeApi();
+  const accounts = addFakeAccountRoutes(api);
   const catalog = addFakeCatalogRoutes(api, { songs: SAMPLE_SONGS, ...catalogOptions });
   addFakeVideoRoutes(api, []);
   const apiClient = createApiClient({ baseUrl: FAKE_API_URL, fetch: api.fetch });
@@ -39,6 +42,7 @@ export function createTestEnvironment({
     microphonePermission: createFakeMicrophonePermission(),
     networkMonitor: createFakeNetworkMonitor(),
     speechRecognizer: createFakeSpeechRecognizer(),
+    tokenStore: createFakeTokenStore(),
     VideoPlayer: FakeVideoPlayer,
     videoSearch: createVideoSearch(apiClient),
   } satisfies Services;
@@ -48,5 +52,5 @@ export function createTestEnvironment({
     services.networkMonitor.setOnline(isOnline);
   }
 
-  return { api, catalog, services, setOnline };
+  return { accounts, api, catalog, services, setOnline };
 }

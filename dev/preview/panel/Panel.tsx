@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { DeviceSection } from './DeviceSection';
+import { InboxSection } from './InboxSection';
 import './panel.css';
 import { ShareSection } from './ShareSection';
 import { VoiceSection } from './VoiceSection';
@@ -14,6 +15,7 @@ export function Panel(): ReactNode {
         <p>The phone app in a browser. These controls stand in for the device.</p>
       </header>
       <ShareSection />
+      <InboxSection />
       <DeviceSection />
       <VoiceSection />
     </aside>

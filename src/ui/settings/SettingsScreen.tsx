@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountSection } from '../account/AccountSection';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { Screen } from '../components/Screen';
 import { ScreenScrollView } from '../components/ScreenScrollView';
@@ -14,6 +15,7 @@ export function SettingsScreen(): ReactNode {
       <CapsuleHeader title={t('common.tabs.Settings')} />
       <ScreenScrollView>
         <TextSizeSection />
+        <AccountSection />
         <StorageSection />
       </ScreenScrollView>
     </Screen>
