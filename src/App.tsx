@@ -7,14 +7,17 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { InterstitialProvider } from './ads/InterstitialProvider';
 import { createQueryClient } from './api/create-query-client';
 import { CatalogProvider } from './catalog/CatalogProvider';
 import { FavoritesProvider } from './favorites/FavoritesProvider';
 import { createI18n } from './i18n/create-i18n';
 import { logError } from './logging/logger';
+import { PurchaseProvider } from './purchase/PurchaseProvider';
 import type { Services } from './services/services';
 import { ServicesContext } from './services/ServicesContext';
 import { SettingsProvider } from './settings/SettingsProvider';
+import { InterstitialAd } from './ui/ads/InterstitialAd';
 import { SheetQueueProvider } from './ui/components/SheetQueueProvider';
 import { showToast } from './ui/components/show-toast';
 import { ToastHost } from './ui/components/ToastHost';
@@ -27,6 +30,7 @@ export function App({ services }: { services: Services }): ReactNode {
   return (
     <AppProviders services={services}>
       <AppNavigator />
+      <InterstitialAd />
     </AppProviders>
   );
 }
@@ -72,7 +76,11 @@ function DomainProviders({ children }: { children: ReactNode }): ReactNode {
     <SettingsProvider onSaveError={showSaveError}>
       <CatalogProvider>
         <VideosProvider>
-          <FavoritesProvider>{children}</FavoritesProvider>
+          <FavoritesProvider>
+            <PurchaseProvider>
+              <InterstitialProvider>{children}</InterstitialProvider>
+            </PurchaseProvider>
+          </FavoritesProvider>
         </VideosProvider>
       </CatalogProvider>
     </SettingsProvider>

@@ -3,6 +3,8 @@ import { createWebSocketCatalogUpdates } from '../../src/platform/web-socket-cat
 import type { Services } from '../../src/services/services';
 import { createVideoSearch } from '../../src/videos/create-video-search';
 import { languageSetting } from './device-settings';
+import { createPreviewAdProvider } from './stand-ins/ads';
+import { createPreviewBillingClient } from './stand-ins/billing';
 import { IframeVideoPlayer } from './stand-ins/IframeVideoPlayer';
 import { fetchWhileOnline, previewNetworkMonitor } from './stand-ins/network';
 import { previewMicrophonePermission, previewSpeechRecognizer } from './stand-ins/speech';
@@ -13,7 +15,9 @@ export function createPreviewServices(): Services {
   const apiUrl = `${location.origin}/api`;
   const apiClient = createApiClient({ baseUrl: apiUrl, fetch: fetchWhileOnline });
   return {
+    adProvider: createPreviewAdProvider(apiClient),
     apiClient,
+    billingClient: createPreviewBillingClient(apiUrl),
     catalogUpdates: createWebSocketCatalogUpdates(apiUrl),
     deviceLocale: languageSetting.getValue(),
     keyValueStorage: previewStorage,

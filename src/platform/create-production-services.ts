@@ -1,10 +1,12 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
+import { createApiAdProvider } from '../ads/api-ad-provider';
 import { createApiClient } from '../api/api-client';
 import type { Services } from '../services/services';
 import { createVideoSearch } from '../videos/create-video-search';
 import { getAppConfig } from './app-config';
 import { createKeychainTokenStore } from './keychain-token-store';
+import { createBillingClient } from './billing-client';
 import { createMicrophonePermission } from './microphone-permission';
 import { createNetworkMonitor } from './network-monitor';
 import { createSpeechRecognizer } from './speech-recognizer';
@@ -19,7 +21,9 @@ interface ProductionOptions {
 export function createProductionServices({ apiUrl, storageName }: ProductionOptions): Services {
   const apiClient = createApiClient({ baseUrl: apiUrl, fetch });
   return {
+    adProvider: createApiAdProvider(apiClient),
     apiClient,
+    billingClient: createBillingClient(),
     catalogUpdates: createWebSocketCatalogUpdates(apiUrl),
     deviceLocale: getAppConfig().locale,
     keyValueStorage: createAsyncStorage(storageName),

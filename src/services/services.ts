@@ -1,4 +1,6 @@
 import type { ApiClient } from '../api/api-client';
+import type { AdProvider } from './ad-provider';
+import type { BillingClient } from './billing-client';
 import type { CatalogUpdates } from './catalog-updates';
 import type { KeyValueStorage } from './key-value-storage';
 import type { MicrophonePermission } from './microphone-permission';
@@ -10,7 +12,9 @@ import type { VideoSearch } from './video-search';
 
 /** Everything that the app needs from its environment. An entry point builds it once. */
 export interface Services {
+  adProvider: AdProvider;
   apiClient: ApiClient;
+  billingClient: BillingClient;
   catalogUpdates: CatalogUpdates;
   /** A BCP 47 tag such as `ko-KR`. */
   deviceLocale: string;

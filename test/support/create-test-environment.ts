@@ -1,14 +1,18 @@
+import { createApiAdProvider } from '../../src/ads/api-ad-provider';
 import { createApiClient } from '../../src/api/api-client';
 import type { Song } from '../../src/catalog/song';
 import type { Services } from '../../src/services/services';
 import { createVideoSearch } from '../../src/videos/create-video-search';
 import { addFakeAccountRoutes } from '../fakes/fake-account-routes';
+import { addFakeAdRoutes } from '../fakes/fake-ad-routes';
 import { createFakeApi, FAKE_API_URL } from '../fakes/fake-api';
+import { createFakeBillingClient } from '../fakes/fake-billing-client';
 import { addFakeCatalogRoutes } from '../fakes/fake-catalog-routes';
 import { createFakeCatalogUpdates } from '../fakes/fake-catalog-updates';
 import { createFakeKeyValueStorage } from '../fakes/fake-key-value-storage';
 import { createFakeMicrophonePermission } from '../fakes/fake-microphone-permission';
 import { createFakeNetworkMonitor } from '../fakes/fake-network-monitor';
+import { addFakePurchaseRoutes } from '../fakes/fake-purchase-routes';
 import { createFakeSpeechRecognizer } from '../fakes/fake-speech-recognizer';
 import { createFakeTokenStore } from '../fakes/fake-token-store';
 import { addFakeVideoRoutes } from '../fakes/fake-video-routes';
@@ -33,9 +37,13 @@ export function createTestEnvironment({
   const accounts = addFakeAccountRoutes(api);
   const catalog = addFakeCatalogRoutes(api, { songs: SAMPLE_SONGS, ...catalogOptions });
   addFakeVideoRoutes(api, []);
+  addFakeAdRoutes(api);
+  addFakePurchaseRoutes(api);
   const apiClient = createApiClient({ baseUrl: FAKE_API_URL, fetch: api.fetch });
   const services = {
+    adProvider: createApiAdProvider(apiClient),
     apiClient,
+    billingClient: createFakeBillingClient(),
     catalogUpdates: createFakeCatalogUpdates(),
     deviceLocale,
     keyValueStorage: createFakeKeyValueStorage(),

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { AdsSection } from './AdsSection';
 import { DeviceSection } from './DeviceSection';
 import { InboxSection } from './InboxSection';
 import './panel.css';
@@ -18,6 +19,7 @@ export function Panel(): ReactNode {
       <InboxSection />
       <DeviceSection />
       <VoiceSection />
+      <AdsSection />
     </aside>
   );
 }

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { CHART_TAGS, type ChartTag } from '../../catalog/song';
 import { useCatalogStatus } from '../../catalog/use-catalog-status';
 import { useCharts } from '../../catalog/use-charts';
+import { AdBanner } from '../ads/AdBanner';
 import { BrandSwitch } from '../components/BrandSwitch';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { Screen } from '../components/Screen';
@@ -30,6 +31,7 @@ export function ChartsScreen(): ReactNode {
         <BrandSwitch />
       </CapsuleHeader>
       {isCatalogMissing ? <MissingCatalogState /> : <ChartBrowser />}
+      <AdBanner />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AdBanner } from '../ads/AdBanner';
 import { MissingCatalogState } from '../charts/MissingCatalogState';
 import { useIsCatalogMissing } from '../charts/use-is-catalog-missing';
 import { BrandSwitch } from '../components/BrandSwitch';
@@ -34,6 +35,7 @@ export function SearchScreen(): ReactNode {
         />
         <VoiceSearchButton onTranscript={replaceText} />
       </View>
+      <AdBanner />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountSection } from '../account/AccountSection';
+import { PurchaseSection } from '../ads/PurchaseSection';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { Screen } from '../components/Screen';
 import { ScreenScrollView } from '../components/ScreenScrollView';
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactNode {
       <ScreenScrollView>
         <TextSizeSection />
         <AccountSection />
+        <PurchaseSection />
         <StorageSection />
       </ScreenScrollView>
     </Screen>
