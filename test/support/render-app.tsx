@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 
 import { App, AppProviders } from '../../src/App';
@@ -57,8 +57,11 @@ export async function changeConnection(
   await waitUntilIdle();
 }
 
+/** Presses the topmost match, since a sheet can repeat the label of the control that opened it. */
 export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
+  const sheet = screen.queryByTestId('sheet');
+  const sheetControl = sheet && within(sheet).queryByRole(role, { name });
+  fireEvent.press(sheetControl ?? screen.getByRole(role, { name }));
   await waitUntilIdle();
 }
 
@@ -74,6 +77,14 @@ export function openSong(title: string): Promise<void> {
   return pressButton(new RegExp(`^${title},`));
 }
 
+function getListIndex(element: ReturnType<typeof screen.queryByTestId>): number {
+  return element ? (element.props.index ?? getListIndex(element.parent)) : 0;
+}
+
+/** Returns the labels in display order, which differs from tree order for recycled rows. */
 export function getSongRowLabels(): string[] {
-  return screen.queryAllByTestId('song-row').map(row => row.props.accessibilityLabel);
+  return screen
+    .queryAllByTestId('song-row')
+    .sort((first, second) => getListIndex(first) - getListIndex(second))
+    .map(row => row.props.accessibilityLabel);
 }

@@ -52,8 +52,8 @@ describe('Clear cache', () => {
   it('removes the catalog after confirmation', async () => {
     await changeConnection(await renderSettings(), false);
 
-    await pressButton(/^Clear cache.+/);
-    await pressButton(/^Clear cache$/);
+    await pressButton('Clear cache');
+    await pressButton('Clear cache');
     await openTab('Charts');
 
     expect(screen.getByText('Connect once to download song lists')).toBeOnTheScreen();
@@ -62,7 +62,7 @@ describe('Clear cache', () => {
   it('keeps the catalog when cancelled', async () => {
     await changeConnection(await renderSettings(), false);
 
-    await pressButton(/^Clear cache.+/);
+    await pressButton('Clear cache');
     await pressButton('Cancel');
     await openTab('Charts');
 
