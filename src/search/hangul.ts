@@ -1,5 +1,6 @@
 const FIRST_SYLLABLE_CODE = 0xac00;
 const LAST_SYLLABLE_CODE = 0xd7a3;
+const SYLLABLE = /[가-힣]/;
 const FINAL_COUNT = 28;
 const SYLLABLE_COUNT_PER_INITIAL = 588;
 const INITIAL_CONSONANTS = 'ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ';
@@ -16,6 +17,9 @@ function isSyllableCode(code: number): boolean {
 
 /** Replaces each Hangul syllable of `text` with its initial consonant; the length is unchanged. */
 export function getInitials(text: string): string {
+  if (!SYLLABLE.test(text)) {
+    return text;
+  }
   const characters = text.split('');
   for (let index = 0; index < characters.length; index++) {
     const code = text.charCodeAt(index);

@@ -1,5 +1,5 @@
 import { getInitials } from './hangul';
-import { normalizeCharacters } from './normalize';
+import { normalizeCharacters, splitCharacters } from './normalize';
 import { isMatchAt, type Pattern } from './pattern';
 import type { SearchResult } from './search-songs';
 import type { TextRange } from './text-range';
@@ -19,7 +19,7 @@ export interface Highlights {
 
 /** Returns the normalized `text`, and for each of its code units the range that produced it. */
 function normalizeWithRanges(text: string): { key: string; sourceRanges: TextRange[] } {
-  const characters = Array.from(text);
+  const characters = splitCharacters(text);
   const normalizedCharacters = normalizeCharacters(characters);
   let end = 0;
   const sourceRanges = characters.flatMap((character, index) => {

@@ -5,12 +5,18 @@ const FULL_WIDTH_FORM = /[\uff01-\uff5e]/;
 const ACCENTED_LATIN_LETTER = /[\u00c0-\u024f\u1e00-\u1eff]/;
 const DIACRITICS = /[\u0300-\u036f]/g;
 const CONSONANT_CLUSTER = /[ㄳㄵㄶㄺ-ㅀㅄ]/;
+const SURROGATE = /[\ud800-\udfff]/;
 const ALPHANUMERIC = /[\p{Letter}\p{Number}\p{Mark}]/u;
 const INVISIBLE = /[\p{Separator}\p{Other}\p{Default_Ignorable_Code_Point}]/u;
 
 // The expressions above take microseconds per character on Hermes, and a catalog repeats a few
 // thousand distinct characters millions of times.
 const normalizedCharacters = new Map<string, string>();
+
+export function splitCharacters(text: string): string[] {
+  // Array.from keeps surrogate pairs whole, but is five times slower than split on Hermes.
+  return SURROGATE.test(text) ? Array.from(text) : text.split('');
+}
 
 /** Folds the width, case and diacritics of `character`, keeping punctuation and symbols. */
 function foldCharacter(character: string): string {
@@ -44,5 +50,5 @@ export function normalizeCharacters(characters: readonly string[]): string[] {
 
 /** Returns the form in which names and queries are compared. It has no control characters. */
 export function normalizeText(text: string): string {
-  return normalizeCharacters(Array.from(text.normalize('NFC'))).join('');
+  return normalizeCharacters(splitCharacters(text.normalize('NFC'))).join('');
 }

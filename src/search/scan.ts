@@ -3,7 +3,10 @@ import { isMatchAt, type Pattern } from './pattern';
 import type { SearchIndex } from './search-index';
 import { NAME_SEPARATOR } from './search-keys';
 import type { KeyColumn, SearchField, Shard } from './shard';
-import { hashTrigrams, mayContainTrigrams } from './trigram-filter';
+import { hashNeedle, hasAllHashes } from './key-filter';
+
+const NAME_SEPARATOR_CODE = NAME_SEPARATOR.charCodeAt(0);
+const SEPARATOR_BEFORE_SYLLABLE = new RegExp(`^${NAME_SEPARATOR}[가-힣]`);
 
 /** The part of a name that a pattern must cover. */
 export type Anchor = 'whole' | 'prefix' | 'substring';
@@ -44,8 +47,13 @@ export function planScan(field: SearchField, pattern: Pattern, anchor: Anchor): 
     return { field, source: 'initials', needle: start + text + end, terms };
   }
 
+  const lastIndex = text.length - 1;
   function verify(column: KeyColumn, offset: number): boolean {
-    return isMatchAt(pattern, column.text, column.initials, offset);
+    // The first comparison rejects most occurrences without a call.
+    return (
+      column.initials[offset + lastIndex] === initials[lastIndex] &&
+      isMatchAt(pattern, column.text, column.initials, offset)
+    );
   }
   // One syllable occurs about as rarely as two initials.
   return anchor !== 'whole' && literalPrefix.length * 2 >= text.length
@@ -53,16 +61,24 @@ export function planScan(field: SearchField, pattern: Pattern, anchor: Anchor): 
     : { field, source: 'initials', needle: start + initials + end, terms, verify };
 }
 
-/** Returns the part of `index` whose trigram filters admit the needle of `scan`. */
+/** Returns the part of `index` whose filters admit the needle of `scan`. */
 export function narrowIndex(index: SearchIndex, { field, source, needle }: Scan): SearchIndex {
-  const hashes = hashTrigrams(needle);
-  const filterName = source === 'text' ? 'textFilter' : 'initialsFilter';
-  return index.filter(({ shard }) => mayContainTrigrams(shard.keys[field][filterName], hashes));
+  const hashes = hashNeedle(needle);
+  if (hashes.length === 0) {
+    return index;
+  }
+  return source === 'text'
+    ? index.filter(({ shard }) => hasAllHashes(shard.keys[field].textFilter, hashes))
+    : index.filter(({ shard }) => hasAllHashes(shard.keys[field].initialsFilter, hashes));
 }
 
 /** Returns the occurrences of `scan` in scan order, until they cover `maxSongCount` songs. */
 export function runScan(index: SearchIndex, scan: Scan, maxSongCount = Infinity): Match[] {
-  const { field, source, needle, terms, verify } = scan;
+  const { field, source, terms, verify } = scan;
+  // indexOf pauses at each occurrence of the needle's first character. Separators are so frequent
+  // that it is several times faster to find a syllable and then test the character before it.
+  const isSeparatorDeferred = SEPARATOR_BEFORE_SYLLABLE.test(scan.needle);
+  const needle = isSeparatorDeferred ? scan.needle.slice(1) : scan.needle;
   const separatorLength = needle.startsWith(NAME_SEPARATOR) ? 1 : 0;
   const matches: Match[] = [];
   let songCount = 0;
@@ -72,6 +88,9 @@ export function runScan(index: SearchIndex, scan: Scan, maxSongCount = Infinity)
     const column = shard.keys[field];
     const text = column[source];
     for (let hit = text.indexOf(needle); hit !== -1; hit = text.indexOf(needle, hit + 1)) {
+      if (isSeparatorDeferred && text.charCodeAt(hit - 1) !== NAME_SEPARATOR_CODE) {
+        continue;
+      }
       const offset = hit + separatorLength;
       if (verify && !verify(column, offset)) {
         continue;

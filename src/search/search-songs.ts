@@ -5,7 +5,7 @@ import { findIncompleteSyllableMatches } from './matchers/incomplete-syllable';
 import { switchKeyboardLayout } from './matchers/keyboard-layout';
 import { findTypoMatches } from './matchers/typo';
 import { normalizeText } from './normalize';
-import { collectTiers, MAX_RESULT_COUNT } from './ranking';
+import { collectTiers, MAX_MATCH_COUNT, MAX_RESULT_COUNT } from './ranking';
 import type { Match, MatchTerms } from './scan';
 import type { SearchIndex } from './search-index';
 import { decodeSong } from './shard';
@@ -14,6 +14,7 @@ export { MAX_RESULT_COUNT };
 
 /** A query with more characters than this, whitespace aside, finds nothing. */
 const MAX_QUERY_LENGTH = 500;
+const INITIALS_ONLY = /^[ㄱ-ㅎ]+$/;
 const WHITESPACE = /\s+/g;
 const TRAILING_CHEONJIIN_DOTS = /[\u318d\u11a2]+$/;
 
@@ -34,8 +35,16 @@ function findMatches(index: SearchIndex, text: string): Match[] {
   if (text === '') {
     return [];
   }
+  const directMatches = findDirectMatches(index, text);
+  // Most short runs of initials spell some artist and title by coincidence.
+  if (
+    directMatches.length === MAX_MATCH_COUNT ||
+    (directMatches.length > 0 && INITIALS_ONLY.test(text))
+  ) {
+    return directMatches;
+  }
   return collectTiers([
-    () => findDirectMatches(index, text),
+    () => directMatches,
     () => findIncompleteSyllableMatches(index, text),
     () => findArtistWithTitleMatches(index, text),
   ]);

@@ -3,7 +3,7 @@ import { type Column, findRowIndex, getRowRange, joinRows, splitRows } from './c
 import { getInitials } from './hangul';
 import { buildArtistKey, buildTitleKey, delimitName } from './search-keys';
 import { decodeRecord, encodeRecord, type RecordContext } from './song-record';
-import { buildTrigramFilter } from './trigram-filter';
+import { buildKeyFilter } from './key-filter';
 
 export const UNRANKED = Number.MAX_SAFE_INTEGER;
 export const NAME_FIELDS = ['title', 'artist'] as const;
@@ -74,7 +74,7 @@ function sortRows(rows: readonly Row[]): Row[] {
 
 function buildKeyColumn(keys: readonly string[]): KeyColumn {
   const text = joinRows(keys);
-  const textFilter = buildTrigramFilter(text);
+  const textFilter = buildKeyFilter(text);
   const initials = getInitials(text);
   return initials === text
     ? { text, rowOffsets: undefined, textFilter, initials: text, initialsFilter: textFilter }
@@ -83,7 +83,7 @@ function buildKeyColumn(keys: readonly string[]): KeyColumn {
         rowOffsets: undefined,
         textFilter,
         initials,
-        initialsFilter: buildTrigramFilter(initials),
+        initialsFilter: buildKeyFilter(initials),
       };
 }
 

@@ -17,5 +17,7 @@ function convertQwertyToSyllables(text: string): string {
 
 /** Returns what the keys of `typedText` produce in the other layout: qkavuswl is 밤편지. */
 export function switchKeyboardLayout(typedText: string): string {
-  return HANGUL.test(typedText) ? convertHangulToQwerty(typedText) : convertQwertyToSyllables(typedText);
+  return HANGUL.test(typedText)
+    ? convertHangulToQwerty(typedText)
+    : convertQwertyToSyllables(typedText);
 }
