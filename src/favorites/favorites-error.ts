@@ -3,6 +3,7 @@ export type FavoritesErrorCode =
   | 'name_empty'
   | 'name_too_long'
   | 'name_duplicate'
+  | 'default_folder_immutable'
   | 'storage_unreadable'
   | 'write_failed';
 

@@ -5,7 +5,7 @@ import {
   MAX_FOLDER_COUNT,
   sortFolders,
 } from './collection';
-import { assertWithinLimit } from './favorites-error';
+import { assertWithinLimit, FavoritesError } from './favorites-error';
 import { repairFolderReferences } from './folder-membership';
 import { parseFolderName } from './folder-name';
 import type { RecordIdentity } from './record-identity';
@@ -71,7 +71,8 @@ export function reorderFolder(
 
 function assertNotDefaultFolder(collection: FavoritesCollection, folderId: string): void {
   if (folderId === getDefaultFolderId(collection.folders)) {
-    throw new Error(
+    throw new FavoritesError(
+      'default_folder_immutable',
       `folderId=${folderId} is the default folder, which cannot be renamed or deleted`,
     );
   }

@@ -90,6 +90,12 @@ function revertFavorites(versions: Versions<Favorite[]>): Favorite[] {
 function revertFavorite(versions: Versions<Favorite>): Favorite {
   const { before, after, current } = versions;
   const favorite = revertFields(versions);
+  if (
+    favorite.folderIds === before.folderIds &&
+    favorite.folderSortOrders === before.folderSortOrders
+  ) {
+    return favorite;
+  }
   const addedIds = after.folderIds.filter(id => !before.folderIds.includes(id));
   const removedIds = before.folderIds.filter(id => !after.folderIds.includes(id));
   const folderIds = [...favorite.folderIds.filter(id => !addedIds.includes(id)), ...removedIds];

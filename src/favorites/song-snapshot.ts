@@ -50,11 +50,16 @@ function refreshSnapshot(favorite: Favorite, findSong: FindSong): Favorite {
 export function getSongForBrand(favorite: Favorite, brand: string | null): SongSummary {
   const { songId, songSnapshot } = favorite;
   const linkedSong = songSnapshot.equivalentSongs.find(song => song.brand === brand);
+  const savedSong = {
+    ...songSnapshot,
+    id: songId,
+    artworkUrl: songSnapshot.artworkUrl ?? undefined,
+  };
   if (!linkedSong) {
-    return { ...songSnapshot, id: songId };
+    return savedSong;
   }
   return {
-    ...songSnapshot,
+    ...savedSong,
     id: linkedSong.songId,
     brand: linkedSong.brand,
     number: linkedSong.number,

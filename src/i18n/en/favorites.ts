@@ -64,6 +64,7 @@ export const favorites = {
   memoPlaceholder: 'Add a memo, like “skip verse 2”',
   memoTooLong: 'Only the first {{maxLength}} characters are saved.',
 
+  unsortedIsFixed: "Unsorted can't be renamed or deleted.",
   nameEmpty: 'Enter a folder name.',
   nameTooLong: 'Use {{maxLength}} characters or fewer.',
   nameDuplicate: 'You already have a folder with this name.',

@@ -65,6 +65,7 @@ export const favorites: Translation<typeof english> = {
   memoPlaceholder: '메모 남기기 (예: 2절은 간주 점프)',
   memoTooLong: '앞의 {{maxLength}}자까지만 저장돼요.',
 
+  unsortedIsFixed: '미분류는 이름을 바꾸거나 삭제할 수 없어요.',
   nameEmpty: '폴더 이름을 입력해 주세요.',
   nameTooLong: '{{maxLength}}자 이하로 입력해 주세요.',
   nameDuplicate: '같은 이름의 폴더가 이미 있어요.',

@@ -3,6 +3,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getSongForBrand } from '../../favorites/song-snapshot';
 import type { FolderSummary } from '../../favorites/use-folder-summaries';
 import { Artwork } from '../components/Artwork';
 import { Gradient } from '../components/Gradient';
@@ -24,7 +25,7 @@ export function FolderArtwork({ folder }: { folder: FolderSummary }): ReactNode 
     );
   }
   if (!secondFavorite) {
-    return <Artwork song={firstFavorite.songSnapshot} />;
+    return <Artwork song={getSongForBrand(firstFavorite, null)} />;
   }
 
   const tileStyle = [styles.tile, folder.favorites.length > 2 && styles.halfHeightTile];

@@ -14,6 +14,7 @@ const ERROR_MESSAGE_KEYS = {
   name_empty: 'favorites.nameEmpty',
   name_too_long: 'favorites.nameTooLong',
   name_duplicate: 'favorites.nameDuplicate',
+  default_folder_immutable: 'favorites.unsortedIsFixed',
   storage_unreadable: 'favorites.unreadableTitle',
   write_failed: 'common.saveFailed',
 } as const satisfies Record<FavoritesErrorCode, string>;
