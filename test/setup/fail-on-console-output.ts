@@ -1,9 +1,14 @@
 import { format } from 'node:util';
 
+import { LIBRARY_WARNINGS } from '../../dev/library-warnings';
+
 const consoleMessages: string[] = [];
 
 function recordConsoleMessage(...values: unknown[]): void {
-  consoleMessages.push(format(...values));
+  const message = format(...values);
+  if (!LIBRARY_WARNINGS.some(warning => message.includes(warning))) {
+    consoleMessages.push(message);
+  }
 }
 
 // A test that expects a message replaces the method with its own `jest.spyOn`.
