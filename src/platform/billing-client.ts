@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import type {
   BillingClient,
   PurchaseReceipt,
@@ -45,6 +47,7 @@ async function purchaseProduct(): Promise<PurchaseResult> {
 
 export function createBillingClient(): BillingClient {
   return {
+    store: Platform.OS === 'ios' ? 'app_store' : 'google_play',
     // iOS resolves nil as undefined.
     getPrice: async () => (await NativeBilling.getPrice(PRODUCT_ID)) ?? null,
     purchase: purchaseProduct,

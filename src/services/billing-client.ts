@@ -24,6 +24,7 @@ export type PurchaseResult =
 
 /** The device's app store, for the ad-removal product. A method rejects when the store fails. */
 export interface BillingClient {
+  readonly store: PurchaseReceipt['store'];
   /** Resolves to the localized price, or `null` if the store does not offer the product. */
   getPrice(): Promise<string | null>;
   /** Opens the store's payment sheet. */

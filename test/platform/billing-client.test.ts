@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { createBillingClient } from '../../src/platform/billing-client';
 import NativeBilling, { type NativePurchase } from '../../src/platform/specs/NativeBilling';
 import { emitNativeEvent } from '../fakes/fake-native-modules';
@@ -20,6 +22,15 @@ const PLAY_PURCHASE: NativePurchase = {
 const billingClient = createBillingClient();
 
 afterEach(() => jest.restoreAllMocks());
+
+it.each([
+  { platform: 'android', store: 'google_play' },
+  { platform: 'ios', store: 'app_store' },
+] as const)('names the store $store on $platform', ({ platform, store }) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+
+  expect(createBillingClient().store).toBe(store);
+});
 
 it('queries the price of the remove_ads product', async () => {
   jest
