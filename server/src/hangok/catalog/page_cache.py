@@ -11,6 +11,7 @@ from fastapi import Request, Response, status
 from sqlalchemy.orm import Session
 
 from hangok.catalog.delta import Cursor, read_delta_page
+from hangok.gzip_response import build_gzip_response
 
 # A page of real songs is about 70 kB, so this holds a full download of 1,800,000 songs.
 MAX_CACHE_SIZE_BYTES = 64_000_000
@@ -54,10 +55,7 @@ def create_page_loader() -> PageLoader:
 
 
 def build_page_response(request: Request, page: EncodedPage) -> Response:
-    headers = {"ETag": page.etag, "Cache-Control": "no-cache", "Vary": "Accept-Encoding"}
+    headers = {"ETag": page.etag, "Cache-Control": "no-cache"}
     if page.etag in request.headers.get("If-None-Match", ""):
         return Response(status_code=status.HTTP_304_NOT_MODIFIED, headers=headers)
-    headers["Content-Type"] = "application/json"
-    if "gzip" in request.headers.get("Accept-Encoding", ""):
-        return Response(page.gzipped_json, headers=headers | {"Content-Encoding": "gzip"})
-    return Response(gzip.decompress(page.gzipped_json), headers=headers)
+    return build_gzip_response(request, page.gzipped_json, headers)

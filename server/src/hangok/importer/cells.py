@@ -22,17 +22,20 @@ SEPARATED_DATE_PATTERN = re.compile(
 COMPACT_DATE_PATTERN = re.compile(r"(\d{4})(\d\d)(\d\d)(?:\.0)?")
 YEAR_RANGE = range(1800, 2100)
 ZERO_WIDTH_PATTERN = re.compile("[\u200b\u2060\ufeff]")
-# Control characters other than whitespace, and the replacement character of a failed decoding.
-CORRUPT_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0e-\x1f\x7f\ufffd]")
+CONTROL_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0e-\x1f\x7f]")
+# Excel evaluates a title such as -ing as a formula and saves the error in its place.
+FORMULA_ERRORS = {"#NAME?", "#N/A", "#REF!", "#VALUE!", "#DIV/0!", "#NUM!"}
 
 
 def parse_text(cell: object) -> str:
     """Return `cell` as one line of NFC text with single spaces."""
     if not isinstance(cell, str):
         raise ValueError("the spreadsheet stored a date or time; format the column as text")
+    if cell in FORMULA_ERRORS:
+        raise ValueError("the spreadsheet stored a formula error; format the column as text")
     if not cell.isprintable():
-        if match := CORRUPT_CHARACTER_PATTERN.search(cell):
-            raise ValueError(f"the text contains the invalid character U+{ord(match[0]):04X}")
+        if match := CONTROL_CHARACTER_PATTERN.search(cell):
+            raise ValueError(f"the text contains the control character U+{ord(match[0]):04X}")
         cell = ZERO_WIDTH_PATTERN.sub("", cell)
     return " ".join(unicodedata.normalize("NFC", cell).split())
 

@@ -7,7 +7,7 @@ from collections.abc import Iterator, Sequence
 from pathlib import Path
 
 import charset_normalizer
-from python_calamine import CalamineError, CalamineWorkbook
+from python_calamine import CalamineError, CalamineWorkbook, CellError
 
 from hangok.importer.errors import ImportRefusedError
 
@@ -57,14 +57,16 @@ def _read_workbook_grids(file_path: Path) -> dict[str, Grid]:
     return {
         f"sheet {sheet.name!r}": (
             [_convert_workbook_cell(cell) for cell in cells]
-            for cells in sheet.to_python(skip_empty_area=False)
+            for cells in sheet.to_python(skip_empty_area=False, preserve_errors=True)
         )
         for sheet in sheets
     }
 
 
 def _convert_workbook_cell(cell: object) -> object:
-    """Convert a numeric cell to the text that a CSV file would hold; keep dates and times."""
+    """Convert a cell to the text that a CSV file would hold, but keep dates and times."""
+    if isinstance(cell, CellError):
+        return cell.value
     return str(cell).removesuffix(".0") if isinstance(cell, int | float) else cell
 
 

@@ -1,6 +1,8 @@
 """The steps that the imports of songs, charts and aliases share."""
 
-from collections.abc import Callable
+import gc
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass, replace
 from datetime import datetime
 
@@ -28,7 +30,7 @@ class ImportContext:
 
 def run_import(context: ImportContext, edit_catalog: CatalogEdit) -> ImportSummary:
     """Apply `edit_catalog` to the stored catalog. Only a change to a song raises the version."""
-    with context.engine.connect() as connection:
+    with _suspend_garbage_collection(), context.engine.connect() as connection:
         report_progress("Loading the catalog")
         previous = load_snapshot(connection)
         edited, file_changes = edit_catalog(previous)
@@ -43,6 +45,16 @@ def run_import(context: ImportContext, edit_catalog: CatalogEdit) -> ImportSumma
             report_progress(f"Writing {song_changes.total:,} songs")
             write_snapshot(connection, previous, current, context.current_time)
     return ImportSummary(file_changes, song_changes.total, current.version)
+
+
+@contextmanager
+def _suspend_garbage_collection() -> Iterator[None]:
+    """A snapshot has no reference cycles, so scanning its songs for them only takes time."""
+    gc.disable()
+    try:
+        yield
+    finally:
+        gc.enable()
 
 
 def _derive_songs(catalog: CatalogSnapshot) -> dict[str, SongRecord]:
