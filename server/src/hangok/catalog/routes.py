@@ -7,7 +7,7 @@ from hangok.catalog.page_cache import PageKey, PageLoader, build_page_response
 from hangok.catalog.schemas import CatalogDelta, CatalogMeta, Lyrics, SongId
 from hangok.catalog.service import read_catalog_meta, read_lyrics
 from hangok.catalog.updates import CatalogUpdateNotifier
-from hangok.dependencies import ClientAddress, DatabaseDependency
+from hangok.dependencies import ClientAddress, DatabaseDependency, SessionFactoryDependency
 from hangok.errors import NotFoundError, document_errors
 
 router = APIRouter(tags=["catalog"])
@@ -26,7 +26,7 @@ def get_catalog_meta(database: DatabaseDependency) -> CatalogMeta:
 )
 def get_catalog_delta(
     request: Request,
-    database: DatabaseDependency,
+    session_factory: SessionFactoryDependency,
     since: Annotated[int, Query(ge=0, description="The client's version; 0 for all songs.")] = 0,
     cursor: Annotated[
         str | None, Query(pattern=CURSOR_PATTERN, description="The previous page's nextCursor.")
@@ -34,9 +34,12 @@ def get_catalog_delta(
 ) -> Response:
     """Return one page of the songs that changed after version `since`, chart songs first."""
     load_page: PageLoader = request.app.state.load_catalog_page
-    meta = read_catalog_meta(database)
-    key = PageKey(meta.catalog_id, meta.version, since, parse_cursor(cursor) if cursor else None)
-    return build_page_response(request, load_page(database, key))
+    parsed_cursor = parse_cursor(cursor) if cursor else None
+    # `DatabaseDependency` would add two thread switches, which cost more than a cached page.
+    with session_factory() as database:
+        meta = read_catalog_meta(database)
+        page = load_page(database, PageKey(meta.catalog_id, meta.version, since, parsed_cursor))
+    return build_page_response(request, page)
 
 
 @router.get("/lyrics/{songId}", responses=document_errors(NotFoundError))

@@ -68,9 +68,9 @@ def parse_date(cell: object) -> date | None:
     """Parse a date that starts with its year; 03/04/2017 is ambiguous and therefore invalid."""
     if isinstance(cell, date):
         return cell.date() if isinstance(cell, datetime) else cell
-    text = parse_text(str(cell))
-    if not text:
+    if not str(cell).strip():
         return None
+    text = parse_text(str(cell))
     match = SEPARATED_DATE_PATTERN.fullmatch(text) or COMPACT_DATE_PATTERN.fullmatch(text)
     if match is None or int(match[1]) not in YEAR_RANGE:
         raise ValueError("expected a date as year, month and day, such as 2017-03-24")

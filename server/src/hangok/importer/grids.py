@@ -7,7 +7,7 @@ from collections.abc import Iterator, Sequence
 from pathlib import Path
 
 import charset_normalizer
-from python_calamine import CalamineError, CalamineWorkbook, CellError
+from python_calamine import CalamineError, CalamineSheet, CalamineWorkbook, CellError
 
 from hangok.importer.errors import ImportRefusedError
 
@@ -49,18 +49,26 @@ def _read_workbook_grids(file_path: Path) -> dict[str, Grid]:
             size_bytes = sum(member.file_size for member in archive.infolist())
         _check_size("The uncompressed workbook", size_bytes, MAX_UNCOMPRESSED_WORKBOOK_SIZE_BYTES)
         with CalamineWorkbook.from_path(file_path) as workbook:
-            sheets = [workbook.get_sheet_by_name(name) for name in workbook.sheet_names]
+            sheets = [
+                workbook.get_sheet_by_name(name, load_merged_cells=True)
+                for name in workbook.sheet_names
+            ]
     except (zipfile.BadZipFile, CalamineError) as error:
         raise ImportRefusedError(
             f"The file is not an XLSX workbook, or is damaged or password-protected: {error}"
         ) from error
-    return {
-        f"sheet {sheet.name!r}": (
-            [_convert_workbook_cell(cell) for cell in cells]
-            for cells in sheet.to_python(skip_empty_area=False, preserve_errors=True)
-        )
-        for sheet in sheets
-    }
+    return {f"sheet {sheet.name!r}": _read_sheet(sheet) for sheet in sheets}
+
+
+def _read_sheet(sheet: CalamineSheet) -> Grid:
+    rows = sheet.to_python(skip_empty_area=False, preserve_errors=True)
+    grid = [[_convert_workbook_cell(cell) for cell in cells] for cells in rows]
+    # A cell merged across rows, such as one artist for several songs, is stored only in the first.
+    for (first_row_index, column_index), (last_row_index, _) in sheet.merged_cell_ranges or ():
+        for cells in grid[first_row_index + 1 : last_row_index + 1]:
+            if column_index < len(cells):
+                cells[column_index] = grid[first_row_index][column_index]
+    return iter(grid)
 
 
 def _convert_workbook_cell(cell: object) -> object:

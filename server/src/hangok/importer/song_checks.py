@@ -16,7 +16,7 @@ def check_song_list(songs: Collection[SongRecord], brand: str, catalog: CatalogS
     if not songs:
         raise ImportRefusedError("The file has a header but no songs.")
     stored_pairs = [(catalog.songs[song.id], song) for song in songs if song.id in catalog.songs]
-    reassigned_pairs = [pair for pair in stored_pairs if _are_different_songs(*pair)]
+    reassigned_pairs = [pair for pair in stored_pairs if are_different_songs(*pair)]
     if len(reassigned_pairs) > max(MAX_REASSIGNED_COUNT, MAX_REASSIGNED_SHARE * len(stored_pairs)):
         stored_song, file_song = reassigned_pairs[0]
         raise ImportRefusedError(
@@ -28,9 +28,10 @@ def check_song_list(songs: Collection[SongRecord], brand: str, catalog: CatalogS
         )
 
 
-def _are_different_songs(first: SongRecord, second: SongRecord) -> bool:
-    text_pairs = [(first.title, second.title), (first.artist, second.artist)]
-    return all(normalize_text(left) != normalize_text(right) for left, right in text_pairs)
+def are_different_songs(first: SongRecord, second: SongRecord) -> bool:
+    """Return whether both the title and the artist differ by more than spelling style."""
+    has_same_title = normalize_text(first.title) == normalize_text(second.title)
+    return not has_same_title and normalize_text(first.artist) != normalize_text(second.artist)
 
 
 def _describe_song(song: SongRecord) -> str:
@@ -48,7 +49,7 @@ def _describe_likely_cause(
 
 def _count_matches(songs: Collection[SongRecord], brand: str, catalog: CatalogSnapshot) -> int:
     return sum(
-        not _are_different_songs(stored_song, song)
+        not are_different_songs(stored_song, song)
         for song in songs
         if (stored_song := catalog.songs.get(build_song_id(brand, song.number)))
     )

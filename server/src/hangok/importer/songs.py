@@ -21,7 +21,7 @@ from hangok.importer.cells import (
 from hangok.importer.errors import ImportRefusedError, InvalidCellError
 from hangok.importer.pipeline import ImportContext, run_import
 from hangok.importer.snapshot import CatalogSnapshot, SongRecord
-from hangok.importer.song_checks import check_song_list
+from hangok.importer.song_checks import are_different_songs, check_song_list
 from hangok.importer.summary import ChangeCounts, ImportSummary, count_changes
 from hangok.importer.table import read_table
 
@@ -74,11 +74,14 @@ def _read_songs(
         if row.brand not in (None, brand):
             raise InvalidCellError(row_number, "brand", row.brand, f"--brand is {brand}")
         song_id = build_song_id(brand, row.number)
-        base_song = stored_songs.get(song_id)
-        if base_song is None:
+        values = row.model_dump(exclude_unset=True, by_alias=True)
+        stored_song = stored_songs.get(song_id)
+        # A reassigned number inherits nothing from its previous song.
+        if stored_song is None or are_different_songs(
+            stored_song, song := stored_song._replace(**values)
+        ):
             _check_new_song(row_number, row)
-            base_song = SongRecord(song_id, brand, row.number, added_date=added_date)
-        song = base_song._replace(**row.model_dump(exclude_unset=True, by_alias=True))
+            song = SongRecord(**values | {"id": song_id, "brand": brand, "added_date": added_date})
         if songs.setdefault(song_id, song) != song:
             reason = f"row {row_numbers[song_id]} has this number with different values"
             raise InvalidCellError(row_number, "number", row.number, reason)

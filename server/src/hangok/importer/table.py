@@ -53,8 +53,7 @@ def _iterate_data_rows(header: Header, grid: Grid) -> Iterator[tuple[int, Sequen
         for row_number, cells in enumerate(grid, start=header.row_number + 1):
             if row_number > MAX_ROW_COUNT:
                 raise ImportRefusedError(f"The file exceeds the limit of {MAX_ROW_COUNT:,} rows.")
-            texts = [str(cell).strip() for cell in cells]
-            if any(texts) and texts != header.labels:
+            if "".join(map(str, cells)).strip() and cells != header.labels:
                 yield row_number, cells
     except csv.Error as error:
         raise ImportRefusedError(
@@ -81,7 +80,9 @@ def _parse_row(
 
 
 def _check_row_width(row_number: int, cells: Sequence[object], header: Header) -> None:
-    for column_index in range(len(header.labels), len(cells)):
-        if str(cells[column_index]).strip():
-            reason = "the column has no header; quote cells that contain the delimiter"
-            raise InvalidCellError(row_number, str(column_index + 1), cells[column_index], reason)
+    column_count = len(header.labels)
+    if len(cells) > column_count:
+        reason = (
+            f"the header has only {column_count} columns; quote cells that contain the delimiter"
+        )
+        raise InvalidCellError(row_number, str(column_count + 1), cells[column_count], reason)

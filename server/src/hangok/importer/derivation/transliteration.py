@@ -9,7 +9,7 @@ import unicodedata
 
 HANGUL_PATTERN = re.compile("[가-힣]")
 LATIN_PATTERN = re.compile("[A-Za-z0-9]")
-SILENT_LETTER_PATTERN = re.compile(r"\bp(?=sy)|\bk(?=n)|(?<=m)b\b")
+SILENT_LETTER_PATTERN = re.compile(r"\bp(?=sy)|\bk(?=n)|(?<=m)b\b|(?<=i)s(?=land)")
 
 # The classes of the initials from U+1100 and of the finals from U+11A8, where "-" is silent.
 CLASSES_BY_JAMO = {

@@ -1,0 +1,130 @@
+import pytest
+
+ALIAS_HEADER = "number,title,artist,artist_aliases"
+
+
+def import_artists(importer, brand, *artists):
+    """Import one song per artist. An artist is a credit, or a credit and its alias cell."""
+    cells = [(artist, "") if isinstance(artist, str) else artist for artist in artists]
+    rows = [(number, f"{brand} {number}", *cell) for number, cell in enumerate(cells, start=1)]
+    importer.import_songs(brand, rows, ALIAS_HEADER)
+
+
+def load_aliases(importer, credit):
+    songs = importer.load_catalog().songs.values()
+    [aliases] = {song.artist_aliases for song in songs if song.artist == credit}
+    return set(aliases)
+
+
+def test_alias_of_one_row_applies_to_every_song_of_the_artist(importer):
+    import_artists(importer, "TJ", ("IU", "아이유"), "IU")
+
+    assert load_aliases(importer, "IU") == {"아이유"}
+
+
+def test_alias_column_applies_in_reverse(importer):
+    import_artists(importer, "TJ", ("IU", "아이유"), "아이유")
+
+    assert load_aliases(importer, "아이유") == {"IU"}
+
+
+@pytest.mark.parametrize(
+    "credit", ["IU,나윤권", "성시경,IU", "IU(Feat.김창완)", "윤현상(Duet.IU)", "싸이 & IU"]
+)
+def test_alias_applies_to_songs_that_the_artist_leads_or_shares(importer, credit):
+    import_artists(importer, "TJ", ("IU", "아이유"), credit)
+
+    assert load_aliases(importer, credit) == {"아이유"}
+
+
+def test_alias_of_a_guest_keeps_the_role(importer):
+    import_artists(importer, "TJ", ("IU", "아이유"), "지코(Feat.IU)")
+
+    assert load_aliases(importer, "지코(Feat.IU)") == {"Feat. 아이유"}
+
+
+def test_alias_of_a_duet_is_learned_name_by_name(importer):
+    import_artists(importer, "TJ", ("성시경,IU", "성시경,아이유"), "IU", "성시경")
+
+    assert load_aliases(importer, "IU") == {"아이유"}
+    assert load_aliases(importer, "성시경") == set()
+
+
+def test_alias_of_a_whole_credit_does_not_apply_to_its_members(importer):
+    import_artists(importer, "TJ", ("Simon & Garfunkel", "사이먼앤가펑클"), "Simon")
+
+    assert load_aliases(importer, "Simon & Garfunkel") == {"사이먼앤가펑클"}
+    assert load_aliases(importer, "Simon") == set()
+
+
+def test_learns_parenthesized_alias_from_another_brand(importer):
+    import_artists(importer, "TJ", "IU")
+
+    import_artists(importer, "KY", "아이유(IU)")
+
+    assert load_aliases(importer, "IU") == {"아이유"}
+
+
+def test_learns_translated_name_that_no_other_artist_uses(importer):
+    import_artists(importer, "KY", "여자친구(GFRIEND)", "여자친구")
+
+    assert load_aliases(importer, "여자친구") == {"GFRIEND"}
+
+
+def test_learns_transliteration_from_a_title_that_both_brands_list(importer):
+    importer.import_songs("TJ", [(1, "CHEER UP", "트와이스")])
+
+    importer.import_songs("KY", [(2, "Cheer Up", "TWICE"), (3, "TT", "TWICE")])
+
+    assert load_aliases(importer, "TWICE") == {"트와이스"}
+
+
+def test_group_does_not_get_its_members_as_aliases(importer):
+    import_artists(importer, "KY", "엑소(EXO)", "백현(EXO)", "첸(EXO)", "EXO")
+
+    assert load_aliases(importer, "EXO") == {"엑소"}
+
+
+def test_group_does_not_get_its_only_listed_member_as_an_alias(importer):
+    import_artists(importer, "KY", "백현(EXO)", "EXO")
+
+    assert load_aliases(importer, "EXO") == set()
+
+
+def test_member_gets_the_groups_alias_only_as_a_qualifier(importer):
+    import_artists(importer, "KY", "엑소(EXO)", "백현(EXO)", "첸(EXO)")
+
+    assert load_aliases(importer, "첸(EXO)") == {"첸(엑소)"}
+
+
+def test_group_in_the_alias_column_does_not_connect_its_members(importer):
+    import_artists(importer, "TJ", ("백현", "EXO"), ("첸", "EXO"), "EXO")
+
+    assert load_aliases(importer, "첸") == {"EXO"}
+    assert load_aliases(importer, "EXO") == set()
+
+
+def test_alias_file_applies_in_both_directions(importer):
+    import_artists(importer, "TJ", "방탄소년단", "Coldplay,BTS", ("防弾少年団", "방탄소년단"))
+
+    importer.import_aliases([("BTS", "방탄소년단")])
+
+    assert "BTS" in load_aliases(importer, "방탄소년단")
+    assert "방탄소년단" in load_aliases(importer, "Coldplay,BTS")
+
+
+def test_alias_file_applies_to_songs_imported_later(importer):
+    importer.import_aliases([("방탄소년단", "BTS|Bangtan Boys")])
+
+    import_artists(importer, "TJ", "방탄소년단")
+
+    assert load_aliases(importer, "방탄소년단") == {"BTS", "Bangtan Boys"}
+
+
+def test_remove_missing_retracts_an_imported_alias(importer):
+    import_artists(importer, "TJ", "방탄소년단")
+    importer.import_aliases([("방탄소년단", "BST")])
+
+    importer.import_aliases([("방탄소년단", "BTS")], remove_missing=True)
+
+    assert load_aliases(importer, "방탄소년단") == {"BTS"}

@@ -1,0 +1,106 @@
+from datetime import date, timedelta
+
+import pytest
+
+from hangok.importer.errors import ImportRefusedError
+from tests.support.import_driver import build_song_rows
+
+
+@pytest.fixture(autouse=True)
+def import_linked_songs(importer):
+    importer.import_songs("TJ", build_song_rows(101))
+    importer.import_songs("KY", build_song_rows(3))
+
+
+def load_ranks(importer, brand, chart):
+    """Return the machine numbers of a chart by rank."""
+    return {
+        rank: song.number
+        for song in importer.load_catalog().songs.values()
+        if song.brand == brand and (rank := getattr(song, f"{chart}_rank"))
+    }
+
+
+def import_release_dates(importer, numbers):
+    rows = [(number, date(2020, 1, 1) - timedelta(days=number)) for number in numbers]
+    importer.import_songs("TJ", rows, "number,release_date")
+
+
+def test_chart_file_replaces_the_chart_that_it_lists(importer):
+    importer.import_charts([("TJ", "popular", 1, 1), ("TJ", "popular", 2, 2)])
+
+    importer.import_charts([("tj", "인기곡", 1, 3)])
+
+    assert load_ranks(importer, "TJ", "popular") == {1: 3}
+
+
+def test_chart_file_keeps_the_charts_that_it_does_not_list(importer):
+    importer.import_charts([("TJ", "popular", 1, 1)])
+
+    importer.import_charts([("KY", "popular", 1, 2), ("TJ", "classic", 1, 3)])
+
+    assert load_ranks(importer, "TJ", "popular") == {1: 1}
+
+
+def test_refuses_unknown_number(importer):
+    with pytest.raises(ImportRefusedError, match="Row 2, column 'number', value '4': brand KY"):
+        importer.import_charts([("KY", "popular", 1, 4)])
+
+
+def test_refuses_song_with_two_ranks(importer):
+    with pytest.raises(ImportRefusedError, match="already has rank 1"):
+        importer.import_charts([("TJ", "popular", 1, 1), ("TJ", "popular", 2, 1)])
+
+
+def test_new_is_empty_after_a_first_import_without_dates(importer):
+    assert load_ranks(importer, "TJ", "new") == {}
+
+
+def test_new_lists_the_latest_100_songs_by_release_date(importer):
+    import_release_dates(importer, range(1, 102))
+
+    assert load_ranks(importer, "TJ", "new") == {number: number for number in range(1, 101)}
+
+
+def test_new_dates_an_undated_song_by_the_import_that_added_it(importer):
+    import_release_dates(importer, [1])
+
+    importer.import_songs("TJ", [(500, "밤양갱", "비비")])
+
+    assert load_ranks(importer, "TJ", "new") == {1: 500, 2: 1}
+
+
+def test_chart_file_overrides_new_by_date(importer):
+    import_release_dates(importer, [1])
+
+    importer.import_charts([("TJ", "new", 1, 2)])
+
+    assert load_ranks(importer, "TJ", "new") == {1: 2}
+
+
+def test_brand_without_dates_gets_new_through_links(importer):
+    import_release_dates(importer, [3, 2])
+
+    assert load_ranks(importer, "KY", "new") == {1: 2, 2: 3}
+
+
+def test_own_new_songs_precede_the_linked_ones(importer):
+    import_release_dates(importer, [2])
+
+    importer.import_songs("KY", [(500, "밤양갱", "비비")])
+
+    assert load_ranks(importer, "KY", "new") == {1: 500, 2: 2}
+
+
+def test_brand_without_classics_gets_the_linked_songs_with_consecutive_ranks(importer):
+    importer.import_charts(
+        [("TJ", "classic", 1, 3), ("TJ", "classic", 2, 50), ("TJ", "classic", 3, 1)]
+    )
+
+    assert load_ranks(importer, "KY", "classic") == {1: 3, 2: 1}
+
+
+def test_popular_is_not_derived_through_links(importer):
+    importer.import_charts([("TJ", "popular", 1, 1)])
+
+    assert load_ranks(importer, "KY", "popular") == {}

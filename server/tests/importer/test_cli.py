@@ -1,0 +1,69 @@
+import pytest
+from typer.testing import CliRunner
+
+from hangok.cli import app
+from tests.support.import_driver import SONG_HEADER, build_song_rows
+
+
+@pytest.fixture
+def run_command(importer, database_url):
+    def run(command, header, rows, *options):
+        arguments = ["import", command, str(importer.write_table(header, rows)), *options]
+        return CliRunner().invoke(app, arguments, env={"HANGOK_DATABASE_URL": database_url})
+
+    return run
+
+
+def test_prints_summary_and_version(run_command):
+    result = run_command("songs", SONG_HEADER, build_song_rows(2), "--brand", "tj")
+
+    assert result.exit_code == 0
+    assert result.stdout.startswith(
+        "TJ songs: 2 added, 0 changed, 0 removed.\nThe catalog is now at version 1."
+    )
+
+
+def test_prints_progress_to_stderr(run_command):
+    result = run_command("songs", SONG_HEADER, build_song_rows(2), "--brand", "TJ")
+
+    assert "Writing 2 songs" in result.stderr
+
+
+def test_names_an_ignored_column(run_command):
+    result = run_command("songs", f"{SONG_HEADER},작곡", build_song_rows(1), "--brand", "TJ")
+
+    assert "Ignoring the unknown column '작곡'" in result.stderr
+
+
+def test_dry_run_prints_the_summary_and_writes_nothing(run_command, importer):
+    result = run_command("songs", SONG_HEADER, build_song_rows(2), "--brand", "TJ", "--dry-run")
+
+    assert result.stdout.startswith("TJ songs: 2 added, 0 changed, 0 removed. Dry run")
+    assert importer.load_catalog().songs == {}
+
+
+def test_invalid_file_exits_with_status_1_and_names_the_cell(run_command):
+    result = run_command("songs", "곡번호,제목,가수", [("일", "가시", "버즈")], "--brand", "TJ")
+
+    assert result.exit_code == 1
+    assert "Row 2, column '곡번호', value '일'" in result.stderr
+
+
+def test_refuses_brand_that_is_not_latin(run_command):
+    result = run_command("songs", SONG_HEADER, build_song_rows(1), "--brand", "금영")
+
+    assert result.exit_code == 2
+
+
+@pytest.mark.parametrize(
+    ("command", "header", "row", "expected_output"),
+    [
+        ("charts", "브랜드,차트,순위,곡번호", ("TJ", "애창곡", 1, 1), "Chart entries: 1 added"),
+        ("aliases", "가수,별칭", ("방탄소년단", "BTS"), "Aliases: 1 added"),
+        ("lyrics", "브랜드,곡번호,가사", ("TJ", 1, "아리랑"), "Lyrics: 1 added"),
+    ],
+)
+def test_imports_other_tables(run_command, importer, command, header, row, expected_output):
+    importer.import_songs("TJ", build_song_rows(1))
+
+    assert run_command(command, header, [row]).stdout.startswith(expected_output)

@@ -1,0 +1,57 @@
+"""Imports tables given as rows, for the tests of the importer and of the catalog routes."""
+
+import csv
+from dataclasses import dataclass, field
+from pathlib import Path
+
+from sqlalchemy import Engine
+
+from hangok.importer.aliases import import_aliases
+from hangok.importer.charts import import_charts
+from hangok.importer.lyrics import import_lyrics
+from hangok.importer.pipeline import ImportContext
+from hangok.importer.snapshot import load_snapshot
+from hangok.importer.songs import import_songs
+from tests.support.fakes import FakeClock
+
+SONG_HEADER = "number,title,artist"
+
+
+def build_song_rows(row_count, prefix="Song"):
+    return [(number, f"{prefix} {number}", f"{prefix} artist") for number in range(1, row_count + 1)]
+
+
+@dataclass
+class ImportDriver:
+    engine: Engine
+    directory: Path
+    clock: FakeClock = field(default_factory=FakeClock)
+
+    @property
+    def context(self):
+        return ImportContext(self.engine, self.clock.get_current_time())
+
+    def import_songs(self, brand, rows, header=SONG_HEADER, **options):
+        return import_songs(self.context, self.write_table(header, rows), brand, **options)
+
+    def import_charts(self, rows):
+        return import_charts(self.context, self.write_table("brand,chart,rank,number", rows))
+
+    def import_aliases(self, rows, **options):
+        return import_aliases(self.context, self.write_table("artist,aliases", rows), **options)
+
+    def import_lyrics(self, rows, **options):
+        return import_lyrics(self.context, self.write_table("brand,number,lyrics", rows), **options)
+
+    def load_catalog(self):
+        with self.engine.connect() as connection:
+            return load_snapshot(connection)
+
+    def load_song(self, song_id):
+        return self.load_catalog().songs[song_id]
+
+    def write_table(self, header, rows):
+        file_path = self.directory / "table.csv"
+        with file_path.open("w", encoding="utf-8", newline="") as file:
+            csv.writer(file).writerows([header.split(","), *rows])
+        return file_path
