@@ -16,7 +16,7 @@ export interface Playback {
 }
 
 /** Tracks the current video. `onVideoStart` is not called again when the same video reloads. */
-export function usePlayback(initialVideo: VideoRef, onVideoStart?: () => void): Playback {
+export function usePlayback(initialVideo: VideoRef, onVideoStart: () => void): Playback {
   const [video, setVideo] = useState(initialVideo);
   const [status, setStatus] = useState<PlayerStatus>('loading');
   const startedVideoId = useRef<string>(null);
@@ -43,7 +43,7 @@ export function usePlayback(initialVideo: VideoRef, onVideoStart?: () => void): 
     }
     if (nextStatus === 'ready' && startedVideoId.current !== video.videoId) {
       startedVideoId.current = video.videoId;
-      onVideoStart?.();
+      onVideoStart();
     }
   }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useVideoPlayAds } from '../../ads/use-video-play-ads';
 import { usePlayback } from '../../videos/use-playback';
 import { useVideoList } from '../../videos/use-video-list';
 import { CapsuleHeader } from '../components/CapsuleHeader';
@@ -16,7 +17,8 @@ import { useFullScreen } from './use-full-screen';
 export function PlayerScreen({ navigation, route }: RootScreenProps<'Player'>): ReactNode {
   const { source, video: initialVideo } = route.params;
   const { song, query } = source;
-  const playback = usePlayback(initialVideo);
+  const recordVideoPlay = useVideoPlayAds();
+  const playback = usePlayback(initialVideo, recordVideoPlay);
   const videoList = useVideoList(source);
   const { isFullScreen, enterFullScreen, exitFullScreen } = useFullScreen();
 
