@@ -48,7 +48,6 @@ export function findRowIndex(column: Column, offset: number): number {
   let low = 0;
   let high = rowOffsets.length - 1;
   while (high - low > 1) {
-    // eslint-disable-next-line no-bitwise -- Math.floor is a function call on Hermes.
     const middle = (low + high) >> 1;
     if ((rowOffsets[middle] ?? Infinity) <= offset) {
       low = middle;

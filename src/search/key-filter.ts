@@ -1,4 +1,3 @@
-/* eslint-disable no-bitwise -- A Bloom filter is a bit set. */
 import { NAME_SEPARATOR } from './search-keys';
 
 // A Bloom filter of the trigrams and whole names of a key column, which lets a scan skip most

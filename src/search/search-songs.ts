@@ -13,7 +13,7 @@ import { decodeSong } from './shard';
 export { MAX_RESULT_COUNT };
 
 /** A query with more characters than this, whitespace aside, finds nothing. */
-const MAX_QUERY_LENGTH = 500;
+const MAX_QUERY_LENGTH = 200;
 const INITIALS_ONLY = /^[ㄱ-ㅎ]+$/;
 const WHITESPACE = /\s+/g;
 const TRAILING_CHEONJIIN_DOTS = /[\u318d\u11a2]+$/;

@@ -62,7 +62,7 @@ export function decodeRecord(text: string, context: RecordContext): Song {
     number: record[0],
     title: record[1],
     artist: record[2],
-    updatedAt: context.timestamps[record[3]],
+    updatedAt: context.timestamps[record[3]] ?? '',
     artistAliases: record[4] ?? [],
     equivalentSongs: (record[5] ?? []).map(([brand, number]) => ({
       songId: buildSongId(brand, number),
