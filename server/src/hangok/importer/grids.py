@@ -64,7 +64,7 @@ def _read_sheet(sheet: CalamineSheet) -> Grid:
     rows = sheet.to_python(skip_empty_area=False, preserve_errors=True)
     grid = [[_convert_workbook_cell(cell) for cell in cells] for cells in rows]
     # A cell merged across rows, such as one artist for several songs, is stored only in the first.
-    for (first_row_index, column_index), (last_row_index, _) in sheet.merged_cell_ranges or ():
+    for (first_row_index, column_index), (last_row_index, _) in sheet.merged_cell_ranges:
         for cells in grid[first_row_index + 1 : last_row_index + 1]:
             if column_index < len(cells):
                 cells[column_index] = grid[first_row_index][column_index]

@@ -4,7 +4,7 @@ from collections.abc import Mapping
 from dataclasses import replace
 from datetime import date
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Any
 
 from pydantic import BaseModel, BeforeValidator, Field
 
@@ -34,7 +34,7 @@ class SongRow(BaseModel):
     title_aliases: AliasesCell = ()
     artist_aliases: AliasesCell = Field(default=(), serialization_alias="imported_artist_aliases")
     artwork_url: Annotated[ArtworkUrl | None, BeforeValidator(parse_optional_url)] = None
-    brand: BrandCell | None = None
+    brand: BrandCell | None = Field(default=None, exclude=True)
 
 
 def import_songs(
@@ -75,18 +75,21 @@ def _read_songs(
             raise InvalidCellError(row_number, "brand", row.brand, f"--brand is {brand}")
         song_id = build_song_id(brand, row.number)
         values = row.model_dump(exclude_unset=True, by_alias=True)
-        stored_song = stored_songs.get(song_id)
-        # A reassigned number inherits nothing from its previous song.
-        if stored_song is None or are_different_songs(
-            stored_song, song := stored_song._replace(**values)
-        ):
+        song = _update_song(stored_songs[song_id], values) if song_id in stored_songs else None
+        if song is None:
             _check_new_song(row_number, row)
-            song = SongRecord(**values | {"id": song_id, "brand": brand, "added_date": added_date})
+            song = SongRecord(id=song_id, brand=brand, added_date=added_date, **values)
         if songs.setdefault(song_id, song) != song:
             reason = f"row {row_numbers[song_id]} has this number with different values"
             raise InvalidCellError(row_number, "number", row.number, reason)
         row_numbers[song_id] = row_number
     return songs
+
+
+def _update_song(stored_song: SongRecord, values: Mapping[str, Any]) -> SongRecord | None:
+    """Return None if `values` reassign the number, because another song inherits no field."""
+    song = stored_song._replace(**values)
+    return None if are_different_songs(stored_song, song) else song
 
 
 def _check_new_song(row_number: int, row: SongRow) -> None:
