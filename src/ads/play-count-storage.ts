@@ -3,8 +3,11 @@ import { z } from 'zod';
 import type { KeyValueStorage } from '../services/key-value-storage';
 import { readDocument, writeDocument, type DocumentFormat } from '../storage/stored-document';
 
-const PLAY_COUNT_KEY = 'ads/play-count';
-const PLAY_COUNT_FORMAT: DocumentFormat<number> = { schemaVersion: 1, schema: z.int().min(0) };
+export const PLAY_COUNT_KEY = 'ads/play-count';
+export const PLAY_COUNT_FORMAT: DocumentFormat<number> = {
+  schemaVersion: 1,
+  schema: z.int().min(0),
+};
 
 /** Returns the number of video plays since the last interstitial. */
 export async function readPlayCount(storage: KeyValueStorage): Promise<number> {

@@ -8,7 +8,7 @@ import { expect, test } from './fixtures';
 // Longer than the app's longest transition (250 ms) plus its search debounce (250 ms).
 const TRANSITION_TIMEOUT_MS = 600;
 
-interface SceneContext {
+export interface SceneContext {
   app: AppDriver;
   page: Page;
   t: TFunction;
