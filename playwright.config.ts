@@ -35,8 +35,13 @@ export default defineConfig({
     },
     {
       name: 'preview',
-      command: 'npx vite dev/preview',
-      env: { HANGOK_PREVIEW_PORT: String(previewPort), HANGOK_PREVIEW_API_URL: apiUrl },
+      command: 'npx vite build dev/preview --logLevel error && npx vite preview dev/preview',
+      env: {
+        // A development build keeps React's warnings, which fail a test.
+        NODE_ENV: 'development',
+        HANGOK_PREVIEW_PORT: String(previewPort),
+        HANGOK_PREVIEW_API_URL: apiUrl,
+      },
       url: previewUrl,
       reuseExistingServer,
       timeout: SERVER_START_TIMEOUT_MS,

@@ -5,6 +5,8 @@ import { createWorkletsPlugin } from './worklets-plugin.mts';
 
 // Libraries publish their browser implementations as `.web.*` files.
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+// React Native libraries publish JSX in `.js` files.
+const MODULE_TYPES = { '.js': 'jsx' } as const;
 const GLOBALS = { global: 'globalThis', __DEV__: 'true' };
 
 const port = Number(process.env.HANGOK_PREVIEW_PORT ?? defaultPorts.preview);
@@ -21,11 +23,20 @@ export default defineConfig({
   optimizeDeps: {
     rolldownOptions: {
       plugins: [createWorkletsPlugin()],
-      moduleTypes: { '.js': 'jsx' },
+      moduleTypes: MODULE_TYPES,
       resolve: { extensions: EXTENSIONS },
       transform: { define: GLOBALS },
     },
   },
+  // End-to-end tests load a build, because each test would otherwise request every module.
+  build: {
+    outDir: '../../build/preview',
+    emptyOutDir: true,
+    minify: false,
+    reportCompressedSize: false,
+    rolldownOptions: { moduleTypes: MODULE_TYPES },
+  },
+  preview: { port },
   server: {
     host: '127.0.0.1',
     port,

@@ -3,6 +3,8 @@ import type { Plugin } from 'vite';
 
 const WORKLET_SOURCE_PATTERN =
   /['"](worklet|react-native-(reanimated|worklets|gesture-handler))['"]/;
+// Vite's cache is already transformed. In a browser, only callers of Reanimated need the plugin.
+const EXCLUDED_PATH_PATTERN = /node_modules\/(\.vite|react-native-(reanimated|worklets))\//;
 
 /** Applies the worklets Babel plugin, which Metro applies through babel.config.js. */
 export function createWorkletsPlugin(): Plugin {
@@ -10,7 +12,7 @@ export function createWorkletsPlugin(): Plugin {
     name: 'worklets',
     transform: {
       filter: {
-        id: { include: /\.[jt]sx?$/, exclude: /node_modules\/\.vite\// },
+        id: { include: /\.[jt]sx?$/, exclude: EXCLUDED_PATH_PATTERN },
         code: WORKLET_SOURCE_PATTERN,
       },
       async handler(source, filename) {

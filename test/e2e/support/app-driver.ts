@@ -12,9 +12,6 @@ import {
 } from '../../../src/settings/settings';
 import { serializeDocument } from '../../../src/storage/stored-document';
 
-// The first launch waits for Vite to bundle the dependencies.
-const LAUNCH_TIMEOUT_MS = 120_000;
-
 type TabName = 'Charts' | 'Search' | 'Favorites' | 'Settings';
 type Orientation = 'portrait' | 'landscape';
 
@@ -124,22 +121,14 @@ export class AppDriver {
 
   private async launch(): Promise<void> {
     await this.page.goto(`${this.previewUrl}/?systemBars`);
-    await expect(this.getTab('Charts')).toBeVisible({ timeout: LAUNCH_TIMEOUT_MS });
+    await expect(this.getTab('Charts')).toBeVisible();
   }
 
-  /** Replaces the app with an empty page that has access to the same storage. */
   private async terminate(): Promise<void> {
-    await this.page.route(
-      '**/empty',
-      route => route.fulfill({ contentType: 'text/html', body: '' }),
-      { times: 1 },
-    );
-    await this.page.goto(`${this.previewUrl}/empty`);
+    await this.page.goto(`${this.previewUrl}/?terminated`);
   }
 
   private getStorageHandle(): Promise<JSHandle<AsyncStorage>> {
-    return this.page.evaluateHandle<AsyncStorage>(
-      "import('/stand-ins/storage.ts').then(module => module.previewStorage)",
-    );
+    return this.page.evaluateHandle<AsyncStorage>('window.previewStorage');
   }
 }

@@ -19,7 +19,7 @@ export async function runWithIsolatedServers(
   const apiOptions = ['--port', String(apiPort), '--data-directory', dataDirectory];
   const serverProcesses = [
     spawn('uv', ['run', 'python', '-m', 'dev', ...apiOptions], { cwd: 'server', stdio: 'ignore' }),
-    spawn('node_modules/.bin/vite', ['dev/preview'], {
+    spawn('node_modules/.bin/vite', ['preview', 'dev/preview'], {
       env: {
         ...process.env,
         HANGOK_PREVIEW_PORT: String(previewPort),
