@@ -4,6 +4,7 @@ import { AppRegistry } from 'react-native';
 import { createTestEnvironment } from './support/create-test-environment';
 import { getSongRowLabels, waitUntilIdle } from './support/render-app';
 
+jest.mock('react-native-keychain', () => ({ getGenericPassword: async () => false }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 const registerComponentSpy = jest.spyOn(AppRegistry, 'registerComponent');

@@ -8,7 +8,7 @@ export const search = {
   firstResults: 'First {{count}} songs',
   similarResults: 'Similar results',
   offlineResults: 'offline results',
-  incomplete: "Song lists aren't complete yet, so some songs may be missing.",
+  incomplete: 'Download incomplete – some songs may be missing',
   noResults: {
     title: 'No songs found',
     message: 'Try the initials, or fewer words.',

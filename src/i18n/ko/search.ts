@@ -11,7 +11,7 @@ export const search: Translation<typeof english> = {
   firstResults: '상위 {{count}}곡만 표시',
   similarResults: '비슷한 검색 결과',
   offlineResults: '오프라인 결과',
-  incomplete: '곡 목록을 아직 다 받지 못해 빠진 곡이 있을 수 있어요.',
+  incomplete: '목록을 다 받지 못해 빠진 곡이 있을 수 있어요',
   noResults: {
     title: '검색 결과가 없어요',
     message: '초성이나 더 짧은 단어로 찾아보세요.',

@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import type { Song } from '../../catalog/song';
 import { AppText } from '../components/AppText';
 import { CatalogSongRow } from '../song/CatalogSongRow';
+import { spacing } from '../theme/metrics';
 import { useTextScale } from '../theme/use-text-scale';
 
 const EMPHASIZED_RANK_COUNT = 3;
@@ -20,7 +21,7 @@ export const ChartRow = memo(function ChartRowView({ song, rank }: ChartRowProps
       variant="bodyStrong"
       color={rank <= EMPHASIZED_RANK_COUNT ? 'textPrimary' : 'textSecondary'}
       isCentered
-      style={{ minWidth }}
+      style={{ minWidth, marginRight: -spacing.xs }}
     >
       {rank}
     </AppText>

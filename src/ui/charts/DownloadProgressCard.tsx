@@ -17,7 +17,7 @@ export function DownloadProgressCard({ percent, style }: DownloadProgressCardPro
   return (
     <Card style={[styles.card, style]}>
       <View style={styles.labels}>
-        <AppText variant="bodyStrong" style={styles.title}>
+        <AppText variant="button" style={styles.title}>
           {t('catalog.downloading')}
         </AppText>
         <AppText variant="caption" color="textSecondary">{`${percent}%`}</AppText>

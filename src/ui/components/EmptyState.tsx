@@ -10,7 +10,7 @@ import type { LabeledAction } from './labeled-action';
 import { ScreenScrollView } from './ScreenScrollView';
 import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 
-const MIN_WINDOW_HEIGHT_FOR_RINGS = 700;
+const MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION = 660;
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -43,16 +43,18 @@ export function EmptyStateContent({
 }: EmptyStateProps): ReactNode {
   const { height } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const showsRings = height >= MIN_WINDOW_HEIGHT_FOR_RINGS && !isKeyboardVisible;
+  const showsIllustration = height >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION && !isKeyboardVisible;
   return (
     <View style={styles.content}>
-      <View style={[styles.illustration, showsRings && styles.ring]}>
-        <View style={showsRings && styles.ring}>
-          <View style={[styles.ring, showsRings && styles.innerRing]}>
-            <Icon size={showsRings ? 36 : 28} color={colors.primary} />
+      {showsIllustration && (
+        <View style={[styles.ring, styles.outerRing]}>
+          <View style={styles.ring}>
+            <View style={[styles.ring, styles.innerRing]}>
+              <Icon size={36} color={colors.primary} />
+            </View>
           </View>
         </View>
-      </View>
+      )}
       <AppText role="heading" variant="heading" isCentered>
         {title}
       </AppText>
@@ -74,9 +76,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.sm,
   },
-  illustration: { marginBottom: spacing.md },
+  outerRing: { marginBottom: spacing.md },
   ring: {
     padding: spacing.lg,
     borderRadius: radii.capsule,

@@ -7,7 +7,7 @@ interface GradientProps {
   endColor: string;
   startOpacity?: number;
   endOpacity?: number;
-  /** Runs from the top left to the bottom right instead of from the top to the bottom. */
+  /** Tilts the top-to-bottom direction towards the right. */
   isDiagonal?: boolean;
   style: StyleProp<ViewStyle>;
   /** SVG elements, drawn over the gradient in a 100 × 100 coordinate system. */
@@ -28,7 +28,7 @@ export function Gradient({
     <View aria-hidden style={[styles.container, style]}>
       <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
-          <LinearGradient id={gradientId} x1={0} y1={0} x2={isDiagonal ? 1 : 0} y2={1}>
+          <LinearGradient id={gradientId} x1={0} y1={0} x2={isDiagonal ? 0.55 : 0} y2={1}>
             <Stop offset={0} stopColor={startColor} stopOpacity={startOpacity} />
             <Stop offset={1} stopColor={endColor} stopOpacity={endOpacity} />
           </LinearGradient>

@@ -118,5 +118,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.outlineStrong,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl },
-  footer: { paddingTop: spacing.md },
+  footer: { paddingTop: spacing.lg },
 });

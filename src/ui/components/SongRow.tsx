@@ -19,6 +19,7 @@ import { useBrandName } from './use-brand-name';
 const MIN_WIDTH_FOR_ARTWORK = 295;
 const MIN_WIDTH_FOR_NUMBER_COLUMN = 220;
 const VERTICAL_PADDING = 11;
+const CAPTION = { variant: 'caption', color: 'textSecondary' } as const;
 
 interface SongRowProps extends Pick<
   TouchableProps,
@@ -34,6 +35,7 @@ interface SongRowProps extends Pick<
   artistRanges?: readonly TextRange[];
   /** Follows the artist on the same line. */
   detail?: string;
+  detailRanges?: readonly TextRange[];
   /** The text of `children` for screen readers. */
   accessibilityDetail?: string;
   leading?: ReactNode;
@@ -51,6 +53,7 @@ export function SongRow({
   titleRanges,
   artistRanges,
   detail,
+  detailRanges,
   accessibilityDetail,
   leading,
   trailing,
@@ -91,13 +94,13 @@ export function SongRow({
             <HighlightedText variant="title" text={song.title} ranges={titleRanges} />
             <View style={styles.artistLine}>
               {isFavorite && <Star size={13} color={colors.primary} fill={colors.primary} />}
-              <HighlightedText
-                variant="caption"
-                color="textSecondary"
-                text={detail ? `${artist} · ${detail}` : artist}
-                ranges={artistRanges}
-                style={styles.artist}
-              />
+              <AppText {...CAPTION} style={styles.artist}>
+                <HighlightedText {...CAPTION} text={artist} ranges={artistRanges} />
+                {detail ? ' · ' : null}
+                {detail ? (
+                  <HighlightedText {...CAPTION} text={detail} ranges={detailRanges} />
+                ) : null}
+              </AppText>
             </View>
             {children}
           </View>

@@ -2,7 +2,6 @@ import { memo, type ReactNode } from 'react';
 
 import { getHighlights } from '../../search/highlights';
 import type { SearchResult } from '../../search/search-songs';
-import { HighlightedText } from '../components/HighlightedText';
 import { CatalogSongRow } from '../song/CatalogSongRow';
 
 interface SearchResultRowProps {
@@ -20,12 +19,9 @@ export const SearchResultRow = memo(function SearchResultRowView({
       song={result.song}
       titleRanges={titleRanges}
       artistRanges={artistRanges}
-      accessibilityDetail={matchedAlias?.text}
+      detail={matchedAlias?.text}
+      detailRanges={matchedAlias?.ranges}
       onOpen={onOpen}
-    >
-      {matchedAlias && (
-        <HighlightedText variant="caption" color="textSecondary" {...matchedAlias} />
-      )}
-    </CatalogSongRow>
+    />
   );
 });

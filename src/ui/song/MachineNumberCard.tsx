@@ -8,6 +8,9 @@ import { Card } from '../components/Card';
 import { MachineNumber } from '../components/MachineNumber';
 import { useBrandName } from '../components/use-brand-name';
 import { spacing } from '../theme/metrics';
+import { useEffectiveWidth } from '../theme/use-text-scale';
+
+const MIN_WIDTH_FOR_ONE_ROW = 325;
 
 interface MachineNumberCardProps {
   song: SongSummary;
@@ -18,16 +21,21 @@ interface MachineNumberCardProps {
 export function MachineNumberCard({ song, children }: MachineNumberCardProps): ReactNode {
   const { t } = useTranslation();
   const getBrandName = useBrandName();
+  const isOneRow = useEffectiveWidth() >= MIN_WIDTH_FOR_ONE_ROW;
   return (
     <Card style={styles.card}>
       <View>
         <AppText variant="label" color="textSecondary">
           {t('catalog.song.machineNumber', { brand: getBrandName(song.brand) })}
         </AppText>
-        <View style={styles.numbers}>
+        <View style={isOneRow && styles.numberRow}>
           <MachineNumber number={song.number} isLarge />
           {song.equivalentSongs.map(({ songId, brand, number }) => (
-            <View key={songId} accessible style={styles.equivalentNumber}>
+            <View
+              key={songId}
+              accessible
+              style={isOneRow ? styles.trailingNumber : styles.stackedNumber}
+            >
               <AppText variant="label" color="textSecondary">
                 {getBrandName(brand)}
               </AppText>
@@ -43,11 +51,17 @@ export function MachineNumberCard({ song, children }: MachineNumberCardProps): R
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, marginBottom: spacing.md },
-  numbers: {
+  numberRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-end',
     columnGap: spacing.lg,
   },
-  equivalentNumber: { alignItems: 'flex-end', marginLeft: 'auto', paddingBottom: 6 },
+  stackedNumber: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginBottom: spacing.xs,
+  },
+  trailingNumber: { alignItems: 'flex-end', marginLeft: 'auto', paddingBottom: 6 },
 });
