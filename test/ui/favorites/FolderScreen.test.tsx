@@ -1,0 +1,149 @@
+import { screen, within } from '@testing-library/react-native';
+import { Share } from 'react-native';
+
+import { buildCollection, buildFavorite, buildFavorites } from '../../favorites/build-collection';
+import { BALLAD_SONG, DUETS, listTitles } from '../../favorites/sample-collection';
+import { getSongRowLabels, pressButton } from '../../support/render-app';
+import {
+  getFolderRowLabels,
+  performAccessibilityAction,
+  readStoredCollection,
+  renderFolder,
+  typeText,
+} from './render-favorites';
+
+function getSongTitles(): string[] {
+  return getSongRowLabels().map(label => label.replace(/,.*/, ''));
+}
+
+async function selectMenuItem(label: string): Promise<void> {
+  await pressButton('Options for Ballads');
+  await pressButton(label);
+}
+
+afterEach(() => {
+  jest.restoreAllMocks();
+});
+
+describe('the song list', () => {
+  it('shows the key and the memo in the row', async () => {
+    const favorite = buildFavorite({ song: BALLAD_SONG, keyOffset: -2, memo: '1절만' });
+
+    await renderFolder('Unsorted', { collection: buildCollection({ favorites: [favorite] }) });
+
+    expect(getSongRowLabels()).toEqual(['좋니, 윤종신, TJ 49818, Key −2, 1절만']);
+  });
+
+  it('renders only a window of 2,000 songs', async () => {
+    await renderFolder('Unsorted', {
+      collection: buildCollection({ favorites: buildFavorites(2000) }),
+    });
+
+    expect(getSongTitles()).toHaveLength(10);
+  });
+
+  it('reorders a song through an accessibility action', async () => {
+    await renderFolder('Ballads');
+
+    await performAccessibilityAction('Reorder 밤편지', 'moveDown');
+
+    expect(getSongTitles()).toEqual(['잔소리', '밤편지', '좋니']);
+  });
+
+  it('removes a song through an accessibility action', async () => {
+    await renderFolder('Ballads');
+
+    await performAccessibilityAction(/^밤편지,/, 'remove');
+
+    expect(getSongTitles()).toEqual(['잔소리', '좋니']);
+  });
+
+  it('keeps the song and says so when its removal cannot be written', async () => {
+    const environment = await renderFolder('Ballads');
+    environment.services.keyValueStorage.failWrites();
+
+    await performAccessibilityAction(/^밤편지,/, 'remove');
+
+    expect(screen.getByText(/Couldn't save/)).toBeOnTheScreen();
+    expect(getSongTitles()).toEqual(['밤편지', '잔소리', '좋니']);
+  });
+
+  it('moves a song to another folder', async () => {
+    const environment = await renderFolder('Ballads');
+    await performAccessibilityAction(/^밤편지,/, 'move');
+
+    await pressButton('Duets, 1 song');
+
+    expect(listTitles(await readStoredCollection(environment), DUETS)).toEqual([
+      '잔소리',
+      '밤편지',
+    ]);
+  });
+
+  it('offers a folder created while moving a song', async () => {
+    await renderFolder('Ballads');
+    await performAccessibilityAction(/^밤편지,/, 'move');
+    await pressButton('New folder');
+
+    await typeText('Folder name', 'Rock');
+    await pressButton('Create');
+
+    expect(getFolderRowLabels()).toEqual(['Unsorted, 1 song', 'Duets, 1 song', 'Rock, 0 songs']);
+  });
+});
+
+describe('the folder menu', () => {
+  it('returns to the folder list after deleting the open folder', async () => {
+    await renderFolder('Ballads');
+
+    await selectMenuItem('Delete folder');
+
+    expect(getFolderRowLabels()).toEqual(['Unsorted, 3 songs', 'Duets, 1 song']);
+  });
+
+  it('shares the songs with their brands and numbers', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    await renderFolder('Ballads');
+
+    await selectMenuItem('Share folder');
+
+    expect(share).toHaveBeenCalledWith({
+      message: [
+        'Ballads',
+        '',
+        '밤편지 · 아이유 (TJ 48879, KY 49492)',
+        '잔소리 · 아이유, 임슬옹 (TJ 32663)',
+        '좋니 · 윤종신 (TJ 49818)',
+      ].join('\n'),
+    });
+  });
+
+  it('reports a share sheet that fails to open', async () => {
+    jest.spyOn(Share, 'share').mockRejectedValue(new Error('No activity'));
+    await renderFolder('Ballads');
+
+    await selectMenuItem('Share folder');
+
+    expect(screen.getByText("Couldn't open sharing")).toBeOnTheScreen();
+  });
+
+  it('does not pick the same random song twice in a row', async () => {
+    await renderFolder('Ballads');
+    await selectMenuItem('Pick a random song');
+    const sheet = within(screen.getByTestId('sheet'));
+    const firstNumber = sheet.getByTestId('machine-number').props.children;
+
+    await pressButton('Pick again');
+
+    expect(sheet.getByTestId('machine-number')).not.toHaveTextContent(firstNumber);
+  });
+
+  it('opens the random song', async () => {
+    await renderFolder('Ballads');
+    await selectMenuItem('Pick a random song');
+
+    await pressButton('Open song');
+
+    expect(screen.getByRole('heading', { name: /^(밤편지|잔소리|좋니)$/ })).toBeOnTheScreen();
+  });
+});
