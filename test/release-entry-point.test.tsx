@@ -7,6 +7,9 @@ import { getSongRowLabels, waitUntilIdle } from './support/render-app';
 jest.mock('react-native-keychain', () => ({ getGenericPassword: async () => false }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
+// React Native provides WebSocket; Node.js 20 does not.
+Object.assign(globalThis, { WebSocket: jest.fn(() => ({ close: jest.fn() })) });
+
 const registerComponentSpy = jest.spyOn(AppRegistry, 'registerComponent');
 const fetchSpy = jest.spyOn(globalThis, 'fetch');
 
