@@ -52,12 +52,13 @@ def serve_dev_api(
         app.include_router(create_inbox_router(inbox))
         app.include_router(create_play_store_router(play_store))
         app.mount(VIDEO_PLATFORM_PATH, video_platform)
+        typer.echo(f"Starting the dev API on http://{host}:{port}")
         uvicorn.run(
             app,
             host=host,
             port=port,
             proxy_headers=False,
-            access_log=False,
+            log_level="warning",
             ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         )
 
