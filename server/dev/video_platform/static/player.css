@@ -9,12 +9,12 @@ body {
   font-family: Pretendard, 'Apple SD Gothic Neo', 'Noto Sans CJK KR', sans-serif;
 }
 
-/* The stage is the largest 16:9 box that fits; --unit is 1% of its width. */
+/* The stage is 16:9, or wider to fill a phone in landscape. --unit is 1% of the 16:9 width. */
 main {
   --unit: min(1vw, 1.7778vh);
   position: relative;
-  width: calc(100 * var(--unit));
-  aspect-ratio: 16 / 9;
+  width: 100vw;
+  height: min(100vh, 56.25vw);
   overflow: hidden;
 }
 
@@ -25,7 +25,7 @@ main > * {
 #backdrop {
   width: 100%;
   height: 100%;
-  transform: scale(var(--zoom, 1));
+  object-fit: cover;
 }
 
 h1 {

@@ -1,5 +1,8 @@
 import { buildTimeline } from './arirang.js';
 
+const FRAME_INTERVAL_MS = 40;
+const REPEAT_COUNT = 6;
+
 const timeline = buildTimeline();
 const audioContext = new AudioContext();
 const backdrop = document.querySelector('#backdrop');
@@ -8,8 +11,7 @@ const progressBar = document.querySelector('progress');
 const playButton = document.querySelector('button');
 
 let isPlaying = false;
-let position = 0;
-let previousFrameTime;
+let previousFrameTime = performance.now();
 let currentNote;
 
 function setPlaying(nextIsPlaying) {
@@ -30,7 +32,7 @@ function playNote({ frequency, duration }) {
   oscillator.stop(now + duration * 2);
 }
 
-function renderLyrics() {
+function renderLyrics(position) {
   const currentLineIndex = timeline.lines.findLastIndex(([{ start }]) => start <= position);
   timeline.lines.forEach((syllables, lineIndex) => {
     const paragraph = lyrics.children[lineIndex];
@@ -42,24 +44,21 @@ function renderLyrics() {
   });
 }
 
-function renderFrame(frameTime) {
+function renderFrame() {
+  const frameTime = performance.now();
   if (isPlaying) {
-    const elapsedSeconds = (frameTime - (previousFrameTime ?? frameTime)) / 1000;
-    position = (position + elapsedSeconds) % timeline.duration;
-    const note = timeline.notes.findLast(({ start }) => start <= position);
-    if (note !== currentNote && audioContext.state === 'running') {
-      currentNote = note;
-      playNote(note);
-    }
+    progressBar.value =
+      (progressBar.value + (frameTime - previousFrameTime) / 1000) % progressBar.max;
   }
   previousFrameTime = frameTime;
-  progressBar.value = position;
-  backdrop.style.setProperty(
-    '--zoom',
-    1 + 0.12 * Math.sin((Math.PI * position) / timeline.duration),
-  );
-  renderLyrics();
-  requestAnimationFrame(renderFrame);
+
+  const position = progressBar.value % timeline.duration;
+  const note = timeline.notes.findLast(({ start }) => start <= position);
+  if (isPlaying && note !== currentNote && audioContext.state === 'running') {
+    currentNote = note;
+    playNote(note);
+  }
+  renderLyrics(position);
 }
 
 for (const syllables of timeline.lines) {
@@ -71,7 +70,7 @@ for (const syllables of timeline.lines) {
 
 const [slug] = location.pathname.split('/').pop().split('-');
 backdrop.src = `../images/backdrop/${slug}.jpg`;
-progressBar.max = timeline.duration;
+progressBar.max = timeline.duration * REPEAT_COUNT;
 playButton.addEventListener('click', () => setPlaying(!isPlaying));
 window.addEventListener('message', ({ data, source }) => {
   if (data.command === 'subscribe') {
@@ -79,4 +78,5 @@ window.addEventListener('message', ({ data, source }) => {
   }
 });
 setPlaying(new URLSearchParams(location.search).has('autoplay'));
-requestAnimationFrame(renderFrame);
+setInterval(renderFrame, FRAME_INTERVAL_MS);
+renderFrame();
