@@ -10,6 +10,11 @@ const MAX_REMOUNT_COUNT = 2;
 // onShouldStartLoadWithRequest.
 const ALL_ORIGINS = ['*'];
 
+/** iOS also asks about the initial load, with a lowercase host and without a default port. */
+function normalizeUrl(url: string): string {
+  return url.toLowerCase().replace(/:(80|443)\//, '/');
+}
+
 export function WebViewVideoPlayer({ pageUrl, onStatusChange }: VideoPlayerProps): ReactNode {
   const [remountCount, setRemountCount] = useState(0);
 
@@ -40,7 +45,9 @@ export function WebViewVideoPlayer({ pageUrl, onStatusChange }: VideoPlayerProps
       mediaCapturePermissionGrantType="deny"
       scrollEnabled={false}
       originWhitelist={ALL_ORIGINS}
-      onShouldStartLoadWithRequest={({ url, isTopFrame }) => !isTopFrame || url === pageUrl}
+      onShouldStartLoadWithRequest={({ url, isTopFrame }) =>
+        !isTopFrame || normalizeUrl(url) === normalizeUrl(pageUrl)
+      }
       // Without this handler, iOS loads a link that targets a new window over the player.
       onOpenWindow={() => undefined}
       onMessage={handleMessage}

@@ -52,6 +52,19 @@ it.each([
   },
 );
 
+it('allows the page under the canonical form of its URL', () => {
+  render(
+    <WebViewVideoPlayer
+      pageUrl="https://API.test:443/videos/a/player"
+      onStatusChange={jest.fn()}
+    />,
+  );
+
+  expect(screen.root.props.onShouldStartLoadWithRequest({ url: PAGE_URL, isTopFrame: true })).toBe(
+    true,
+  );
+});
+
 it.each(['ready', 'unavailable'])("reports the page's %s message", data => {
   const onStatusChange = renderPlayer();
 

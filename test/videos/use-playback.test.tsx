@@ -4,7 +4,7 @@ import { usePlayback } from '../../src/videos/use-playback';
 import { VideosContext } from '../../src/videos/videos-context';
 import { createVideosStore } from '../../src/videos/videos-store';
 import { createFakeKeyValueStorage } from '../fakes/fake-key-value-storage';
-import { buildVideos } from './build-videos';
+import { buildVideo } from './build-videos';
 
 it.each([
   ['counts a video that starts', ['ready'], 1],
@@ -13,7 +13,7 @@ it.each([
 ] as const)('%s', async (_name, statuses, expectedCount) => {
   const onVideoStart = jest.fn();
   const store = createVideosStore(createFakeKeyValueStorage());
-  const { result } = renderHook(() => usePlayback(buildVideos('a')[0]!, onVideoStart), {
+  const { result } = renderHook(() => usePlayback(buildVideo('a'), onVideoStart), {
     wrapper: ({ children }) => <VideosContext value={store}>{children}</VideosContext>,
   });
 
