@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import type { BackupBlob, BackupMeta, Credentials } from '../../src/api/generated/types.gen';
-import { zCodeRequest, zCodeSubmission, zPutBackupBody } from '../../src/api/generated/zod.gen';
+import { zBackupBlob, zCodeRequest, zCodeSubmission } from '../../src/api/generated/zod.gen';
 import type { FavoritesCollection } from '../../src/favorites/collection';
 import { createErrorResponse, createJsonResponse, type FakeApi } from './fake-api';
 
 const FIRST_CODE = 100_001;
+const uploadSchema = zBackupBlob.pick({ version: true, folders: true, favorites: true });
 
 interface SentMail {
   email: string;
@@ -20,23 +21,11 @@ interface FakeAccounts {
   backupsByEmail: Map<string, BackupBlob>;
   getLatestCode(): string;
   /** Stores a backup as another phone would. */
-  storeBackup(email: string, collection: FavoritesCollection, version?: number): BackupBlob;
+  storeBackup(email: string, collection: FavoritesCollection, version?: number): BackupMeta;
 }
 
-function createMetaResponse({
-  version,
-  createdAt,
-  sizeBytes,
-  folders,
-  favorites,
-}: BackupBlob): Response {
-  return createJsonResponse<BackupMeta>({
-    version,
-    createdAt,
-    sizeBytes,
-    folders: folders.length,
-    favorites: favorites.length,
-  });
+function buildMeta({ version, createdAt, sizeBytes, folders, favorites }: BackupBlob): BackupMeta {
+  return { version, createdAt, sizeBytes, folders: folders.length, favorites: favorites.length };
 }
 
 function createEmptyResponse(): Response {
@@ -58,7 +47,7 @@ export function addFakeAccountRoutes(api: FakeApi): FakeAccounts {
     return userId;
   }
 
-  function storeBackup(email: string, collection: FavoritesCollection, version = 1): BackupBlob {
+  function storeBackup(email: string, collection: FavoritesCollection, version = 1): BackupMeta {
     backupCount += 1;
     const blob = {
       ...collection,
@@ -69,7 +58,7 @@ export function addFakeAccountRoutes(api: FakeApi): FakeAccounts {
       sizeBytes: Buffer.byteLength(JSON.stringify(collection)),
     };
     backupsByEmail.set(email, blob);
-    return blob;
+    return buildMeta(blob);
   }
 
   function addPrivateRoute(
@@ -125,10 +114,10 @@ export function addFakeAccountRoutes(api: FakeApi): FakeAccounts {
   });
 
   addPrivateRoute('PUT', '/backup', ({ email, body }) =>
-    createMetaResponse(storeBackup(email, zPutBackupBody.parse(body))),
+    createJsonResponse(storeBackup(email, uploadSchema.parse(body))),
   );
   addBackupQuery('/backup', createJsonResponse);
-  addBackupQuery('/backup/meta', createMetaResponse);
+  addBackupQuery('/backup/meta', blob => createJsonResponse(buildMeta(blob)));
 
   return {
     sentMails,

@@ -1,0 +1,59 @@
+import { randomInt } from 'node:crypto';
+
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+/** Operates the account section of Settings as a user with an address of their own. */
+export class AccountDriver {
+  readonly email = `kim${randomInt(1_000_000)}@example.com`;
+
+  constructor(
+    private readonly page: Page,
+    private readonly t: TFunction,
+  ) {}
+
+  getCodeField(): Locator {
+    return this.page.getByLabel(this.t('account.signIn.codeLabel'));
+  }
+
+  pressRow(name: string): Promise<void> {
+    return this.page.getByRole('button').getByText(name, { exact: true }).click();
+  }
+
+  pressSheetButton(name: string): Promise<void> {
+    return this.page.getByTestId('sheet').getByRole('button', { name, exact: true }).click();
+  }
+
+  /** Returns the latest code that the dev server's SMTP inbox received for this user. */
+  async readMailedCode(): Promise<string> {
+    const response = await this.page.request.get('/api/dev/inbox', {
+      params: { recipient: this.email },
+    });
+    const [{ code }] = await response.json();
+    return code;
+  }
+
+  async submitEmail(email = this.email): Promise<void> {
+    await this.page.getByLabel(this.t('account.signIn.emailLabel'), { exact: true }).fill(email);
+    await this.pressSheetButton(this.t('account.signIn.sendCode'));
+  }
+
+  async completeSignIn(): Promise<void> {
+    await this.submitEmail();
+    await expect(this.getCodeField()).toBeFocused();
+    await this.page.keyboard.type(await this.readMailedCode());
+    await expect(this.getCodeField()).toBeHidden();
+  }
+
+  async signIn(): Promise<void> {
+    await this.pressRow(this.t('account.signIn.action'));
+    await this.completeSignIn();
+  }
+
+  async uploadBackup(): Promise<void> {
+    const upload = this.page.waitForResponse('**/api/backup');
+    await this.pressRow(this.t('account.backup.action'));
+    await upload;
+    await expect(this.page.getByText(this.t('account.backup.running'))).toBeHidden();
+  }
+}

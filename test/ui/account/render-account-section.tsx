@@ -1,0 +1,43 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { AccountSection } from '../../../src/ui/account/AccountSection';
+import { createAccountFixture, EMAIL } from '../../account/create-account-fixture';
+import { buildCollectionOfSize } from '../../backup/create-backup-fixture';
+import { writeCollection } from '../../favorites/seed-favorites';
+import { createTestEnvironment, type TestEnvironment } from '../../support/create-test-environment';
+import { pressButton, renderWithProviders, waitUntilIdle } from '../../support/render-app';
+
+export async function renderAccountSection({
+  isSignedIn = true,
+  favoriteCount = 2,
+  deviceLocale = 'en-US',
+} = {}): Promise<TestEnvironment> {
+  jest.setSystemTime(new Date(2027, 0, 9, 21, 12));
+  const environment = createTestEnvironment({ deviceLocale });
+  await writeCollection(environment.services.keyValueStorage, buildCollectionOfSize(favoriteCount));
+  if (isSignedIn) {
+    const { signIn } = await createAccountFixture(environment);
+    await Promise.all([signIn(), waitUntilIdle()]);
+  }
+  return renderWithProviders(<AccountSection />, environment);
+}
+
+export async function submitEmail(email = EMAIL): Promise<void> {
+  fireEvent.changeText(screen.getByLabelText('Email'), email);
+  await pressButton('Send code');
+}
+
+export async function enterCode(code: string): Promise<void> {
+  fireEvent.changeText(screen.getByLabelText('6-digit code'), code);
+  await waitUntilIdle();
+}
+
+export async function completeSignIn({ accounts }: TestEnvironment, email = EMAIL): Promise<void> {
+  await submitEmail(email);
+  await enterCode(accounts.getLatestCode());
+}
+
+export async function pressSheetButton(name: string): Promise<void> {
+  fireEvent.press(within(screen.getByTestId('sheet')).getByRole('button', { name }));
+  await waitUntilIdle();
+}
