@@ -29,7 +29,7 @@ MAX_MEMO_LENGTH = 100
 MAX_KEY_OFFSET = 6
 MAX_SORT_ORDER = 2**31 - 1
 
-# A string, because constructing a `UUID` for each of 200,000 folder references is much slower.
+# A string, not a `UUID`, so that it compares equal to a folder reference without conversion.
 EntityId = Annotated[str, Field(pattern=r"^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$")]
 SortOrder = Annotated[int, Field(ge=0, le=MAX_SORT_ORDER)]
 
@@ -70,7 +70,7 @@ class Favorite(ApiModel):
     id: EntityId
     song_id: SongId
     song_snapshot: SongSnapshot
-    folder_ids: list[EntityId] = Field(min_length=1, max_length=MAX_FOLDER_COUNT)
+    folder_ids: list[str] = Field(min_length=1, max_length=MAX_FOLDER_COUNT)
     folder_sort_orders: dict[str, SortOrder] = Field(
         max_length=MAX_FOLDER_COUNT,
         fail_fast=True,

@@ -4,7 +4,7 @@ from datetime import datetime
 from uuid import UUID
 
 from fastapi.exceptions import RequestValidationError
-from pydantic import ValidationError
+from pydantic import TypeAdapter, ValidationError
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
@@ -16,6 +16,8 @@ from hangok.database import build_upsert
 from hangok.errors import NotFoundError
 
 GZIP_LEVEL = 1
+# Serializes to bytes; `model_dump_json` would decode up to 27 MB into a `str` first.
+BLOB_ADAPTER = TypeAdapter(BackupBlob)
 
 
 class BackupNotFoundError(NotFoundError):
@@ -36,7 +38,7 @@ def save_backup(database: Session, user_id: UUID, document: bytes, now: datetime
         folders=upload.folders,
         favorites=upload.favorites,
     )
-    blob_json = blob.model_dump_json(exclude_unset=True).encode()
+    blob_json = BLOB_ADAPTER.dump_json(blob, exclude_unset=True)
     values = {
         "version": blob.version,
         "created_at": blob.created_at,
