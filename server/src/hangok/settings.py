@@ -42,7 +42,7 @@ class DatabaseSettings(BaseSettings):
 
 
 class Settings(DatabaseSettings, PurchaseSettings):
-    jwt_secret: Annotated[SecretStr, Field(min_length=MIN_JWT_SECRET_LENGTH)]
+    jwt_secret: SecretStr
     # Mobile carriers put many subscribers behind one IPv4 address.
     sign_in_hourly_limit_per_client: Annotated[int, Field(ge=1)] = 30
     # Per worker, and below the common limit of 1,024 open files per process.
@@ -57,6 +57,13 @@ class Settings(DatabaseSettings, PurchaseSettings):
 
     video_provider_file: Path | None = None
     video_search_hourly_limit_per_client: Annotated[int, Field(ge=1)] = 60
+
+    @field_validator("jwt_secret")
+    @classmethod
+    def check_secret_length(cls, secret: SecretStr) -> SecretStr:
+        if len(secret) < MIN_JWT_SECRET_LENGTH:
+            raise ValueError(f"expected at least {MIN_JWT_SECRET_LENGTH} characters")
+        return secret
 
     @model_validator(mode="after")
     def require_complete_smtp_settings(self) -> Self:

@@ -1,9 +1,9 @@
-import gzip
 from codecs import BOM_UTF8
 from datetime import datetime
 from uuid import UUID
 
 from fastapi.exceptions import RequestValidationError
+from isal import igzip
 from pydantic import TypeAdapter, ValidationError
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
@@ -45,7 +45,8 @@ def save_backup(database: Session, user_id: UUID, document: bytes, now: datetime
         "folder_count": len(blob.folders),
         "favorite_count": len(blob.favorites),
         "size_bytes": blob.size_bytes,
-        "compressed_blob": gzip.compress(blob_json, GZIP_LEVEL),
+        # ISA-L writes the gzip format several times faster than zlib.
+        "compressed_blob": igzip.compress(blob_json, GZIP_LEVEL),
     }
     try:
         database.execute(
