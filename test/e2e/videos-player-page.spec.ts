@@ -20,7 +20,7 @@ test('the player page reports a playable video as ready', async ({ page }) => {
 test('the player page reports a blocked video as unavailable', async ({ page }) => {
   const messages = await openPlayerPage(page, 'blocked');
 
-  await expect.poll(() => messages[0]).toBe('unavailable');
+  await expect.poll(() => messages).toEqual(['unavailable']);
 });
 
 test('the player page sends its origin as the Referer', async ({ page }) => {

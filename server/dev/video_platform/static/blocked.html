@@ -11,6 +11,7 @@
       window.addEventListener('message', ({ data, source }) => {
         if (data.command === 'subscribe') {
           source.postMessage({ error: 'embedding_disabled' }, '*');
+          source.postMessage({ state: 'stopped' }, '*');
         }
       });
     </script>

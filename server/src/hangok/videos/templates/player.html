@@ -31,12 +31,17 @@
       const subscribeMessages = {{ subscribe_messages | tojson }};
       const unavailablePattern = {{ unavailable_pattern | tojson }};
       const frame = document.querySelector('iframe');
-      let isReady = false;
+      let hasReportedStatus = false;
 
+      function reportStatus(status) {
+        hasReportedStatus = true;
+        window.ReactNativeWebView.postMessage(status);
+      }
+
+      // A player keeps sending other messages after its error, and those must not cancel it.
       function reportReady() {
-        if (!isReady) {
-          isReady = true;
-          window.ReactNativeWebView.postMessage('ready');
+        if (!hasReportedStatus) {
+          reportStatus('ready');
         }
       }
 
@@ -45,7 +50,7 @@
         for (const message of subscribeMessages) {
           frame.contentWindow.postMessage(message, embedUrl.origin);
         }
-        if (!isReady) {
+        if (!hasReportedStatus) {
           setTimeout(subscribeToPlayer, SUBSCRIBE_INTERVAL_MS);
         }
       }
@@ -56,7 +61,7 @@
         }
         const text = typeof data === 'string' ? data : JSON.stringify(data);
         if (unavailablePattern !== null && new RegExp(unavailablePattern).test(text)) {
-          window.ReactNativeWebView.postMessage('unavailable');
+          reportStatus('unavailable');
         } else {
           reportReady();
         }
