@@ -13,7 +13,7 @@ const BROWSER_ONLY_PATTERNS = [
 /** Returns an array that receives each console warning, console error and uncaught exception. */
 export function recordConsoleProblems(page: Page): string[] {
   const problems: string[] = [];
-  page.on('pageerror', error => problems.push(error.stack || error.message));
+  page.on('pageerror', error => problems.push(error.stack || String(error)));
   page.on('console', message => {
     const isProblem = message.type() === 'warning' || message.type() === 'error';
     if (isProblem && !BROWSER_ONLY_PATTERNS.some(pattern => pattern.test(message.text()))) {
