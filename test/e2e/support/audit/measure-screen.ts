@@ -85,8 +85,8 @@ export function measureScreen(): ScreenMeasurements {
     machineNumbers: findElements('[data-testid="machine-number"]')
       .filter(isAccessible)
       .map(element => ({ text: element.textContent, isClipped: isClipped(element) })),
-    // WCAG exempts the text of a disabled control from the contrast minimum.
-    texts: findElements(':not([aria-disabled="true"] *)')
+    // WCAG exempts disabled controls and decoration, such as the letter in SVG artwork.
+    texts: findElements(':not([aria-disabled="true"] *, [aria-hidden="true"] svg *)')
       .filter(element => hasOwnText(element) && isUncovered(element) && !isUnderListFade(element))
       .map(element => ({
         text: element.textContent,
