@@ -10,7 +10,7 @@ export const voice = {
   failures: {
     no_speech: {
       title: "Didn't catch that",
-      message: 'Hold the phone closer and say a title or an artist.',
+      message: 'Hold the phone closer and say it again.',
     },
     network: {
       title: 'Voice search needs a connection',

@@ -21,7 +21,7 @@ export const voice: Translation<typeof english> = {
     },
     unavailable: {
       title: '음성 검색을 쓸 수 없어요',
-      message: '휴대폰 설정에서 한국어 음성 입력을 켜거나, 직접 입력해 주세요.',
+      message: '휴대폰 설정에서 한국어 음성 입력을 켜 주세요.',
     },
     recognition_failed: {
       title: '음성 검색이 멈췄어요',

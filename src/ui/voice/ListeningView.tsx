@@ -12,6 +12,7 @@ import { PulsingRing } from './PulsingRing';
 const BUTTON_SIZE = 84;
 const INNER_RING_SIZE = 116;
 const OUTER_RING_SIZE = 156;
+const MAX_DISPLAY_TRANSCRIPT_LENGTH = 14;
 
 interface ListeningViewProps {
   isRecording: boolean;
@@ -35,7 +36,7 @@ export function ListeningView({
       </AppText>
       {/* Not a live region: the recognizer would transcribe the screen reader's speech. */}
       <AppText
-        variant="display"
+        variant={transcript.length > MAX_DISPLAY_TRANSCRIPT_LENGTH ? 'heading' : 'display'}
         color={hasTranscript ? 'textPrimary' : 'textSecondary'}
         isCentered
         numberOfLines={3}
