@@ -5,8 +5,8 @@ const FINAL_COUNT = 28;
 const SYLLABLE_COUNT_PER_INITIAL = 588;
 const INITIAL_CONSONANTS = 'ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ';
 
-/** By vowel index: ㅗ is followed by ㅘㅙㅚ, ㅜ by ㅝㅞㅟ, and ㅡ by ㅢ. */
-const COMPOUND_VOWEL_COUNTS: Partial<Record<number, number>> = { 8: 3, 13: 3, 18: 1 };
+/** By vowel index, the vowel that is typed first: ㅗ for ㅘㅙㅚ, ㅜ for ㅝㅞㅟ, and ㅡ for ㅢ. */
+const BASE_VOWEL_INDEXES = [0, 1, 2, 3, 4, 5, 6, 7, 8, 8, 8, 8, 12, 13, 13, 13, 13, 17, 18, 18, 20];
 
 /** By final index: ㄱ is followed by ㄲㄳ, ㄴ by ㄵㄶ, ㄹ by ㄺ..ㅀ, ㅂ by ㅄ, and ㅅ by ㅆ. */
 const COMPOUND_FINAL_COUNTS: Partial<Record<number, number>> = { 1: 2, 4: 2, 8: 7, 17: 1, 19: 1 };
@@ -44,6 +44,17 @@ export function getLastCompletionCode(code: number): number {
   if (finalIndex > 0) {
     return code + (COMPOUND_FINAL_COUNTS[finalIndex] ?? 0);
   }
-  const vowelCount = 1 + (COMPOUND_VOWEL_COUNTS[syllableIndex / FINAL_COUNT] ?? 0);
-  return code + vowelCount * FINAL_COUNT - 1;
+  const vowelIndex = syllableIndex / FINAL_COUNT;
+  const lastVowelIndex = Math.max(vowelIndex, BASE_VOWEL_INDEXES.lastIndexOf(vowelIndex));
+  return code + (lastVowelIndex - vowelIndex + 1) * FINAL_COUNT - 1;
+}
+
+/** Returns the syllable `code` after its first two keystrokes (고 for 괜); other codes unchanged. */
+export function getBaseSyllableCode(code: number): number {
+  if (!isSyllableCode(code)) {
+    return code;
+  }
+  const syllableIndex = (code - FIRST_SYLLABLE_CODE) % SYLLABLE_COUNT_PER_INITIAL;
+  const baseVowelIndex = BASE_VOWEL_INDEXES[(syllableIndex / FINAL_COUNT) | 0] ?? 0;
+  return code - syllableIndex + baseVowelIndex * FINAL_COUNT;
 }

@@ -12,7 +12,6 @@ interface MatchedAlias {
 export interface Highlights {
   titleRanges: TextRange[];
   artistRanges: TextRange[];
-  numberRanges: TextRange[];
   /** The alias that matched where the displayed title or artist did not. */
   matchedAlias?: MatchedAlias;
 }
@@ -61,7 +60,6 @@ export function getHighlights({ song, terms }: SearchResult): Highlights {
   return {
     titleRanges,
     artistRanges,
-    numberRanges: findRanges(song.number, terms.number),
     matchedAlias: titleAlias ?? artistAlias,
   };
 }

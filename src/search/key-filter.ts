@@ -1,3 +1,4 @@
+import { getBaseSyllableCode } from './hangul';
 import { NAME_SEPARATOR } from './search-keys';
 
 // A Bloom filter of the trigrams and whole names of a key column, which lets a scan skip most
@@ -8,9 +9,12 @@ const BITS_PER_KEY_CHARACTER = 4;
 const TRIGRAM_LENGTH = 3;
 const HASH_MASK = 0x3fffffff;
 
-/** The hash has 30 bits and shifts by 10, so it depends on the last three codes only. */
+/**
+ * The hash has 30 bits and shifts by 10, so it depends on the last three codes only. An incomplete
+ * syllable has the same hash as its completions.
+ */
 function rollTrigramHash(hash: number, code: number): number {
-  return ((hash << 10) ^ code) & HASH_MASK;
+  return ((hash << 10) ^ getBaseSyllableCode(code)) & HASH_MASK;
 }
 
 /** Samples `name` instead of reading all of it. Two hashes square the false positive rate. */

@@ -8,6 +8,7 @@ const CONSONANT = /[ㄱ-ㅎ]/;
 export interface Pattern {
   text: string;
   initials: string;
+  hasLoneConsonant: boolean;
   /** The leading part of `text` that matches only itself. */
   literalPrefix: string;
   /** The last character of `text` also matches every code from its own up to this one. */
@@ -19,6 +20,7 @@ export function createPattern(text: string): Pattern {
   return {
     text,
     initials: getInitials(text),
+    hasLoneConsonant: consonantIndex !== -1,
     literalPrefix: consonantIndex === -1 ? text : text.slice(0, consonantIndex),
     maxLastCode: text.charCodeAt(text.length - 1),
   };
@@ -32,7 +34,8 @@ function createOpenSyllablePattern(text: string): Pattern {
     return pattern;
   }
   const literalPrefix = pattern.literalPrefix.slice(0, text.length - 1);
-  return { text, initials: pattern.initials, literalPrefix, maxLastCode };
+  const { initials, hasLoneConsonant } = pattern;
+  return { text, initials, hasLoneConsonant, literalPrefix, maxLastCode };
 }
 
 /** Creates the patterns for `text` and for all that further keystrokes can turn it into. */

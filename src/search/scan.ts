@@ -6,7 +6,6 @@ import type { KeyColumn, SearchField, Shard } from './shard';
 import { hashNeedle, hasAllHashes } from './key-filter';
 
 const NAME_SEPARATOR_CODE = NAME_SEPARATOR.charCodeAt(0);
-const SEPARATOR_BEFORE_SYLLABLE = new RegExp(`^${NAME_SEPARATOR}[가-힣]`);
 
 /** The part of a name that a pattern must cover. */
 export type Anchor = 'whole' | 'prefix' | 'substring';
@@ -29,6 +28,8 @@ export interface Scan {
   field: SearchField;
   source: 'text' | 'initials';
   needle: string;
+  /** Replaces `needle` in the test of a shard's filter, if more is known about a match. */
+  filterText?: string;
   terms: MatchTerms;
   verify?: (column: KeyColumn, offset: number) => boolean;
 }
@@ -48,22 +49,25 @@ export function planScan(field: SearchField, pattern: Pattern, anchor: Anchor): 
   }
 
   const lastIndex = text.length - 1;
+  const lastInitialCode = initials.charCodeAt(lastIndex);
   function verify(column: KeyColumn, offset: number): boolean {
     // The first comparison rejects most occurrences without a call.
     return (
-      column.initials[offset + lastIndex] === initials[lastIndex] &&
+      column.initials.charCodeAt(offset + lastIndex) === lastInitialCode &&
       isMatchAt(pattern, column.text, column.initials, offset)
     );
   }
+  const filterText = pattern.hasLoneConsonant ? undefined : start + text;
   // One syllable occurs about as rarely as two initials.
   return anchor !== 'whole' && literalPrefix.length * 2 >= text.length
-    ? { field, source: 'text', needle: start + literalPrefix, terms, verify }
+    ? { field, source: 'text', needle: start + literalPrefix, filterText, terms, verify }
     : { field, source: 'initials', needle: start + initials + end, terms, verify };
 }
 
 /** Returns the part of `index` whose filters admit the needle of `scan`. */
-export function narrowIndex(index: SearchIndex, { field, source, needle }: Scan): SearchIndex {
-  const hashes = hashNeedle(needle);
+export function narrowIndex(index: SearchIndex, scan: Scan): SearchIndex {
+  const { field, source, needle, filterText = needle } = scan;
+  const hashes = hashNeedle(filterText);
   if (hashes.length === 0) {
     return index;
   }
@@ -76,10 +80,9 @@ export function narrowIndex(index: SearchIndex, { field, source, needle }: Scan)
 export function runScan(index: SearchIndex, scan: Scan, maxSongCount = Infinity): Match[] {
   const { field, source, terms, verify } = scan;
   // indexOf pauses at each occurrence of the needle's first character. Separators are so frequent
-  // that it is several times faster to find a syllable and then test the character before it.
-  const isSeparatorDeferred = SEPARATOR_BEFORE_SYLLABLE.test(scan.needle);
-  const needle = isSeparatorDeferred ? scan.needle.slice(1) : scan.needle;
-  const separatorLength = needle.startsWith(NAME_SEPARATOR) ? 1 : 0;
+  // that it is several times faster to find the rest and then test the character before it.
+  const isAnchored = scan.needle.startsWith(NAME_SEPARATOR);
+  const needle = isAnchored ? scan.needle.slice(1) : scan.needle;
   const matches: Match[] = [];
   let songCount = 0;
   let previousPosition = -1;
@@ -87,11 +90,11 @@ export function runScan(index: SearchIndex, scan: Scan, maxSongCount = Infinity)
   for (const { shard, basePosition, skippedRowCount } of narrowIndex(index, scan)) {
     const column = shard.keys[field];
     const text = column[source];
-    for (let hit = text.indexOf(needle); hit !== -1; hit = text.indexOf(needle, hit + 1)) {
-      if (isSeparatorDeferred && text.charCodeAt(hit - 1) !== NAME_SEPARATOR_CODE) {
+    let offset = -1;
+    while ((offset = text.indexOf(needle, offset + 1)) !== -1) {
+      if (isAnchored && text.charCodeAt(offset - 1) !== NAME_SEPARATOR_CODE) {
         continue;
       }
-      const offset = hit + separatorLength;
       if (verify && !verify(column, offset)) {
         continue;
       }

@@ -25,15 +25,14 @@ it.each([
   expect(highlightSong({ title }, query)?.titleRanges).toEqual([{ start, end }]);
 });
 
-it('marks the matched digits of the number', () => {
-  expect(highlightSong({ number: '48879' }, '887')?.numberRanges).toEqual([{ start: 1, end: 4 }]);
+it('marks no name for a match of the number', () => {
+  expect(highlightSong({ number: '48879' }, '887')).toEqual({ titleRanges: [], artistRanges: [] });
 });
 
 it('marks both parts of an artist with title query', () => {
   expect(highlightSong({ title: '좋은 날', artist: '아이유(IU)' }, '좋은날 아이유')).toEqual({
     titleRanges: [{ start: 0, end: 4 }],
     artistRanges: [{ start: 0, end: 3 }],
-    numberRanges: [],
   });
 });
 
@@ -48,6 +47,5 @@ it('returns no alias when the displayed artist shows the match', () => {
   expect(highlightSong({ artist: '아이유(IU)', artistAliases: ['IU'] }, 'iu')).toEqual({
     titleRanges: [],
     artistRanges: [{ start: 4, end: 6 }],
-    numberRanges: [],
   });
 });

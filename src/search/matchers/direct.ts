@@ -5,33 +5,33 @@ import type { SearchIndex } from '../search-index';
 import { type SearchField, UNRANKED } from '../shard';
 
 const DIGITS_ONLY = /^\d+$/;
-const WIDER_ANCHORS = { whole: 'prefix', prefix: 'substring' } as const;
 
 type FindInField = (anchor: Anchor) => Match[];
 
-/**
- * Whole names are among the prefixes, and prefixes among the substrings, so a narrower anchor needs
- * its own scan only if the scan for the wider one stopped early.
- */
+/** Prefixes are among the substrings, so they need their own scan only if that one stopped early. */
 function createFieldFinder(index: SearchIndex, field: SearchField, pattern: Pattern): FindInField {
-  const matchesByAnchor: Partial<Record<Anchor, Match[]>> = {};
+  let substringMatches: Match[] | undefined;
 
-  function findMatches(anchor: Anchor): Match[] {
-    const widerMatches = anchor === 'substring' ? undefined : getMatches(WIDER_ANCHORS[anchor]);
-    if (!widerMatches || widerMatches.length >= MAX_MATCH_COUNT) {
-      return runScan(index, planScan(field, pattern, anchor), MAX_MATCH_COUNT);
+  function scanField(anchor: Anchor): Match[] {
+    return runScan(index, planScan(field, pattern, anchor), MAX_MATCH_COUNT);
+  }
+
+  function isPrefix({ shard, offset }: Match): boolean {
+    return getAnchor(shard.keys[field].text, offset, pattern.text.length) !== 'substring';
+  }
+
+  return anchor => {
+    if (anchor === 'whole') {
+      return scanField('whole');
     }
-    return widerMatches.filter(({ shard, offset }) => {
-      const matchAnchor = getAnchor(shard.keys[field].text, offset, pattern.text.length);
-      return matchAnchor === anchor || matchAnchor === 'whole';
-    });
-  }
-
-  function getMatches(anchor: Anchor): Match[] {
-    return (matchesByAnchor[anchor] ??= findMatches(anchor));
-  }
-
-  return getMatches;
+    substringMatches ??= scanField('substring');
+    if (anchor === 'substring') {
+      return substringMatches;
+    }
+    return substringMatches.length < MAX_MATCH_COUNT
+      ? substringMatches.filter(isPrefix)
+      : scanField('prefix');
+  };
 }
 
 function getPopularRank({ shard, rowIndex }: Match): number {
