@@ -1,3 +1,4 @@
+import type { Shard } from '../search/shard';
 import { openShard } from '../search/shard-format';
 import type { KeyValueStorage } from '../services/key-value-storage';
 import { parseDocument, type DocumentFormat } from '../storage/stored-document';
@@ -29,11 +30,12 @@ function parseValidDocument<Value>(format: DocumentFormat<Value>, text: string):
 }
 
 async function readShards(storage: KeyValueStorage, entries: ShardEntry[]): Promise<BrandShards> {
-  const reads = entries.map(async entry => {
-    const shard = openShard(await readText(storage, entry));
-    return [entry.shardIndex, shard] as const;
-  });
-  return new Map(await Promise.all(reads));
+  const shards = new Map<number, Shard>();
+  // Concurrent reads would all queue ahead of the first chart render and of other storage calls.
+  for (const entry of entries) {
+    shards.set(entry.shardIndex, openShard(await readText(storage, entry)));
+  }
+  return shards;
 }
 
 /** Returns `null` if no catalog is stored, and throws if any part is missing or invalid. */
