@@ -12,10 +12,14 @@ export function useClearCache(): () => Promise<void> {
 
   return useCallback(async () => {
     const { clearCache, refreshCatalog } = store.getState();
-    await clearCache();
-    queryClient.resetQueries();
-    if (networkMonitor.isOnline()) {
-      refreshCatalog();
+    try {
+      await clearCache();
+    } finally {
+      // A failed removal can already have removed the catalog.
+      queryClient.resetQueries();
+      if (networkMonitor.isOnline()) {
+        refreshCatalog();
+      }
     }
   }, [store, queryClient, networkMonitor]);
 }
