@@ -8,9 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import type { VoiceFailure } from '../../voice/voice-search-store';
-import { AppText } from '../components/AppText';
-import { colors } from '../theme/colors';
-import { radii, spacing } from '../theme/metrics';
+import { EmptyStateContent } from '../components/EmptyState';
+import { spacing } from '../theme/metrics';
 
 const FAILURE_ICONS: Record<VoiceFailure, LucideIcon> = {
   no_speech: AudioLines,
@@ -21,7 +20,6 @@ const FAILURE_ICONS: Record<VoiceFailure, LucideIcon> = {
 
 export function VoiceFailureView({ failure }: { failure: VoiceFailure }): ReactNode {
   const { t } = useTranslation();
-  const Icon = FAILURE_ICONS[failure];
   const title = t(`voice.failures.${failure}.title`);
 
   useEffect(() => {
@@ -30,32 +28,15 @@ export function VoiceFailureView({ failure }: { failure: VoiceFailure }): ReactN
 
   return (
     <View style={styles.container}>
-      <View style={styles.outerRing}>
-        <View style={styles.innerRing}>
-          <Icon size={36} color={colors.primary} />
-        </View>
-      </View>
-      <AppText role="heading" variant="heading" isCentered>
-        {title}
-      </AppText>
-      <AppText color="textSecondary" isCentered>
-        {t(`voice.failures.${failure}.message`)}
-      </AppText>
+      <EmptyStateContent
+        icon={FAILURE_ICONS[failure]}
+        title={title}
+        message={t(`voice.failures.${failure}.message`)}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
-  outerRing: {
-    marginBottom: spacing.sm,
-    padding: spacing.lg,
-    borderRadius: radii.capsule,
-    backgroundColor: colors.primaryContainerSubtle,
-  },
-  innerRing: {
-    padding: spacing.xxl,
-    borderRadius: radii.capsule,
-    backgroundColor: colors.primaryContainer,
-  },
+  container: { paddingBottom: spacing.sm },
 });
