@@ -1,9 +1,10 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './test/e2e/support/find-chromium';
-import { getServerAddresses } from './test/e2e/support/server-addresses';
+import { API_PORT, getLoopbackUrl, PREVIEW_PORT } from './test/e2e/support/server-addresses';
 
-const { apiPort, apiUrl, previewPort, previewUrl } = getServerAddresses(0);
+const apiUrl = getLoopbackUrl(API_PORT);
+const previewUrl = getLoopbackUrl(PREVIEW_PORT);
 const reuseExistingServer = process.env.HANGOK_E2E_REUSE_SERVERS === '1';
 const SERVER_START_TIMEOUT_MS = 300_000;
 
@@ -28,7 +29,7 @@ export default defineConfig({
     {
       name: 'api',
       // Playwright empties test-results/ before it starts the servers.
-      command: `uv run --directory server python -m dev --port ${apiPort} --data-directory ../test-results/api-data`,
+      command: `uv run --directory server python -m dev --port ${API_PORT} --data-directory ../test-results/api-data`,
       url: `${apiUrl}/health`,
       reuseExistingServer,
       timeout: SERVER_START_TIMEOUT_MS,
@@ -39,7 +40,7 @@ export default defineConfig({
       env: {
         // A development build keeps React's warnings, which fail a test.
         NODE_ENV: 'development',
-        HANGOK_PREVIEW_PORT: String(previewPort),
+        HANGOK_PREVIEW_PORT: String(PREVIEW_PORT),
         HANGOK_PREVIEW_API_URL: apiUrl,
       },
       url: previewUrl,

@@ -20,13 +20,10 @@ interface OpenOptions {
   previewSettings?: Record<string, string>;
   settings?: Partial<Settings>;
   storageEntries?: Record<string, string>;
-  previewUrl?: string;
 }
 
 /** Operates the app in the browser preview as its user would. */
 export class AppDriver {
-  private previewUrl = '';
-
   constructor(
     private readonly page: Page,
     private readonly t: TFunction,
@@ -35,7 +32,6 @@ export class AppDriver {
 
   /** Launches a new installation. */
   async open(options: OpenOptions = {}): Promise<void> {
-    this.previewUrl = options.previewUrl ?? '';
     await this.terminate();
     for (const [name, value] of Object.entries(options.previewSettings ?? {})) {
       await this.setPreviewSetting(name, value);
@@ -120,12 +116,12 @@ export class AppDriver {
   }
 
   private async launch(): Promise<void> {
-    await this.page.goto(`${this.previewUrl}/?systemBars`);
+    await this.page.goto('/?systemBars');
     await expect(this.getTab('Charts')).toBeVisible();
   }
 
   private async terminate(): Promise<void> {
-    await this.page.goto(`${this.previewUrl}/?terminated`);
+    await this.page.goto('/?terminated');
   }
 
   private getStorageHandle(): Promise<JSHandle<AsyncStorage>> {

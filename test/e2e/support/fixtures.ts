@@ -4,9 +4,9 @@ import type { TFunction } from 'i18next';
 import { createI18n } from '../../../src/i18n/create-i18n';
 import type { TextScale } from '../../../src/settings/settings';
 import { AppDriver } from './app-driver';
-import { runWithIsolatedServers, type IsolatedServers } from './isolated-servers';
+import { redirectApiTraffic, runWithIsolatedApi, type IsolatedApi } from './isolated-api';
 import { recordConsoleProblems } from './record-console-problems';
-import { getServerAddresses } from './server-addresses';
+import { FIRST_ISOLATED_API_PORT } from './server-addresses';
 
 export interface AppOptions {
   textScale: TextScale;
@@ -16,8 +16,8 @@ interface AppFixtures {
   app: AppDriver;
   /** Translates into the language of the current project. */
   t: TFunction;
-  /** An API and a database for this test alone. Pass its `previewUrl` to `app.open`. */
-  isolatedServers: IsolatedServers;
+  /** Gives the app an API and a database for this test alone. */
+  isolatedApi: IsolatedApi;
 }
 
 export const test = baseTest.extend<AppOptions & AppFixtures>({
@@ -31,13 +31,14 @@ export const test = baseTest.extend<AppOptions & AppFixtures>({
     expect(consoleProblems, 'console warnings and errors').toEqual([]);
   },
 
-  isolatedServers: async ({ page }, provide, testInfo) => {
-    const servers = {
-      ...getServerAddresses(1 + testInfo.parallelIndex),
+  isolatedApi: async ({ page }, provide, testInfo) => {
+    const api = {
+      port: FIRST_ISOLATED_API_PORT + testInfo.parallelIndex,
       dataDirectory: testInfo.outputPath('api-data'),
     };
-    await runWithIsolatedServers(servers, async () => {
-      await provide(servers);
+    await runWithIsolatedApi(api, async () => {
+      await redirectApiTraffic(page, api.port);
+      await provide(api);
       await page.goto('about:blank');
     });
   },
