@@ -42,3 +42,8 @@ textarea,
 [data-testid='drag-handle'] {
   touch-action: none !important;
 }
+
+/* A browser scrolls an `overflow: hidden` view to reveal an element in it. A phone never does. */
+#root div:has(+ div [role='tablist']) {
+  overflow: clip;
+}

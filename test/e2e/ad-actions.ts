@@ -12,5 +12,7 @@ export function getPromotionBanner(page: Page, t: TFunction): Locator {
 export async function playVideoAndGoBack(page: Page, t: TFunction): Promise<void> {
   await getVideoRows(page).first().click();
   await waitForPlaybackPosition(page, 0);
+  // The app counts the play when it receives the player's status, which also hides this spinner.
+  await page.getByLabel(t('videos.loadingVideo'), { exact: true }).waitFor({ state: 'hidden' });
   await page.getByRole('button', { name: t('common.back'), exact: true }).click();
 }

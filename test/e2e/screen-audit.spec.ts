@@ -40,3 +40,9 @@ test('measures contrast against a background that a sibling element draws', asyn
 
   expect(await auditHtml(page, html)).toEqual(['Text "Dim" has contrast 2.82, below 4.5']);
 });
+
+test('skips text that a swipe has moved off the screen', async ({ page }) => {
+  const html = '<p style="transform: translateX(-100px)">Row</p>';
+
+  expect(await auditHtml(page, html)).toEqual([]);
+});

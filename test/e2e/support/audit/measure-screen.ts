@@ -52,8 +52,20 @@ export function measureScreen(): ScreenMeasurements {
     return [...element.childNodes].some(node => node instanceof Text && node.data.trim() !== '');
   }
 
+  /** Excludes the element's empty space, and text that overflows the element. */
+  function getTextBounds(element: Element): Bounds {
+    const box = element.getBoundingClientRect();
+    const { x, y, right, bottom } = createContentRange(element).getBoundingClientRect();
+    return {
+      x,
+      y,
+      width: Math.min(right, box.right) - x,
+      height: Math.min(bottom, box.bottom) - y,
+    };
+  }
+
   function isUncovered(element: Element): boolean {
-    const { x, y, width, height } = element.getBoundingClientRect();
+    const { x, y, width, height } = getTextBounds(element);
     const topElement = document.elementFromPoint(x + width / 2, y + height / 2);
     return element.contains(topElement) || Boolean(topElement?.contains(element));
   }
@@ -90,7 +102,7 @@ export function measureScreen(): ScreenMeasurements {
       .filter(element => hasOwnText(element) && isUncovered(element) && !isUnderListFade(element))
       .map(element => ({
         text: element.textContent,
-        bounds: element.getBoundingClientRect().toJSON(),
+        bounds: getTextBounds(element),
       })),
   };
 }
