@@ -1,6 +1,6 @@
 import type { MicrophonePermission } from '../../src/services/microphone-permission';
 
-export interface FakeMicrophonePermission extends MicrophonePermission {
+interface FakeMicrophonePermission extends MicrophonePermission {
   /** Sets the answer to subsequent permission requests. The default is `true`. */
   setGranted(isGranted: boolean): void;
   getRequestCount(): number;

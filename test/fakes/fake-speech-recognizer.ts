@@ -5,7 +5,7 @@ import type {
 } from '../../src/services/speech-recognizer';
 
 /** The `emit*` methods deliver an event to the open session, and do nothing without one. */
-export interface FakeSpeechRecognizer extends SpeechRecognizer {
+interface FakeSpeechRecognizer extends SpeechRecognizer {
   emitStart(): void;
   emitPartialTranscript(transcript: string): void;
   emitFinalTranscript(transcript: string): void;
