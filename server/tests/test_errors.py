@@ -47,3 +47,7 @@ def test_unexpected_error_reveals_no_detail(app):
     response = TestClient(app, raise_server_exceptions=False).get("/failure")
 
     assert response.json() == {"code": "internal_error", "message": "Internal server error"}
+
+
+def test_allow_header_lists_every_method_of_the_path(client):
+    assert client.delete("/backup").headers["Allow"] == "GET, PUT"

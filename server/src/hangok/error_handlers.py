@@ -1,12 +1,14 @@
 """Converts every exception, the framework's included, to an `ErrorResponse`."""
 
 from collections.abc import Mapping
+from http import HTTPMethod
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
+from starlette.routing import Match
 
 from hangok.errors import (
     ApiError,
@@ -21,7 +23,7 @@ from hangok.errors import (
 MAX_REPORTED_ERROR_COUNT = 5
 CODE_BY_STATUS = {
     error_type.status_code: error_type.code
-    for error_type in (BadRequestError, NotFoundError, MethodNotAllowedError, BodyTooLargeError)
+    for error_type in (BadRequestError, NotFoundError, BodyTooLargeError)
 }
 
 
@@ -34,6 +36,12 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_http_exception(_request: Request, error: HTTPException) -> JSONResponse:
         code = CODE_BY_STATUS.get(error.status_code, "http_error")
         return _build_response(error.status_code, code, error.detail, error.headers)
+
+    @app.exception_handler(MethodNotAllowedError.status_code)
+    async def handle_unsupported_method(request: Request, error: HTTPException) -> JSONResponse:
+        # Starlette's Allow header covers only the first route of the path.
+        headers = {"Allow": ", ".join(_list_allowed_methods(app, request))}
+        return _build_response(error.status_code, MethodNotAllowedError.code, error.detail, headers)
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(
@@ -54,6 +62,17 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
         # Starlette raises the exception again after this response, so uvicorn logs it.
         return _build_response(ApiError.status_code, ApiError.code, "Internal server error")
+
+
+def _list_allowed_methods(app: FastAPI, request: Request) -> list[str]:
+    return [
+        method
+        for method in HTTPMethod
+        if any(
+            route.matches({**request.scope, "method": method})[0] is Match.FULL
+            for route in app.routes
+        )
+    ]
 
 
 def _build_response(

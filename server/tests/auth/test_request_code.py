@@ -36,6 +36,7 @@ def test_mails_the_normalized_address(client, fake_mail_sender, email, expected_
     [
         "",
         "singer",
+        "=?utf-8?q?=0D=0A?=@example.com",
         "가수@example.com",
         "a@example.com, b@example.com",
         "a@example.com\r\nBcc: b@example.com",

@@ -12,6 +12,9 @@ MAX_EMAIL_LENGTH = 254
 
 def normalize_email(email: str) -> str:
     """Return the lowercase ASCII form of `email`, or raise `ValueError`."""
+    if "=?" in email:
+        # The email package would decode it in the To header, line breaks included.
+        raise ValueError("an address must not contain an RFC 2047 encoded word")
     address = validate_email(email, allow_smtputf8=False, check_deliverability=False)
     return f"{address.local_part}@{address.ascii_domain}".lower()
 
