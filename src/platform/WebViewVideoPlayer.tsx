@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { WebView, type WebViewMessageEvent } from 'react-native-webview';
 
+import { useIsForeground } from '../services/use-is-foreground';
 import { isPlayerPageMessage, type VideoPlayerProps } from '../services/video-player';
 
 const MAX_REMOUNT_COUNT = 2;
@@ -17,6 +18,7 @@ function normalizeUrl(url: string): string {
 
 export function WebViewVideoPlayer({ pageUrl, onStatusChange }: VideoPlayerProps): ReactNode {
   const [remountCount, setRemountCount] = useState(0);
+  const isForeground = useIsForeground();
 
   function handleMessage({ nativeEvent }: WebViewMessageEvent): void {
     if (isPlayerPageMessage(nativeEvent.data)) {
@@ -34,6 +36,10 @@ export function WebViewVideoPlayer({ pageUrl, onStatusChange }: VideoPlayerProps
     onStatusChange('loading');
   }
 
+  // Android does not pause a WebView with the app, so its audio would continue in the background.
+  if (Platform.OS === 'android' && !isForeground) {
+    return null;
+  }
   return (
     <WebView
       key={remountCount}

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, Platform } from 'react-native';
 
 import { WebViewVideoPlayer } from '../../src/platform/WebViewVideoPlayer';
 
@@ -21,6 +22,14 @@ it('plays the page inline without a user gesture', () => {
     allowsInlineMediaPlayback: true,
     allowsFullscreenVideo: true,
   });
+});
+
+it('unloads the page in the background only on Android', () => {
+  AppState.currentState = 'background';
+
+  renderPlayer();
+
+  expect(screen.toJSON() === null).toBe(Platform.OS === 'android');
 });
 
 it('denies media capture', () => {
