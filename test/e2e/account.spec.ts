@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { AccountDriver } from './account/account-driver';
-import { SAMPLE_FAVORITES_ENTRIES } from './favorites/sample-favorites';
+import { FAVORITES_ENTRIES } from './account/favorites-entries';
 import type { AppDriver } from './support/app-driver';
 import { test as appTest, expect } from './support/fixtures';
 
@@ -51,7 +51,7 @@ test('acceptance 10: three favorites and their folders return after the app data
 
 test.describe('with a backup', () => {
   test.beforeEach(async ({ account, app }) => {
-    await app.open({ storageEntries: SAMPLE_FAVORITES_ENTRIES });
+    await app.open({ storageEntries: FAVORITES_ENTRIES });
     await app.openTab('Settings');
     await account.signIn();
     await account.uploadBackup();

@@ -1,5 +1,5 @@
 import { AccountDriver } from '../account/account-driver';
-import { SAMPLE_FAVORITES_ENTRIES } from '../favorites/sample-favorites';
+import { FAVORITES_ENTRIES } from '../account/favorites-entries';
 import { defineScene } from '../support/define-scene';
 import { expect } from '../support/fixtures';
 
@@ -8,7 +8,7 @@ type ShowScene = (context: SceneContext & { account: AccountDriver }) => Promise
 
 function defineSettingsScene(name: string, showScene: ShowScene): void {
   defineScene(`account-${name}`, async context => {
-    await context.app.open({ storageEntries: SAMPLE_FAVORITES_ENTRIES });
+    await context.app.open({ storageEntries: FAVORITES_ENTRIES });
     await context.app.openTab('Settings');
     await showScene({ ...context, account: new AccountDriver(context.page, context.t) });
   });
