@@ -10,5 +10,6 @@
 
 @font-face {
   font-family: 'Pretendard-ExtraBold';
+  font-weight: 800;
   src: url('pretendard/dist/web/static/woff2/Pretendard-ExtraBold.woff2') format('woff2');
 }

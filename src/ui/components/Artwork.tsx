@@ -44,6 +44,8 @@ export const Artwork = memo(function ArtworkView({
           y={82}
           fontSize={40}
           fontFamily={fontFamilies.extraBold}
+          // On iOS, SVG text selects the face by weight, which defaults to 400.
+          fontWeight="800"
           fill={colors.onArtwork}
         >
           {LETTER_OR_DIGIT.exec(title)?.[0].toUpperCase()}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -13,7 +14,9 @@ interface SheetProps extends SheetPanelProps {
 
 /** A bottom sheet. Its children are mounted only while it is open, so their state starts fresh. */
 export function Sheet({ onDismissed, ...panelProps }: SheetProps): ReactNode {
-  const { isVisible, onClose } = panelProps;
+  const { onClose } = panelProps;
+  // iOS does not present the modal of a detached screen, which would block the queue unseen.
+  const isVisible = useIsFocused() && panelProps.isVisible;
   const { isMounted, isModalVisible, completeDismissal } = useSheetPresentation(
     isVisible,
     onDismissed,
@@ -34,7 +37,7 @@ export function Sheet({ onDismissed, ...panelProps }: SheetProps): ReactNode {
     >
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView>
-        <SheetPanel {...panelProps} />
+        <SheetPanel {...panelProps} isVisible={isVisible} />
         {isVisible && <ToastHost />}
       </GestureHandlerRootView>
     </Modal>

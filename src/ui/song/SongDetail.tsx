@@ -40,6 +40,8 @@ export function SongDetail({ song, source }: SongDetailProps): ReactNode {
       </CapsuleHeader>
       <ScreenScrollView
         testID="song-detail"
+        // iOS otherwise leaves the focused memo field under the keyboard.
+        automaticallyAdjustKeyboardInsets
         scrollEventThrottle={32}
         onScroll={event =>
           setShowsHeaderTitle(event.nativeEvent.contentOffset.y > HEADER_TITLE_OFFSET)

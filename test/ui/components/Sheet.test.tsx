@@ -1,3 +1,4 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
@@ -26,6 +27,19 @@ function TwoSheets() {
     </>
   );
 }
+
+it('is not presented from an unfocused screen', async () => {
+  const Tab = createBottomTabNavigator();
+
+  await renderWithProviders(
+    <Tab.Navigator tabBar={() => null} screenOptions={{ lazy: false, headerShown: false }}>
+      <Tab.Screen name="Focused">{() => null}</Tab.Screen>
+      <Tab.Screen name="Unfocused" component={TwoSheets} />
+    </Tab.Navigator>,
+  );
+
+  expect(screen.queryByText('First', { includeHiddenElements: true })).toBeNull();
+});
 
 it('closes when the scrim is pressed', async () => {
   await renderWithProviders(<TwoSheets />);
