@@ -12,4 +12,25 @@ export const settings = {
     done: 'Cache cleared',
     failed: "Couldn't clear the cache",
   },
+  privacy: {
+    heading: 'Privacy',
+    title: 'How your data is used',
+    summary: 'Hangok has no analytics and no ad tracking.',
+    search: { title: 'Song searches', detail: 'They stay on this phone.' },
+    backup: {
+      title: 'Account and backup',
+      detail: 'We keep your email address and your latest backup until you delete your account.',
+    },
+    videos: {
+      title: 'Lyrics and videos',
+      detail:
+        'Our server and the video site see the songs you open, your video searches and your IP address, without your account.',
+    },
+    voice: {
+      title: 'Voice search',
+      detail:
+        "Your phone's speech service may send your voice to Apple or Google. We never get it.",
+    },
+    purchase: { title: 'Purchase', detail: "We check the store's receipt and don't keep it." },
+  },
 };

@@ -15,4 +15,25 @@ export const settings: Translation<typeof english> = {
     done: '캐시를 삭제했어요',
     failed: '캐시를 삭제하지 못했어요',
   },
+  privacy: {
+    heading: '개인정보',
+    title: '개인정보 이용 안내',
+    summary: '한곡은 이용 기록을 분석하거나 광고 추적을 하지 않아요.',
+    search: { title: '노래 검색', detail: '검색어는 이 휴대폰에만 남아요.' },
+    backup: {
+      title: '계정과 백업',
+      detail: '이메일 주소와 마지막 백업을 계정을 삭제할 때까지 보관해요.',
+    },
+    videos: {
+      title: '가사와 영상',
+      detail:
+        '열어 본 곡과 영상 검색어, IP 주소가 계정 정보 없이 한곡 서버와 영상 사이트에 전달돼요.',
+    },
+    voice: {
+      title: '음성 검색',
+      detail:
+        '휴대폰의 음성 인식 기능이 목소리를 Apple이나 Google로 보낼 수 있어요. 한곡은 받지 않아요.',
+    },
+    purchase: { title: '구매', detail: '스토어 영수증은 확인만 하고 보관하지 않아요.' },
+  },
 };

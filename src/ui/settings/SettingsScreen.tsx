@@ -6,6 +6,7 @@ import { PurchaseSection } from '../ads/PurchaseSection';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { Screen } from '../components/Screen';
 import { ScreenScrollView } from '../components/ScreenScrollView';
+import { PrivacySection } from './PrivacySection';
 import { StorageSection } from './StorageSection';
 import { TextSizeSection } from './TextSizeSection';
 
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactNode {
         <AccountSection />
         <PurchaseSection />
         <StorageSection />
+        <PrivacySection />
       </ScreenScrollView>
     </Screen>
   );

@@ -5,6 +5,12 @@ defineScene('settings', async ({ app }) => {
   await app.openTab('Settings');
 });
 
+defineScene('settings-privacy', async ({ app, page, t }) => {
+  await app.open();
+  await app.openTab('Settings');
+  await page.getByRole('button', { name: t('settings.privacy.title') }).click();
+});
+
 defineScene('settings-clear-cache', async ({ app, page, t }) => {
   await app.open();
   await app.openTab('Settings');

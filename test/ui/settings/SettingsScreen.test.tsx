@@ -48,6 +48,14 @@ describe('text size', () => {
   });
 });
 
+it('explains how data is used', async () => {
+  await renderSettings();
+
+  await pressButton('How your data is used');
+
+  expect(screen.getByText('Hangok has no analytics and no ad tracking.')).toBeOnTheScreen();
+});
+
 describe('Clear cache', () => {
   it('removes the catalog after confirmation', async () => {
     await changeConnection(await renderSettings(), false);
