@@ -1,7 +1,7 @@
 import type { CatalogMeta } from '../../src/api/generated/types.gen';
 import type { CatalogUpdates } from '../../src/services/catalog-updates';
 
-export interface FakeCatalogUpdates extends CatalogUpdates {
+interface FakeCatalogUpdates extends CatalogUpdates {
   announceCatalog(meta: CatalogMeta): void;
   isConnected(): boolean;
 }

@@ -1,6 +1,6 @@
 import type { NetworkMonitor } from '../../src/services/network-monitor';
 
-export interface FakeNetworkMonitor extends NetworkMonitor {
+interface FakeNetworkMonitor extends NetworkMonitor {
   setOnline(isOnline: boolean): void;
 }
 
