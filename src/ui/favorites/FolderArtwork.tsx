@@ -15,7 +15,7 @@ const MAX_TILE_COUNT = 4;
 
 /** A mosaic of the artwork colors of the folder's oldest songs, or an icon if it has none. */
 export function FolderArtwork({ folder }: { folder: FolderSummary }): ReactNode {
-  const [firstFavorite, secondFavorite] = folder.favorites;
+  const [firstFavorite] = folder.favorites;
   if (folder.isDefault || !firstFavorite) {
     const Icon = folder.isDefault ? Inbox : FolderIcon;
     return (
@@ -24,27 +24,36 @@ export function FolderArtwork({ folder }: { folder: FolderSummary }): ReactNode 
       </View>
     );
   }
-  if (!secondFavorite) {
+  const gradients = listDistinctGradients(folder);
+  if (gradients.length === 1) {
     return <Artwork song={getSongForBrand(firstFavorite, null)} />;
   }
 
-  const tileStyle = [styles.tile, folder.favorites.length > 2 && styles.halfHeightTile];
+  const tileStyle = [styles.tile, gradients.length > 2 && styles.halfHeightTile];
   return (
     <View style={[styles.frame, styles.mosaic]}>
-      {folder.favorites.slice(0, MAX_TILE_COUNT).map(({ id, songSnapshot }) => {
-        const [startColor, endColor] = getArtworkGradient(songSnapshot.artist);
-        return (
-          <Gradient
-            key={id}
-            startColor={startColor}
-            endColor={endColor}
-            isDiagonal
-            style={tileStyle}
-          />
-        );
-      })}
+      {gradients.map(([startColor, endColor]) => (
+        <Gradient
+          key={startColor}
+          startColor={startColor}
+          endColor={endColor}
+          isDiagonal
+          style={tileStyle}
+        />
+      ))}
     </View>
   );
+}
+
+function listDistinctGradients(folder: FolderSummary): (readonly [string, string])[] {
+  const gradients = new Set<readonly [string, string]>();
+  for (const { songSnapshot } of folder.favorites) {
+    gradients.add(getArtworkGradient(songSnapshot.artist));
+    if (gradients.size === MAX_TILE_COUNT) {
+      break;
+    }
+  }
+  return [...gradients];
 }
 
 const styles = StyleSheet.create({

@@ -12,10 +12,12 @@ import { IconButton } from '../components/IconButton';
 import { useScrollContentStyle } from '../components/use-scroll-content-style';
 import { colors, shadows } from '../theme/colors';
 import { radii, ROW_GAP } from '../theme/metrics';
+import { useDragController } from './use-drag-controller';
 
 // Without a vertical threshold the list's pan gesture would capture the rows' horizontal swipes.
 const DRAG_ACTIVATION_DISTANCE = 10;
 const DROP_SPRING = { mass: 0.2, damping: 18, stiffness: 400, energyThreshold: 1e-4 };
+const DISABLED_AUTOSCROLL_THRESHOLD = -1;
 const RENDERED_VIEWPORT_COUNT = 7;
 
 interface ReorderableListProps<Item> {
@@ -40,6 +42,7 @@ export function ReorderableList<Item extends { id: string }>({
 }: ReorderableListProps<Item>): ReactNode {
   const { t } = useTranslation();
   const contentStyle = useScrollContentStyle();
+  const dragController = useDragController();
 
   const renderItem = useCallback(
     ({ item, drag, isActive, getIndex }: RenderItemParams<Item>) => {
@@ -74,17 +77,26 @@ export function ReorderableList<Item extends { id: string }>({
     const item = items[from];
     if (item && from !== to) {
       onReorder(item.id, to);
+    } else {
+      dragController.endDrag();
     }
   }
 
   return (
     <FadingEdges>
       <DraggableFlatList
+        ref={dragController.setList}
+        testID="reorderable-list"
         data={items}
         keyExtractor={item => item.id}
         renderItem={renderItem}
+        onAnimValInit={dragController.setDragValues}
+        onDragBegin={dragController.beginDrag}
+        onRelease={dragController.stopAutoscroll}
+        onScrollBeginDrag={dragController.cancelDrag}
         onDragEnd={completeDrag}
         activationDistance={DRAG_ACTIVATION_DISTANCE}
+        autoscrollThreshold={DISABLED_AUTOSCROLL_THRESHOLD}
         animationConfig={DROP_SPRING}
         windowSize={RENDERED_VIEWPORT_COUNT}
         indicatorStyle="white"

@@ -1,0 +1,39 @@
+import { UNSORTED_FOLDER } from '../../../src/favorites/collection';
+import { buildCollection, buildFavorite, buildFolder } from '../../favorites/build-collection';
+import { serializeCollection } from '../../favorites/seed-favorites';
+import { buildSong } from '../../support/build-song';
+
+const BALLADS = buildFolder({ name: 'Ballads', sortOrder: 1 });
+const DUETS = buildFolder({ name: 'Duets', sortOrder: 2 });
+const PARTY = buildFolder({ name: '회식 필승곡', sortOrder: 3 });
+const PRACTICE = buildFolder({
+  name: '언젠가는 원키로 완창하고 싶은 고음 노래 연습 목록',
+  sortOrder: 4,
+});
+
+// Songs of the sample catalog, except for number 99998.
+const ROWS = [
+  { number: '35875', title: '밤편지', artist: '아이유', folders: [BALLADS], keyOffset: -2 },
+  { number: '52659', title: '좋니', artist: '윤종신', folders: [BALLADS], memo: '2절은 간주 점프' },
+  { number: '2186', title: '소주 한 잔', artist: '임창정', folders: [BALLADS, PARTY] },
+  { number: '99998', title: '옛 노래', artist: '한소리', folders: [BALLADS] },
+  { number: '5744', title: '체념', artist: '빅마마', folders: [BALLADS] },
+  { number: '46481', title: '잔소리', artist: '아이유,임슬옹', folders: [DUETS] },
+  { number: '310', title: '남행열차', artist: '김수희', folders: [PARTY] },
+  { number: '3961', title: '그대에게', artist: '무한궤도', folders: [PARTY] },
+  { number: '13164', title: '응급실', artist: 'izi', folders: [UNSORTED_FOLDER] },
+];
+
+export const SAMPLE_FAVORITES_ENTRIES = serializeCollection(
+  buildCollection({
+    folders: [BALLADS, DUETS, PARTY, PRACTICE],
+    favorites: ROWS.map(({ number, title, artist, folders, ...overrides }, sortOrder) =>
+      buildFavorite({
+        song: buildSong({ number, title, artist }),
+        folderIds: folders.map(folder => folder.id),
+        sortOrder,
+        ...overrides,
+      }),
+    ),
+  }),
+);
