@@ -3,6 +3,7 @@ import { App } from '../../src/App';
 import './app.css';
 import { createPreviewServices } from './create-preview-services';
 import { languageSetting } from './device-settings';
+import { installMeasureLayoutStandIn } from './stand-ins/measure-layout';
 import { installShareStandIn } from './stand-ins/share';
 import { SystemBars } from './SystemBars';
 
@@ -12,6 +13,7 @@ export async function mountApp(
 ): Promise<void> {
   // A phone has its fonts before the first layout.
   await Promise.all(Array.from(document.fonts, font => font.load()));
+  installMeasureLayoutStandIn();
   installShareStandIn();
   // A phone restarts the app when the device language changes.
   languageSetting.subscribe(() => location.reload());

@@ -9,7 +9,8 @@ import { getSongForBrand, isRemovedFromCatalog } from './song-snapshot';
 
 interface FavoriteSnapshot {
   song: SongSummary;
-  isRemovedFromCatalog: boolean;
+  /** `snapshot`: the catalog is incomplete. `reassigned`: another song has the number. */
+  source: 'snapshot' | 'removed' | 'reassigned';
 }
 
 /**
@@ -35,9 +36,13 @@ export function useFavoriteSnapshot(
       return null;
     }
     const linkedSong = favorite.songSnapshot.equivalentSongs.find(song => song.songId === songId);
+    const song = getSongForBrand(favorite, linkedSong?.brand ?? null);
+    if (catalogSong) {
+      return { song, source: 'reassigned' };
+    }
     return {
-      song: getSongForBrand(favorite, linkedSong?.brand ?? null),
-      isRemovedFromCatalog: isRemovedFromCatalog(favorite, songId, findSong),
+      song,
+      source: isRemovedFromCatalog(favorite, songId, findSong) ? 'removed' : 'snapshot',
     };
   }, [favorite, catalogSong, songId, findSong]);
 }

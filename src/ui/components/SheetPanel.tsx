@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -10,6 +10,9 @@ import { MAX_CONTENT_WIDTH, radii, spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 import { useSheetMotion } from './use-sheet-motion';
+
+// The second tap of a double tap on the control that opens a sheet hits the scrim.
+const DOUBLE_TAP_TIMEOUT_MS = 350;
 
 export interface SheetPanelProps {
   isVisible: boolean;
@@ -40,10 +43,16 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const { dragGesture, scrimStyle, panelStyle, measurePanel } = useSheetMotion(isVisible, onClose);
+  const [isScrimEnabled, setIsScrimEnabled] = useState(false);
   const insetStyle = {
     marginTop: insets.top + spacing.lg,
     paddingBottom: Math.max(isKeyboardVisible ? 0 : insets.bottom + spacing.xs, spacing.lg),
   };
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsScrimEnabled(true), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.container, !isVisible && styles.inert]}>
@@ -51,6 +60,7 @@ export function SheetPanel({
         <Pressable
           role="button"
           aria-label={t('common.close')}
+          disabled={!isScrimEnabled}
           onPress={() => onClose()}
           style={styles.container}
         />

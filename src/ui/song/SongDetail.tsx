@@ -19,8 +19,8 @@ const HEADER_TITLE_OFFSET = 52;
 
 interface SongDetailProps {
   song: SongSummary & Partial<Song>;
-  /** `snapshot` and `removed` are favorites that the cached catalog does not contain. */
-  source: 'catalog' | 'snapshot' | 'removed';
+  /** Every value but `catalog` is a favorite that the cached catalog does not contain. */
+  source: 'catalog' | 'snapshot' | 'removed' | 'reassigned';
 }
 
 export function SongDetail({ song, source }: SongDetailProps): ReactNode {
@@ -48,12 +48,12 @@ export function SongDetail({ song, source }: SongDetailProps): ReactNode {
         }
       >
         <SongHeading song={song} onOpenArtist={canOpenArtist ? openArtist : undefined} />
-        {source === 'removed' && <RemovedSongNotice />}
+        {(source === 'removed' || source === 'reassigned') && <RemovedSongNotice />}
         <MachineNumberCard song={song}>
           <PlayVideoButton song={song} />
         </MachineNumberCard>
         <KeyAndMemoSection song={song} />
-        <LyricsSection songId={song.id} />
+        {source !== 'reassigned' && <LyricsSection songId={song.id} />}
         <SongVideoSection song={song} />
       </ScreenScrollView>
     </>

@@ -17,10 +17,7 @@ export function SongDetailScreen({ navigation, route }: RootScreenProps<'SongDet
   if (snapshot) {
     return (
       <Screen>
-        <SongDetail
-          song={snapshot.song}
-          source={snapshot.isRemovedFromCatalog ? 'removed' : 'snapshot'}
-        />
+        <SongDetail {...snapshot} />
       </Screen>
     );
   }

@@ -120,6 +120,17 @@ describe('row stars', () => {
 });
 
 describe('lyrics', () => {
+  it('does not show the lyrics of the song that took the number', async () => {
+    await renderFolder('Unsorted', {
+      songs: [REASSIGNED_SONG],
+      lyricsBySongId: { 'tj-11019': '첫 소절' },
+    });
+
+    await openSong('체념');
+
+    expect(screen.queryByText('첫 소절')).toBeNull();
+  });
+
   it('pins the lyrics of a favorite when the connection returns', async () => {
     const environment = await createFavoritesEnvironment({
       collection: buildCollection({ favorites: [UNSORTED_FAVORITE] }),
