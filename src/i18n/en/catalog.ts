@@ -13,7 +13,7 @@ export const catalog = {
   },
   storageFull: {
     title: 'Not enough space for song lists',
-    message: 'Free up about 30 MB on this phone, then retry.',
+    message: 'Free up about 60 MB on this phone, then retry.',
   },
   refreshFailed: "Couldn't update the song lists",
   emptyChart: {

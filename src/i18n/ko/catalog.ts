@@ -16,7 +16,7 @@ export const catalog: Translation<typeof english> = {
   },
   storageFull: {
     title: '곡 목록을 담을 공간이 부족해요',
-    message: '저장 공간을 30MB쯤 비운 뒤 다시 시도해 주세요.',
+    message: '저장 공간을 60MB쯤 비운 뒤 다시 시도해 주세요.',
   },
   refreshFailed: '곡 목록을 업데이트하지 못했어요',
   emptyChart: {
