@@ -2,7 +2,14 @@ import type { Locator, Page } from '@playwright/test';
 
 import { buildCollection, buildFavorites } from '../favorites/build-collection';
 import { serializeCollection } from '../favorites/seed-favorites';
-import { dragToRow, getRow, moveTouch, startDrag, swipeLeft } from './favorites/gestures';
+import {
+  dragMouse,
+  dragToRow,
+  getRow,
+  moveTouch,
+  startDrag,
+  swipeLeft,
+} from './favorites/gestures';
 import { SAMPLE_FAVORITES_ENTRIES } from './favorites/sample-favorites';
 import type { AppDriver } from './support/app-driver';
 import { expect, test } from './support/fixtures';
@@ -29,6 +36,12 @@ async function starSongInDuets(app: AppDriver, page: Page): Promise<void> {
 async function restartInFavorites(app: AppDriver): Promise<void> {
   await app.restart();
   await app.openTab('Favorites');
+}
+
+async function openBallads(app: AppDriver, page: Page): Promise<void> {
+  await app.open({ storageEntries: SAMPLE_FAVORITES_ENTRIES });
+  await app.openTab('Favorites');
+  await getRow(page, 'Ballads').click();
 }
 
 test.describe('empty favorites', () => {
@@ -103,11 +116,7 @@ test('a dragged folder keeps its position after a restart', async ({ app, page }
 });
 
 test.describe('an open folder', () => {
-  test.beforeEach(async ({ app, page }) => {
-    await app.open({ storageEntries: SAMPLE_FAVORITES_ENTRIES });
-    await app.openTab('Favorites');
-    await getRow(page, 'Ballads').click();
-  });
+  test.beforeEach(({ app, page }) => openBallads(app, page));
 
   test('a dragged song keeps its position after a restart', async ({ app, page }) => {
     await dragToRow(getButton(page, 'Reorder 밤편지'), getRow(page, '소주 한 잔'));
@@ -249,4 +258,31 @@ test('a folder of 2,000 songs mounts only the rows near the viewport', async ({ 
 
   await expect(getRow(page, 'Song 20')).not.toBeAttached();
   expect(await app.getSongRows().count()).toBeLessThan(100);
+});
+
+test.describe('with a mouse', () => {
+  test.use({ hasTouch: false });
+  test.beforeEach(({ app, page }) => openBallads(app, page));
+
+  test('a drag reorders a song', async ({ app, page }) => {
+    await dragMouse(getButton(page, 'Reorder 밤편지'), { x: 0, y: 90 });
+
+    await expect(app.getSongRows().first()).toContainText('좋니');
+  });
+
+  test('a swipe reveals the actions without opening the song', async ({ page }) => {
+    await dragMouse(getRow(page, '좋니'), { x: -150, y: 0 });
+
+    await getButton(page, 'Remove').click();
+
+    await expect(page.getByRole('alert')).toContainText('Removed “좋니”');
+  });
+
+  test('a click on a drag handle leaves the list usable', async ({ page }) => {
+    await getButton(page, 'Reorder 밤편지').click();
+
+    await getRow(page, '좋니').click();
+
+    await expect(page.getByRole('heading', { name: '좋니' })).toBeVisible();
+  });
 });

@@ -17,7 +17,7 @@ export const favorites = {
 
   newFolder: 'New folder',
   folderName: 'Folder name',
-  folderNamePlaceholder: 'Ballads, Duets, High notes…',
+  folderNamePlaceholder: 'Ballads, Duets…',
   create: 'Create',
   rename: 'Rename',
   renameFolder: 'Rename folder',
@@ -61,7 +61,7 @@ export const favorites = {
   lowerKey: 'Lower the key',
   raiseKey: 'Raise the key',
   memo: 'Memo',
-  memoPlaceholder: 'Add a memo, like “skip verse 2”',
+  memoPlaceholder: 'Add a short memo',
   memoTooLong: 'Only the first {{maxLength}} characters are saved.',
 
   unsortedIsFixed: "Unsorted can't be renamed or deleted.",

@@ -18,7 +18,7 @@ export const favorites: Translation<typeof english> = {
 
   newFolder: '새 폴더',
   folderName: '폴더 이름',
-  folderNamePlaceholder: '발라드, 듀엣곡, 고음 도전…',
+  folderNamePlaceholder: '발라드, 듀엣곡…',
   create: '만들기',
   rename: '이름 바꾸기',
   renameFolder: '폴더 이름 바꾸기',
@@ -62,7 +62,7 @@ export const favorites: Translation<typeof english> = {
   lowerKey: '키 낮추기',
   raiseKey: '키 올리기',
   memo: '메모',
-  memoPlaceholder: '메모 남기기 (예: 2절은 간주 점프)',
+  memoPlaceholder: '짧은 메모 남기기',
   memoTooLong: '앞의 {{maxLength}}자까지만 저장돼요.',
 
   unsortedIsFixed: '미분류는 이름을 바꾸거나 삭제할 수 없어요.',

@@ -10,6 +10,7 @@ import { BrandSwitch } from '../components/BrandSwitch';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
+import { useEffectiveWidth } from '../theme/use-text-scale';
 import type { FavoritesScreenProps } from './favorites-routes';
 import { FolderMenu } from './FolderMenu';
 import { FolderMenuButton } from './FolderMenuButton';
@@ -17,6 +18,9 @@ import { FolderSongList } from './FolderSongList';
 import { formatFolderName } from './format-text';
 import { MoveSongSheet } from './MoveSongSheet';
 import { useBrowseChartsAction } from './use-browse-charts-action';
+
+// In a narrower header the brand switch would truncate even a short folder name.
+const MIN_WIDTH_FOR_HEADER_SWITCH = 295;
 
 export function FolderScreen({ navigation, route }: FavoritesScreenProps<'Folder'>): ReactNode {
   const { folderId } = route.params;
@@ -28,6 +32,7 @@ export function FolderScreen({ navigation, route }: FavoritesScreenProps<'Folder
     [collection.favorites, folderId],
   );
   const browseChartsAction = useBrowseChartsAction();
+  const hasHeaderSwitch = useEffectiveWidth() >= MIN_WIDTH_FOR_HEADER_SWITCH;
   const [menuFolder, setMenuFolder] = useState<FolderSummary>();
   const [movedFavorite, setMovedFavorite] = useState<Favorite>();
 
@@ -49,11 +54,16 @@ export function FolderScreen({ navigation, route }: FavoritesScreenProps<'Folder
         subtitle={t('common.songCount', { count: favorites.length })}
         onBack={navigation.goBack}
       >
-        <BrandSwitch />
+        {hasHeaderSwitch && <BrandSwitch />}
         <FolderMenuButton folder={{ ...folder, favorites }} onPress={setMenuFolder} />
       </CapsuleHeader>
       {favorites.length > 0 ? (
-        <FolderSongList folderId={folderId} favorites={favorites} onMove={setMovedFavorite} />
+        <FolderSongList
+          folderId={folderId}
+          favorites={favorites}
+          showsBrandSwitch={!hasHeaderSwitch}
+          onMove={setMovedFavorite}
+        />
       ) : (
         <EmptyState
           icon={FolderOpen}

@@ -3,11 +3,12 @@ import FolderInput from 'lucide-react-native/icons/folder-input';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Favorite } from '../../api/generated/types.gen';
 import { removeFromFolder, reorderFavorite } from '../../favorites/favorite-operations';
 import { AppText } from '../components/AppText';
+import { BrandSwitch } from '../components/BrandSwitch';
 import { MenuSheet, type MenuItem } from '../components/MenuSheet';
 import { spacing } from '../theme/metrics';
 import { FolderSongRow } from './FolderSongRow';
@@ -18,6 +19,7 @@ import { useCollectionEdit } from './use-collection-edit';
 interface FolderSongListProps {
   folderId: string;
   favorites: Favorite[];
+  showsBrandSwitch: boolean;
   onMove: (favorite: Favorite) => void;
 }
 
@@ -25,7 +27,12 @@ function getSongTitle(favorite: Favorite): string {
   return favorite.songSnapshot.title;
 }
 
-export function FolderSongList({ folderId, favorites, onMove }: FolderSongListProps): ReactNode {
+export function FolderSongList({
+  folderId,
+  favorites,
+  showsBrandSwitch,
+  onMove,
+}: FolderSongListProps): ReactNode {
   const { t } = useTranslation();
   const editCollection = useCollectionEdit();
   const openCardRef: OpenCardRef = useRef(null);
@@ -86,6 +93,13 @@ export function FolderSongList({ folderId, favorites, onMove }: FolderSongListPr
         getItemName={getSongTitle}
         renderRow={renderRow}
         onReorder={reorderSong}
+        header={
+          showsBrandSwitch ? (
+            <View style={styles.brandSwitch}>
+              <BrandSwitch />
+            </View>
+          ) : null
+        }
         footer={
           <AppText variant="caption" color="textSecondary" isCentered style={styles.hint}>
             {t('favorites.swipeHint')}
@@ -104,5 +118,6 @@ export function FolderSongList({ folderId, favorites, onMove }: FolderSongListPr
 }
 
 const styles = StyleSheet.create({
+  brandSwitch: { alignItems: 'flex-end', paddingBottom: spacing.sm },
   hint: { padding: spacing.sm },
 });

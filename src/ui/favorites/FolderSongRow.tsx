@@ -48,14 +48,14 @@ export function FolderSongRow({
     <SwipeableCard
       actions={actions}
       openCardRef={openCardRef}
-      renderCard={cardStyle => (
+      renderCard={(cardStyle, isRevealed) => (
         <SongRow
           song={song}
           showsBrand={needsBrandLabel}
           detail={keyText}
           trailing={dragHandle}
-          onPress={openSong}
-          onLongPress={() => onOpenMenu(favorite)}
+          onPress={isRevealed ? undefined : openSong}
+          onLongPress={isRevealed ? undefined : () => onOpenMenu(favorite)}
           accessibilityDetail={notes.map(note => note.text).join(', ')}
           accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
           onAccessibilityAction={({ nativeEvent }) =>

@@ -9,7 +9,8 @@ import { colors } from '../theme/colors';
 import { radii, spacing } from '../theme/metrics';
 import { useTextScale } from '../theme/use-text-scale';
 
-const ACTION_WIDTH = 76;
+const LABEL_WIDTH = 54;
+const MIN_ACTION_WIDTH = 76;
 
 interface SwipeActionsProps {
   actions: MenuItem[];
@@ -21,7 +22,11 @@ interface SwipeActionsProps {
 
 /** The actions follow the card's trailing edge, because they would show through it from behind. */
 export function SwipeActions({ actions, translation, isRevealed }: SwipeActionsProps): ReactNode {
-  const width = Math.round(actions.length * ACTION_WIDTH * useTextScale());
+  const actionWidth = Math.max(
+    Math.round(LABEL_WIDTH * useTextScale()) + spacing.md,
+    MIN_ACTION_WIDTH,
+  );
+  const width = actions.length * actionWidth;
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: width + translation.get() }],
   }));
@@ -38,7 +43,7 @@ export function SwipeActions({ actions, translation, isRevealed }: SwipeActionsP
               style={[styles.action, isDestructive && styles.destructiveAction]}
             >
               <Icon size={22} color={colors[color]} />
-              <AppText variant="button" color={color} maxFontSizeMultiplier={1.2}>
+              <AppText variant="button" color={color} maxFontSizeMultiplier={1.1}>
                 {label}
               </AppText>
             </Touchable>

@@ -16,7 +16,7 @@ interface SwipeableCardProps {
   actions: MenuItem[];
   openCardRef: OpenCardRef;
   /** `cardStyle` joins the card to the actions while they are revealed. */
-  renderCard: (cardStyle: StyleProp<ViewStyle>) => ReactNode;
+  renderCard: (cardStyle: StyleProp<ViewStyle>, isRevealed: boolean) => ReactNode;
 }
 
 export function SwipeableCard({ actions, openCardRef, renderCard }: SwipeableCardProps): ReactNode {
@@ -52,7 +52,7 @@ export function SwipeableCard({ actions, openCardRef, renderCard }: SwipeableCar
       )}
       containerStyle={styles.container}
     >
-      {renderCard(isRevealed && styles.joinedCard)}
+      {renderCard(isRevealed && styles.joinedCard, isRevealed)}
     </Swipeable>
   );
 }

@@ -52,6 +52,15 @@ export async function dragToRow(handle: Locator, targetRow: Locator): Promise<vo
   await releaseTouch();
 }
 
+export async function dragMouse(locator: Locator, offset: { x: number; y: number }): Promise<void> {
+  const { mouse } = locator.page();
+  const { x, y } = await getCenter(locator);
+  await mouse.move(x, y);
+  await mouse.down();
+  await mouse.move(x + offset.x, y + offset.y, { steps: STEP_COUNT });
+  await mouse.up();
+}
+
 /** Returns the folder or song row whose label starts with `name`. */
 export function getRow(page: Page, name: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${name},`) });

@@ -106,7 +106,7 @@ defineFolderScene('folder-row-swiped', ({ page }) => swipeLeft(getRow(page, '좋
 defineFolderScene('folder-song-menu', ({ page }) => getRow(page, '좋니').click({ delay: 800 }));
 
 defineFolderScene('folder-row-dragged', async ({ page, t }) => {
-  await startDrag(page.getByLabel(t('favorites.reorder', { name: '밤편지' })), 70);
+  await startDrag(page.getByLabel(t('favorites.reorder', { name: '밤편지' })), 100);
 });
 
 defineFolderScene('folder-move-song', async ({ page, t }) => {
