@@ -19,12 +19,10 @@ from sqlalchemy import (
     case,
     delete,
     exists,
-    false,
     func,
     insert,
     literal,
     select,
-    true,
     update,
 )
 
@@ -92,10 +90,20 @@ def _create_staging_table(connection: Connection) -> Iterator[None]:
 
 
 def _stage_songs(connection: Connection, songs: Sequence[SongRecord], *, is_removed: bool) -> None:
-    statement = insert(STAGED_SONGS).values(is_removed=true() if is_removed else false())
+    """Insert with the driver's `executemany`, since SQLAlchemy's per-row work doubles the time."""
+    dialect = connection.dialect
+    columns = STAGED_SONGS.columns
+    placeholder = "?" if dialect.paramstyle == "qmark" else "%s"
+    placeholders = ", ".join(placeholder for _ in columns)
+    statement = f"INSERT INTO {STAGED_SONGS.name} VALUES ({placeholders})"  # noqa: S608
+    converters = [column.type.dialect_impl(dialect).bind_processor(dialect) for column in columns]
     for start_index in range(0, len(songs), WRITE_BATCH_SIZE):
-        batch = songs[start_index : start_index + WRITE_BATCH_SIZE]
-        connection.execute(statement, [song._asdict() for song in batch])
+        rows = [(*song, is_removed) for song in songs[start_index : start_index + WRITE_BATCH_SIZE]]
+        column_values = [
+            map(convert, values) if convert else values
+            for convert, values in zip(converters, zip(*rows, strict=True), strict=True)
+        ]
+        connection.exec_driver_sql(statement, list(zip(*column_values, strict=True)))
 
 
 def _write_state(connection: Connection, catalog: CatalogSnapshot) -> None:
