@@ -10,7 +10,7 @@ export const account = {
     action: 'Sign in',
     detail: 'Take your favorites to a new phone',
     expired: 'Your sign-in has expired. Sign in again to continue.',
-    emailMessage: "We'll email you a 6-digit code. No password needed.",
+    emailMessage: "Enter your email and we'll send you a 6-digit code. No password needed.",
     emailLabel: 'Email',
     emailPlaceholder: 'name@example.com',
     sendCode: 'Send code',

@@ -11,7 +11,10 @@ import { AppText } from '../components/AppText';
 import { colors } from '../theme/colors';
 import { spacing } from '../theme/metrics';
 import { surfaces } from '../theme/surfaces';
+import { useEffectiveWidth } from '../theme/use-text-scale';
 
+// Below this width, the two summaries fit side by side only in their compact form.
+const MIN_FULL_SIZE_WIDTH = 340;
 const ICON_BY_COPY = { backup: Cloud, phone: Smartphone };
 
 type Copy = keyof typeof ICON_BY_COPY;
@@ -59,16 +62,23 @@ interface CopySummaryProps {
 function CopySummary({ copy, songCount, folderCount, isReplaced }: CopySummaryProps): ReactNode {
   const { t } = useTranslation();
   const Icon = ICON_BY_COPY[copy];
+  const isCompact = useEffectiveWidth() < MIN_FULL_SIZE_WIDTH;
   return (
     <View accessible testID={`${copy}-summary`} style={[surfaces.row, styles.summary]}>
       <View style={styles.heading}>
-        <Icon size={18} color={colors.primary} />
-        <AppText variant="button" color="textSecondary">
+        {!isCompact && <Icon size={18} color={colors.primary} />}
+        <AppText
+          variant={isCompact ? 'caption' : 'button'}
+          color="textSecondary"
+          style={styles.label}
+        >
           {t(`account.comparison.${copy}`)}
         </AppText>
       </View>
       <View>
-        <AppText variant="number">{t('common.songCount', { count: songCount })}</AppText>
+        <AppText variant={isCompact ? 'title' : 'number'}>
+          {t('common.songCount', { count: songCount })}
+        </AppText>
         <AppText variant="caption" color="textSecondary">
           {t('favorites.folderCount', { count: folderCount })}
         </AppText>
@@ -81,7 +91,8 @@ function CopySummary({ copy, songCount, folderCount, isReplaced }: CopySummaryPr
 }
 
 const styles = StyleSheet.create({
-  copies: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  summary: { flexGrow: 1, minWidth: '45%', gap: spacing.xs, padding: spacing.md },
+  copies: { flexDirection: 'row', gap: spacing.sm },
+  summary: { flex: 1, gap: spacing.xs, padding: spacing.md },
+  label: { flexShrink: 1 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -8,6 +8,7 @@ import type { BackupMeta } from '../../api/generated/types.gen';
 import { useBackupClient } from '../../backup/use-backup-client';
 import { useDateFormatter } from '../../i18n/use-date-formatter';
 import { useSettings } from '../../settings/settings-context';
+import { AppText } from '../components/AppText';
 import { CardRow } from '../components/CardRow';
 import { ConfirmSheet } from '../components/ConfirmSheet';
 import { showToast } from '../components/show-toast';
@@ -54,13 +55,13 @@ export function BackupRow(): ReactNode {
       <ConfirmSheet
         isVisible={backupToConfirm !== undefined}
         title={t('account.backup.confirmTitle')}
-        message={t('account.backup.confirmMessage')}
         confirmLabel={t('account.backup.confirm')}
         isDestructive
         onConfirm={() => startBackup(backupToConfirm)}
         onClose={() => setBackupToConfirm(undefined)}
       >
         {backupToConfirm && <BackupComparison backup={backupToConfirm} replacedCopy="backup" />}
+        <AppText color="textSecondary">{t('account.backup.confirmMessage')}</AppText>
       </ConfirmSheet>
     </>
   );

@@ -1,7 +1,7 @@
 import { AccountDriver } from '../account/account-driver';
 import { FAVORITES_ENTRIES } from '../account/favorites-entries';
 import { defineScene } from '../support/define-scene';
-import { expect } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 
 type SceneContext = Parameters<Parameters<typeof defineScene>[1]>[0];
 type ShowScene = (context: SceneContext & { account: AccountDriver }) => Promise<void>;
@@ -101,6 +101,11 @@ defineBackupScene('signed-out', ({ account, t }) => account.pressRow(t('account.
 
 defineBackupScene('deletion', ({ account, t }) => account.pressRow(t('account.deletion.action')));
 
-defineScene('account-deletion-web-form', async ({ page }) => {
-  await page.goto('/api/account/delete');
+test.describe(() => {
+  // The form's Content-Security-Policy blocks the images with which the audit measures contrast.
+  test.use({ bypassCSP: true });
+
+  defineScene('account-deletion-web-form', async ({ page }) => {
+    await page.goto('/api/account/delete');
+  });
 });
