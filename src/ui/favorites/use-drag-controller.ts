@@ -20,9 +20,9 @@ interface DragController {
 
 /** Returns 0 unless the finger has moved the dragged row towards an edge and into it. */
 function getScrollDistance(values: DragValues): number {
-  const direction = Math.sign(values.touchTranslate.get());
-  const topGap = values.hoverOffset.get() - values.scrollOffset.get();
-  const bottomGap = values.containerSize.get() - values.activeCellSize.get() - topGap;
+  const direction = Math.sign(values.touchTranslate.value);
+  const topGap = values.hoverOffset.value - values.scrollOffset.value;
+  const bottomGap = values.containerSize.value - values.activeCellSize.value - topGap;
   const gap = Math.max(direction < 0 ? topGap : bottomGap, 0);
   return direction * MAX_SCROLL_PER_FRAME * Math.max(1 - gap / EDGE_HEIGHT, 0);
 }
@@ -34,9 +34,9 @@ function createDragController(): DragController {
 
   function scrollAtEdge(): void {
     frameId = requestAnimationFrame(scrollAtEdge);
-    const distance = values?.isDraggingCell.get() ? getScrollDistance(values) : 0;
+    const distance = values?.isDraggingCell.value ? getScrollDistance(values) : 0;
     if (values && distance !== 0) {
-      list?.scrollToOffset({ offset: values.scrollOffset.get() + distance, animated: false });
+      list?.scrollToOffset({ offset: values.scrollOffset.value + distance, animated: false });
     }
   }
 

@@ -14,13 +14,7 @@ import { writeCollection } from '../../favorites/seed-favorites';
 import { createTestEnvironment, type TestEnvironment } from '../../support/create-test-environment';
 import { openTab, pressButton, renderApp, waitUntilIdle } from '../../support/render-app';
 
-export const CATALOG_SONGS = [
-  LINKED_TJ_SONG,
-  SHARED_SONG,
-  BALLAD_SONG,
-  UNSORTED_SONG,
-  LINKED_KY_SONG,
-];
+const CATALOG_SONGS = [LINKED_TJ_SONG, SHARED_SONG, BALLAD_SONG, UNSORTED_SONG, LINKED_KY_SONG];
 
 type EnvironmentOptions = Parameters<typeof createTestEnvironment>[0] & {
   collection?: FavoritesCollection;
