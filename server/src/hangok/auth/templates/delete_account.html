@@ -33,7 +33,7 @@
       {% if step == "email" %}
       <form method="post" action="delete">
         <label for="email">{{ text.email_label }}</label>
-        <input id="email" name="email" type="email" value="{{ email }}" autocomplete="email" required />
+        <input id="email" name="email" type="email" aria-label="{{ text.email_label }}" value="{{ email }}" autocomplete="email" required />
         {% if error_message %}
         <p role="alert">{{ error_message }}</p>
         {% endif %}
