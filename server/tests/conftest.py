@@ -14,6 +14,7 @@ from hangok.services import create_production_services
 from hangok.settings import ENVIRONMENT_PREFIX, DatabaseSettings, Settings
 from tests.support.databases import create_temporary_schema
 from tests.support.fakes import FakeClock, FakeMailSender
+from tests.support.import_driver import ImportDriver
 
 CONFIGURED_DATABASE_URL = DatabaseSettings().database_url
 
@@ -62,6 +63,11 @@ def database(session_factory):
     """A session of its own. Commit it before `client` has to see its writes."""
     with session_factory() as session:
         yield session
+
+
+@pytest.fixture
+def importer(engine, tmp_path):
+    return ImportDriver(engine, tmp_path)
 
 
 @pytest.fixture

@@ -57,7 +57,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.services = services
     app.state.session_factory = session_factory
     app.state.pool_semaphore = asyncio.Semaphore(pool_size)
-    app.state.load_catalog_page = create_page_loader()
+    app.state.load_catalog_page = create_page_loader(services.clock)
     app.state.catalog_update_notifier = CatalogUpdateNotifier(
         session_factory, settings.max_websocket_connections
     )

@@ -18,7 +18,9 @@ SONG_HEADER = "number,title,artist"
 
 
 def build_song_rows(row_count, prefix="Song"):
-    return [(number, f"{prefix} {number}", f"{prefix} artist") for number in range(1, row_count + 1)]
+    return [
+        (number, f"{prefix} {number}", f"{prefix} artist") for number in range(1, row_count + 1)
+    ]
 
 
 @dataclass

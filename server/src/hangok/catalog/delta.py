@@ -42,14 +42,18 @@ def parse_cursor(text: str) -> Cursor:
     return Cursor(brand, *map(int, integers))
 
 
-def read_delta_page(
-    database: Session, version: int, since: int, cursor: Cursor | None
-) -> CatalogDelta:
-    """Read one page of the changes from version `since` to the current `version`."""
+def check_delta_request(version: int, since: int, cursor: Cursor | None) -> None:
+    """Raise `CatalogVersionChangedError` unless `since` and `cursor` fit the current `version`."""
     if since > version:
         raise CatalogVersionChangedError(f"since={since} is ahead of version={version}")
     if cursor:
         _check_version(cursor.version, version)
+
+
+def read_delta_page(
+    database: Session, version: int, since: int, cursor: Cursor | None
+) -> CatalogDelta:
+    """Read one page of the changes from version `since` to the current `version`."""
     total_count = cursor.total_count if cursor else _count_changed_songs(database, since)
     songs = _select_changed_songs(database, since, cursor, limit=PAGE_SIZE + 1)
     # Under READ COMMITTED, an import may have committed between the statements above.

@@ -11,6 +11,8 @@ from fastapi import Request, Response, status
 from sqlalchemy.orm import Session
 
 from hangok.catalog.delta import Cursor, read_delta_page
+from hangok.catalog.miss_limiter import CacheMissLimiter
+from hangok.clock import Clock
 from hangok.gzip_response import build_gzip_response
 
 # A page of real songs is about 70 kB, so this holds a full download of 1,800,000 songs.
@@ -23,6 +25,7 @@ ENTRY_OVERHEAD_BYTES = 1000
 class PageKey:
     catalog_id: str
     version: int
+    song_count: int
     since: int
     cursor: Cursor | None
 
@@ -33,17 +36,19 @@ class EncodedPage:
     etag: str
 
 
-PageLoader = Callable[[Session, PageKey], EncodedPage]
+PageLoader = Callable[[Session, PageKey, str], EncodedPage]
 
 
-def create_page_loader() -> PageLoader:
+def create_page_loader(clock: Clock) -> PageLoader:
     """Return a caching loader. Concurrent requests for a missing page share one encoding."""
     cache: LRUCache[PageKey, EncodedPage] = LRUCache(
         MAX_CACHE_SIZE_BYTES, getsizeof=lambda page: len(page.gzipped_json) + ENTRY_OVERHEAD_BYTES
     )
+    miss_limiter = CacheMissLimiter(clock)
 
-    @cached(cache, key=lambda _database, key: key, condition=threading.Condition())
-    def load_page(database: Session, key: PageKey) -> EncodedPage:
+    @cached(cache, key=lambda _database, key, _client_address: key, condition=threading.Condition())
+    def load_page(database: Session, key: PageKey, client_address: str) -> EncodedPage:
+        miss_limiter.count_miss(client_address, version=key.version, song_count=key.song_count)
         page = read_delta_page(database, key.version, key.since, key.cursor)
         json_bytes = page.model_dump_json().encode()
         # The ETag is weak because the gzip and identity encodings share it.

@@ -2,13 +2,19 @@ from typing import Annotated
 
 from fastapi import APIRouter, Path, Query, Request, Response, WebSocket
 
-from hangok.catalog.delta import CURSOR_PATTERN, CatalogVersionChangedError, parse_cursor
+from hangok.catalog.delta import (
+    CURSOR_PATTERN,
+    CatalogVersionChangedError,
+    check_delta_request,
+    parse_cursor,
+)
 from hangok.catalog.page_cache import PageKey, PageLoader, build_page_response
 from hangok.catalog.schemas import CatalogDelta, CatalogMeta, Lyrics, SongId
 from hangok.catalog.service import read_catalog_meta, read_lyrics
 from hangok.catalog.updates import CatalogUpdateNotifier
 from hangok.dependencies import ClientAddress, DatabaseDependency, SessionFactoryDependency
 from hangok.errors import NotFoundError, document_errors
+from hangok.rate_limits.service import RateLimitedError
 
 router = APIRouter(tags=["catalog"])
 
@@ -22,11 +28,12 @@ def get_catalog_meta(database: DatabaseDependency) -> CatalogMeta:
 @router.get(
     "/catalog/delta",
     response_model=CatalogDelta,
-    responses=document_errors(CatalogVersionChangedError),
+    responses=document_errors(CatalogVersionChangedError, RateLimitedError),
 )
 def get_catalog_delta(
     request: Request,
     session_factory: SessionFactoryDependency,
+    client_address: ClientAddress,
     since: Annotated[int, Query(ge=0, description="The client's version; 0 for all songs.")] = 0,
     cursor: Annotated[
         str | None, Query(pattern=CURSOR_PATTERN, description="The previous page's nextCursor.")
@@ -38,7 +45,9 @@ def get_catalog_delta(
     # `DatabaseDependency` would add two thread switches, which cost more than a cached page.
     with session_factory() as database:
         meta = read_catalog_meta(database)
-        page = load_page(database, PageKey(meta.catalog_id, meta.version, since, parsed_cursor))
+        check_delta_request(meta.version, since, parsed_cursor)
+        key = PageKey(meta.catalog_id, meta.version, meta.song_count, since, parsed_cursor)
+        page = load_page(database, key, client_address)
     return build_page_response(request, page)
 
 
