@@ -44,6 +44,24 @@ def test_reassigned_number_loses_the_previous_songs_lyrics(client, importer):
     assert client.get("/lyrics/tj-1").status_code == 404
 
 
+def test_removed_number_loses_its_lyrics_when_another_song_gets_it(client, importer):
+    importer.import_lyrics([("TJ", 2, "아리랑")])
+    importer.import_songs("TJ", build_song_rows(1), remove_missing=True)
+
+    importer.import_songs("TJ", [(2, "가시", "버즈")])
+
+    assert client.get("/lyrics/tj-2").status_code == 404
+
+
+def test_removed_song_keeps_its_lyrics_when_it_returns(client, importer):
+    importer.import_lyrics([("TJ", 2, "아리랑")])
+    importer.import_songs("TJ", build_song_rows(1), remove_missing=True)
+
+    importer.import_songs("TJ", build_song_rows(2))
+
+    assert client.get("/lyrics/tj-2").json() == {"lyrics": "아리랑"}
+
+
 def test_import_refuses_lyrics_of_an_unknown_song(importer):
     with pytest.raises(ImportRefusedError, match="Row 2, column 'number', value '3'"):
         importer.import_lyrics([("TJ", 3, "아리랑")])

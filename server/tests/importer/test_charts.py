@@ -42,6 +42,32 @@ def test_chart_file_keeps_the_charts_that_it_does_not_list(importer):
     assert load_ranks(importer, "TJ", "popular") == {1: 1}
 
 
+def test_remove_missing_restores_new_by_date(importer):
+    import_release_dates(importer, [1])
+    importer.import_charts([("TJ", "new", 1, 2)])
+
+    importer.import_charts([("TJ", "popular", 1, 3)], remove_missing=True)
+
+    assert load_ranks(importer, "TJ", "new") == {1: 1}
+
+
+def test_reassigned_number_loses_the_previous_songs_rank(importer):
+    importer.import_charts([("TJ", "popular", 1, 1), ("TJ", "popular", 2, 2)])
+
+    importer.import_songs("TJ", [(1, "가시", "버즈")])
+
+    assert load_ranks(importer, "TJ", "popular") == {2: 2}
+
+
+def test_removed_number_loses_its_rank_when_another_song_gets_it(importer):
+    importer.import_charts([("KY", "popular", 1, 3)])
+    importer.import_songs("KY", build_song_rows(2), remove_missing=True)
+
+    importer.import_songs("KY", [(3, "가시", "버즈")])
+
+    assert load_ranks(importer, "KY", "popular") == {}
+
+
 def test_refuses_unknown_number(importer):
     with pytest.raises(ImportRefusedError, match="Row 2, column 'number', value '4': brand KY"):
         importer.import_charts([("KY", "popular", 1, 4)])

@@ -62,6 +62,40 @@ def test_reassigned_number_does_not_inherit_the_previous_artists_aliases(importe
     assert importer.load_song("tj-1").artist_aliases == ()
 
 
+def test_corrected_artist_does_not_inherit_the_previous_artists_aliases(importer):
+    importer.import_songs("TJ", [(1, "가시", "IU", "아이유")], "number,title,artist,aliases")
+
+    importer.import_songs("TJ", [(1, "가시", "버즈")])
+
+    assert importer.load_song("tj-1").artist_aliases == ()
+
+
+def test_added_guest_keeps_the_artists_aliases(importer):
+    importer.import_songs("TJ", [(1, "너의의미", "IU", "아이유")], "number,title,artist,aliases")
+
+    importer.import_songs("TJ", [(1, "너의의미", "IU(Feat.김창완)")])
+
+    assert importer.load_song("tj-1").artist_aliases == ("아이유",)
+
+
+def test_removed_song_returns_with_the_values_of_absent_columns(importer):
+    importer.import_songs("TJ", [(1, "가시", "버즈", "2005-03-03")], DATED_HEADER)
+    importer.import_songs("TJ", [(2, "좋니", "윤종신")], remove_missing=True)
+
+    importer.import_songs("TJ", [(1, "가시", "버즈")])
+
+    assert importer.load_song("tj-1").release_date == date(2005, 3, 3)
+
+
+def test_removed_song_does_not_return_as_a_new_song(importer):
+    importer.import_songs("TJ", [(1, "가시", "버즈")])
+    importer.import_songs("TJ", [(2, "좋니", "윤종신")], remove_missing=True)
+
+    importer.import_songs("TJ", [(1, "가시", "버즈")])
+
+    assert importer.load_song("tj-1").new_rank is None
+
+
 def test_empty_cell_clears_the_stored_value(importer):
     importer.import_songs("TJ", [(1, "가시", "버즈", "2005-03-03")], DATED_HEADER)
 
@@ -78,6 +112,13 @@ def test_percent_encodes_artwork_url(importer):
     assert importer.load_song("tj-1").artwork_url == "https://example.com/%EA%B0%80%201%20.jpg"
 
 
+def test_refuses_artwork_url_without_https(importer):
+    rows = [(1, "가시", "버즈", "http://example.com/1.jpg")]
+
+    with pytest.raises(ImportRefusedError, match="expected a URL that starts with https://"):
+        importer.import_songs("TJ", rows, "number,title,artist,artwork_url")
+
+
 def test_accepts_identical_duplicate_rows(importer):
     summary = importer.import_songs("TJ", [(1, "가시", "버즈"), (1, "가시", "버즈")])
 
@@ -92,6 +133,14 @@ def test_refuses_one_number_with_two_titles(importer):
 def test_refuses_new_song_without_artist_column(importer):
     with pytest.raises(ImportRefusedError, match="needs the column 'artist'"):
         importer.import_songs("TJ", [(1, "가시")], "number,title")
+
+
+def test_file_without_titles_does_not_restore_a_removed_song(importer):
+    importer.import_songs("TJ", build_song_rows(2))
+    importer.import_songs("TJ", build_song_rows(1), remove_missing=True)
+
+    with pytest.raises(ImportRefusedError, match="needs the column 'title'"):
+        importer.import_songs("TJ", [(2, "2005-03-03")], "number,release_date")
 
 
 def test_refuses_row_of_another_brand(importer):

@@ -59,6 +59,8 @@ def test_reads_encoding(tmp_path, encoding):
         pytest.param("TJ 신곡 목록, 3월\n\n" + CLEAN_TEXT, id="title above the header"),
         pytest.param(CLEAN_TEXT.replace("\n", "\n\n,,,\n"), id="empty rows"),
         pytest.param(CLEAN_TEXT + HEADER, id="repeated header"),
+        pytest.param(CLEAN_TEXT + "\ufeff" + HEADER, id="concatenated file with a BOM"),
+        pytest.param('"3월" 신곡\n' + CLEAN_TEXT, id="quotation marks above the header"),
         pytest.param("곡번호,제목,가수,발매일\n" + BODY, id="Korean header"),
         pytest.param("곡 번호,곡명,가수명,출시일\n" + BODY, id="Korean synonyms"),
         pytest.param("NUMBER,Title,Artist,Release Date\n" + BODY, id="header case"),
@@ -155,6 +157,11 @@ def test_reports_the_first_ten_invalid_rows(tmp_path):
 def test_refuses_file_without_header(tmp_path):
     with pytest.raises(ImportRefusedError, match="No header row"):
         read_rows(write_text(tmp_path, BODY))
+
+
+def test_refusal_names_the_required_column_in_korean(tmp_path):
+    with pytest.raises(ImportRefusedError, match=r"number or 곡번호 \(required\)"):
+        read_rows(write_text(tmp_path, "번호,제목,가수\n1,가시,버즈\n"))
 
 
 def test_refuses_two_columns_for_one_field(tmp_path):

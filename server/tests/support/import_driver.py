@@ -36,8 +36,10 @@ class ImportDriver:
     def import_songs(self, brand, rows, header=SONG_HEADER, **options):
         return import_songs(self.context, self.write_table(header, rows), brand, **options)
 
-    def import_charts(self, rows):
-        return import_charts(self.context, self.write_table("brand,chart,rank,number", rows))
+    def import_charts(self, rows, **options):
+        return import_charts(
+            self.context, self.write_table("brand,chart,rank,number", rows), **options
+        )
 
     def import_aliases(self, rows, **options):
         return import_aliases(self.context, self.write_table("artist,aliases", rows), **options)

@@ -1,13 +1,11 @@
 """Pydantic types that accept a cell in the forms in which spreadsheets save it."""
 
 import re
-import string
 import unicodedata
 from datetime import date, datetime
 from typing import Annotated
-from urllib.parse import quote
 
-from pydantic import BeforeValidator, Field
+from pydantic import BeforeValidator, Field, HttpUrl, ValidationError
 
 from hangok.catalog.schemas import MAX_ALIAS_COUNT, Alias, Brand
 
@@ -44,9 +42,20 @@ def parse_optional_text(cell: object) -> str | None:
     return parse_text(cell) or None
 
 
-def parse_optional_url(cell: object) -> str | None:
-    """Percent-encode the spaces and non-ASCII characters of a URL."""
-    return quote(parse_text(cell), safe=string.punctuation) or None
+def parse_https_url(cell: object) -> str:
+    """Return the URL in ASCII, with Hangul in its path or query percent-encoded."""
+    message = "expected a URL that starts with https://"
+    try:
+        url = HttpUrl(parse_text(cell))
+    except ValidationError as error:
+        raise ValueError(message) from error
+    if url.scheme != "https":
+        raise ValueError(message)
+    return str(url)
+
+
+def parse_optional_https_url(cell: object) -> str | None:
+    return parse_https_url(cell) if parse_text(cell) else None
 
 
 def parse_multiline_text(cell: object) -> str:
@@ -84,7 +93,6 @@ def parse_aliases(cell: object) -> tuple[str, ...]:
     return tuple(dict.fromkeys(alias for alias in aliases if alias))
 
 
-TextCell = Annotated[str, BeforeValidator(parse_text)]
 BrandCell = Annotated[Brand, BeforeValidator(parse_brand)]
 PositiveIntegerCell = Annotated[int, Field(gt=0), BeforeValidator(parse_integer)]
 DateCell = Annotated[date | None, BeforeValidator(parse_date)]

@@ -34,11 +34,14 @@ class ChartRow(SongReferenceRow):
     rank: PositiveIntegerCell
 
 
-def import_charts(context: ImportContext, file_path: Path) -> ImportSummary:
-    """Replace each chart that the file lists for a brand, and keep the others."""
+def import_charts(
+    context: ImportContext, file_path: Path, *, remove_missing: bool = False
+) -> ImportSummary:
+    """Replace each chart that the file lists for a brand. `remove_missing` removes the others."""
 
     def edit_catalog(catalog: CatalogSnapshot) -> tuple[CatalogSnapshot, ChangeCounts]:
-        charts = {**catalog.imported_charts, **_read_charts(file_path, catalog.songs)}
+        file_charts = _read_charts(file_path, catalog.songs)
+        charts = file_charts if remove_missing else {**catalog.imported_charts, **file_charts}
         changes = count_changes(_flatten_charts(catalog.imported_charts), _flatten_charts(charts))
         return replace(catalog, imported_charts=charts), changes
 

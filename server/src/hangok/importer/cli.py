@@ -68,10 +68,14 @@ def import_songs_file(
 
 
 @import_app.command("charts")
-def import_charts_file(file_path: FileArgument, is_dry_run: DryRunOption = False) -> None:
+def import_charts_file(
+    file_path: FileArgument,
+    remove_missing: RemoveMissingOption = False,
+    is_dry_run: DryRunOption = False,
+) -> None:
     """Replace the charts that the file lists. Columns: brand, chart, rank, number."""
     with open_import_context(file_path, is_dry_run=is_dry_run) as context:
-        summary = import_charts(context, file_path)
+        summary = import_charts(context, file_path, remove_missing=remove_missing)
     _print_summary(context, "Chart entries", summary)
 
 

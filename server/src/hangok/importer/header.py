@@ -2,9 +2,7 @@
 
 import csv
 from collections.abc import Collection, Sequence
-from contextlib import suppress
 from dataclasses import dataclass
-from itertools import islice
 
 from pydantic import BaseModel
 
@@ -17,17 +15,17 @@ MAX_HEADER_ROW_NUMBER = 30
 # A column is also recognized by its field name. Case, spaces and punctuation are ignored.
 # 번호 and "No." are absent because they usually label a row counter.
 LABELS_BY_FIELD = {
-    "number": {"곡번호", "노래번호", "반주번호", "songnumber", "songno"},
-    "title": {"제목", "곡명", "곡제목", "노래제목", "songtitle"},
-    "artist": {"가수", "가수명", "아티스트", "singer"},
-    "release_date": {"발매일", "발매일자", "출시일"},
-    "title_aliases": {"제목별칭", "titlealias"},
-    "artist_aliases": {"가수별칭", "별칭", "artistalias", "aliases", "alias"},
-    "artwork_url": {"앨범이미지", "artwork"},
-    "brand": {"브랜드", "반주기"},
-    "chart": {"차트"},
-    "rank": {"순위"},
-    "lyrics": {"가사"},
+    "number": ["곡번호", "노래번호", "반주번호", "songnumber", "songno"],
+    "title": ["제목", "곡명", "곡제목", "노래제목", "songtitle"],
+    "artist": ["가수", "가수명", "아티스트", "singer"],
+    "release_date": ["발매일", "발매일자", "출시일"],
+    "title_aliases": ["제목별칭", "titlealias"],
+    "artist_aliases": ["가수별칭", "별칭", "artistalias", "aliases", "alias"],
+    "artwork_url": ["앨범이미지", "artwork"],
+    "brand": ["브랜드", "반주기"],
+    "chart": ["차트"],
+    "rank": ["순위"],
+    "lyrics": ["가사"],
 }
 
 
@@ -57,13 +55,15 @@ def find_table(grids: dict[str, Grid], row_model: type[BaseModel]) -> tuple[Head
 def _find_header(grid: Grid, row_model: type[BaseModel]) -> Header | None:
     fields = row_model.model_fields
     required_fields = {name for name, field in fields.items() if field.is_required()}
-    # Quoted cells are malformed CSV under every delimiter except the file's own.
-    with suppress(csv.Error):
-        for row_number, cells in enumerate(islice(grid, MAX_HEADER_ROW_NUMBER), start=1):
-            labels = [str(cell).strip() for cell in cells]
-            column_indexes = _match_columns(labels, fields, row_number)
-            if len(column_indexes) > 1 and required_fields <= column_indexes.keys():
-                return Header(row_number, labels, column_indexes)
+    for row_number in range(1, MAX_HEADER_ROW_NUMBER + 1):
+        try:
+            labels = [str(cell).strip() for cell in next(grid, ())]
+        except csv.Error:
+            # Quoted cells are malformed CSV under every delimiter except the file's own.
+            continue
+        column_indexes = _match_columns(labels, fields, row_number)
+        if len(column_indexes) > 1 and required_fields <= column_indexes.keys():
+            return Header(row_number, labels, column_indexes)
     return None
 
 
@@ -88,7 +88,8 @@ def _match_columns(
 
 
 def _describe_columns(row_model: type[BaseModel]) -> str:
-    return ", ".join(
-        f"{name} (required)" if field.is_required() else name
-        for name, field in row_model.model_fields.items()
-    )
+    descriptions = []
+    for name, field in row_model.model_fields.items():
+        labels = f"{name} or {LABELS_BY_FIELD[name][0]}" if name in LABELS_BY_FIELD else name
+        descriptions.append(f"{labels} (required)" if field.is_required() else labels)
+    return ", ".join(descriptions)

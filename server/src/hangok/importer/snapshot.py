@@ -45,10 +45,16 @@ class CatalogSnapshot:
     import_count: int
     brands: tuple[str, ...]
     songs: Mapping[str, SongRecord]
+    # The tombstones of earlier imports.
+    removed_songs: Mapping[str, SongRecord]
     # Keyed by brand and chart.
     imported_charts: ChartsByKey
     # Pairs of artist and alias.
     imported_aliases: frozenset[tuple[str, str]]
+
+    def find_stored_song(self, song_id: str) -> SongRecord | None:
+        """Return the song that has the number, or that had it until its removal."""
+        return self.songs.get(song_id) or self.removed_songs.get(song_id)
 
 
 def load_snapshot(connection: Connection) -> CatalogSnapshot:
@@ -60,13 +66,14 @@ def load_snapshot(connection: Connection) -> CatalogSnapshot:
         version=state.version,
         import_count=state.import_count,
         brands=tuple(state.brands),
-        songs=_load_songs(connection),
+        songs=_load_songs(connection, is_removed=False),
+        removed_songs=_load_songs(connection, is_removed=True),
         imported_charts={(row.brand, row.chart): row.ranks_by_song_id for row in charts},
         imported_aliases=frozenset((row.artist, row.alias) for row in aliases),
     )
 
 
-def _load_songs(connection: Connection) -> dict[str, SongRecord]:
-    query = select(*SONG_RECORD_COLUMNS).where(~StoredSong.is_removed)
+def _load_songs(connection: Connection, *, is_removed: bool) -> dict[str, SongRecord]:
+    query = select(*SONG_RECORD_COLUMNS).where(StoredSong.is_removed == is_removed)
     rows = connection.execute(query.execution_options(yield_per=READ_BATCH_SIZE))
     return {song.id: song for song in map(SongRecord._make, rows)}

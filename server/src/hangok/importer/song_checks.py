@@ -1,6 +1,6 @@
-"""Refuses a valid song list that was probably imported by mistake."""
+"""Detects reassigned numbers, and refuses a song list that was probably imported by mistake."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Iterable
 
 from hangok.catalog.song_ids import build_song_id
 from hangok.importer.errors import ImportRefusedError
@@ -32,6 +32,16 @@ def are_different_songs(first: SongRecord, second: SongRecord) -> bool:
     """Return whether both the title and the artist differ by more than spelling style."""
     has_same_title = normalize_text(first.title) == normalize_text(second.title)
     return not has_same_title and normalize_text(first.artist) != normalize_text(second.artist)
+
+
+def find_reassigned_ids(songs: Iterable[SongRecord], catalog: CatalogSnapshot) -> set[str]:
+    """Return the IDs of the `songs` whose numbers belong, or belonged, to other songs."""
+    return {
+        song.id
+        for song in songs
+        if (stored_song := catalog.find_stored_song(song.id))
+        and are_different_songs(stored_song, song)
+    }
 
 
 def _describe_song(song: SongRecord) -> str:

@@ -1,6 +1,6 @@
 """Imports one brand's song list."""
 
-from collections.abc import Mapping
+from collections.abc import Container, Mapping
 from dataclasses import replace
 from datetime import date
 from pathlib import Path
@@ -15,15 +15,17 @@ from hangok.importer.cells import (
     BrandCell,
     DateCell,
     PositiveIntegerCell,
-    parse_optional_url,
+    parse_optional_https_url,
     parse_text,
 )
+from hangok.importer.derivation.credits import parse_performers
 from hangok.importer.errors import ImportRefusedError, InvalidCellError
 from hangok.importer.pipeline import ImportContext, run_import
-from hangok.importer.snapshot import CatalogSnapshot, SongRecord
-from hangok.importer.song_checks import are_different_songs, check_song_list
+from hangok.importer.snapshot import CatalogSnapshot, ChartsByKey, SongRecord
+from hangok.importer.song_checks import are_different_songs, check_song_list, find_reassigned_ids
 from hangok.importer.summary import ChangeCounts, ImportSummary, count_changes
 from hangok.importer.table import read_table
+from hangok.importer.text import normalize_text
 
 
 class SongRow(BaseModel):
@@ -33,7 +35,7 @@ class SongRow(BaseModel):
     release_date: DateCell = None
     title_aliases: AliasesCell = ()
     artist_aliases: AliasesCell = Field(default=(), serialization_alias="imported_artist_aliases")
-    artwork_url: Annotated[ArtworkUrl | None, BeforeValidator(parse_optional_url)] = None
+    artwork_url: Annotated[ArtworkUrl | None, BeforeValidator(parse_optional_https_url)] = None
     brand: BrandCell | None = Field(default=None, exclude=True)
 
 
@@ -49,7 +51,7 @@ def import_songs(
 
     def edit_catalog(catalog: CatalogSnapshot) -> tuple[CatalogSnapshot, ChangeCounts]:
         added_date = context.current_time.date() if brand in catalog.brands else None
-        file_songs = _read_songs(file_path, brand, catalog.songs, added_date)
+        file_songs = _read_songs(file_path, brand, catalog, added_date)
         if not force:
             check_song_list(file_songs.values(), brand, catalog)
         retained_songs = {
@@ -58,14 +60,20 @@ def import_songs(
             if not (remove_missing and song.brand == brand)
         }
         songs = retained_songs | file_songs
-        edited = replace(catalog, songs=songs, brands=_list_brands((*catalog.brands, brand), songs))
+        reassigned_ids = find_reassigned_ids(file_songs.values(), catalog)
+        edited = replace(
+            catalog,
+            songs=songs,
+            brands=_list_brands((*catalog.brands, brand), songs),
+            imported_charts=_remove_ranks(catalog.imported_charts, reassigned_ids),
+        )
         return edited, count_changes(catalog.songs, songs)
 
     return run_import(context, edit_catalog)
 
 
 def _read_songs(
-    file_path: Path, brand: str, stored_songs: Mapping[str, SongRecord], added_date: date | None
+    file_path: Path, brand: str, catalog: CatalogSnapshot, added_date: date | None
 ) -> dict[str, SongRecord]:
     """Read the file's songs. A field whose column is absent keeps its stored value."""
     songs: dict[str, SongRecord] = {}
@@ -74,10 +82,12 @@ def _read_songs(
         if row.brand not in (None, brand):
             raise InvalidCellError(row_number, "brand", row.brand, f"--brand is {brand}")
         song_id = build_song_id(brand, row.number)
-        values = row.model_dump(exclude_unset=True, by_alias=True)
-        song = _update_song(stored_songs[song_id], values) if song_id in stored_songs else None
-        if song is None:
+        if song_id not in catalog.songs:
             _check_new_song(row_number, row)
+        values = row.model_dump(exclude_unset=True, by_alias=True)
+        stored_song = catalog.find_stored_song(song_id)
+        song = _update_song(stored_song, values) if stored_song else None
+        if song is None:
             song = SongRecord(id=song_id, brand=brand, added_date=added_date, **values)
         if songs.setdefault(song_id, song) != song:
             reason = f"row {row_numbers[song_id]} has this number with different values"
@@ -89,7 +99,20 @@ def _read_songs(
 def _update_song(stored_song: SongRecord, values: Mapping[str, Any]) -> SongRecord | None:
     """Return None if `values` reassign the number, because another song inherits no field."""
     song = stored_song._replace(**values)
-    return None if are_different_songs(stored_song, song) else song
+    if are_different_songs(stored_song, song):
+        return None
+    if "imported_artist_aliases" in values or _has_all_performers(song.artist, stored_song.artist):
+        return song
+    # The previous artist's aliases would otherwise apply to every song of the corrected artist.
+    return song._replace(imported_artist_aliases=())
+
+
+def _has_all_performers(credit: str, previous_credit: str) -> bool:
+    return credit == previous_credit or _list_names(credit) >= _list_names(previous_credit)
+
+
+def _list_names(credit: str) -> set[str]:
+    return {normalize_text(performer.name) for performer in parse_performers(credit)}
 
 
 def _check_new_song(row_number: int, row: SongRow) -> None:
@@ -97,6 +120,13 @@ def _check_new_song(row_number: int, row: SongRow) -> None:
         if field not in row.model_fields_set:
             reason = f"the number is new, so the file needs the column {field!r}"
             raise InvalidCellError(row_number, "number", row.number, reason)
+
+
+def _remove_ranks(charts: ChartsByKey, song_ids: Container[str]) -> ChartsByKey:
+    return {
+        key: {song_id: rank for song_id, rank in ranks.items() if song_id not in song_ids}
+        for key, ranks in charts.items()
+    }
 
 
 def _list_brands(candidates: tuple[str, ...], songs: Mapping[str, SongRecord]) -> tuple[str, ...]:

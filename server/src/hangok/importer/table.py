@@ -48,17 +48,23 @@ def _report_ignored_columns(header: Header) -> None:
 
 def _iterate_data_rows(header: Header, grid: Grid) -> Iterator[tuple[int, Sequence[object]]]:
     """Yield the rows below the header, except empty rows and repetitions of the header."""
+    skipped_texts = ("", _join_cells(header.labels))
     row_number = header.row_number
     try:
         for row_number, cells in enumerate(grid, start=header.row_number + 1):
             if row_number > MAX_ROW_COUNT:
                 raise ImportRefusedError(f"The file exceeds the limit of {MAX_ROW_COUNT:,} rows.")
-            if "".join(map(str, cells)).strip() and cells != header.labels:
+            if _join_cells(cells) not in skipped_texts:
                 yield row_number, cells
     except csv.Error as error:
         raise ImportRefusedError(
             f"Row {row_number + 1} is malformed CSV ({error}). Check its quotation marks."
         ) from error
+
+
+def _join_cells(cells: Sequence[object]) -> str:
+    """Join `cells` without spaces, and without the BOM that starts each concatenated file."""
+    return "".join(map(str, cells)).replace(" ", "").strip().removeprefix("\ufeff")
 
 
 def _parse_row(

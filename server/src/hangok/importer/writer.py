@@ -36,7 +36,7 @@ from hangok.catalog.models import (
 from hangok.database import UtcDateTime
 from hangok.importer.errors import ImportRefusedError
 from hangok.importer.snapshot import SONG_RECORD_COLUMNS, CatalogSnapshot, SongRecord
-from hangok.importer.song_checks import are_different_songs
+from hangok.importer.song_checks import find_reassigned_ids
 
 WRITE_BATCH_SIZE = 1000
 
@@ -57,11 +57,7 @@ def write_snapshot(
 ) -> None:
     changed_songs = [song for song in current.songs.values() if song != previous.songs.get(song.id)]
     removed_songs = [song for song in previous.songs.values() if song.id not in current.songs]
-    reassigned_songs = [
-        song
-        for song in changed_songs
-        if song.id in previous.songs and are_different_songs(previous.songs[song.id], song)
-    ]
+    reassigned_ids = find_reassigned_ids(changed_songs, previous)
     with _create_staging_table(connection):
         with connection.begin():
             _stage_songs(connection, changed_songs, is_removed=False)
@@ -69,8 +65,8 @@ def write_snapshot(
         with connection.begin():
             _write_state(connection, current)
             _copy_staged_songs(connection, current.version, current_time)
-            for song in reassigned_songs:
-                connection.execute(delete(StoredLyrics).filter_by(song_id=song.id))
+            for song_id in reassigned_ids:
+                connection.execute(delete(StoredLyrics).filter_by(song_id=song_id))
             if current.imported_charts != previous.imported_charts:
                 _write_charts(connection, current)
             if current.imported_aliases != previous.imported_aliases:
