@@ -13,6 +13,14 @@ def test_keeps_campaigns_that_the_file_omits(import_ads, get_campaign_ids):
     assert get_campaign_ids() == ["mic", "room"]
 
 
+def test_absent_column_keeps_the_stored_value(import_ads, get_campaign_ids):
+    import_ads([f"{HEADER},end_date", f"{MIC_ROW},2026-12-31"])
+
+    import_ads([HEADER, MIC_ROW, ROOM_ROW])
+
+    assert get_campaign_ids() == ["room"]
+
+
 def test_remove_missing_deletes_campaigns_that_the_file_omits(import_ads, get_campaign_ids):
     import_ads([HEADER, MIC_ROW])
 

@@ -4,20 +4,18 @@ from datetime import date
 from pathlib import Path
 from typing import Annotated, Any
 
-from pydantic import (
-    BaseModel,
-    BeforeValidator,
-    Field,
-    HttpUrl,
-    ValidationError,
-    ValidationInfo,
-    field_validator,
-)
+from pydantic import BaseModel, BeforeValidator, Field, ValidationInfo, field_validator
 from sqlalchemy import delete, insert, select
 
 from hangok.ads.models import StoredCampaign
 from hangok.ads.schemas import Language, Placement
-from hangok.importer.cells import DateCell, parse_optional_text, parse_text
+from hangok.importer.cells import (
+    DateCell,
+    parse_https_url,
+    parse_optional_https_url,
+    parse_optional_text,
+    parse_text,
+)
 from hangok.importer.errors import ImportRefusedError, InvalidCellError
 from hangok.importer.pipeline import ImportContext
 from hangok.importer.summary import ChangeCounts, count_changes
@@ -26,21 +24,7 @@ from hangok.importer.table import read_table
 # GET /ads is not paged.
 MAX_CAMPAIGN_COUNT = 200
 
-
-def parse_https_url(cell: object) -> str:
-    """Return the URL in ASCII, with Hangul in its path or query percent-encoded."""
-    message = "expected a URL that starts with https://"
-    try:
-        url = HttpUrl(parse_text(cell))
-    except ValidationError as error:
-        raise ValueError(message) from error
-    if url.scheme != "https":
-        raise ValueError(message)
-    return str(url)
-
-
-def parse_optional_https_url(cell: object) -> str | None:
-    return parse_https_url(cell) if parse_text(cell) else None
+CampaignsById = dict[str, dict[str, Any]]
 
 
 def parse_optional_keyword(cell: object) -> str | None:
@@ -73,11 +57,11 @@ class CampaignRow(BaseModel):
 def import_campaigns(
     context: ImportContext, file_path: Path, *, remove_missing: bool = False
 ) -> ChangeCounts:
-    """Add the file's campaigns; each row replaces the stored campaign that has its `id`."""
-    file_campaigns = _read_campaigns(file_path)
+    """Add and update campaigns by `id`. A field whose column is absent keeps its stored value."""
     with context.engine.begin() as connection:
         stored_rows = connection.execute(select(StoredCampaign)).mappings()
         stored_campaigns = {row["id"]: dict(row) for row in stored_rows}
+        file_campaigns = _read_campaigns(file_path, stored_campaigns)
         campaigns = file_campaigns if remove_missing else stored_campaigns | file_campaigns
         _check_campaign_count(len(campaigns))
         if not context.is_dry_run:
@@ -87,12 +71,13 @@ def import_campaigns(
     return count_changes(stored_campaigns, campaigns)
 
 
-def _read_campaigns(file_path: Path) -> dict[str, dict[str, Any]]:
-    campaigns: dict[str, dict[str, Any]] = {}
+def _read_campaigns(file_path: Path, stored_campaigns: CampaignsById) -> CampaignsById:
+    campaigns: CampaignsById = {}
     for row_number, row in read_table(file_path, CampaignRow):
         if row.id in campaigns:
             raise InvalidCellError(row_number, "id", row.id, "an earlier row has the same id")
-        campaigns[row.id] = row.model_dump()
+        campaign = stored_campaigns.get(row.id, row.model_dump())
+        campaigns[row.id] = campaign | row.model_dump(exclude_unset=True)
         _check_campaign_count(len(campaigns))
     return campaigns
 

@@ -13,7 +13,7 @@ def import_ads_file(
     remove_missing: RemoveMissingOption = False,
     is_dry_run: DryRunOption = False,
 ) -> None:
-    """Add and replace ad campaigns. Columns: id, headline, link_url and optional others."""
+    """Add and update ad campaigns. Columns: id, headline, link_url and optional others."""
     with open_import_context(file_path, is_dry_run=is_dry_run) as context:
         changes = import_campaigns(context, file_path, remove_missing=remove_missing)
     print_changes(context, "Campaigns", changes)
