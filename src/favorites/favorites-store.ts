@@ -35,7 +35,7 @@ export interface FavoritesState {
 export function createFavoritesStore(storage: KeyValueStorage): StoreApi<FavoritesState> {
   const enqueueTask = createTaskQueue();
   let storedCollection = EMPTY_COLLECTION;
-  let rollbackCount = 0;
+  let queuedWrite: Promise<void> | undefined;
 
   return createStore<FavoritesState>((set, get) => {
     function setCollection(collection: FavoritesCollection): void {
@@ -57,24 +57,36 @@ export function createFavoritesStore(storage: KeyValueStorage): StoreApi<Favorit
       }
     }
 
-    function enqueueWrite(collection: FavoritesCollection): Promise<void> {
-      const initialRollbackCount = rollbackCount;
-      return enqueueTask(async () => {
-        if (rollbackCount !== initialRollbackCount) {
-          throw new FavoritesError('write_failed', 'The collection contains a rolled-back edit');
+    async function writeCollection(collection: FavoritesCollection): Promise<void> {
+      try {
+        const changedKeys = listChangedKeys(storedCollection, collection);
+        if (changedKeys.length > 0) {
+          await storage.setMany(serializeKeys(collection, changedKeys));
         }
-        try {
-          const changedKeys = listChangedKeys(storedCollection, collection);
-          if (changedKeys.length > 0) {
-            await storage.setMany(serializeKeys(collection, changedKeys));
+        storedCollection = collection;
+      } catch (error) {
+        queuedWrite = undefined;
+        setCollection(storedCollection);
+        throw new FavoritesError('write_failed', `setMany failed with ${String(error)}`);
+      }
+    }
+
+    /** Edits made during a write share the next one, so typing cannot build up a backlog. */
+    function scheduleWrite(): Promise<void> {
+      const write: Promise<void> =
+        queuedWrite ??
+        enqueueTask(() => {
+          if (queuedWrite !== write) {
+            throw new FavoritesError(
+              'write_failed',
+              'The edit was rolled back with a failed write',
+            );
           }
-          storedCollection = collection;
-        } catch (error) {
-          rollbackCount += 1;
-          setCollection(storedCollection);
-          throw new FavoritesError('write_failed', `setMany failed with ${String(error)}`);
-        }
-      });
+          queuedWrite = undefined;
+          return writeCollection(get().collection);
+        });
+      queuedWrite = write;
+      return write;
     }
 
     async function applyEdit(edit: CollectionEdit): Promise<EditResult> {
@@ -85,7 +97,7 @@ export function createFavoritesStore(storage: KeyValueStorage): StoreApi<Favorit
       try {
         const after = edit(before);
         setCollection(after);
-        await enqueueWrite(after);
+        await scheduleWrite();
         return {
           status: 'saved',
           undo: () => applyEdit(current => revertEdit({ before, after, current })),

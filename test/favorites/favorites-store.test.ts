@@ -27,6 +27,10 @@ function writeMemo(): Promise<EditResult> {
   return store.getState().applyEdit(collection => setMemo(collection, BALLAD_FAVORITE.id, '1절만'));
 }
 
+function waitForWriteStart(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, 0));
+}
+
 beforeEach(() => {
   storage = createFakeKeyValueStorage(serializeCollection(SAMPLE_COLLECTION));
   store = createFavoritesStore(storage);
@@ -49,9 +53,17 @@ describe('a loaded store', () => {
       return setMany(entries);
     });
 
-    await Promise.all([renameDuets('First'), renameDuets('Second')]);
+    const firstEdit = renameDuets('First');
+    await waitForWriteStart();
+    await Promise.all([firstEdit, renameDuets('Second')]);
 
     expect(listFolderNames((await loadCollection(storage)).collection)).toContain('Second');
+  });
+
+  it('stores a burst of edits in one write', async () => {
+    await Promise.all([renameDuets('First'), writeMemo(), renameDuets('Second')]);
+
+    expect(storage.getWriteCount()).toBe(1);
   });
 
   it('writes only the shard of an edited favorite', async () => {
@@ -74,11 +86,15 @@ describe('a loaded store', () => {
   });
 
   it('fails an edit that was queued behind a failed write', async () => {
-    jest.spyOn(storage, 'setMany').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    let queuedEdit: Promise<EditResult> | undefined;
+    jest.spyOn(storage, 'setMany').mockImplementationOnce(async () => {
+      queuedEdit = writeMemo();
+      throw new Error('SQLITE_FULL');
+    });
 
-    const [, queuedResult] = await Promise.all([renameDuets('Rock'), writeMemo()]);
+    await renameDuets('Rock');
 
-    expect(queuedResult.status).toBe('failed');
+    expect(await queuedEdit).toEqual({ status: 'failed', errorCode: 'write_failed' });
     expect((await loadCollection(storage)).collection).toEqual(SAMPLE_COLLECTION);
   });
 

@@ -54,8 +54,8 @@ export function FolderSongRow({
           showsBrand={needsBrandLabel}
           detail={keyText}
           trailing={dragHandle}
-          onPress={isRevealed ? undefined : openSong}
-          onLongPress={isRevealed ? undefined : () => onOpenMenu(favorite)}
+          onPress={() => !isRevealed && openSong()}
+          onLongPress={() => !isRevealed && onOpenMenu(favorite)}
           accessibilityDetail={notes.map(note => note.text).join(', ')}
           accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
           onAccessibilityAction={({ nativeEvent }) =>
