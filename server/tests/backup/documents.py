@@ -2,6 +2,8 @@
 
 import random
 import string
+from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
 from hangok.backup import schemas as backup
@@ -11,12 +13,14 @@ from hangok.videos import schemas as videos
 TIMESTAMP = "2026-12-24T12:00:00.123456+09:00"
 FOUR_BYTE_CHARACTERS = [chr(code_point) for code_point in range(0x1F400, 0x1F4FF)]
 
+JsonObject = dict[str, Any]
 
-def build_id(index):
+
+def build_id(index: int) -> str:
     return str(UUID(int=random.Random(index).getrandbits(128), version=4))
 
 
-def build_folder(index=0, **overrides):
+def build_folder(index: int = 0, **overrides: object) -> JsonObject:
     return {
         "id": build_id(index),
         "name": f"Folder {index}",
@@ -26,7 +30,7 @@ def build_folder(index=0, **overrides):
     } | overrides
 
 
-def build_video(**overrides):
+def build_video(**overrides: object) -> JsonObject:
     return {
         "videoId": "video-1",
         "title": "밤편지 노래방",
@@ -36,7 +40,7 @@ def build_video(**overrides):
     } | overrides
 
 
-def build_snapshot(**overrides):
+def build_snapshot(**overrides: object) -> JsonObject:
     return {
         "brand": "TJ",
         "number": "48879",
@@ -46,7 +50,7 @@ def build_snapshot(**overrides):
     } | overrides
 
 
-def build_favorite(index=0, **overrides):
+def build_favorite(index: int = 0, **overrides: object) -> JsonObject:
     return {
         "id": build_id(index),
         "songId": f"tj-{index}",
@@ -61,25 +65,25 @@ def build_favorite(index=0, **overrides):
     } | overrides
 
 
-def build_document(**overrides):
+def build_document(**overrides: object) -> JsonObject:
     return {"version": 1, "folders": [build_folder()], "favorites": [build_favorite()]} | overrides
 
 
-def build_largest_document(favorite_count=backup.MAX_FAVORITE_COUNT):
+def build_largest_document(favorite_count: int = backup.MAX_FAVORITE_COUNT) -> JsonObject:
     """Return a document with every field at its limit, in random text that compresses poorly."""
     generator = random.Random(0)
 
-    def generate_text(length, alphabet=FOUR_BYTE_CHARACTERS):
+    def generate_text(length: int, alphabet: Sequence[str] = FOUR_BYTE_CHARACTERS) -> str:
         return "".join(generator.choices(alphabet, k=length))
 
-    def generate_url(length):
+    def generate_url(length: int) -> str:
         return f"https://{generate_text(length, string.ascii_letters)}"[:length]
 
-    def generate_folder_name():
+    def generate_folder_name() -> str:
         name = generate_text(backup.MAX_FOLDER_NAME_GRAPHEME_COUNT)
         return name.ljust(backup.MAX_FOLDER_NAME_LENGTH, "\N{VARIATION SELECTOR-17}")
 
-    def generate_video():
+    def generate_video() -> JsonObject:
         return build_video(
             videoId=generate_text(64, string.ascii_letters),
             title=generate_text(videos.MAX_TITLE_LENGTH),

@@ -40,7 +40,13 @@ class Identity:
     certificate: x509.Certificate
 
 
-def create_identity(common_name, *, is_authority, issuer=None, marker_oid=None):
+def create_identity(
+    common_name: str,
+    *,
+    is_authority: bool,
+    issuer: Identity | None = None,
+    marker_oid: str | None = None,
+) -> Identity:
     """Return a key and a certificate valid in 2024 and 2025; without `issuer` it is self-signed."""
     private_key = ec.generate_private_key(ec.SECP256R1())
     signing_key = issuer.private_key if issuer else private_key
@@ -68,7 +74,7 @@ def create_identity(common_name, *, is_authority, issuer=None, marker_oid=None):
 
 
 class FakeAppStore:
-    def __init__(self):
+    def __init__(self) -> None:
         root = create_identity("Root", is_authority=True)
         intermediate = create_identity(
             "Intermediate", is_authority=True, issuer=root, marker_oid=INTERMEDIATE_MARKER_OID
@@ -83,7 +89,7 @@ class FakeAppStore:
         ]
         self.root_certificate = root.certificate.public_bytes(Encoding.DER)
 
-    def sign_transaction(self, **overrides):
+    def sign_transaction(self, **overrides: object) -> str:
         return jwt.encode(
             COMPLETED_TRANSACTION | overrides,
             self._signing_key,
