@@ -41,6 +41,8 @@ def test_migrate_reports_a_database_that_cannot_be_opened(run_command, tmp_path)
         ({"HANGOK_JWT_SECRET": ""}, "HANGOK_JWT_SECRET: Field required"),
         ({"HANGOK_JWT_SECRET": "s" * 31}, "expected at least 32 characters"),
         ({"HANGOK_DATABASE_URL": "hangok.db"}, "expected sqlite:///PATH"),
+        ({"HANGOK_DATABASE_URL": "sqlite://data/hangok.db"}, "three slashes"),
+        ({"HANGOK_DATABASE_URL": "sqlite:///:memory:"}, "the path of a file"),
         ({"HANGOK_DATABASE_URL": "mysql:///hangok"}, "backend='mysql'"),
         ({"HANGOK_SMTP_HOST": "127.0.0.1"}, "requires HANGOK_SMTP_SENDER"),
         ({"HANGOK_SMTP_USERNAME": "hangok"}, "must be set together"),

@@ -32,11 +32,14 @@ class DatabaseSettings(BaseSettings):
     @classmethod
     def select_driver(cls, database_url: str) -> str:
         try:
-            backend = make_url(database_url).get_backend_name()
+            url = make_url(database_url)
         except ArgumentError as error:
             raise ValueError("expected sqlite:///PATH or postgresql://HOST/DATABASE") from error
+        backend = url.get_backend_name()
         if backend not in DRIVER_BY_BACKEND:
             raise ValueError(f"expected a sqlite or postgresql URL, got backend={backend!r}")
+        if backend == "sqlite" and (url.host or url.database in (None, "", ":memory:")):
+            raise ValueError("expected sqlite:///PATH, with three slashes and the path of a file")
         _, location = database_url.split("://", maxsplit=1)
         return f"{DRIVER_BY_BACKEND[backend]}://{location}"
 

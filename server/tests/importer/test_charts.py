@@ -73,6 +73,11 @@ def test_refuses_unknown_number(importer):
         importer.import_charts([("KY", "popular", 1, 4)])
 
 
+def test_refuses_brand_that_is_not_latin(importer):
+    with pytest.raises(ImportRefusedError, match=r"value '금영': .* such as TJ or KY"):
+        importer.import_charts([("금영", "popular", 1, 1)])
+
+
 def test_refuses_song_with_two_ranks(importer):
     with pytest.raises(ImportRefusedError, match="already has rank 1"):
         importer.import_charts([("TJ", "popular", 1, 1), ("TJ", "popular", 2, 1)])

@@ -7,7 +7,7 @@ from typing import Annotated
 
 from pydantic import BeforeValidator, Field, HttpUrl, ValidationError
 
-from hangok.catalog.schemas import MAX_ALIAS_COUNT, Alias, Brand
+from hangok.catalog.schemas import BRAND_PATTERN, MAX_ALIAS_COUNT, Alias
 
 ALIAS_SEPARATOR = "|"
 
@@ -63,7 +63,10 @@ def parse_multiline_text(cell: object) -> str:
 
 
 def parse_brand(cell: object) -> str:
-    return parse_text(cell).upper()
+    brand = parse_text(cell).upper()
+    if not re.fullmatch(BRAND_PATTERN, brand):
+        raise ValueError("expected 1 to 16 Latin letters or digits, such as TJ or KY")
+    return brand
 
 
 def parse_integer(cell: object) -> int:
@@ -93,7 +96,7 @@ def parse_aliases(cell: object) -> tuple[str, ...]:
     return tuple(dict.fromkeys(alias for alias in aliases if alias))
 
 
-BrandCell = Annotated[Brand, BeforeValidator(parse_brand)]
+BrandCell = Annotated[str, BeforeValidator(parse_brand)]
 PositiveIntegerCell = Annotated[int, Field(gt=0), BeforeValidator(parse_integer)]
 DateCell = Annotated[date | None, BeforeValidator(parse_date)]
 AliasesCell = Annotated[

@@ -1,6 +1,5 @@
 """The `hangok import` commands."""
 
-import re
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
@@ -8,10 +7,10 @@ from typing import Annotated
 
 import typer
 
-from hangok.catalog.schemas import BRAND_PATTERN
 from hangok.cli_support import exit_with_error, open_migrated_engine
 from hangok.clock import SystemClock
 from hangok.importer.aliases import import_aliases
+from hangok.importer.cells import parse_brand
 from hangok.importer.charts import import_charts
 from hangok.importer.errors import ImportRefusedError
 from hangok.importer.lyrics import import_lyrics
@@ -23,9 +22,10 @@ import_app = typer.Typer(help="Import a CSV, TSV or XLSX file.", no_args_is_help
 
 
 def parse_brand_option(brand: str) -> str:
-    if not re.fullmatch(BRAND_PATTERN, brand.upper()):
-        raise typer.BadParameter(f"expected 1 to 16 Latin letters or digits, got {brand!r}")
-    return brand.upper()
+    try:
+        return parse_brand(brand)
+    except ValueError as error:
+        raise typer.BadParameter(f"{error}; got {brand!r}") from error
 
 
 FileArgument = Annotated[Path, typer.Argument(metavar="FILE", exists=True, dir_okay=False)]
