@@ -41,7 +41,7 @@ export const SHARD_TABLE_FORMAT: DocumentFormat<ShardEntry[]> = {
 };
 
 /** A catalog with the storage keys of its parts. */
-export interface StoredCatalog {
+export interface PersistedCatalog {
   catalog: Catalog;
   manifest: Manifest;
   shardTable: ShardEntry[];

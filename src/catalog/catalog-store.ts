@@ -4,13 +4,13 @@ import type { ApiClient } from '../api/api-client';
 import { logError } from '../logging/logger';
 import type { KeyValueStorage } from '../services/key-value-storage';
 import { CACHE_KEY_PREFIX } from '../storage/cache-keys';
+import { removeKeys } from '../storage/remove-keys';
 import { createTaskQueue } from '../storage/task-queue';
 import { isCatalogComplete, type Catalog } from './catalog';
 import { classifyFailure, type CatalogFailure } from './catalog-failure';
-import { MANIFEST_KEY, type StoredCatalog } from './catalog-formats';
+import { MANIFEST_KEY, type PersistedCatalog } from './catalog-formats';
 import { downloadCatalog, type DownloadProgress } from './download-catalog';
 import { readCatalog } from './read-catalog';
-import { removeKeys } from './remove-keys';
 import { removeOrphanedKeys, writeCatalog } from './write-catalog';
 
 type RefreshResult =
@@ -44,7 +44,7 @@ export function createCatalogStore({
   keyValueStorage: storage,
 }: CatalogDependencies): StoreApi<CatalogState> {
   const enqueueTask = createTaskQueue();
-  let stored: StoredCatalog | null = null;
+  let stored: PersistedCatalog | null = null;
   let runningRefresh: { result: Promise<RefreshResult>; controller: AbortController } | null = null;
 
   const store = createStore<CatalogState>(() => ({

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { KeyValueStorage } from '../services/key-value-storage';
-import { MAX_BATCH_KEY_COUNT } from './remove-keys';
+import { MAX_BATCH_KEY_COUNT } from '../storage/remove-keys';
 
 // A UTF-16 code unit takes at most 3 bytes in UTF-8, so a chunk stays under 1 MB.
 const MAX_CHUNK_LENGTH = 330_000;

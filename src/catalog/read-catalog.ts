@@ -9,7 +9,7 @@ import {
   MANIFEST_KEY,
   SHARD_TABLE_FORMAT,
   type ShardEntry,
-  type StoredCatalog,
+  type PersistedCatalog,
 } from './catalog-formats';
 import { readText } from './chunked-text';
 import type { BrandShards } from './song-shards';
@@ -42,7 +42,7 @@ async function readShards(storage: KeyValueStorage, entries: ShardEntry[]): Prom
 export async function readCatalog(
   storage: KeyValueStorage,
   { preferredBrand, onPartRead }: ReadOptions,
-): Promise<StoredCatalog | null> {
+): Promise<PersistedCatalog | null> {
   const manifestText = await storage.getItem(MANIFEST_KEY);
   if (manifestText === null) {
     return null;

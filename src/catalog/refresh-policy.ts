@@ -1,7 +1,8 @@
 import type { CatalogMeta } from '../api/generated/types.gen';
+import { DAY_MS } from '../storage/cache-expiry';
 import { isCatalogComplete, type Catalog } from './catalog';
 
-const CHECK_INTERVAL_MS = 24 * 60 * 60 * 1_000;
+const CHECK_INTERVAL_MS = DAY_MS;
 
 export function isCatalogCurrent(catalog: Catalog | null, meta: CatalogMeta): boolean {
   return (

@@ -1,6 +1,7 @@
 import { logError } from '../logging/logger';
 import { serializeShard } from '../search/shard-format';
 import type { KeyValueStorage } from '../services/key-value-storage';
+import { removeKeys } from '../storage/remove-keys';
 import { serializeDocument, writeDocument } from '../storage/stored-document';
 import type { Catalog } from './catalog';
 import { CatalogStorageError } from './catalog-failure';
@@ -11,14 +12,13 @@ import {
   MANIFEST_KEY,
   SHARD_TABLE_FORMAT,
   type ShardEntry,
-  type StoredCatalog,
+  type PersistedCatalog,
 } from './catalog-formats';
 import { createTextWriter, getChunkKeys, type TextWriter } from './chunked-text';
-import { removeKeys } from './remove-keys';
 
 async function writeChangedShards(
   writer: TextWriter,
-  active: StoredCatalog | null,
+  active: PersistedCatalog | null,
   catalog: Catalog,
 ): Promise<ShardEntry[]> {
   const activeEntriesByShard = new Map(
@@ -42,9 +42,9 @@ async function writeChangedShards(
 /** Writes the parts of `catalog` that `active` lacks, under keys that `active` does not use. */
 async function stageCatalog(
   storage: KeyValueStorage,
-  active: StoredCatalog | null,
+  active: PersistedCatalog | null,
   catalog: Catalog,
-): Promise<StoredCatalog> {
+): Promise<PersistedCatalog> {
   const generation = (active?.manifest.generation ?? 0) + 1;
   const writer = createTextWriter(storage, `${CATALOG_KEY_PREFIX}${generation}/`);
   const shardTable = await writeChangedShards(writer, active, catalog);
@@ -67,7 +67,7 @@ async function stageCatalog(
 /** Removes the replaced values, and those that a failed or killed write left behind. */
 export function removeOrphanedKeys(
   storage: KeyValueStorage,
-  active: StoredCatalog | null,
+  active: PersistedCatalog | null,
 ): Promise<void> {
   const references = active
     ? [active.manifest.charts, active.manifest.shardTable, ...active.shardTable]
@@ -85,9 +85,9 @@ export function removeOrphanedKeys(
  */
 export async function writeCatalog(
   storage: KeyValueStorage,
-  active: StoredCatalog | null,
+  active: PersistedCatalog | null,
   catalog: Catalog,
-): Promise<StoredCatalog> {
+): Promise<PersistedCatalog> {
   try {
     const staged = await stageCatalog(storage, active, catalog);
     await writeDocument(storage, MANIFEST_KEY, MANIFEST_FORMAT, staged.manifest);

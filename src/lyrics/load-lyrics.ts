@@ -4,9 +4,20 @@ import { getLyrics } from '../api/generated/sdk.gen';
 import { readResponse } from '../api/read-response';
 import { logError } from '../logging/logger';
 import type { Services } from '../services/services';
-import { areLyricsExpired, readLyrics, writeLyrics, type StoredLyrics } from './lyrics-storage';
+import {
+  areLyricsExpired,
+  readLyricsEntry,
+  writeLyricsEntry,
+  type StoredLyrics,
+} from './lyrics-storage';
 
 export type LyricsDependencies = Pick<Services, 'apiClient' | 'keyValueStorage'>;
+
+export interface LyricsSong {
+  id: string;
+  /** Absent for a favorite's snapshot. */
+  updatedAt?: string;
+}
 
 export async function fetchLyrics(
   apiClient: ApiClient,
@@ -27,24 +38,29 @@ export async function fetchLyrics(
   }
 }
 
+/** An import can have added lyrics, or given the song's number to another song. */
+function needsRevalidation({ lyrics, fetchedAt }: StoredLyrics, updatedAt?: string): boolean {
+  const hasSongChanged = updatedAt !== undefined && Date.parse(updatedAt) > Date.parse(fetchedAt);
+  return lyrics === null || hasSongChanged;
+}
+
 /**
- * Returns the lyrics of `songId`, or `null` if the server has none.
+ * Returns the lyrics of the song, or `null` if the server has none.
  * Throws if the request fails and the device has neither pinned nor unexpired lyrics.
  */
 export async function loadLyrics(
   { apiClient, keyValueStorage }: LyricsDependencies,
-  songId: string,
+  { id: songId, updatedAt }: LyricsSong,
 ): Promise<string | null> {
-  const stored = await readLyrics(keyValueStorage, songId);
+  const stored = await readLyricsEntry(keyValueStorage, songId);
   const isUsable = stored !== null && (stored.isPinned || !areLyricsExpired(stored));
-  // A stored `null` is requested again, because the lyrics may have been imported since.
-  if (isUsable && stored.lyrics !== null) {
+  if (isUsable && !needsRevalidation(stored, updatedAt)) {
     return stored.lyrics;
   }
   try {
     const fetched = await fetchLyrics(apiClient, songId);
     const isPinned = stored?.isPinned ?? false;
-    await writeLyrics(keyValueStorage, songId, { ...fetched, isPinned }).catch(logError);
+    await writeLyricsEntry(keyValueStorage, songId, { ...fetched, isPinned }).catch(logError);
     return fetched.lyrics;
   } catch (error) {
     if (isUsable) {

@@ -3,10 +3,10 @@ import { createTaskQueue } from '../storage/task-queue';
 import { fetchLyrics, type LyricsDependencies } from './load-lyrics';
 import {
   areLyricsExpired,
-  readLyrics,
+  readLyricsEntry,
   removeExpiredLyrics,
   updatePins,
-  writeLyrics,
+  writeLyricsEntry,
 } from './lyrics-storage';
 
 // A restored backup can need 2,000 requests.
@@ -49,7 +49,7 @@ export function createLyricsPinner({
       if (signal.aborted) {
         return;
       }
-      const stored = await readLyrics(storage, songId);
+      const stored = await readLyricsEntry(storage, songId);
       if (!stored?.isPinned || areLyricsExpired(stored)) {
         if (!isFirstRequest) {
           await waitForDelay(REQUEST_INTERVAL_MS);
@@ -57,8 +57,8 @@ export function createLyricsPinner({
         isFirstRequest = false;
         const fetched = await fetchLyrics(apiClient, songId, signal);
         // A favorite keeps its lyrics after the song leaves the catalog.
-        const lyrics = fetched.lyrics ?? stored?.lyrics ?? null;
-        await writeLyrics(storage, songId, { ...fetched, lyrics, isPinned: true });
+        const entry = fetched.lyrics === null && stored?.lyrics ? stored : fetched;
+        await writeLyricsEntry(storage, songId, { ...entry, isPinned: true });
       }
       verifiedSongIds.add(songId);
     }

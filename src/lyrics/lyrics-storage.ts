@@ -1,15 +1,11 @@
 import { z } from 'zod';
 
 import type { KeyValueStorage } from '../services/key-value-storage';
+import { DAY_MS, isExpired, removeExpiredDocuments } from '../storage/cache-expiry';
 import { CACHE_KEY_PREFIX } from '../storage/cache-keys';
-import {
-  parseDocument,
-  readDocument,
-  writeDocument,
-  type DocumentFormat,
-} from '../storage/stored-document';
+import { parseDocument, writeDocument, type DocumentFormat } from '../storage/stored-document';
 
-const LYRICS_TTL_MS = 30 * 24 * 60 * 60 * 1_000;
+const LYRICS_TTL_MS = 30 * DAY_MS;
 const CACHED_KEY_PREFIX = `${CACHE_KEY_PREFIX}lyrics/`;
 // Outside CACHE_KEY_PREFIX, so Clear cache keeps these.
 const PINNED_KEY_PREFIX = 'pinned-lyrics/';
@@ -49,10 +45,10 @@ async function moveValue(
 }
 
 export function areLyricsExpired({ fetchedAt }: StoredLyrics): boolean {
-  return Date.now() - Date.parse(fetchedAt) >= LYRICS_TTL_MS;
+  return isExpired(fetchedAt, LYRICS_TTL_MS);
 }
 
-export async function readLyrics(
+export async function readLyricsEntry(
   storage: KeyValueStorage,
   songId: string,
 ): Promise<LyricsEntry | null> {
@@ -66,7 +62,7 @@ export async function readLyrics(
     : null;
 }
 
-export function writeLyrics(
+export function writeLyricsEntry(
   storage: KeyValueStorage,
   songId: string,
   { isPinned, ...stored }: LyricsEntry,
@@ -92,12 +88,10 @@ export async function updatePins(
   }
 }
 
-export async function removeExpiredLyrics(storage: KeyValueStorage): Promise<void> {
-  for (const songId of await listSongIds(storage, CACHED_KEY_PREFIX)) {
-    const key = CACHED_KEY_PREFIX + songId;
-    const stored = await readDocument(storage, key, LYRICS_FORMAT);
-    if (stored.status !== 'valid' || areLyricsExpired(stored.value)) {
-      await storage.removeItem(key);
-    }
-  }
+export function removeExpiredLyrics(storage: KeyValueStorage): Promise<void> {
+  return removeExpiredDocuments(storage, {
+    keyPrefix: CACHED_KEY_PREFIX,
+    format: LYRICS_FORMAT,
+    ttlMs: LYRICS_TTL_MS,
+  });
 }

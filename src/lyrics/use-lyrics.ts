@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '../services/ServicesContext';
 import { useIsOnline } from '../services/use-is-online';
-import { loadLyrics } from './load-lyrics';
+import { loadLyrics, type LyricsSong } from './load-lyrics';
 
 type LyricsState =
   | { status: 'loading' }
@@ -11,7 +11,7 @@ type LyricsState =
   | { status: 'unavailable' }
   | { status: 'needs_connection'; retry: () => void };
 
-export function useLyrics(songId: string): LyricsState {
+export function useLyrics(song: LyricsSong): LyricsState {
   const services = useServices();
   const isOnline = useIsOnline();
   const {
@@ -19,8 +19,8 @@ export function useLyrics(songId: string): LyricsState {
     isError,
     refetch,
   } = useQuery({
-    queryKey: ['lyrics', songId],
-    queryFn: () => loadLyrics(services, songId),
+    queryKey: ['lyrics', song.id, song.updatedAt],
+    queryFn: () => loadLyrics(services, song),
   });
 
   const retryFailedQuery = useEffectEvent(() => isError && refetch());

@@ -7,10 +7,8 @@ export interface DocumentFormat<Value> {
   schema: z.ZodType<Value>;
 }
 
-export type ParsedDocument<Value> =
-  | { status: 'valid'; value: Value }
-  | { status: 'missing' }
-  | { status: 'invalid'; text: string; error: unknown };
+type ParsedDocument<Value> =
+  { status: 'valid'; value: Value } | { status: 'missing' } | { status: 'invalid'; error: unknown };
 
 const envelopeSchema = z.object({ schemaVersion: z.number(), value: z.unknown() });
 
@@ -32,7 +30,7 @@ export function parseDocument<Value>(
     }
     return { status: 'valid', value: format.schema.parse(value) };
   } catch (error) {
-    return { status: 'invalid', text, error };
+    return { status: 'invalid', error };
   }
 }
 

@@ -3,7 +3,7 @@ import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'rea
 import { logError } from '../logging/logger';
 import { useServices } from '../services/ServicesContext';
 import { useIsForeground } from '../services/use-is-foreground';
-import { deleteExpiredVideoCaches } from './video-cache';
+import { removeExpiredVideoCaches } from './video-cache';
 import { VideosContext } from './videos-context';
 import { createVideosStore } from './videos-store';
 
@@ -19,7 +19,7 @@ export function VideosProvider({ children }: PropsWithChildren): ReactNode {
   // Cleanup reads every entry, so it runs when the app leaves the foreground, not at launch.
   useEffect(() => {
     if (!isForeground) {
-      deleteExpiredVideoCaches(keyValueStorage).catch(logError);
+      removeExpiredVideoCaches(keyValueStorage).catch(logError);
     }
   }, [isForeground, keyValueStorage]);
 

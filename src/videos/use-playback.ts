@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import type { VideoRef } from '../api/generated/types.gen';
+import { useIsForeground } from '../services/use-is-foreground';
 import type { PlayerStatus } from '../services/video-player';
 import { useVideos } from './videos-context';
 
@@ -21,15 +22,16 @@ export function usePlayback(initialVideo: VideoRef, onVideoStart: () => void): P
   const [status, setStatus] = useState<PlayerStatus>('loading');
   const startedVideoId = useRef<string>(null);
   const setVideoBlocked = useVideos(state => state.setVideoBlocked);
+  const isForeground = useIsForeground();
 
-  // An embedded player that cannot be reached reports nothing.
+  // An embedded player that cannot be reached reports nothing, and none loads in the background.
   useEffect(() => {
-    if (status !== 'loading') {
+    if (status !== 'loading' || !isForeground) {
       return undefined;
     }
     const timer = setTimeout(() => setStatus('failed'), LOAD_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [status, video]);
+  }, [status, video, isForeground]);
 
   function playVideo(nextVideo: VideoRef): void {
     setVideo(nextVideo);

@@ -6,7 +6,7 @@ import { useServices } from '../services/ServicesContext';
 import { useIsOnline } from '../services/use-is-online';
 import { loadSongVideos } from './video-cache';
 import { mergeVideos, type VideoSource } from './video-list';
-import { searchVideosByText } from './video-queries';
+import { buildSongQuery, searchVideosByText } from './video-queries';
 
 // Applies to the copy in memory. `loadSongVideos` applies the stored cache's 7 days.
 const STALE_TIME_MS = 5 * 60 * 1000;
@@ -19,16 +19,14 @@ export interface VideoList {
   loadResults: () => Promise<VideoRef[] | undefined>;
 }
 
-export function useVideoList(source: VideoSource): VideoList {
+export function useVideoList({ song, query }: VideoSource): VideoList {
   const services = useServices();
   const isOnline = useIsOnline();
-  const savedVideos = useSavedVideos(source.song);
+  const savedVideos = useSavedVideos(song);
   const { data, status, refetch } = useQuery({
-    queryKey: ['videos', { songId: source.song?.id, query: source.query }],
+    queryKey: song ? ['songVideos', song.id, buildSongQuery(song)] : ['videos', query],
     queryFn: () =>
-      source.song
-        ? loadSongVideos(services, source.song)
-        : searchVideosByText(services.videoSearch, source.query),
+      song ? loadSongVideos(services, song) : searchVideosByText(services.videoSearch, query),
     staleTime: STALE_TIME_MS,
     enabled: isOnline,
   });

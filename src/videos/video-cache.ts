@@ -6,34 +6,26 @@ import type { SongSummary } from '../catalog/song';
 import { logError } from '../logging/logger';
 import type { KeyValueStorage } from '../services/key-value-storage';
 import type { Services } from '../services/services';
+import { DAY_MS, isExpired, removeExpiredDocuments } from '../storage/cache-expiry';
 import { CACHE_KEY_PREFIX } from '../storage/cache-keys';
 import { readDocument, writeDocument, type DocumentFormat } from '../storage/stored-document';
-import { searchSongVideos } from './video-queries';
+import { buildSongQuery, searchSongVideos } from './video-queries';
 
-const VIDEO_CACHE_TTL_MS = 7 * 24 * 60 * 60 * 1000;
+export const VIDEO_CACHE_TTL_MS = 7 * DAY_MS;
 const VIDEO_CACHE_KEY_PREFIX = `${CACHE_KEY_PREFIX}videos/`;
 
-interface VideoCache {
-  songId: string;
-  videos: VideoRef[];
-  fetchedAt: string;
-}
+const videoCacheSchema = z.object({
+  songId: z.string(),
+  /** Differs from the song's current query once its number is given to another song. */
+  query: z.string(),
+  videos: z.array(zVideoRef),
+  fetchedAt: z.iso.datetime(),
+});
 
-const VIDEO_CACHE_FORMAT: DocumentFormat<VideoCache> = {
+const VIDEO_CACHE_FORMAT: DocumentFormat<z.infer<typeof videoCacheSchema>> = {
   schemaVersion: 1,
-  schema: z.object({ songId: z.string(), videos: z.array(zVideoRef), fetchedAt: z.iso.datetime() }),
+  schema: videoCacheSchema,
 };
-
-export function isWithinVideoCacheTtl(timestamp: string): boolean {
-  // The absolute value expires an entry that was written while the clock was far ahead.
-  return Math.abs(Date.now() - Date.parse(timestamp)) < VIDEO_CACHE_TTL_MS;
-}
-
-async function readFreshVideos(storage: KeyValueStorage, key: string): Promise<VideoRef[] | null> {
-  const document = await readDocument(storage, key, VIDEO_CACHE_FORMAT);
-  const isFresh = document.status === 'valid' && isWithinVideoCacheTtl(document.value.fetchedAt);
-  return isFresh ? document.value.videos : null;
-}
 
 /** Returns the cached videos of `song`, or searches for them. A storage failure is only logged. */
 export async function loadSongVideos(
@@ -41,23 +33,27 @@ export async function loadSongVideos(
   song: SongSummary,
 ): Promise<VideoRef[]> {
   const key = VIDEO_CACHE_KEY_PREFIX + song.id;
-  const cachedVideos = await readFreshVideos(keyValueStorage, key).catch(logError);
-  if (cachedVideos) {
-    return cachedVideos;
+  const query = buildSongQuery(song);
+  const stored = await readDocument(keyValueStorage, key, VIDEO_CACHE_FORMAT).catch(logError);
+  if (
+    stored?.status === 'valid' &&
+    stored.value.query === query &&
+    !isExpired(stored.value.fetchedAt, VIDEO_CACHE_TTL_MS)
+  ) {
+    return stored.value.videos;
   }
   const videos = await searchSongVideos(videoSearch, song);
   if (videos.length > 0) {
-    const cache = { songId: song.id, videos, fetchedAt: new Date().toISOString() };
+    const cache = { songId: song.id, query, videos, fetchedAt: new Date().toISOString() };
     await writeDocument(keyValueStorage, key, VIDEO_CACHE_FORMAT, cache).catch(logError);
   }
   return videos;
 }
 
-export async function deleteExpiredVideoCaches(storage: KeyValueStorage): Promise<void> {
-  const keys = await storage.getAllKeys();
-  for (const key of keys.filter(candidate => candidate.startsWith(VIDEO_CACHE_KEY_PREFIX))) {
-    if ((await readFreshVideos(storage, key)) === null) {
-      await storage.removeItem(key);
-    }
-  }
+export function removeExpiredVideoCaches(storage: KeyValueStorage): Promise<void> {
+  return removeExpiredDocuments(storage, {
+    keyPrefix: VIDEO_CACHE_KEY_PREFIX,
+    format: VIDEO_CACHE_FORMAT,
+    ttlMs: VIDEO_CACHE_TTL_MS,
+  });
 }

@@ -8,6 +8,8 @@ const MAX_SUBJECT_LENGTH = 290;
 // The innermost bracketed text. Song lists truncate long titles, so the closing bracket is optional.
 const ANNOTATION_PATTERN = /[([（【][^()[\]（）【】]*([)\]）】]|$)/;
 
+type SongName = Pick<SongSummary, 'title' | 'artist'>;
+
 function appendKaraokeKeyword(subject: string): string {
   return `${Array.from(subject).slice(0, MAX_SUBJECT_LENGTH).join('')} ${KARAOKE_KEYWORD}`;
 }
@@ -18,19 +20,24 @@ function removeAnnotations(text: string): string {
   return remainder === text || remainder === '' ? text : removeAnnotations(remainder);
 }
 
+export function buildSongQuery({ title, artist }: SongName): string {
+  return appendKaraokeKeyword(`${title} ${artist}`);
+}
+
 export async function searchSongVideos(
   videoSearch: VideoSearch,
-  { title, artist }: Pick<SongSummary, 'title' | 'artist'>,
+  song: SongName,
 ): Promise<VideoRef[]> {
-  const query = appendKaraokeKeyword(`${title} ${artist}`);
+  const query = buildSongQuery(song);
   const videos = await videoSearch.search(query);
-  const fallbackQuery = appendKaraokeKeyword(
-    `${removeAnnotations(title)} ${removeAnnotations(artist)}`,
-  );
+  const fallbackQuery = buildSongQuery({
+    title: removeAnnotations(song.title),
+    artist: removeAnnotations(song.artist),
+  });
   return videos.length > 0 || fallbackQuery === query ? videos : videoSearch.search(fallbackQuery);
 }
 
 export function searchVideosByText(videoSearch: VideoSearch, text: string): Promise<VideoRef[]> {
-  const subject = text.replace(KARAOKE_KEYWORD, '').trim();
-  return videoSearch.search(appendKaraokeKeyword(subject));
+  const words = text.split(/\s+/).filter(word => word !== KARAOKE_KEYWORD);
+  return videoSearch.search(appendKaraokeKeyword(words.join(' ')));
 }

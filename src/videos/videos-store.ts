@@ -3,10 +3,11 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { logError } from '../logging/logger';
 import type { KeyValueStorage } from '../services/key-value-storage';
+import { isExpired } from '../storage/cache-expiry';
 import { CACHE_KEY_PREFIX } from '../storage/cache-keys';
 import { readDocument, writeDocument, type DocumentFormat } from '../storage/stored-document';
 import { createTaskQueue } from '../storage/task-queue';
-import { isWithinVideoCacheTtl } from './video-cache';
+import { VIDEO_CACHE_TTL_MS } from './video-cache';
 
 const BLOCKED_VIDEOS_KEY = `${CACHE_KEY_PREFIX}blocked-videos`;
 
@@ -33,8 +34,8 @@ export function createVideosStore(storage: KeyValueStorage): StoreApi<VideosStat
       enqueueTask(async () => {
         const document = await readDocument(storage, BLOCKED_VIDEOS_KEY, BLOCKED_VIDEOS_FORMAT);
         if (document.status === 'valid') {
-          const entries = document.value.filter(([, blockedAt]) =>
-            isWithinVideoCacheTtl(blockedAt),
+          const entries = document.value.filter(
+            ([, blockedAt]) => !isExpired(blockedAt, VIDEO_CACHE_TTL_MS),
           );
           setState({ blockedVideos: new Map(entries) });
         }

@@ -1,13 +1,12 @@
 import { createApiClient } from '../../src/api/api-client';
 import type { LyricsDependencies } from '../../src/lyrics/load-lyrics';
+import { DAY_MS } from '../../src/storage/cache-expiry';
 import { createFakeApi, FAKE_API_URL, type FakeApi } from '../fakes/fake-api';
 import { addFakeCatalogRoutes } from '../fakes/fake-catalog-routes';
 import {
   createFakeKeyValueStorage,
   type FakeKeyValueStorage,
 } from '../fakes/fake-key-value-storage';
-
-const DAY_MS = 24 * 60 * 60 * 1_000;
 
 export interface LyricsFixture extends LyricsDependencies {
   api: FakeApi;

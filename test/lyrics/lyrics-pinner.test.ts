@@ -15,7 +15,7 @@ async function createPinnedFixture(): Promise<LyricsFixture> {
 
 function loadLyricsOffline(fixture: LyricsFixture): Promise<string | null> {
   fixture.api.setReachable(false);
-  return loadLyrics(fixture, 'tj-1');
+  return loadLyrics(fixture, { id: 'tj-1' });
 }
 
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
@@ -59,6 +59,18 @@ describe('pinned lyrics', () => {
     expect(await loadLyricsOffline(fixture)).toBe('아리랑');
   });
 
+  it('are not attributed to a song that took the number', async () => {
+    const fixture = await createPinnedFixture();
+    delete fixture.lyricsBySongId['tj-1'];
+    advanceDays(1);
+    const newSong = { id: 'tj-1', updatedAt: new Date().toISOString() };
+    advanceDays(30);
+
+    await createLyricsPinner(fixture)(['tj-1'], ONLINE);
+
+    expect(await loadLyrics(fixture, newSong)).toBeNull();
+  });
+
   it('return to the cache when the song is unpinned', async () => {
     const fixture = await createPinnedFixture();
 
@@ -71,7 +83,7 @@ describe('pinned lyrics', () => {
 describe('createLyricsPinner', () => {
   it('pins cached lyrics without a connection', async () => {
     const fixture = createLyricsFixture({ 'tj-1': '아리랑' });
-    await loadLyrics(fixture, 'tj-1');
+    await loadLyrics(fixture, { id: 'tj-1' });
 
     await createLyricsPinner(fixture)(['tj-1'], OFFLINE);
 
@@ -106,7 +118,7 @@ describe('createLyricsPinner', () => {
 
   it('removes expired lyrics from the cache', async () => {
     const fixture = createLyricsFixture({ 'tj-1': '아리랑' });
-    await loadLyrics(fixture, 'tj-1');
+    await loadLyrics(fixture, { id: 'tj-1' });
     advanceDays(30);
 
     await createLyricsPinner(fixture)([], OFFLINE);

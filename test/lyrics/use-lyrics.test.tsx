@@ -7,7 +7,7 @@ import { createTestEnvironment, type TestEnvironment } from '../support/create-t
 import { changeConnection, renderWithProviders } from '../support/render-app';
 
 function Lyrics(): ReactNode {
-  const state = useLyrics('tj-1');
+  const state = useLyrics({ id: 'tj-1' });
   return <AppText>{state.status === 'available' ? state.lyrics : state.status}</AppText>;
 }
 

@@ -1,9 +1,9 @@
-import { deleteExpiredVideoCaches, loadSongVideos } from '../../src/videos/video-cache';
+import { DAY_MS } from '../../src/storage/cache-expiry';
+import { removeExpiredVideoCaches, loadSongVideos } from '../../src/videos/video-cache';
 import { createFakeKeyValueStorage } from '../fakes/fake-key-value-storage';
 import { buildSong } from '../support/build-song';
 import { buildVideos } from './build-videos';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const SONG = buildSong({ number: '1' });
 
 /** The first search returns `firstVideoIds`, and every later one returns video `b`. */
@@ -53,14 +53,14 @@ it('returns the results when the disk is full', async () => {
   expect(await loadSongVideos(services, SONG)).toEqual(buildVideos('a'));
 });
 
-it('deletes only expired video caches', async () => {
+it('removes only expired video caches', async () => {
   const services = createServices();
   services.keyValueStorage.values.set('settings', '{}');
   await loadSongVideos(services, SONG);
   jest.advanceTimersByTime(7 * DAY_MS);
   await loadSongVideos(services, buildSong({ number: '2' }));
 
-  await deleteExpiredVideoCaches(services.keyValueStorage);
+  await removeExpiredVideoCaches(services.keyValueStorage);
 
   expect(await services.keyValueStorage.getAllKeys()).toEqual(['settings', 'cache/videos/tj-2']);
 });

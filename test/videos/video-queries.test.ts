@@ -46,6 +46,7 @@ describe('searchVideosByText', () => {
   it.each([
     ['appends 노래방', '우주 고양이', '우주 고양이 노래방'],
     ['does not repeat a typed 노래방', '우주 고양이 노래방', '우주 고양이 노래방'],
+    ['keeps 노래방 inside a word', '노래방에서 장범준', '노래방에서 장범준 노래방'],
     ["truncates text to the server's limit", '🎤'.repeat(400), `${'🎤'.repeat(290)} 노래방`],
   ])('%s', async (_name, text, expectedQuery) => {
     const search = jest.fn().mockResolvedValue([]);

@@ -1,7 +1,6 @@
+import { DAY_MS } from '../../src/storage/cache-expiry';
 import { createVideosStore } from '../../src/videos/videos-store';
 import { createFakeKeyValueStorage } from '../fakes/fake-key-value-storage';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 it.each([
   ['keeps a mark across a restart', 6, true],

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { LyricsSong } from '../../lyrics/load-lyrics';
 import { useLyrics } from '../../lyrics/use-lyrics';
 import { AppText } from '../components/AppText';
 import { Notice } from '../components/Notice';
@@ -15,9 +16,9 @@ import { surfaces } from '../theme/surfaces';
 
 const COLLAPSED_LINE_COUNT = 6;
 
-export function LyricsSection({ songId }: { songId: string }): ReactNode {
+export function LyricsSection({ song }: { song: LyricsSong }): ReactNode {
   const { t } = useTranslation();
-  const state = useLyrics(songId);
+  const state = useLyrics(song);
   return (
     <Section title={t('catalog.lyrics.heading')}>
       {state.status === 'loading' && (

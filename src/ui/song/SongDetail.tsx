@@ -53,7 +53,7 @@ export function SongDetail({ song, source }: SongDetailProps): ReactNode {
           <PlayVideoButton song={song} />
         </MachineNumberCard>
         <KeyAndMemoSection song={song} />
-        {source !== 'reassigned' && <LyricsSection songId={song.id} />}
+        {source !== 'reassigned' && <LyricsSection song={song} />}
         <SongVideoSection song={song} />
       </ScreenScrollView>
     </>

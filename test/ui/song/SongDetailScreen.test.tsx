@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestEnvironment } from '../../support/create-test-environment';
+import type { Song } from '../../../src/catalog/song';
+import { addFakeVideoRoutes } from '../../fakes/fake-video-routes';
+import { createTestEnvironment, type TestEnvironment } from '../../support/create-test-environment';
 import {
   getSongRowLabels,
   openSong,
@@ -9,6 +11,8 @@ import {
   waitUntilIdle,
 } from '../../support/render-app';
 import { NIGHT_LETTER, SAMPLE_SONGS } from '../../support/sample-songs';
+import { buildVideos } from '../../videos/build-videos';
+import { getListedVideoIds, openSongDetail } from '../player/video-screens';
 
 const SEVEN_LINES = 'one\ntwo\nthree\nfour\nfive\nsix\nseven';
 
@@ -17,6 +21,12 @@ async function renderSongDetail(lyrics?: string) {
   const environment = await renderApp(createTestEnvironment({ lyricsBySongId }));
   await openSong('밤편지');
   return environment;
+}
+
+async function updateCatalog({ catalog, services }: TestEnvironment, songs: Song[]): Promise<void> {
+  catalog.publishSongs(songs);
+  act(() => services.catalogUpdates.announceCatalog(catalog.getMeta()));
+  await waitUntilIdle();
 }
 
 it('shows the numbers of both brands', async () => {
@@ -58,13 +68,41 @@ it("lists the artist's songs when the artist is pressed", async () => {
 });
 
 it('explains that a catalog update removed the open song', async () => {
-  const { catalog, services } = await renderSongDetail();
+  const environment = await renderSongDetail();
 
-  catalog.publishSongs(SAMPLE_SONGS.filter(song => song !== NIGHT_LETTER));
-  act(() => services.catalogUpdates.announceCatalog(catalog.getMeta()));
-  await waitUntilIdle();
+  await updateCatalog(
+    environment,
+    SAMPLE_SONGS.filter(song => song !== NIGHT_LETTER),
+  );
 
   expect(screen.getByText("This song isn't in the catalog")).toBeOnTheScreen();
+});
+
+describe('a number that the catalog gave to another song', () => {
+  function reassignNumber(environment: TestEnvironment): Promise<void> {
+    const updatedAt = new Date().toISOString();
+    return updateCatalog(environment, [
+      { ...NIGHT_LETTER, title: '가시', artist: '버즈', updatedAt },
+    ]);
+  }
+
+  it('does not show the cached lyrics of the previous song', async () => {
+    const environment = await renderSongDetail('previous lyrics');
+    delete environment.catalog.lyricsBySongId[NIGHT_LETTER.id];
+
+    await reassignNumber(environment);
+
+    expect(screen.getByText('Lyrics unavailable')).toBeOnTheScreen();
+  });
+
+  it('does not list the cached videos of the previous song', async () => {
+    const environment = await openSongDetail();
+    addFakeVideoRoutes(environment.api, buildVideos('xy'));
+
+    await reassignNumber(environment);
+
+    expect(getListedVideoIds()).toBe('xy');
+  });
 });
 
 describe('lyrics', () => {
