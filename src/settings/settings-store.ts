@@ -12,13 +12,14 @@ export interface SettingsState extends Settings {
 }
 
 async function readSettings(storage: KeyValueStorage): Promise<Settings> {
-  try {
-    const stored = await readDocument(storage, SETTINGS_KEY, SETTINGS_FORMAT);
-    return stored.status === 'valid' ? stored.value : DEFAULT_SETTINGS;
-  } catch (error) {
-    logError(error);
-    return DEFAULT_SETTINGS;
-  }
+  const stored = await readDocument(storage, SETTINGS_KEY, SETTINGS_FORMAT);
+  return stored.status === 'valid' ? stored.value : DEFAULT_SETTINGS;
+}
+
+/** Merges into the stored settings, so that defaults used after a failed read never replace them. */
+async function writeChanges(storage: KeyValueStorage, changes: Partial<Settings>): Promise<void> {
+  const settings = { ...(await readSettings(storage)), ...changes };
+  await writeDocument(storage, SETTINGS_KEY, SETTINGS_FORMAT, settings);
 }
 
 export async function loadSettingsStore(
@@ -26,15 +27,19 @@ export async function loadSettingsStore(
   onSaveError: () => void,
 ): Promise<StoreApi<SettingsState>> {
   const enqueueWrite = createTaskQueue();
-  let settings = await readSettings(storage);
+  const initialSettings = await readSettings(storage).catch((error: unknown) => {
+    logError(error);
+    return DEFAULT_SETTINGS;
+  });
+  let changesSinceLaunch: Partial<Settings> = {};
 
   return createStore<SettingsState>(set => ({
-    ...settings,
+    ...initialSettings,
     updateSettings: async changes => {
-      settings = { ...settings, ...changes };
+      changesSinceLaunch = { ...changesSinceLaunch, ...changes };
       set(changes);
       try {
-        await enqueueWrite(() => writeDocument(storage, SETTINGS_KEY, SETTINGS_FORMAT, settings));
+        await enqueueWrite(() => writeChanges(storage, changesSinceLaunch));
       } catch (error) {
         logError(error);
         onSaveError();

@@ -21,3 +21,15 @@ it('stores both of two simultaneous updates', async () => {
   const reloadedStore = await loadSettingsStore(storage, jest.fn());
   expect(reloadedStore.getState()).toMatchObject({ textScale: 'L', selectedBrand: 'KY' });
 });
+
+it('keeps the stored settings when the read at launch failed', async () => {
+  const settings = JSON.stringify({ schemaVersion: 1, value: { selectedBrand: 'KY' } });
+  const storage = createFakeKeyValueStorage({ settings });
+  jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('database is locked'));
+  const store = await loadSettingsStore(storage, jest.fn());
+
+  await store.getState().updateSettings({ textScale: 'L' });
+
+  const reloadedStore = await loadSettingsStore(storage, jest.fn());
+  expect(reloadedStore.getState()).toMatchObject({ textScale: 'L', selectedBrand: 'KY' });
+});
