@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { useIsForeground } from '../services/use-is-foreground';
+
 interface DateFormatter {
   /** Formats a calendar date such as `2017-03-24`, independently of the time zone. */
   formatDate: (isoDate: string) => string;
@@ -13,6 +15,8 @@ const TIME = { hour: 'numeric', minute: '2-digit' } as const;
 
 export function useDateFormatter(): DateFormatter {
   const { t, i18n } = useTranslation();
+  // Subscribing re-renders the caller on resume, when "today" can be a later date.
+  useIsForeground();
 
   function formatTimestamp(timestamp: string, options: Intl.DateTimeFormatOptions): string {
     return new Intl.DateTimeFormat(i18n.language, options).format(new Date(timestamp));

@@ -15,7 +15,7 @@ export const catalog: Translation<typeof english> = {
     message: '곡 목록을 받아 두면 인터넷 없이도 차트와 검색을 쓸 수 있어요.',
   },
   storageFull: {
-    title: '곡 목록을 담을 공간이 부족해요',
+    title: '곡 목록을 저장할 공간이 부족해요',
     message: '저장 공간을 60MB쯤 비운 뒤 다시 시도해 주세요.',
   },
   refreshFailed: '곡 목록을 업데이트하지 못했어요',

@@ -10,7 +10,7 @@ export const common: Translation<typeof english> = {
   tryAgain: '다시 시도',
   undo: '되돌리기',
   loading: '불러오는 중',
-  limitReached: '더 담을 수 없어요',
+  limitReached: '더 추가할 수 없어요',
   saveFailed: '저장하지 못했어요. 저장 공간을 확인해 주세요.',
   songCount_other: '{{count, number}}곡',
   todayAt: '오늘 {{time}}',

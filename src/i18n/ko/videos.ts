@@ -6,7 +6,7 @@ export const videos: Translation<typeof english> = {
   sectionTitle: '노래방 영상',
   moreVideos: '다른 영상',
   loadingVideo: '영상을 불러오고 있어요',
-  connectionTitle: '영상은 인터넷 연결이 필요해요',
+  connectionTitle: '영상을 보려면 인터넷이 필요해요',
   connectionMessage: '연결을 확인하고 다시 시도해 주세요.',
   emptyTitle: '영상을 찾지 못했어요',
   emptyMessage: '철자를 바꾸거나 더 짧게 검색해 보세요.',
