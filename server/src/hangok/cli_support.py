@@ -54,6 +54,7 @@ def open_migrated_engine() -> Iterator[Engine]:
 
 
 def _describe_setting_error(detail: ErrorDetails) -> str:
+    reason = detail["msg"].removeprefix("Value error, ")
     if not detail["loc"]:
-        return detail["msg"]
-    return f"{ENVIRONMENT_PREFIX}{str(detail['loc'][0]).upper()}: {detail['msg']}"
+        return reason
+    return f"{ENVIRONMENT_PREFIX}{str(detail['loc'][0]).upper()}: {reason}"

@@ -76,6 +76,18 @@ def build_upsert(database: Session, model: type[Base]) -> sqlite.Insert | postgr
     return postgresql.insert(model)
 
 
+def upsert_row(database: Session, model: type[Base], **values: object) -> None:
+    """Insert a row, or update the row that has its primary key, in one statement."""
+    primary_key = model.__mapper__.primary_key
+    insert = build_upsert(database, model).values(values)
+    updated_names = values.keys() - {column.name for column in primary_key}
+    database.execute(
+        insert.on_conflict_do_update(
+            index_elements=primary_key, set_={name: insert.excluded[name] for name in updated_names}
+        )
+    )
+
+
 def _configure_sqlite_connection(connection: sqlite3.Connection, _record: object) -> None:
     connection.execute(f"PRAGMA busy_timeout = {SQLITE_BUSY_TIMEOUT_SECONDS * 1000}")
     connection.execute("PRAGMA journal_mode = WAL")

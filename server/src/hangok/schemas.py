@@ -1,5 +1,9 @@
+from typing import Literal
+
 from pydantic import BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
+
+Language = Literal["en", "ko"]
 
 
 class ApiModel(BaseModel):

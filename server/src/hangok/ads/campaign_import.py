@@ -8,7 +8,7 @@ from pydantic import BaseModel, BeforeValidator, Field, ValidationInfo, field_va
 from sqlalchemy import delete, insert, select
 
 from hangok.ads.models import StoredCampaign
-from hangok.ads.schemas import Language, Placement
+from hangok.ads.schemas import Placement
 from hangok.importer.cells import (
     DateCell,
     parse_https_url,
@@ -20,6 +20,7 @@ from hangok.importer.errors import ImportRefusedError, InvalidCellError
 from hangok.importer.pipeline import ImportContext
 from hangok.importer.summary import ChangeCounts, count_changes
 from hangok.importer.table import read_table
+from hangok.schemas import Language
 
 # GET /ads is not paged.
 MAX_CAMPAIGN_COUNT = 200

@@ -1,8 +1,9 @@
 from fastapi import APIRouter
 
-from hangok.ads.schemas import CampaignList, Language, Placement
+from hangok.ads.schemas import CampaignList, Placement
 from hangok.ads.service import find_active_campaigns
 from hangok.dependencies import CurrentTime, DatabaseDependency
+from hangok.schemas import Language
 
 router = APIRouter(tags=["ads"])
 

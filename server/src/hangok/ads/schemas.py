@@ -2,7 +2,6 @@ from typing import Literal
 
 from hangok.schemas import ApiModel
 
-Language = Literal["en", "ko"]
 Placement = Literal["banner", "interstitial"]
 
 

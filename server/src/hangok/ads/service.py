@@ -4,7 +4,8 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from hangok.ads.models import StoredCampaign
-from hangok.ads.schemas import Campaign, Language, Placement
+from hangok.ads.schemas import Campaign, Placement
+from hangok.schemas import Language
 
 KOREA_STANDARD_TIME = timezone(timedelta(hours=9))
 

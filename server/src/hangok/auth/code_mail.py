@@ -2,8 +2,8 @@
 
 from typing import Literal
 
-from hangok.auth.language import Language
 from hangok.mail import Mail
+from hangok.schemas import Language
 
 CodePurpose = Literal["sign_in", "delete_account"]
 

@@ -15,10 +15,9 @@ from sqlalchemy import delete, update
 from sqlalchemy.orm import Session
 
 from hangok.auth.code_mail import CodePurpose, build_code_mail
-from hangok.auth.language import Language
 from hangok.auth.models import VerificationCode
 from hangok.auth.schemas import CODE_LENGTH
-from hangok.database import build_upsert
+from hangok.database import upsert_row
 from hangok.dependencies import (
     ClientAddress,
     CurrentTime,
@@ -28,6 +27,7 @@ from hangok.dependencies import (
 )
 from hangok.errors import ApiError
 from hangok.rate_limits.service import RateLimit, enforce_rate_limit, reset_rate_limit
+from hangok.schemas import Language
 
 CODE_LIFETIME_MINUTES = 10
 MAX_ATTEMPTS_PER_CODE = 5
@@ -110,16 +110,14 @@ class CodeVerifier:
             enforce_rate_limit(database, REQUESTS_PER_ADDRESS, key=email, now=self.now)
 
     def _store_code_hash(self, email: str, code_hash: str) -> None:
-        values = {
-            "code_hash": code_hash,
-            "attempt_count": 0,
-            "expires_at": self.now + timedelta(minutes=CODE_LIFETIME_MINUTES),
-        }
         with self.session_factory.begin() as database:
-            database.execute(
-                build_upsert(database, VerificationCode)
-                .values(email=email, **values)
-                .on_conflict_do_update(index_elements=[VerificationCode.email], set_=values)
+            upsert_row(
+                database,
+                VerificationCode,
+                email=email,
+                code_hash=code_hash,
+                attempt_count=0,
+                expires_at=self.now + timedelta(minutes=CODE_LIFETIME_MINUTES),
             )
 
     def _hash_code(self, email: str, code: str, purpose: CodePurpose) -> str:

@@ -1,4 +1,4 @@
-from hangok.auth.language import Language
+from hangok.schemas import Language
 
 TEXT_BY_LANGUAGE: dict[Language, dict[str, str]] = {
     "en": {

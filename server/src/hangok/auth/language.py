@@ -1,9 +1,9 @@
 import re
-from typing import Annotated, Literal
+from typing import Annotated
 
 from fastapi import Depends, Header
 
-Language = Literal["en", "ko"]
+from hangok.schemas import Language
 
 SUPPORTED_LANGUAGE_PATTERN = re.compile(r"(?:^|,)\s*(en|ko)\b")
 

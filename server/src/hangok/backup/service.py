@@ -12,7 +12,7 @@ from sqlalchemy.orm import Session
 from hangok.auth.sessions import InvalidTokenError
 from hangok.backup.models import Backup
 from hangok.backup.schemas import BackupBlob, BackupMeta, BackupUpload
-from hangok.database import build_upsert
+from hangok.database import upsert_row
 from hangok.errors import NotFoundError
 
 GZIP_LEVEL = 1
@@ -39,20 +39,18 @@ def save_backup(database: Session, user_id: UUID, document: bytes, now: datetime
         favorites=upload.favorites,
     )
     blob_json = BLOB_ADAPTER.dump_json(blob, exclude_unset=True)
-    values = {
-        "version": blob.version,
-        "created_at": blob.created_at,
-        "folder_count": len(blob.folders),
-        "favorite_count": len(blob.favorites),
-        "size_bytes": blob.size_bytes,
-        # ISA-L writes the gzip format several times faster than zlib.
-        "compressed_blob": igzip.compress(blob_json, GZIP_LEVEL),
-    }
     try:
-        database.execute(
-            build_upsert(database, Backup)
-            .values(user_id=user_id, **values)
-            .on_conflict_do_update(index_elements=[Backup.user_id], set_=values)
+        upsert_row(
+            database,
+            Backup,
+            user_id=user_id,
+            version=blob.version,
+            created_at=blob.created_at,
+            folder_count=len(blob.folders),
+            favorite_count=len(blob.favorites),
+            size_bytes=blob.size_bytes,
+            # ISA-L writes the gzip format several times faster than zlib.
+            compressed_blob=igzip.compress(blob_json, GZIP_LEVEL),
         )
     except IntegrityError as error:
         # The account was deleted during the upload.

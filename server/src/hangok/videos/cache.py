@@ -6,7 +6,7 @@ from hashlib import sha256
 from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
-from hangok.database import build_upsert
+from hangok.database import upsert_row
 from hangok.videos.models import CachedVideoSearch
 from hangok.videos.provider_config import ProviderConfig, get_origin
 from hangok.videos.schemas import VideoList
@@ -27,10 +27,12 @@ def find_cached_search(database: Session, cache_key: str) -> CachedVideoSearch |
 
 
 def store_search(database: Session, cache_key: str, video_list: VideoList, now: datetime) -> None:
-    values = {"video_list_json": video_list.model_dump_json(), "fetched_at": now}
-    insert = build_upsert(database, CachedVideoSearch).values(cache_key=cache_key, **values)
-    database.execute(
-        insert.on_conflict_do_update(index_elements=[CachedVideoSearch.cache_key], set_=values)
+    upsert_row(
+        database,
+        CachedVideoSearch,
+        cache_key=cache_key,
+        video_list_json=video_list.model_dump_json(),
+        fetched_at=now,
     )
 
 
