@@ -1,5 +1,7 @@
 """Loads the sample catalog through the importer. Its machine numbers are made up."""
 
+from contextlib import redirect_stderr
+from io import StringIO
 from pathlib import Path
 
 from sqlalchemy import Engine
@@ -22,8 +24,11 @@ def load_sample_catalog(engine: Engine) -> None:
         if read_catalog_meta(database).song_count > 0:
             return
     context = ImportContext(engine, SystemClock().get_current_time())
-    import_aliases(context, SAMPLE_DIRECTORY / "aliases.csv")
-    import_songs(context, SAMPLE_DIRECTORY / "tj.csv", "TJ")
-    import_songs(context, SAMPLE_DIRECTORY / "ky.csv", "KY")
-    import_charts(context, SAMPLE_DIRECTORY / "charts.csv")
-    import_lyrics(context, SAMPLE_DIRECTORY / "lyrics.csv")
+    print("Loading the sample catalog")
+    # The importer reports each of its steps on stderr.
+    with redirect_stderr(StringIO()):
+        import_aliases(context, SAMPLE_DIRECTORY / "aliases.csv")
+        import_songs(context, SAMPLE_DIRECTORY / "tj.csv", "TJ")
+        import_songs(context, SAMPLE_DIRECTORY / "ky.csv", "KY")
+        import_charts(context, SAMPLE_DIRECTORY / "charts.csv")
+        import_lyrics(context, SAMPLE_DIRECTORY / "lyrics.csv")
