@@ -49,11 +49,11 @@ export const account: Translation<typeof english> = {
     done: '즐겨찾기를 복원했어요',
     failed: '복원하지 못했어요. {{cause}}',
     notFound: '저장된 백업이 없어요',
-    newerVersion: '더 새로운 버전의 한곡에서 만든 백업이에요. 앱을 업데이트한 뒤 복원해 주세요.',
+    newerVersion: '새 버전의 한곡에서 만든 백업이에요. 앱을 업데이트한 뒤 복원해 주세요.',
     confirmTitle: '즐겨찾기를 백업({{songs}}, {{folders}})으로 바꿀까요?',
     confirm: '바꾸기',
   },
-  comparison: { backup: '백업', phone: '이 휴대폰', kept: '그대로 남아요', replaced: '덮어써요' },
+  comparison: { backup: '백업', phone: '이 휴대폰', kept: '그대로 남아요', replaced: '교체돼요' },
   deletion: {
     action: '계정 삭제',
     confirmTitle: '계정을 삭제할까요?',
