@@ -1,14 +1,12 @@
 import { createApiAdProvider } from '../../src/ads/api-ad-provider';
-import { createApiClient } from '../../src/api/api-client';
 import type { Campaign } from '../../src/api/generated/types.gen';
 import { addFakeAdRoutes, MICROPHONE_CAMPAIGN } from '../fakes/fake-ad-routes';
-import { createFakeApi, FAKE_API_URL } from '../fakes/fake-api';
+import { createFakeApi } from '../fakes/fake-api';
 
 function createProvider(campaigns: Campaign[]) {
   const api = createFakeApi();
   addFakeAdRoutes(api, campaigns);
-  const apiClient = createApiClient({ baseUrl: FAKE_API_URL, fetch: api.fetch });
-  return { api, provider: createApiAdProvider(apiClient) };
+  return { api, provider: createApiAdProvider(api.client) };
 }
 
 afterEach(() => {

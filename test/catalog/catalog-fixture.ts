@@ -1,10 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { createApiClient } from '../../src/api/api-client';
 import { createCatalogStore, type CatalogState } from '../../src/catalog/catalog-store';
 import type { Song } from '../../src/catalog/song';
 import { decodeSong, type Shard } from '../../src/search/shard';
-import { createFakeApi, FAKE_API_URL, type FakeApi } from '../fakes/fake-api';
+import { createFakeApi, type FakeApi } from '../fakes/fake-api';
 import { addFakeCatalogRoutes, type FakeCatalog } from '../fakes/fake-catalog-routes';
 import {
   createFakeKeyValueStorage,
@@ -33,10 +32,9 @@ export function createCatalogFixture(songs: Song[], pageSize = 2): CatalogFixtur
   const api = createFakeApi();
   const server = addFakeCatalogRoutes(api, { songs, pageSize });
   const storage = createFakeKeyValueStorage();
-  const apiClient = createApiClient({ baseUrl: FAKE_API_URL, fetch: api.fetch });
 
   async function loadStore(): Promise<CatalogStore> {
-    const store = createCatalogStore({ apiClient, keyValueStorage: storage });
+    const store = createCatalogStore({ apiClient: api.client, keyValueStorage: storage });
     await store.getState().loadCatalog(null);
     return store;
   }

@@ -1,6 +1,7 @@
+import { createApiClient, type ApiClient } from '../../src/api/api-client';
 import type { FetchFunction } from '../../src/api/fetch-with-timeout';
 
-export const FAKE_API_URL = 'http://api.test';
+const FAKE_API_URL = 'http://api.test';
 
 type HttpMethod = 'GET' | 'POST' | 'PUT' | 'DELETE';
 
@@ -27,6 +28,8 @@ interface Route {
 
 export interface FakeApi {
   fetch: FetchFunction;
+  /** The app's own client, connected to `fetch`. */
+  client: ApiClient;
   /** The requests that reached the server, oldest first. */
   requests: RecordedRequest[];
   /**
@@ -97,15 +100,18 @@ export function createFakeApi(): FakeApi {
     });
   }
 
+  async function fetchResponse(request: Request): Promise<Response> {
+    if (!isReachable) {
+      throw new TypeError('Network request failed');
+    }
+    request.signal.throwIfAborted();
+    return Promise.race([routeRequest(request), rejectOnAbort(request.signal)]);
+  }
+
   return {
     requests,
-    async fetch(request) {
-      if (!isReachable) {
-        throw new TypeError('Network request failed');
-      }
-      request.signal.throwIfAborted();
-      return Promise.race([routeRequest(request), rejectOnAbort(request.signal)]);
-    },
+    fetch: fetchResponse,
+    client: createApiClient({ baseUrl: FAKE_API_URL, fetch: fetchResponse }),
     addRoute(method, path, handleRequest) {
       const pathPattern = new RegExp(`^${path.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`);
       const route = { method, pathPattern, handleRequest };

@@ -1,7 +1,6 @@
-import { createApiClient } from '../../src/api/api-client';
 import type { LyricsDependencies } from '../../src/lyrics/load-lyrics';
 import { DAY_MS } from '../../src/storage/cache-expiry';
-import { createFakeApi, FAKE_API_URL, type FakeApi } from '../fakes/fake-api';
+import { createFakeApi, type FakeApi } from '../fakes/fake-api';
 import { addFakeCatalogRoutes } from '../fakes/fake-catalog-routes';
 import {
   createFakeKeyValueStorage,
@@ -19,7 +18,7 @@ export function createLyricsFixture(lyricsBySongId: Record<string, string>): Lyr
   addFakeCatalogRoutes(api, { songs: [], lyricsBySongId });
   return {
     api,
-    apiClient: createApiClient({ baseUrl: FAKE_API_URL, fetch: api.fetch }),
+    apiClient: api.client,
     keyValueStorage: createFakeKeyValueStorage(),
     lyricsBySongId,
   };

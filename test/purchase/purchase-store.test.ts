@@ -1,6 +1,5 @@
-import { createApiClient } from '../../src/api/api-client';
 import { createPurchaseStore } from '../../src/purchase/purchase-store';
-import { createErrorResponse, createFakeApi, FAKE_API_URL } from '../fakes/fake-api';
+import { createErrorResponse, createFakeApi } from '../fakes/fake-api';
 import { createFakeBillingClient, STORE_PURCHASE } from '../fakes/fake-billing-client';
 import { addFakePurchaseRoutes, failVerification } from '../fakes/fake-purchase-routes';
 
@@ -9,7 +8,7 @@ function createStore(settings = { adsRemoved: false }) {
   addFakePurchaseRoutes(api);
   const billingClient = createFakeBillingClient();
   const { runAction, refreshStatus } = createPurchaseStore({
-    apiClient: createApiClient({ baseUrl: FAKE_API_URL, fetch: api.fetch }),
+    apiClient: api.client,
     billingClient,
     getAdsRemoved: () => settings.adsRemoved,
     setAdsRemoved: async adsRemoved => {

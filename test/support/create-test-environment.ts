@@ -1,11 +1,10 @@
 import { createApiAdProvider } from '../../src/ads/api-ad-provider';
-import { createApiClient } from '../../src/api/api-client';
 import type { Song } from '../../src/catalog/song';
 import type { Services } from '../../src/services/services';
 import { createVideoSearch } from '../../src/videos/create-video-search';
 import { addFakeAccountRoutes } from '../fakes/fake-account-routes';
 import { addFakeAdRoutes } from '../fakes/fake-ad-routes';
-import { createFakeApi, FAKE_API_URL } from '../fakes/fake-api';
+import { createFakeApi } from '../fakes/fake-api';
 import { createFakeBillingClient } from '../fakes/fake-billing-client';
 import { addFakeCatalogRoutes } from '../fakes/fake-catalog-routes';
 import { createFakeCatalogUpdates } from '../fakes/fake-catalog-updates';
@@ -39,10 +38,9 @@ export function createTestEnvironment({
   addFakeVideoRoutes(api, []);
   addFakeAdRoutes(api);
   addFakePurchaseRoutes(api);
-  const apiClient = createApiClient({ baseUrl: FAKE_API_URL, fetch: api.fetch });
   const services = {
-    adProvider: createApiAdProvider(apiClient),
-    apiClient,
+    adProvider: createApiAdProvider(api.client),
+    apiClient: api.client,
     billingClient: createFakeBillingClient(),
     catalogUpdates: createFakeCatalogUpdates(),
     deviceLocale,
@@ -52,7 +50,7 @@ export function createTestEnvironment({
     speechRecognizer: createFakeSpeechRecognizer(),
     tokenStore: createFakeTokenStore(),
     VideoPlayer: FakeVideoPlayer,
-    videoSearch: createVideoSearch(apiClient),
+    videoSearch: createVideoSearch(api.client),
   } satisfies Services;
 
   function setOnline(isOnline: boolean): void {

@@ -69,6 +69,11 @@ export function pressButton(name: string | RegExp): Promise<void> {
   return pressControl('button', name);
 }
 
+export async function typeText(label: string, text: string): Promise<void> {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await waitUntilIdle();
+}
+
 export function openTab(name: string): Promise<void> {
   return pressControl('tab', name);
 }

@@ -3,11 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { EMAIL } from '../../account/create-account-fixture';
 import { buildCollectionOfSize, readStoredCollection } from '../../backup/create-backup-fixture';
 import { changeConnection, pressButton } from '../../support/render-app';
-import { completeSignIn, pressSheetButton, renderAccountSection } from './render-account-section';
+import { completeSignIn, renderAccountSection } from './render-account-section';
 
 async function deleteAccount(): Promise<void> {
   await pressButton('Delete account');
-  await pressSheetButton('Delete account');
+  await pressButton('Delete account');
 }
 
 describe('sign-out', () => {

@@ -7,7 +7,6 @@ import { advanceTime, changeConnection, pressButton } from '../../support/render
 import {
   completeSignIn,
   enterCode,
-  pressSheetButton,
   renderAccountSection,
   submitEmail,
 } from './render-account-section';
@@ -100,7 +99,7 @@ describe('code step', () => {
     await openCodeStep();
     await enterCode('123');
 
-    await pressSheetButton('Sign in');
+    await pressButton('Sign in');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter all 6 digits.');
   });

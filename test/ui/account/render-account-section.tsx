@@ -1,11 +1,14 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
-
 import { AccountSection } from '../../../src/ui/account/AccountSection';
 import { createAccountFixture, EMAIL } from '../../account/create-account-fixture';
 import { buildCollectionOfSize } from '../../backup/create-backup-fixture';
 import { writeCollection } from '../../favorites/seed-favorites';
 import { createTestEnvironment, type TestEnvironment } from '../../support/create-test-environment';
-import { pressButton, renderWithProviders, waitUntilIdle } from '../../support/render-app';
+import {
+  pressButton,
+  renderWithProviders,
+  typeText,
+  waitUntilIdle,
+} from '../../support/render-app';
 
 export async function renderAccountSection({
   isSignedIn = true,
@@ -23,21 +26,15 @@ export async function renderAccountSection({
 }
 
 export async function submitEmail(email = EMAIL): Promise<void> {
-  fireEvent.changeText(screen.getByLabelText('Email'), email);
+  await typeText('Email', email);
   await pressButton('Send code');
 }
 
-export async function enterCode(code: string): Promise<void> {
-  fireEvent.changeText(screen.getByLabelText('6-digit code'), code);
-  await waitUntilIdle();
+export function enterCode(code: string): Promise<void> {
+  return typeText('6-digit code', code);
 }
 
 export async function completeSignIn({ accounts }: TestEnvironment, email = EMAIL): Promise<void> {
   await submitEmail(email);
   await enterCode(accounts.getLatestCode());
-}
-
-export async function pressSheetButton(name: string): Promise<void> {
-  fireEvent.press(within(screen.getByTestId('sheet')).getByRole('button', { name }));
-  await waitUntilIdle();
 }
