@@ -1,6 +1,7 @@
 import type { Song } from '../catalog/song';
 import { findArtistWithTitleMatches } from './matchers/artist-with-title';
 import { findDirectMatches } from './matchers/direct';
+import { findExtendedCreditMatches } from './matchers/extended-credit';
 import { findIncompleteSyllableMatches } from './matchers/incomplete-syllable';
 import { switchKeyboardLayout } from './matchers/keyboard-layout';
 import { findTypoMatches } from './matchers/typo';
@@ -77,5 +78,8 @@ export function searchSongs(index: SearchIndex, query: string): SearchResponse {
     () => findMatches(index, normalizeText(switchKeyboardLayout(typedText))),
     () => findTypoMatches(index, text),
   ]);
-  return buildResponse(correctedMatches, true);
+  if (correctedMatches.length > 0) {
+    return buildResponse(correctedMatches, true);
+  }
+  return buildResponse(collectTiers([() => findExtendedCreditMatches(index, text)]), true);
 }

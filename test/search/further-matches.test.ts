@@ -90,6 +90,18 @@ describe('corrections', () => {
     });
   });
 
+  it.each(['싸이, 아이유 어땠을까', '어땠을까 싸이 아이유'])(
+    'ignores the second performer in %s',
+    query => {
+      const songs = [
+        { title: '어땠을까', artist: '싸이' },
+        { title: '어땠을까 (OST)', artist: '김나영' },
+      ];
+
+      expect(searchTitles(songs, query)).toEqual(['어땠을까']);
+    },
+  );
+
   it('corrects a typo in an artist', () => {
     expect(searchTitles([{ title: '봄날', artist: '방탄소년단' }], '방턴소년단')).toEqual(['봄날']);
   });
