@@ -1,5 +1,6 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput,
   View,
@@ -9,7 +10,7 @@ import {
 } from 'react-native';
 
 import { colors } from '../theme/colors';
-import { CONTROL_HEIGHT, radii, spacing } from '../theme/metrics';
+import { ANIMATION_DURATION_MS, CONTROL_HEIGHT, radii, spacing } from '../theme/metrics';
 import { getTextStyle } from '../theme/typography';
 import { useTextScale } from '../theme/use-text-scale';
 import { FieldError } from './FieldError';
@@ -23,7 +24,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'value' | 'maxLength' | 's
   leading?: ReactNode;
   trailing?: ReactNode;
   frameStyle?: StyleProp<ViewStyle>;
-  ref?: Ref<TextInput>;
+  ref?: RefObject<TextInput | null>;
 }
 
 export function TextField({
@@ -32,6 +33,8 @@ export function TextField({
   leading,
   trailing,
   frameStyle,
+  ref,
+  autoFocus = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -39,6 +42,18 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   // A line height moves the text of a single-line input off center on iOS.
   const { fontFamily, fontSize } = getTextStyle('input', useTextScale());
+  const defaultRef = useRef<TextInput>(null);
+  const inputRef = ref ?? defaultRef;
+  // Android opens no keyboard for a field that is focused before its sheet's window has the focus.
+  const isFocusDelayed = autoFocus && Platform.OS === 'android';
+
+  useEffect(() => {
+    if (!isFocusDelayed) {
+      return undefined;
+    }
+    const timer = setTimeout(() => inputRef.current?.focus(), ANIMATION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isFocusDelayed, inputRef]);
 
   return (
     <View style={styles.field}>
@@ -52,7 +67,9 @@ export function TextField({
       >
         {leading}
         <TextInput
+          ref={inputRef}
           aria-label={label}
+          autoFocus={autoFocus && !isFocusDelayed}
           keyboardAppearance="dark"
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.primaryOutline}
