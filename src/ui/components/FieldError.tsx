@@ -1,15 +1,14 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../theme/colors';
 import { spacing } from '../theme/metrics';
 import { AppText } from './AppText';
+import { useAnnouncement } from './use-announcement';
 
 export function FieldError({ message }: { message: string }): ReactNode {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View accessible role="alert" style={styles.row}>

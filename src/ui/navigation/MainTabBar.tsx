@@ -6,7 +6,7 @@ import Settings2 from 'lucide-react-native/icons/settings-2';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Touchable } from '../components/Touchable';
@@ -23,6 +23,10 @@ const TAB_ICONS: Record<keyof MainTabParamList, LucideIcon> = {
   Settings: Settings2,
 };
 
+// `tablist` and `tab` map to no trait on iOS, where VoiceOver needs `tabbar` to announce tabs.
+const TAB_BAR_ROLE: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -38,7 +42,7 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): Re
 
   return (
     <View style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
-      <View role="tablist" style={[surfaces.translucent, styles.bar]}>
+      <View collapsable={false} {...TAB_BAR_ROLE} style={[surfaces.translucent, styles.bar]}>
         {state.routes.map((route, index) => {
           const routeName = route.name as keyof MainTabParamList;
           const Icon = TAB_ICONS[routeName];

@@ -17,6 +17,7 @@ import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { showToast } from '../components/show-toast';
 import { TextButton } from '../components/TextButton';
+import { useAnnouncement } from '../components/use-announcement';
 import { colors } from '../theme/colors';
 import { MIN_TARGET_SIZE, radii, spacing } from '../theme/metrics';
 
@@ -37,6 +38,8 @@ export function PlaybackError({
   );
   const isBlocked = status === 'unavailable';
   const Icon = isBlocked ? VideoOff : WifiOff;
+  const message = isBlocked ? t('videos.blocked') : t('videos.connectionTitle');
+  useAnnouncement(message);
 
   function openWatchPage(): void {
     Linking.openURL(buildWatchPageUrl(apiClient, video.videoId)).catch(() =>
@@ -49,8 +52,8 @@ export function PlaybackError({
       <View style={styles.iconRing}>
         <Icon size={24} color={colors.primary} />
       </View>
-      <AppText role="alert" aria-live="polite" variant="title" isCentered>
-        {isBlocked ? t('videos.blocked') : t('videos.connectionTitle')}
+      <AppText role="alert" variant="title" isCentered>
+        {message}
       </AppText>
       <View style={styles.actions}>
         {isBlocked && nextVideo && (

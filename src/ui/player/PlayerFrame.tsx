@@ -63,7 +63,9 @@ export function PlayerFrame({ playback, videos, isFullScreen }: PlayerFrameProps
             <PlaybackError playback={playback} videos={videos} />
           ) : (
             <ActivityIndicator
-              aria-label={t('videos.loadingVideo')}
+              accessible
+              // ActivityIndicator does not map aria-label to its native view.
+              accessibilityLabel={t('videos.loadingVideo')}
               size="large"
               color={colors.primary}
             />

@@ -3,12 +3,13 @@ import AudioLines from 'lucide-react-native/icons/audio-lines';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { VoiceFailure } from '../../voice/voice-search-store';
 import { EmptyStateContent } from '../components/EmptyState';
+import { useAnnouncement } from '../components/use-announcement';
 import { spacing } from '../theme/metrics';
 
 const FAILURE_ICONS: Record<VoiceFailure, LucideIcon> = {
@@ -21,10 +22,7 @@ const FAILURE_ICONS: Record<VoiceFailure, LucideIcon> = {
 export function VoiceFailureView({ failure }: { failure: VoiceFailure }): ReactNode {
   const { t } = useTranslation();
   const title = t(`voice.failures.${failure}.title`);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View style={styles.container}>

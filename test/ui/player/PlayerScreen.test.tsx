@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 
 import { advanceTime, pressButton } from '../../support/render-app';
 import {
@@ -82,6 +82,10 @@ describe('after a load failure', () => {
 
 describe('when the video is blocked', () => {
   beforeEach(() => reportPlayerStatus('unavailable'));
+
+  it('announces the error to screen readers', () => {
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(BLOCKED_TEXT);
+  });
 
   it('replaces the video with an explanation', () => {
     expect(screen.getByText(BLOCKED_TEXT)).toBeOnTheScreen();
