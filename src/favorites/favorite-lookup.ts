@@ -3,6 +3,8 @@ import type { SongSummary } from '../catalog/song';
 import { normalizeText } from '../search/normalize';
 import { groupFavorites } from './collection';
 
+export type SavedSong = Pick<Favorite, 'songId' | 'songSnapshot'>;
+
 /** Lists each favorite under its own song ID and under those of its equivalent songs. */
 export function indexFavoritesBySongId(favorites: Favorite[]): Map<string, Favorite[]> {
   return groupFavorites(favorites, ({ songId, songSnapshot }) => [
@@ -18,7 +20,7 @@ export function findFavorite(favorites: Favorite[], song: SongSummary): Favorite
 }
 
 /** An equal song ID is not sufficient, because a brand can give a number to another song. */
-export function isFavoriteOfSong(favorite: Favorite, song: SongSummary): boolean {
+export function isFavoriteOfSong(favorite: SavedSong, song: SongSummary): boolean {
   const { songId, songSnapshot } = favorite;
   if (songId === song.id) {
     return hasSameTitleOrArtist(songSnapshot, song);

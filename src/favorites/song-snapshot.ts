@@ -1,7 +1,7 @@
 import type { Favorite, SongSnapshot } from '../api/generated/types.gen';
 import type { SongSummary } from '../catalog/song';
 import type { FavoritesCollection } from './collection';
-import { isFavoriteOfSong } from './favorite-lookup';
+import { isFavoriteOfSong, type SavedSong } from './favorite-lookup';
 
 /** Looks a song up in a complete catalog. */
 export type FindSong = (songId: string) => SongSummary | undefined;
@@ -72,7 +72,7 @@ export function getSongForBrand(favorite: Favorite, brand: string | null): SongS
 
 /** `findSong` is null until the catalog is complete; until then no song counts as removed. */
 export function isRemovedFromCatalog(
-  favorite: Favorite,
+  favorite: SavedSong,
   songId: string,
   findSong: FindSong | null,
 ): boolean {

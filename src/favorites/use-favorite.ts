@@ -12,8 +12,8 @@ function selectFavorite(state: FavoritesState, song: SongSummary): Favorite | un
 }
 
 /** Returns the favorite of `song`, which may have been starred on another brand. */
-export function useFavorite(song: SongSummary): Favorite | undefined {
-  return useFavorites(state => selectFavorite(state, song));
+export function useFavorite(song: SongSummary | undefined): Favorite | undefined {
+  return useFavorites(state => song && selectFavorite(state, song));
 }
 
 /** Re-renders the caller only when the result changes. */

@@ -1,21 +1,12 @@
 import { createBackupClient } from '../../src/backup/backup-client';
 import type { FavoritesCollection } from '../../src/favorites/collection';
 import { createFavoritesStore } from '../../src/favorites/favorites-store';
-import { loadCollection } from '../../src/favorites/load-collection';
 import { createAccountFixture } from '../account/create-account-fixture';
 import { buildCollection, buildFavorites } from '../favorites/build-collection';
 import { writeCollection } from '../favorites/seed-favorites';
-import type { TestEnvironment } from '../support/create-test-environment';
 
 export function buildCollectionOfSize(favoriteCount: number): FavoritesCollection {
   return buildCollection({ favorites: buildFavorites(favoriteCount) });
-}
-
-export async function readStoredCollection({
-  services,
-}: TestEnvironment): Promise<FavoritesCollection> {
-  const { collection } = await loadCollection(services.keyValueStorage);
-  return collection;
 }
 
 /** Returns a signed-in phone that holds `collection`. */

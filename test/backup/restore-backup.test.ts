@@ -1,11 +1,8 @@
 import { EMAIL } from '../account/create-account-fixture';
 import { createErrorResponse } from '../fakes/fake-api';
 import { buildCollection, buildFavorite, buildFolder } from '../favorites/build-collection';
-import {
-  buildCollectionOfSize,
-  createBackupFixture,
-  readStoredCollection,
-} from './create-backup-fixture';
+import { readStoredCollection } from '../support/read-stored-collection';
+import { buildCollectionOfSize, createBackupFixture } from './create-backup-fixture';
 
 const LOCAL_COLLECTION = buildCollectionOfSize(3);
 const DUETS = buildFolder({ name: 'Duets', sortOrder: 2 });

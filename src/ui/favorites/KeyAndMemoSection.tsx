@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -19,6 +20,7 @@ export function KeyAndMemoSection({ song }: { song: SongSummary }): ReactNode {
   const { t } = useTranslation();
   const favorite = useFavorite(song);
   const editCollection = useCollectionEdit();
+  const isScreenFocused = useIsFocused();
   if (!favorite) {
     return null;
   }
@@ -32,7 +34,8 @@ export function KeyAndMemoSection({ song }: { song: SongSummary }): ReactNode {
             editCollection(collection => shiftKeyOffset(collection, favorite.id, semitoneCount))
           }
         />
-        <MemoField key={favorite.id} favorite={favorite} />
+        {/* A screen above this one can edit the same memo, so the field reads it again on return. */}
+        <MemoField key={`${favorite.id}/${isScreenFocused}`} favorite={favorite} />
       </Card>
     </Section>
   );

@@ -4,7 +4,7 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 
 import type { MenuItem } from '../components/MenuSheet';
 import { MIN_TARGET_SIZE } from '../theme/metrics';
-import { SwipeActions } from './SwipeActions';
+import { CardActionButtons } from './CardActionButtons';
 
 // A touch on the drag handle starts a drag, which would never end if the swipe cancelled it.
 const HIT_SLOP = { right: -MIN_TARGET_SIZE };
@@ -48,7 +48,11 @@ export function SwipeableCard({ actions, openCardRef, renderCard }: SwipeableCar
       onSwipeableOpenStartDrag={revealActions}
       onSwipeableClose={() => setIsRevealed(false)}
       renderRightActions={(_progress, translation) => (
-        <SwipeActions actions={closingActions} translation={translation} isRevealed={isRevealed} />
+        <CardActionButtons
+          actions={closingActions}
+          translation={translation}
+          isRevealed={isRevealed}
+        />
       )}
       containerStyle={styles.container}
     >

@@ -14,7 +14,7 @@ interface SavedVideoToggle {
   folderPicker: ReactNode;
 }
 
-export function useSavedVideoToggle(song: SongSummary): SavedVideoToggle {
+export function useSavedVideoToggle(song: SongSummary | undefined): SavedVideoToggle {
   const favorite = useFavorite(song);
   const editCollection = useCollectionEdit();
   const [pendingVideo, setPendingVideo] = useState<VideoRef>();
@@ -29,7 +29,7 @@ export function useSavedVideoToggle(song: SongSummary): SavedVideoToggle {
     }
   }
 
-  const folderPicker = (
+  const folderPicker = song && (
     <FolderPicker
       song={song}
       video={pendingVideo}

@@ -2,7 +2,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
 
+import type { EquivalentSong } from '../../api/generated/types.gen';
 import type { SongSummary } from '../../catalog/song';
+import { useSongLookup } from '../../catalog/use-song-lookup';
+import { isRemovedFromCatalog } from '../../favorites/song-snapshot';
 import { logError } from '../../logging/logger';
 import { showToast } from '../components/show-toast';
 import { useBrandName } from '../components/use-brand-name';
@@ -12,10 +15,21 @@ import { formatSongName } from './format-text';
 export function useShareSongs(): (songs: SongSummary[], heading?: string) => Promise<void> {
   const { t } = useTranslation();
   const getBrandName = useBrandName();
+  const findSong = useSongLookup();
+
+  function formatNumber(song: SongSummary, { songId, brand, number }: EquivalentSong): string {
+    const text = `${getBrandName(brand)} ${number}`;
+    const isRemoved = isRemovedFromCatalog(
+      { songId: song.id, songSnapshot: song },
+      songId,
+      findSong,
+    );
+    return isRemoved ? `${text}: ${t('favorites.notInCatalog')}` : text;
+  }
 
   function formatSongLine(song: SongSummary): string {
-    const numbers = [song, ...song.equivalentSongs].map(
-      ({ brand, number }) => `${getBrandName(brand)} ${number}`,
+    const numbers = [{ ...song, songId: song.id }, ...song.equivalentSongs].map(entry =>
+      formatNumber(song, entry),
     );
     return `${formatSongName(song)} (${numbers.join(', ')})`;
   }

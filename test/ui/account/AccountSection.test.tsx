@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { EMAIL } from '../../account/create-account-fixture';
-import { buildCollectionOfSize, readStoredCollection } from '../../backup/create-backup-fixture';
+import { buildCollectionOfSize } from '../../backup/create-backup-fixture';
+import { readStoredCollection } from '../../support/read-stored-collection';
 import { changeConnection, pressButton } from '../../support/render-app';
 import { completeSignIn, renderAccountSection } from './render-account-section';
 

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { EMAIL } from '../../account/create-account-fixture';
-import { buildCollectionOfSize, readStoredCollection } from '../../backup/create-backup-fixture';
+import { buildCollectionOfSize } from '../../backup/create-backup-fixture';
 import { buildCollection, buildFavorites, buildFolders } from '../../favorites/build-collection';
+import { readStoredCollection } from '../../support/read-stored-collection';
 import { pressButton } from '../../support/render-app';
 import { completeSignIn, renderAccountSection } from './render-account-section';
 

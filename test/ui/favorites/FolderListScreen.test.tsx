@@ -3,13 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { EMPTY_COLLECTION } from '../../../src/favorites/collection';
 import { FOLDERS_KEY } from '../../../src/favorites/favorites-storage';
 import { buildCollection, buildFolders } from '../../favorites/build-collection';
-import { openTab, pressButton, renderApp, restartApp } from '../../support/render-app';
+import { openTab, pressButton, renderApp, restartApp, typeText } from '../../support/render-app';
 import {
   createFavoritesEnvironment,
   getFolderRowLabels,
   performAccessibilityAction,
   renderFavoritesTab,
-  typeText,
 } from './render-favorites';
 
 const SAMPLE_LABELS = ['Unsorted, 1 song', 'Ballads, 3 songs', 'Duets, 1 song'];

@@ -15,8 +15,9 @@ import {
 } from '../../favorites/sample-collection';
 import { buildSong } from '../../support/build-song';
 import type { TestEnvironment } from '../../support/create-test-environment';
-import { pressButton, pressControl, renderWithProviders } from '../../support/render-app';
-import { createFavoritesEnvironment, readStoredCollection, typeText } from './render-favorites';
+import { readStoredCollection } from '../../support/read-stored-collection';
+import { pressButton, pressControl, renderWithProviders, typeText } from '../../support/render-app';
+import { createFavoritesEnvironment } from './render-favorites';
 
 async function openPicker(
   song: SongSummary = buildSong(),

@@ -3,14 +3,10 @@ import { Share } from 'react-native';
 
 import { buildCollection, buildFavorite, buildFavorites } from '../../favorites/build-collection';
 import { BALLAD_SONG, DUETS, listTitles } from '../../favorites/sample-collection';
-import { getSongRowLabels, pressButton } from '../../support/render-app';
-import {
-  getFolderRowLabels,
-  performAccessibilityAction,
-  readStoredCollection,
-  renderFolder,
-  typeText,
-} from './render-favorites';
+import { buildSong } from '../../support/build-song';
+import { readStoredCollection } from '../../support/read-stored-collection';
+import { getSongRowLabels, pressButton, typeText } from '../../support/render-app';
+import { getFolderRowLabels, performAccessibilityAction, renderFolder } from './render-favorites';
 
 function getSongTitles(): string[] {
   return getSongRowLabels().map(label => label.replace(/,.*/, ''));
@@ -115,6 +111,18 @@ describe('the folder menu', () => {
         '잔소리 · 아이유, 임슬옹 (TJ 32663)',
         '좋니 · 윤종신 (TJ 49818)',
       ].join('\n'),
+    });
+  });
+
+  it('marks a shared number that the catalog gave to another song', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    await renderFolder('Unsorted', { songs: [buildSong({ number: '11019' })] });
+
+    await pressButton('Options for Unsorted');
+    await pressButton('Share folder');
+
+    expect(share).toHaveBeenLastCalledWith({
+      message: 'Unsorted\n\n체념 · 빅마마 (TJ 11019: no longer in catalog)',
     });
   });
 

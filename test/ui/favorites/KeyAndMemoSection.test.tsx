@@ -5,8 +5,16 @@ import { KeyAndMemoSection } from '../../../src/ui/favorites/KeyAndMemoSection';
 import { buildCollection, buildFavorite } from '../../favorites/build-collection';
 import { buildSong } from '../../support/build-song';
 import type { TestEnvironment } from '../../support/create-test-environment';
-import { pressButton, renderWithProviders, waitUntilIdle } from '../../support/render-app';
-import { createFavoritesEnvironment, readStoredCollection, typeText } from './render-favorites';
+import { readStoredCollection } from '../../support/read-stored-collection';
+import {
+  openSong,
+  pressButton,
+  renderApp,
+  renderWithProviders,
+  typeText,
+  waitUntilIdle,
+} from '../../support/render-app';
+import { createFavoritesEnvironment } from './render-favorites';
 
 async function renderSection(overrides: Partial<Favorite> = {}): Promise<TestEnvironment> {
   const collection = buildCollection({ favorites: [buildFavorite(overrides)] });
@@ -55,6 +63,25 @@ describe('KeyAndMemoSection', () => {
     environment.services.keyValueStorage.failWrites();
     await typeText('Memo', '2절 생략');
     environment.services.keyValueStorage.restoreWrites();
+
+    fireEvent(screen.getByLabelText('Memo'), 'blur');
+    await waitUntilIdle();
+
+    expect((await readStoredCollection(environment)).favorites).toMatchObject([
+      { memo: '2절 생략' },
+    ]);
+  });
+
+  it('keeps a memo that was edited on a second screen of the same song', async () => {
+    const environment = await renderApp();
+    await openSong('밤편지');
+    await pressButton('Add to favorites');
+    await pressButton('Save');
+    await pressButton('아이유 · IU');
+    await openSong('밤편지');
+    await typeText('Memo', '2절 생략');
+    await pressButton('Back');
+    await pressButton('Back');
 
     fireEvent(screen.getByLabelText('Memo'), 'blur');
     await waitUntilIdle();

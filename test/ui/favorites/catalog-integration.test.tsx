@@ -13,6 +13,7 @@ import {
   UNSORTED_FAVORITE,
   UNSORTED_SONG,
 } from '../../favorites/sample-collection';
+import { readStoredCollection } from '../../support/read-stored-collection';
 import {
   changeConnection,
   getSongRowLabels,
@@ -23,12 +24,7 @@ import {
   renderApp,
   renderWithProviders,
 } from '../../support/render-app';
-import {
-  createFavoritesEnvironment,
-  openFolder,
-  readStoredCollection,
-  renderFolder,
-} from './render-favorites';
+import { createFavoritesEnvironment, openFolder, renderFolder } from './render-favorites';
 
 const REASSIGNED_SONG = { ...UNSORTED_SONG, title: '응급실', artist: 'izi' };
 

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FavoritesCollection } from '../../../src/favorites/collection';
-import { loadCollection } from '../../../src/favorites/load-collection';
 import {
   BALLAD_SONG,
   LINKED_KY_SONG,
@@ -48,12 +47,6 @@ export async function renderFolder(
   return environment;
 }
 
-export async function readStoredCollection(
-  environment: TestEnvironment,
-): Promise<FavoritesCollection> {
-  return (await loadCollection(environment.services.keyValueStorage)).collection;
-}
-
 export function getFolderRowLabels(): string[] {
   return screen.queryAllByTestId('folder-row').map(row => row.props.accessibilityLabel);
 }
@@ -65,10 +58,5 @@ export async function performAccessibilityAction(
   fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', {
     nativeEvent: { actionName },
   });
-  await waitUntilIdle();
-}
-
-export async function typeText(label: string, text: string): Promise<void> {
-  fireEvent.changeText(screen.getByLabelText(label), text);
   await waitUntilIdle();
 }

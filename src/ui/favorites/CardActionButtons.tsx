@@ -12,7 +12,7 @@ import { useTextScale } from '../theme/use-text-scale';
 const LABEL_WIDTH = 54;
 const MIN_ACTION_WIDTH = 76;
 
-interface SwipeActionsProps {
+interface CardActionButtonsProps {
   actions: MenuItem[];
   /** The horizontal offset of the card, which is negative while it is swiped left. */
   translation: SharedValue<number>;
@@ -21,7 +21,11 @@ interface SwipeActionsProps {
 }
 
 /** The actions follow the card's trailing edge, because they would show through it from behind. */
-export function SwipeActions({ actions, translation, isRevealed }: SwipeActionsProps): ReactNode {
+export function CardActionButtons({
+  actions,
+  translation,
+  isRevealed,
+}: CardActionButtonsProps): ReactNode {
   const actionWidth = Math.max(
     Math.round(LABEL_WIDTH * useTextScale()) + spacing.md,
     MIN_ACTION_WIDTH,
