@@ -36,16 +36,26 @@ export function SearchResults({ query }: { query: string }): ReactNode {
     return <SongListSkeleton />;
   }
 
+  const incompleteNotice = availability !== 'complete' && (
+    <Notice
+      variant="strip"
+      icon={CloudDownload}
+      message={t('search.incomplete')}
+      style={styles.notice}
+    />
+  );
+  if (availability === 'missing') {
+    return (
+      <>
+        {incompleteNotice}
+        <SongListSkeleton />
+      </>
+    );
+  }
+
   return (
     <>
-      {availability !== 'complete' && (
-        <Notice
-          variant="strip"
-          icon={CloudDownload}
-          message={t('search.incomplete')}
-          style={styles.notice}
-        />
-      )}
+      {incompleteNotice}
       <SearchSummary response={response} />
       {response.results.length === 0 ? (
         <EmptyState

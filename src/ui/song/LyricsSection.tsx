@@ -65,5 +65,10 @@ function CollapsibleLyrics({ lyrics }: { lyrics: string }): ReactNode {
 const styles = StyleSheet.create({
   skeleton: { minHeight: CONTROL_HEIGHT, justifyContent: 'center', paddingHorizontal: spacing.lg },
   card: { padding: spacing.lg },
-  toggle: { alignSelf: 'flex-start', marginBottom: -spacing.md, paddingHorizontal: 0 },
+  toggle: {
+    alignSelf: 'flex-start',
+    alignItems: 'flex-start',
+    marginBottom: -spacing.md,
+    paddingHorizontal: 0,
+  },
 });

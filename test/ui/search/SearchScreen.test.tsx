@@ -133,6 +133,16 @@ describe('results', () => {
     expect(screen.getByText('offline results')).toBeOnTheScreen();
   });
 
+  it('shows a skeleton until the first page is downloaded', async () => {
+    const environment = createTestEnvironment();
+    environment.api.addRoute('GET', '/catalog/delta', () => new Promise(() => {}));
+    await renderSearch(environment);
+
+    await typeQuery('밤편지');
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
   it('says that they are incomplete during the first download', async () => {
     await renderSearch(
       createPartialDownloadEnvironment(() => createErrorResponse(500, 'internal_error')),
