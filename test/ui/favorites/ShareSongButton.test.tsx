@@ -3,10 +3,14 @@ import { Share } from 'react-native';
 import { ShareSongButton } from '../../../src/ui/favorites/ShareSongButton';
 import { LINKED_TJ_SONG } from '../../favorites/sample-collection';
 import { pressButton, renderWithProviders } from '../../support/render-app';
+import { createFavoritesEnvironment } from './render-favorites';
 
 it('shares the song with the number of each brand', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-  await renderWithProviders(<ShareSongButton song={LINKED_TJ_SONG} />);
+  await renderWithProviders(
+    <ShareSongButton song={LINKED_TJ_SONG} />,
+    await createFavoritesEnvironment(),
+  );
 
   await pressButton('Share song');
 
