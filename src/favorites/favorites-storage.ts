@@ -25,7 +25,8 @@ export const FOLDERS_FORMAT: DocumentFormat<Folder[]> = {
 
 export const SHARD_FORMAT: DocumentFormat<Favorite[]> = {
   schemaVersion: 1,
-  schema: z.array(zFavorite),
+  // Launch waits for this validation, and a phone without favorites does not compile it.
+  schema: z.lazy(() => z.compile(z.array(zFavorite))),
 };
 
 function formatShardKey(shardIndex: number): string {
