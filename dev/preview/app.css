@@ -26,9 +26,7 @@ body {
   scrollbar-width: none;
 }
 
-input,
-textarea,
-:focus:not([role]) {
+:focus {
   outline: none;
 }
 

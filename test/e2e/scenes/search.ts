@@ -19,7 +19,7 @@ defineScene('search-recent', async ({ app }) => {
 
 for (const [sceneName, query] of Object.entries(QUERIES_BY_SCENE)) {
   defineScene(sceneName, async ({ app }) => {
-    await app.open({ settings: { adsRemoved: true } });
+    await app.open();
     await app.searchSongs(query);
     await app.getSongRows().first().waitFor();
   });

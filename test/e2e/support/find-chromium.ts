@@ -1,7 +1,13 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first because it starts no browser interface for each test.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Returns `CHROMIUM_PATH`, a browser on `PATH`, or `undefined` for Playwright's own download. */
 export function findChromium(): string | undefined {
