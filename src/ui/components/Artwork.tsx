@@ -1,6 +1,7 @@
 import { memo, useState, type ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import { Circle, G, Text as SvgText } from 'react-native-svg';
+// eslint-disable-next-line no-restricted-imports -- The initial scales with `size`, not the text size.
+import { Image, StyleSheet, Text, View, type TextStyle } from 'react-native';
+import { Circle, G } from 'react-native-svg';
 
 import type { SongSummary } from '../../catalog/song';
 import { colors } from '../theme/colors';
@@ -16,6 +17,10 @@ const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 interface ArtworkProps {
   song: Pick<SongSummary, 'title' | 'artist' | 'artworkUrl'>;
   size?: number;
+}
+
+function getInitialLayout(size: number): TextStyle {
+  return { left: size * 0.13, bottom: size * 0.07, fontSize: size * 0.4, lineHeight: size * 0.5 };
 }
 
 /** The song's image over generated artwork, which shows while the image is missing or loading. */
@@ -39,18 +44,15 @@ export const Artwork = memo(function ArtworkView({
           ))}
         </G>
         <Circle {...ARC_CENTER} r={7} fill={colors.onArtwork} fillOpacity={0.6} />
-        <SvgText
-          x={13}
-          y={82}
-          fontSize={40}
-          fontFamily={fontFamilies.extraBold}
-          // On iOS, SVG text selects the face by weight, which defaults to 400.
-          fontWeight="800"
-          fill={colors.onArtwork}
-        >
-          {LETTER_OR_DIGIT.exec(title)?.[0].toUpperCase()}
-        </SvgText>
       </Gradient>
+      {/* Not SVG text, which loads the font file again for every draw on Android. */}
+      <Text
+        testID="artwork-initial"
+        allowFontScaling={false}
+        style={[styles.initial, getInitialLayout(size)]}
+      >
+        {LETTER_OR_DIGIT.exec(title)?.[0].toUpperCase()}
+      </Text>
       {artworkUrl && artworkUrl !== failedUrl ? (
         <Image
           testID="artwork-image"
@@ -65,4 +67,10 @@ export const Artwork = memo(function ArtworkView({
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
+  initial: {
+    position: 'absolute',
+    fontFamily: fontFamilies.extraBold,
+    color: colors.onArtwork,
+    includeFontPadding: false,
+  },
 });

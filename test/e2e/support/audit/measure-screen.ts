@@ -97,8 +97,8 @@ export function measureScreen(): ScreenMeasurements {
     machineNumbers: findElements('[data-testid="machine-number"]')
       .filter(isAccessible)
       .map(element => ({ text: element.textContent, isClipped: isClipped(element) })),
-    // WCAG exempts disabled controls and decoration, such as the letter in SVG artwork.
-    texts: findElements(':not([aria-disabled="true"] *, [aria-hidden="true"] svg *)')
+    // WCAG exempts disabled controls and decoration, such as the initial in artwork.
+    texts: findElements(':not([aria-disabled="true"] *, [data-testid="artwork-initial"])')
       .filter(element => hasOwnText(element) && isUncovered(element) && !isUnderListFade(element))
       .map(element => ({
         text: element.textContent,
