@@ -75,7 +75,7 @@ export function FolderPicker({ song, video, isVisible, onClose }: FolderPickerPr
         }
       />
       {removesFavorite && (
-        <AppText aria-live="polite" variant="caption" color="error" isCentered>
+        <AppText accessibilityLiveRegion="polite" variant="caption" color="error" isCentered>
           {t('favorites.removalWarning')}
         </AppText>
       )}

@@ -42,7 +42,7 @@ export function KeyStepper({ keyOffset, onShift }: KeyStepperProps): ReactNode {
       {renderButton(-1)}
       <View style={styles.value}>
         <AppText
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="title"
           color={keyOffset === 0 ? 'textPrimary' : 'primary'}
           isCentered
