@@ -18,7 +18,7 @@ function rollTrigramHash(hash: number, code: number): number {
 }
 
 /** Samples `name` instead of reading all of it. Two hashes square the false positive rate. */
-function hashName(name: string): number[] {
+function hashWholeName(name: string): number[] {
   const { length } = name;
   const firstCode = name.charCodeAt(0);
   const lastCode = name.charCodeAt(length - 1);
@@ -42,14 +42,14 @@ export function buildKeyFilter(keys: string): string {
     trigramHash = rollTrigramHash(trigramHash, keys.charCodeAt(offset));
     addHash(trigramHash);
   }
-  new Set(keys.split(NAME_SEPARATOR)).forEach(name => hashName(name).forEach(addHash));
+  new Set(keys.split(NAME_SEPARATOR)).forEach(name => hashWholeName(name).forEach(addHash));
   return codes.map(code => String.fromCharCode(code)).join('');
 }
 
 /** Returns the hashes that the filter of any key column containing `needle` has. */
 export function hashNeedle(needle: string): number[] {
   const isWholeName = needle.startsWith(NAME_SEPARATOR) && needle.endsWith(NAME_SEPARATOR);
-  const hashes = isWholeName ? hashName(needle.slice(1, -1)) : [];
+  const hashes = isWholeName ? hashWholeName(needle.slice(1, -1)) : [];
   let trigramHash = 0;
   for (let offset = 0; offset < needle.length; offset++) {
     trigramHash = rollTrigramHash(trigramHash, needle.charCodeAt(offset));
