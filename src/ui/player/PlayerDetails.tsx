@@ -10,6 +10,7 @@ import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { ScreenScrollView } from '../components/ScreenScrollView';
 import { Section } from '../components/Section';
+import { useSavedVideoToggle } from '../favorites/use-saved-video-toggle';
 import { spacing } from '../theme/metrics';
 import { SaveVideoToggle } from './SaveVideoToggle';
 import { VideoRows } from './VideoRows';
@@ -28,6 +29,7 @@ export function PlayerDetails({
   onEnterFullScreen,
 }: PlayerDetailsProps): ReactNode {
   const { t } = useTranslation();
+  const { toggleSavedVideo, folderPicker } = useSavedVideoToggle(song);
   const otherVideos = videoList.videos.filter(({ videoId }) => videoId !== video.videoId);
   return (
     // The key scrolls back to the title when another video starts.
@@ -48,7 +50,10 @@ export function PlayerDetails({
           onPress={onEnterFullScreen}
           style={styles.fullScreenButton}
         />
-        {song && <SaveVideoToggle song={song} video={video} variant="button" />}
+        {song && (
+          <SaveVideoToggle song={song} video={video} variant="button" onToggle={toggleSavedVideo} />
+        )}
+        {folderPicker}
       </View>
       {(otherVideos.length > 0 || videoList.status !== 'success') && (
         <Section title={t('videos.moreVideos')}>

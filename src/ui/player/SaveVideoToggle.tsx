@@ -8,45 +8,44 @@ import type { SongSummary } from '../../catalog/song';
 import { useSavedVideos } from '../../favorites/use-favorite';
 import { Button } from '../components/Button';
 import { IconButton } from '../components/IconButton';
-import { useSavedVideoToggle } from '../favorites/use-saved-video-toggle';
 
 interface SaveVideoToggleProps {
   song: SongSummary;
   video: VideoRef;
   variant: 'icon' | 'button';
+  onToggle: (video: VideoRef) => void;
 }
 
-export function SaveVideoToggle({ song, video, variant }: SaveVideoToggleProps): ReactNode {
+export function SaveVideoToggle({
+  song,
+  video,
+  variant,
+  onToggle,
+}: SaveVideoToggleProps): ReactNode {
   const { t } = useTranslation();
   const isSaved = useSavedVideos(song).some(({ videoId }) => videoId === video.videoId);
-  const { toggleSavedVideo, folderPicker } = useSavedVideoToggle(song);
   const iconColor = isSaved ? 'primary' : 'textSecondary';
-  return (
-    <>
-      {variant === 'icon' ? (
-        <IconButton
-          role="checkbox"
-          aria-checked={isSaved}
-          label={t('videos.saveWithFavorite')}
-          accessibilityHint={video.title}
-          icon={Bookmark}
-          color={iconColor}
-          isFilled={isSaved}
-          onPress={() => toggleSavedVideo(video)}
-        />
-      ) : (
-        <Button
-          variant="secondary"
-          label={isSaved ? t('videos.saved') : t('common.save')}
-          icon={Bookmark}
-          iconColor={iconColor}
-          isIconFilled={isSaved}
-          onPress={() => toggleSavedVideo(video)}
-          style={styles.button}
-        />
-      )}
-      {folderPicker}
-    </>
+  return variant === 'icon' ? (
+    <IconButton
+      role="checkbox"
+      aria-checked={isSaved}
+      label={t('videos.saveWithFavorite')}
+      accessibilityHint={video.title}
+      icon={Bookmark}
+      color={iconColor}
+      isFilled={isSaved}
+      onPress={() => onToggle(video)}
+    />
+  ) : (
+    <Button
+      variant="secondary"
+      label={isSaved ? t('videos.saved') : t('common.save')}
+      icon={Bookmark}
+      iconColor={iconColor}
+      isIconFilled={isSaved}
+      onPress={() => onToggle(video)}
+      style={styles.button}
+    />
   );
 }
 

@@ -18,9 +18,10 @@ interface VideoRowProps {
   /** The song with which `video` can be saved. */
   song?: SongSummary;
   onPress: () => void;
+  onToggleSaved: (video: VideoRef) => void;
 }
 
-export function VideoRow({ video, song, onPress }: VideoRowProps): ReactNode {
+export function VideoRow({ video, song, onPress, onToggleSaved }: VideoRowProps): ReactNode {
   const { t } = useTranslation();
   const isBlocked = useVideos(state => state.blockedVideos.has(video.videoId));
   const subtitle = isBlocked ? t('videos.blocked') : video.channel;
@@ -43,7 +44,9 @@ export function VideoRow({ video, song, onPress }: VideoRowProps): ReactNode {
           )}
         </View>
       </Touchable>
-      {song && <SaveVideoToggle song={song} video={video} variant="icon" />}
+      {song && (
+        <SaveVideoToggle song={song} video={video} variant="icon" onToggle={onToggleSaved} />
+      )}
     </View>
   );
 }

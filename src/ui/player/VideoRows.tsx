@@ -9,6 +9,7 @@ import type { SongSummary } from '../../catalog/song';
 import type { VideoList } from '../../videos/use-video-list';
 import { Notice } from '../components/Notice';
 import { Skeleton } from '../components/Skeleton';
+import { useSavedVideoToggle } from '../favorites/use-saved-video-toggle';
 import { ROW_GAP } from '../theme/metrics';
 import { VideoRow, VideoRowSkeleton } from './VideoRow';
 
@@ -24,6 +25,8 @@ interface VideoRowsProps {
 export function VideoRows({ videoList, song, onSelectVideo }: VideoRowsProps): ReactNode {
   const { t } = useTranslation();
   const { videos, status, loadResults } = videoList;
+  // The picker is outside the rows, which unmount when the connection drops.
+  const { toggleSavedVideo, folderPicker } = useSavedVideoToggle(song);
   return (
     <View style={styles.rows}>
       {videos.map(video => (
@@ -32,6 +35,7 @@ export function VideoRows({ videoList, song, onSelectVideo }: VideoRowsProps): R
           video={video}
           song={song}
           onPress={() => onSelectVideo(video)}
+          onToggleSaved={toggleSavedVideo}
         />
       ))}
       {status === 'pending' && (
@@ -51,6 +55,7 @@ export function VideoRows({ videoList, song, onSelectVideo }: VideoRowsProps): R
       {status === 'success' && videos.length === 0 && (
         <Notice icon={SearchX} message={t('videos.emptyTitle')} />
       )}
+      {folderPicker}
     </View>
   );
 }

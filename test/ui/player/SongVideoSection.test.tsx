@@ -78,6 +78,15 @@ describe('video list', () => {
   });
 });
 
+it("keeps a row's Folder Picker open when the connection drops", async () => {
+  const environment = await openSongDetail();
+  await toggleSavedVideo('c');
+
+  await changeConnection(environment, false);
+
+  expect(screen.getByText('Save to folders')).toBeOnTheScreen();
+});
+
 describe('Save with favorite', () => {
   beforeEach(async () => {
     await openSongDetail(createVideoEnvironment('abcdef'));
