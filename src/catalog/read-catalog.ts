@@ -14,6 +14,10 @@ import {
 import { readText } from './chunked-text';
 import type { BrandShards } from './song-shards';
 
+// Reading all shards at once delays the first chart render. Reading them singly delays the first
+// search, because a frame can be rendered between any two reads.
+const CONCURRENT_READ_COUNT = 16;
+
 interface ReadOptions {
   /** The brand to read before the others. The default is the catalog's first brand. */
   preferredBrand: string | null;
@@ -31,9 +35,11 @@ function parseValidDocument<Value>(format: DocumentFormat<Value>, text: string):
 
 async function readShards(storage: KeyValueStorage, entries: ShardEntry[]): Promise<BrandShards> {
   const shards = new Map<number, Shard>();
-  // Concurrent reads would all queue ahead of the first chart render and of other storage calls.
-  for (const entry of entries) {
-    shards.set(entry.shardIndex, openShard(await readText(storage, entry)));
+  for (let start = 0; start < entries.length; start += CONCURRENT_READ_COUNT) {
+    const reads = entries.slice(start, start + CONCURRENT_READ_COUNT).map(async entry => {
+      shards.set(entry.shardIndex, openShard(await readText(storage, entry)));
+    });
+    await Promise.all(reads);
   }
   return shards;
 }
