@@ -23,7 +23,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    // Phones do not hint fonts, and hinting changes the width of text.
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
   },
   webServer: [
     {
@@ -36,7 +37,8 @@ export default defineConfig({
     },
     {
       name: 'preview',
-      command: 'npx vite build dev/preview --logLevel error && npx vite preview dev/preview',
+      command:
+        'npx vite build dev/preview --logLevel error && npx vite preview dev/preview --logLevel silent',
       env: {
         // A development build keeps React's warnings, which fail a test.
         NODE_ENV: 'development',

@@ -18,7 +18,7 @@ import type { Services } from './services/services';
 import { ServicesContext } from './services/ServicesContext';
 import { SettingsProvider } from './settings/SettingsProvider';
 import { InterstitialAd } from './ui/ads/InterstitialAd';
-import { SheetQueueProvider } from './ui/components/SheetQueueProvider';
+import { ModalQueueProvider } from './ui/components/ModalQueueProvider';
 import { showToast } from './ui/components/show-toast';
 import { ToastHost } from './ui/components/ToastHost';
 import { AppNavigator } from './ui/navigation/AppNavigator';
@@ -50,12 +50,12 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
           <I18nextProvider i18n={i18n}>
             <QueryClientProvider client={queryClient}>
               <DomainProviders>
-                <SheetQueueProvider>
+                <ModalQueueProvider>
                   <ErrorBoundary FallbackComponent={ErrorScreen} onError={logError}>
                     {children}
                   </ErrorBoundary>
                   <ToastHost />
-                </SheetQueueProvider>
+                </ModalQueueProvider>
               </DomainProviders>
             </QueryClientProvider>
           </I18nextProvider>

@@ -1,11 +1,11 @@
-import { useRef, type ReactNode } from 'react';
-import { Modal, StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { useInterstitial } from '../../ads/interstitial-context';
 import { useAreAdsEnabled } from '../../ads/use-are-ads-enabled';
 import type { Ad } from '../../services/ad-provider';
-import { useSheetPresentation } from '../components/use-sheet-presentation';
+import { QueuedModal } from '../components/QueuedModal';
 import { ANIMATION_DURATION_MS } from '../theme/metrics';
 import { InterstitialContent } from './InterstitialContent';
 import { useAdContent } from './use-ad-content';
@@ -47,37 +47,33 @@ function InterstitialModal({ ad, isVisible, onClose }: InterstitialModalProps): 
     }
   }
 
-  const { isMounted, isModalVisible, completeDismissal } = useSheetPresentation(
-    isVisible,
-    runAcceptedAction,
-  );
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isVisible && isMounted ? 1 : 0, { duration: ANIMATION_DURATION_MS }),
-  }));
-  if (!isMounted) {
-    return null;
-  }
-
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      visible={isModalVisible}
-      onRequestClose={onClose}
-      onDismiss={completeDismissal}
-    >
-      <Animated.View style={[styles.container, fadeStyle]}>
+    <QueuedModal isVisible={isVisible} onClose={onClose} onDismissed={runAcceptedAction}>
+      <FadingView isVisible={isVisible}>
         <InterstitialContent
           content={content}
           isPromotion={ad.kind === 'remove_ads_promotion'}
           onAccept={acceptAd}
           onClose={onClose}
         />
-      </Animated.View>
-    </Modal>
+      </FadingView>
+    </QueuedModal>
   );
+}
+
+function FadingView({
+  isVisible,
+  children,
+}: {
+  isVisible: boolean;
+  children: ReactNode;
+}): ReactNode {
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useEffect(() => {
+    opacity.set(withTiming(isVisible ? 1 : 0, { duration: ANIMATION_DURATION_MS }));
+  }, [isVisible, opacity]);
+  return <Animated.View style={[styles.container, fadeStyle]}>{children}</Animated.View>;
 }
 
 const styles = StyleSheet.create({

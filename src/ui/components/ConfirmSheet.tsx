@@ -11,7 +11,6 @@ interface ConfirmSheetProps {
   message?: string;
   confirmLabel: string;
   isDestructive?: boolean;
-  isBusy?: boolean;
   /** Does not close the sheet. */
   onConfirm: () => void;
   onClose: () => void;
@@ -23,7 +22,6 @@ export function ConfirmSheet({
   message,
   confirmLabel,
   isDestructive = false,
-  isBusy,
   onConfirm,
   children,
   ...sheetProps
@@ -34,7 +32,6 @@ export function ConfirmSheet({
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'destructive' : 'primary'}
-        isBusy={isBusy}
         onPress={onConfirm}
       />
       <Button label={t('common.cancel')} variant="secondary" onPress={sheetProps.onClose} />

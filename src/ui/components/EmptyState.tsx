@@ -59,7 +59,7 @@ export function EmptyStateContent({
         {title}
       </AppText>
       {message ? (
-        <AppText color="textSecondary" isCentered>
+        <AppText color="textSecondary" isCentered style={styles.message}>
           {message}
         </AppText>
       ) : null}
@@ -85,5 +85,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primaryContainerSubtle,
   },
   innerRing: { padding: spacing.xxl },
+  message: { maxWidth: 290 },
   action: { minWidth: 120, marginTop: spacing.md, paddingHorizontal: spacing.xxl },
 });

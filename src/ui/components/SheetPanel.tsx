@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../theme/colors';
 import { MAX_CONTENT_WIDTH, radii, spacing } from '../theme/metrics';
 import { AppText } from './AppText';
+import { Gradient } from './Gradient';
 import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 import { useSheetMotion } from './use-sheet-motion';
 
@@ -91,11 +92,21 @@ export function SheetPanel({
             alwaysBounceVertical={false}
             indicatorStyle="white"
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, Boolean(footer) && styles.contentAboveFooter]}
           >
             {children}
           </ScrollView>
-          {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
+          {footer ? (
+            <View style={styles.content}>
+              <Gradient
+                startColor={colors.surface}
+                endColor={colors.surface}
+                startOpacity={0}
+                style={styles.fade}
+              />
+              {footer}
+            </View>
+          ) : null}
         </Freezable>
       </Animated.View>
     </KeyboardAvoidingView>
@@ -117,7 +128,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outlineStrong,
     backgroundColor: colors.surface,
   },
-  header: { gap: 2, paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
+  header: { gap: 2, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
   handle: {
     width: 38,
     height: 5,
@@ -128,5 +139,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.outlineStrong,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl },
-  footer: { paddingTop: spacing.lg },
+  contentAboveFooter: { paddingBottom: spacing.lg },
+  fade: { position: 'absolute', top: -spacing.lg, left: 0, right: 0, height: spacing.lg },
 });

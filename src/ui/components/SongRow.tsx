@@ -11,6 +11,7 @@ import { surfaces } from '../theme/surfaces';
 import { useEffectiveWidth, useTextScale } from '../theme/use-text-scale';
 import { AppText } from './AppText';
 import { Artwork } from './Artwork';
+import { BrandedNumber } from './BrandedNumber';
 import { HighlightedText } from './HighlightedText';
 import { MachineNumber } from './MachineNumber';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -104,14 +105,11 @@ export function SongRow({
             </View>
             {children}
           </View>
-          <View style={styles.numberColumn}>
-            {showsBrand && (
-              <AppText variant="label" color="textSecondary">
-                {brandName}
-              </AppText>
-            )}
+          {showsBrand ? (
+            <BrandedNumber song={song} isInline={!hasNumberColumn} />
+          ) : (
             <MachineNumber number={song.number} />
-          </View>
+          )}
         </View>
       </Touchable>
       {trailing}
@@ -134,5 +132,4 @@ const styles = StyleSheet.create({
   textColumn: { flex: 1 },
   artistLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: 1 },
   artist: { flex: 1 },
-  numberColumn: { alignItems: 'flex-end' },
 });

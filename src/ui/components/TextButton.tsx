@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { ColorName } from '../theme/colors';
 import { spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -9,7 +8,6 @@ import { Touchable } from './Touchable';
 interface TextButtonProps {
   label: string;
   onPress: () => void;
-  color?: ColorName;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -17,13 +15,12 @@ interface TextButtonProps {
 export function TextButton({
   label,
   onPress,
-  color = 'primary',
   isDisabled = false,
   style,
 }: TextButtonProps): ReactNode {
   return (
     <Touchable disabled={isDisabled} onPress={() => onPress()} style={[styles.button, style]}>
-      <AppText variant="button" color={isDisabled ? 'textSecondary' : color} isCentered>
+      <AppText variant="button" color={isDisabled ? 'textSecondary' : 'primary'} isCentered>
         {label}
       </AppText>
     </Touchable>

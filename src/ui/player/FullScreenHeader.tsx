@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { VideoSource } from '../../videos/video-list';
 import { AppText } from '../components/AppText';
+import { BrandedNumber } from '../components/BrandedNumber';
 import { IconButton } from '../components/IconButton';
-import { MachineNumber } from '../components/MachineNumber';
 import { colors } from '../theme/colors';
 import { radii, SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { surfaces } from '../theme/surfaces';
@@ -42,7 +42,7 @@ export function FullScreenHeader({
           <AppText role="heading" variant="title" numberOfLines={1} style={styles.title}>
             {song?.title ?? query}
           </AppText>
-          {song && <MachineNumber number={song.number} />}
+          {song && <BrandedNumber song={song} isInline />}
         </View>
       )}
     </View>

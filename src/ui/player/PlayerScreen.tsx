@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useVideoPlayAds } from '../../ads/use-video-play-ads';
 import { usePlayback } from '../../videos/use-playback';
 import { useVideoList } from '../../videos/use-video-list';
+import { BrandedNumber } from '../components/BrandedNumber';
 import { CapsuleHeader } from '../components/CapsuleHeader';
-import { MachineNumber } from '../components/MachineNumber';
 import { Screen } from '../components/Screen';
 import type { RootScreenProps } from '../navigation/routes';
 import { spacing } from '../theme/metrics';
@@ -30,11 +30,7 @@ export function PlayerScreen({ navigation, route }: RootScreenProps<'Player'>): 
           subtitle={song?.artist}
           onBack={navigation.goBack}
         >
-          {song && (
-            <View style={styles.number}>
-              <MachineNumber number={song.number} />
-            </View>
-          )}
+          {song && <BrandedNumber song={song} style={styles.number} />}
         </CapsuleHeader>
       )}
       <PlayerFrame playback={playback} videos={videoList.videos} isFullScreen={isFullScreen} />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { SongSummary } from '../../catalog/song';
 import { AppText } from '../components/AppText';
+import { BrandedNumber } from '../components/BrandedNumber';
 import { Card } from '../components/Card';
 import { MachineNumber } from '../components/MachineNumber';
 import { useBrandName } from '../components/use-brand-name';
@@ -30,17 +31,14 @@ export function MachineNumberCard({ song, children }: MachineNumberCardProps): R
         </AppText>
         <View style={isOneRow && styles.numberRow}>
           <MachineNumber number={song.number} isLarge />
-          {song.equivalentSongs.map(({ songId, brand, number }) => (
-            <View
-              key={songId}
-              accessible
-              style={isOneRow ? styles.trailingNumber : styles.stackedNumber}
-            >
-              <AppText variant="label" color="textSecondary">
-                {getBrandName(brand)}
-              </AppText>
-              <MachineNumber number={number} color="textPrimary" />
-            </View>
+          {song.equivalentSongs.map(equivalentSong => (
+            <BrandedNumber
+              key={equivalentSong.songId}
+              song={equivalentSong}
+              isInline={!isOneRow}
+              color="textPrimary"
+              style={[styles.equivalentNumber, isOneRow && styles.trailingNumber]}
+            />
           ))}
         </View>
       </View>
@@ -57,11 +55,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     columnGap: spacing.lg,
   },
-  stackedNumber: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginBottom: spacing.xs,
-  },
-  trailingNumber: { alignItems: 'flex-end', marginLeft: 'auto', paddingBottom: 6 },
+  equivalentNumber: { paddingBottom: 6 },
+  trailingNumber: { marginLeft: 'auto' },
 });

@@ -61,10 +61,10 @@ defineSettingsScene('no-backup', async ({ account, page, t }) => {
   await expect(page.getByText(t('account.restore.notFound'))).toBeVisible();
 });
 
-defineSettingsScene('no-favorites', async ({ account, app, t }) => {
-  await app.deleteAppData();
+defineScene('account-no-favorites', async ({ app, page, t }) => {
+  await app.open();
   await app.openTab('Settings');
-  await account.pressRow(t('account.backup.action'));
+  await new AccountDriver(page, t).pressRow(t('account.backup.action'));
 });
 
 defineBackupScene('backed-up');

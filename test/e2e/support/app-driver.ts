@@ -46,9 +46,10 @@ export class AppDriver {
   }
 
   async restart(): Promise<void> {
-    // IndexedDB orders transactions, so this read completes after the app's pending writes.
+    // IndexedDB orders transactions, so a read completes after the app's running write. The second
+    // read waits for the write that the app queued behind it.
     const storageHandle = await this.getStorageHandle();
-    await storageHandle.evaluate(storage => storage.getAllKeys());
+    await storageHandle.evaluate(storage => storage.getAllKeys().then(() => storage.getAllKeys()));
     await this.launch();
   }
 

@@ -74,6 +74,15 @@ it('presents a waiting sheet once the other has closed', async () => {
   expect(screen.getByText('Second')).toBeOnTheScreen();
 });
 
+it('dismisses a toast when it is pressed', async () => {
+  await renderWithProviders(<TwoSheets />);
+  await pressButton('Save');
+
+  fireEvent.press(screen.getByText('Saved'));
+
+  expect(screen.queryByText('Saved')).not.toBeOnTheScreen();
+});
+
 it('keeps a toast that was shown as the sheet closed', async () => {
   await renderWithProviders(<TwoSheets />);
 

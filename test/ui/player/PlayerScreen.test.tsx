@@ -22,6 +22,10 @@ it('plays the selected video and lists the others', () => {
   expect(getListedVideoIds()).toBe('ac');
 });
 
+it('labels the number with its brand', () => {
+  expect(screen.getByText('TJ')).toBeOnTheScreen();
+});
+
 it('switches to another listed video', async () => {
   await selectVideo('c');
 

@@ -2,31 +2,31 @@ import { useCallback, useEffect, useEffectEvent, useId, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
 import { ANIMATION_DURATION_MS } from '../theme/metrics';
-import { sheetQueue } from './SheetQueueProvider';
+import { modalQueue } from './ModalQueueProvider';
 
-interface SheetPresentation {
-  /** True from this sheet's turn in the queue until its modal is dismissed. */
+interface ModalPresentation {
+  /** True from this modal's turn in the queue until it is dismissed. */
   isMounted: boolean;
   isModalVisible: boolean;
   completeDismissal: () => void;
 }
 
-/** Presents a sheet once no other is, and keeps it mounted during its closing animation. */
-export function useSheetPresentation(
+/** Presents a modal once no other is, and keeps it mounted during its closing animation. */
+export function useModalPresentation(
   isVisible: boolean,
   onDismissed?: () => void,
-): SheetPresentation {
-  const sheetId = useId();
-  const store = sheetQueue.useStore();
-  const isMounted = sheetQueue.useSelector(queue => queue.presentedSheetId === sheetId);
-  const canPresent = sheetQueue.useSelector(queue => isVisible && queue.presentedSheetId === null);
+): ModalPresentation {
+  const modalId = useId();
+  const store = modalQueue.useStore();
+  const isMounted = modalQueue.useSelector(queue => queue.presentedModalId === modalId);
+  const canPresent = modalQueue.useSelector(queue => isVisible && queue.presentedModalId === null);
   const [isDismissing, setIsDismissing] = useState(false);
 
   const leaveQueue = useCallback(() => {
-    if (store.getState().presentedSheetId === sheetId) {
-      store.setState({ presentedSheetId: null });
+    if (store.getState().presentedModalId === modalId) {
+      store.setState({ presentedModalId: null });
     }
-  }, [store, sheetId]);
+  }, [store, modalId]);
 
   function completeDismissal(): void {
     leaveQueue();
@@ -44,12 +44,12 @@ export function useSheetPresentation(
   });
 
   useEffect(() => {
-    // Another sheet can have been presented since `canPresent` was selected.
-    if (canPresent && store.getState().presentedSheetId === null) {
+    // Another modal can have been presented since `canPresent` was selected.
+    if (canPresent && store.getState().presentedModalId === null) {
       Keyboard.dismiss();
-      store.setState({ presentedSheetId: sheetId });
+      store.setState({ presentedModalId: modalId });
     }
-  }, [canPresent, store, sheetId]);
+  }, [canPresent, store, modalId]);
 
   useEffect(() => {
     if (!isMounted || isVisible) {
