@@ -5,7 +5,7 @@ import { normalizeText } from './normalize';
 export const NAME_SEPARATOR = '\t';
 
 // The second alternative is a title that its listing cut off inside the parenthesis.
-const PARENTHESIZED_SUFFIX = /[(（](.*[)）]\s*|[^)）]*|.*[(（][^)）]*)$/;
+export const PARENTHESIZED_SUFFIX = /[(（](.*[)）]\s*|[^)）]*|.*[(（][^)）]*)$/;
 const TEXT_AFTER_LEAD_ARTIST = /[(（,].*$/;
 
 /** Joins the normalized `names`, each also without the part that matches `suffix`. */

@@ -14,6 +14,7 @@ import { Artwork } from './Artwork';
 import { BrandedNumber } from './BrandedNumber';
 import { HighlightedText } from './HighlightedText';
 import { MachineNumber } from './MachineNumber';
+import { SongTitle } from './SongTitle';
 import { Touchable, type TouchableProps } from './Touchable';
 import { useBrandName } from './use-brand-name';
 
@@ -92,7 +93,12 @@ export function SongRow({
         {effectiveWidth >= MIN_WIDTH_FOR_ARTWORK && <Artwork song={song} />}
         <View style={[styles.columns, hasNumberColumn && styles.horizontalColumns]}>
           <View style={hasNumberColumn && styles.textColumn}>
-            <HighlightedText variant="title" text={song.title} ranges={titleRanges} />
+            <SongTitle
+              title={song.title}
+              ranges={titleRanges}
+              variant="title"
+              suffixVariant="caption"
+            />
             <View style={styles.artistLine}>
               {isFavorite && <Star size={13} color={colors.primary} fill={colors.primary} />}
               <AppText {...CAPTION} style={styles.artist}>
@@ -131,5 +137,5 @@ const styles = StyleSheet.create({
   horizontalColumns: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   textColumn: { flex: 1 },
   artistLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: 1 },
-  artist: { flex: 1 },
+  artist: { flex: 1, minWidth: 0 },
 });

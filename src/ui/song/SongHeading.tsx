@@ -7,6 +7,7 @@ import type { Song, SongSummary } from '../../catalog/song';
 import { useDateFormatter } from '../../i18n/use-date-formatter';
 import { AppText } from '../components/AppText';
 import { Artwork } from '../components/Artwork';
+import { SongTitle } from '../components/SongTitle';
 import { Touchable } from '../components/Touchable';
 import { colors } from '../theme/colors';
 import { spacing } from '../theme/metrics';
@@ -15,6 +16,8 @@ import { useEffectiveWidth } from '../theme/use-text-scale';
 const ARTWORK_SIZE = 88;
 const MIN_WIDTH_FOR_ARTWORK = 270;
 const MAX_DISPLAY_TITLE_LENGTH = 16;
+// The aliases of a dozen guest singers would push the machine number off the screen.
+const MAX_ARTIST_LINE_COUNT = 5;
 
 interface SongHeadingProps {
   song: SongSummary & Partial<Song>;
@@ -28,7 +31,7 @@ export function SongHeading({ song, onOpenArtist }: SongHeadingProps): ReactNode
   const showsArtwork = useEffectiveWidth() >= MIN_WIDTH_FOR_ARTWORK;
   const { title, artist, artistAliases = [], titleAliases = [], releaseDate } = song;
   const artistNames = (
-    <AppText variant="bodyStrong" style={styles.artistNames}>
+    <AppText variant="bodyStrong" numberOfLines={MAX_ARTIST_LINE_COUNT} style={styles.artistNames}>
       {artist || t('catalog.unknownArtist')}
       <AppText color="textSecondary">{artistAliases.map(alias => ` · ${alias}`).join('')}</AppText>
     </AppText>
@@ -38,12 +41,12 @@ export function SongHeading({ song, onOpenArtist }: SongHeadingProps): ReactNode
     <View style={styles.heading}>
       {showsArtwork && <Artwork song={song} size={ARTWORK_SIZE} />}
       <View style={styles.text}>
-        <AppText
+        <SongTitle
           role="heading"
+          title={title}
           variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'heading' : 'display'}
-        >
-          {title}
-        </AppText>
+          suffixVariant="body"
+        />
         {titleAliases.length > 0 && (
           <AppText variant="caption" color="textSecondary">
             {titleAliases.join(' · ')}

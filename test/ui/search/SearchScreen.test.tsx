@@ -58,6 +58,16 @@ describe('typing', () => {
     expect(getSongRowLabels()).toEqual([]);
   });
 
+  it('does not re-render the rows for a keystroke', async () => {
+    await renderSearch();
+    await typeQuery('응급');
+    const rowProps = screen.getByTestId('song-row').props;
+
+    fireEvent.changeText(getSearchField(), '응급ㅅ');
+
+    expect(screen.getByTestId('song-row').props).toBe(rowProps);
+  });
+
   it('does not write the typed text back to the field', async () => {
     await renderSearch();
 

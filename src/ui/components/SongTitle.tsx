@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+
+import { PARENTHESIZED_SUFFIX } from '../../search/search-keys';
+import { sliceRanges, type TextRange } from '../../search/text-range';
+import { getTextStyle, type TextVariant } from '../theme/typography';
+import { useTextScale } from '../theme/use-text-scale';
+import { AppText, type AppTextProps } from './AppText';
+import { HighlightedText } from './HighlightedText';
+
+interface SongTitleProps extends Pick<AppTextProps, 'role'> {
+  title: string;
+  ranges?: readonly TextRange[];
+  variant: TextVariant;
+  suffixVariant: TextVariant;
+}
+
+/** Sets a parenthesized suffix such as `(…OST)` smaller, since it is often longer than the name. */
+export function SongTitle({
+  title,
+  ranges = [],
+  role,
+  variant,
+  suffixVariant,
+}: SongTitleProps): ReactNode {
+  // Android applies a nested line height to the whole line, which would clip the name.
+  const { lineHeight } = getTextStyle(variant, useTextScale());
+  const suffixIndex = title.search(PARENTHESIZED_SUFFIX);
+  if (suffixIndex <= 0) {
+    return <HighlightedText role={role} variant={variant} text={title} ranges={ranges} />;
+  }
+
+  return (
+    <AppText role={role} variant={variant}>
+      <HighlightedText
+        variant={variant}
+        text={`${title.slice(0, suffixIndex).trimEnd()} `}
+        ranges={sliceRanges(ranges, 0, suffixIndex)}
+      />
+      <HighlightedText
+        variant={suffixVariant}
+        text={title.slice(suffixIndex)}
+        ranges={sliceRanges(ranges, suffixIndex, title.length)}
+        style={{ lineHeight }}
+      />
+    </AppText>
+  );
+}
