@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 
 import { createTestEnvironment } from './support/create-test-environment';
