@@ -1,6 +1,7 @@
 """Development entry point: the real application, with local stand-ins for external services."""
 
 from pathlib import Path
+from types import FrameType
 from typing import Annotated
 
 import typer
@@ -20,6 +21,14 @@ from hangok.services import create_production_services
 from hangok.settings import Settings
 
 DEFAULT_DATA_DIRECTORY = Path(__file__).parent.parent / ".dev-data"
+SHUTDOWN_TIMEOUT_SECONDS = 2
+
+
+class DevServer(uvicorn.Server):
+    """Treats repeated signals as one: each parent process forwards the same Ctrl-C."""
+
+    def handle_exit(self, _signal_number: int, _frame: FrameType | None) -> None:
+        self.should_exit = True
 
 
 def prepare_database(settings: Settings) -> None:
@@ -53,14 +62,16 @@ def serve_dev_api(
         app.include_router(create_play_store_router(play_store))
         app.mount(VIDEO_PLATFORM_PATH, video_platform)
         typer.echo(f"Starting the dev API on http://{host}:{port}")
-        uvicorn.run(
+        config = uvicorn.Config(
             app,
             host=host,
             port=port,
             proxy_headers=False,
             log_level="warning",
             ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+            timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         )
+        DevServer(config).run()
 
 
 if __name__ == "__main__":
