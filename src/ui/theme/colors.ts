@@ -29,7 +29,7 @@ export const colors = {
 export type ColorName = keyof typeof colors;
 
 export const shadows = {
-  elevated: '0 10px 28px rgba(0,0,0,0.5)',
+  elevated: '0 6px 18px rgba(0,0,0,0.35)',
 } as const;
 
 export const ARTWORK_GRADIENTS = [
