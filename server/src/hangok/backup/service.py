@@ -14,6 +14,7 @@ from hangok.backup.models import Backup
 from hangok.backup.schemas import BackupBlob, BackupMeta, BackupUpload
 from hangok.database import upsert_row
 from hangok.errors import NotFoundError
+from hangok.garbage_collection import suspend_garbage_collection
 
 GZIP_LEVEL = 1
 # Serializes to bytes; `model_dump_json` would decode up to 27 MB into a `str` first.
@@ -27,10 +28,12 @@ class BackupNotFoundError(NotFoundError):
         super().__init__(f"No backup exists for user_id={user_id}")
 
 
+@suspend_garbage_collection()
 def save_backup(database: Session, user_id: UUID, document: bytes, now: datetime) -> BackupMeta:
     """Validate the JSON `document`, then replace the user's backup in one statement."""
     upload = _parse_upload(document)
-    blob = BackupBlob(
+    # The constructor would run each favorite's validators a second time.
+    blob = BackupBlob.model_construct(
         user_id=user_id,
         version=upload.version,
         created_at=now,

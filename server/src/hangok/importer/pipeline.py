@@ -1,13 +1,12 @@
 """The steps that the imports of songs, charts and aliases share."""
 
-import gc
-from collections.abc import Callable, Iterator
-from contextlib import contextmanager
+from collections.abc import Callable
 from dataclasses import dataclass, replace
 from datetime import datetime
 
 from sqlalchemy import Engine
 
+from hangok.garbage_collection import suspend_garbage_collection
 from hangok.importer.console import report_progress
 from hangok.importer.derivation.alias_index import build_alias_index
 from hangok.importer.derivation.artist_aliases import list_artist_aliases
@@ -28,9 +27,10 @@ class ImportContext:
     is_dry_run: bool = False
 
 
+@suspend_garbage_collection()
 def run_import(context: ImportContext, edit_catalog: CatalogEdit) -> ImportSummary:
     """Apply `edit_catalog` to the stored catalog. Only a change to a song raises the version."""
-    with _suspend_garbage_collection(), context.engine.connect() as connection:
+    with context.engine.connect() as connection:
         report_progress("Loading the catalog")
         previous = load_snapshot(connection)
         edited, file_changes = edit_catalog(previous)
@@ -45,16 +45,6 @@ def run_import(context: ImportContext, edit_catalog: CatalogEdit) -> ImportSumma
             report_progress(f"Writing {song_changes.total:,} songs")
             write_snapshot(connection, previous, current, context.current_time)
     return ImportSummary(file_changes, song_changes.total, current.version)
-
-
-@contextmanager
-def _suspend_garbage_collection() -> Iterator[None]:
-    """A snapshot has no reference cycles, so scanning its songs for them only takes time."""
-    gc.disable()
-    try:
-        yield
-    finally:
-        gc.enable()
 
 
 def _derive_songs(catalog: CatalogSnapshot) -> dict[str, SongRecord]:
