@@ -4,18 +4,12 @@ SQLite has one write lock, for which backups wait. The changed songs are therefo
 temporary table, which takes no lock, and the transaction only copies them within the database.
 """
 
-from collections.abc import Iterator, Sequence
-from contextlib import contextmanager
 from datetime import datetime
 from typing import Any
 
 from sqlalchemy import (
-    Boolean,
-    Column,
     ColumnElement,
     Connection,
-    MetaData,
-    Table,
     case,
     delete,
     exists,
@@ -35,18 +29,9 @@ from hangok.catalog.models import (
 )
 from hangok.database import UtcDateTime
 from hangok.importer.errors import ImportRefusedError
-from hangok.importer.snapshot import SONG_RECORD_COLUMNS, CatalogSnapshot, SongRecord
+from hangok.importer.snapshot import CatalogSnapshot
 from hangok.importer.song_checks import find_reassigned_ids
-
-WRITE_BATCH_SIZE = 1000
-
-STAGED_SONGS = Table(
-    "staged_songs",
-    MetaData(),
-    *(Column(column.name, column.type) for column in SONG_RECORD_COLUMNS),
-    Column("is_removed", Boolean),
-    prefixes=["TEMPORARY"],
-)
+from hangok.importer.staging import STAGED_SONGS, create_staging_table, stage_songs
 
 
 def write_snapshot(
@@ -58,10 +43,10 @@ def write_snapshot(
     changed_songs = [song for song in current.songs.values() if song != previous.songs.get(song.id)]
     removed_songs = [song for song in previous.songs.values() if song.id not in current.songs]
     reassigned_ids = find_reassigned_ids(changed_songs, previous)
-    with _create_staging_table(connection):
+    with create_staging_table(connection):
         with connection.begin():
-            _stage_songs(connection, changed_songs, is_removed=False)
-            _stage_songs(connection, removed_songs, is_removed=True)
+            stage_songs(connection, changed_songs, is_removed=False)
+            stage_songs(connection, removed_songs, is_removed=True)
         with connection.begin():
             _write_state(connection, current)
             _copy_staged_songs(connection, current.version, current_time)
@@ -71,35 +56,6 @@ def write_snapshot(
                 _write_charts(connection, current)
             if current.imported_aliases != previous.imported_aliases:
                 _write_aliases(connection, current)
-
-
-@contextmanager
-def _create_staging_table(connection: Connection) -> Iterator[None]:
-    STAGED_SONGS.create(connection)
-    connection.commit()
-    try:
-        yield
-    finally:
-        # An interrupted statement invalidates the connection, which drops the table with it.
-        STAGED_SONGS.drop(connection, checkfirst=True)
-        connection.commit()
-
-
-def _stage_songs(connection: Connection, songs: Sequence[SongRecord], *, is_removed: bool) -> None:
-    """Insert with the driver's `executemany`, since SQLAlchemy's per-row work doubles the time."""
-    dialect = connection.dialect
-    columns = STAGED_SONGS.columns
-    placeholder = "?" if dialect.paramstyle == "qmark" else "%s"
-    placeholders = ", ".join(placeholder for _ in columns)
-    statement = f"INSERT INTO {STAGED_SONGS.name} VALUES ({placeholders})"  # noqa: S608
-    converters = [column.type.dialect_impl(dialect).bind_processor(dialect) for column in columns]
-    for start_index in range(0, len(songs), WRITE_BATCH_SIZE):
-        rows = [(*song, is_removed) for song in songs[start_index : start_index + WRITE_BATCH_SIZE]]
-        column_values = [
-            map(convert, values) if convert else values
-            for convert, values in zip(converters, zip(*rows, strict=True), strict=True)
-        ]
-        connection.exec_driver_sql(statement, list(zip(*column_values, strict=True)))
 
 
 def _write_state(connection: Connection, catalog: CatalogSnapshot) -> None:
