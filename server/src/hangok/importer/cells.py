@@ -8,6 +8,7 @@ from typing import Annotated
 from pydantic import BeforeValidator, Field, HttpUrl, ValidationError
 
 from hangok.catalog.schemas import BRAND_PATTERN, MAX_ALIAS_COUNT, Alias
+from hangok.importer.number_formats import NumericCell
 
 ALIAS_SEPARATOR = "|"
 
@@ -27,6 +28,8 @@ FORMULA_ERRORS = {"#NAME?", "#N/A", "#REF!", "#VALUE!", "#DIV/0!", "#NUM!"}
 
 def parse_text(cell: object) -> str:
     """Return `cell` as one line of NFC text with single spaces."""
+    if isinstance(cell, NumericCell):
+        return cell.restore_text()
     if not isinstance(cell, str):
         raise ValueError("the spreadsheet stored a date or time; format the column as text")
     if cell in FORMULA_ERRORS:
@@ -70,7 +73,7 @@ def parse_brand(cell: object) -> str:
 
 
 def parse_integer(cell: object) -> int:
-    match = INTEGER_PATTERN.fullmatch(parse_text(cell))
+    match = INTEGER_PATTERN.fullmatch(parse_text(str(cell)))
     if match is None:
         raise ValueError("expected an integer of at most 9 digits")
     return int(match[1].replace(",", ""))

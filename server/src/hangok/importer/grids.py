@@ -7,9 +7,10 @@ from collections.abc import Iterator, Sequence
 from pathlib import Path
 
 import charset_normalizer
-from python_calamine import CalamineError, CalamineSheet, CalamineWorkbook, CellError
+from python_calamine import CalamineError
 
 from hangok.importer.errors import ImportRefusedError
+from hangok.importer.workbook import read_sheets
 
 MAX_FILE_SIZE_BYTES = 100_000_000
 MAX_UNCOMPRESSED_WORKBOOK_SIZE_BYTES = 500_000_000
@@ -48,34 +49,12 @@ def _read_workbook_grids(file_path: Path) -> dict[str, Grid]:
         with zipfile.ZipFile(file_path) as archive:
             size_bytes = sum(member.file_size for member in archive.infolist())
         _check_size("The uncompressed workbook", size_bytes, MAX_UNCOMPRESSED_WORKBOOK_SIZE_BYTES)
-        with CalamineWorkbook.from_path(file_path) as workbook:
-            sheets = [
-                workbook.get_sheet_by_name(name, load_merged_cells=True)
-                for name in workbook.sheet_names
-            ]
+        sheets = read_sheets(file_path)
     except (zipfile.BadZipFile, CalamineError) as error:
         raise ImportRefusedError(
             f"The file is not an XLSX workbook, or is damaged or password-protected: {error}"
         ) from error
-    return {f"sheet {sheet.name!r}": _read_sheet(sheet) for sheet in sheets}
-
-
-def _read_sheet(sheet: CalamineSheet) -> Grid:
-    rows = sheet.to_python(skip_empty_area=False, preserve_errors=True)
-    grid = [[_convert_workbook_cell(cell) for cell in cells] for cells in rows]
-    # A cell merged across rows, such as one artist for several songs, is stored only in the first.
-    for (first_row_index, column_index), (last_row_index, _) in sheet.merged_cell_ranges:
-        for cells in grid[first_row_index + 1 : last_row_index + 1]:
-            if column_index < len(cells):
-                cells[column_index] = grid[first_row_index][column_index]
-    return iter(grid)
-
-
-def _convert_workbook_cell(cell: object) -> object:
-    """Convert a cell to the text that a CSV file would hold, but keep dates and times."""
-    if isinstance(cell, CellError):
-        return cell.value
-    return str(cell).removesuffix(".0") if isinstance(cell, int | float) else cell
+    return {f"sheet {name!r}": iter(rows) for name, rows in sheets.items()}
 
 
 def _check_size(subject: str, size_bytes: int, limit_bytes: int) -> None:

@@ -1,0 +1,87 @@
+import zipfile
+
+import openpyxl
+import pytest
+
+from hangok.importer.errors import ImportRefusedError
+from hangok.importer.songs import SongRow
+from hangok.importer.table import read_table
+
+
+def write_song(directory, title, title_format="General", number_format="General"):
+    """Write one song in row 3, below an empty row and right of an empty column."""
+    workbook = openpyxl.Workbook()
+    worksheet = workbook.create_sheet("신곡")
+    for row in ([], [None, "곡번호", "제목"], [None, 48879, title]):
+        worksheet.append(row)
+    worksheet["B3"].number_format = number_format
+    worksheet["C3"].number_format = title_format
+    workbook.save(directory / "songs.xlsx")
+    return directory / "songs.xlsx"
+
+
+def replace_xml(file_path, old_text, new_text):
+    with zipfile.ZipFile(file_path) as archive:
+        members = {name: archive.read(name).decode() for name in archive.namelist()}
+    assert any(old_text in text for text in members.values())
+    with zipfile.ZipFile(file_path, "w") as archive:
+        for name, text in members.items():
+            archive.writestr(name, text.replace(old_text, new_text))
+
+
+def invalidate_styles(file_path):
+    replace_xml(file_path, 'patternType="gray125"', 'patternType="invalid"')
+
+
+def read_song(file_path):
+    [(_, row)] = read_table(file_path, SongRow)
+    return row
+
+
+@pytest.mark.parametrize(
+    ("value", "title_format", "expected_title"),
+    [
+        (1, "0%", "100%"),
+        (0, "0%", "0%"),
+        (1.11, "0.00%", "111%"),
+        (1, "General", "1"),
+        (99.9, "General", "99.9"),
+        (119, "@", "119"),
+        (119, "0_ ", "119"),
+        (True, "General", "TRUE"),
+    ],
+)
+def test_restores_a_title_that_is_stored_as_a_number(tmp_path, value, title_format, expected_title):
+    assert read_song(write_song(tmp_path, value, title_format)).title == expected_title
+
+
+@pytest.mark.parametrize("title_format", ['"$"#,##0', "#,##0", "# ?/?", "0.00E+00", "00000"])
+def test_refuses_a_title_with_another_number_format(tmp_path, title_format):
+    with pytest.raises(ImportRefusedError, match=r"Row 3, column '제목', value '1000': .*as text"):
+        read_song(write_song(tmp_path, 1000, title_format))
+
+
+def test_ignores_the_format_of_the_machine_number(tmp_path):
+    assert read_song(write_song(tmp_path, "밤편지", number_format='0"번"')).number == 48879
+
+
+def test_reads_formats_outside_the_declared_range_of_the_sheet(tmp_path):
+    file_path = write_song(tmp_path, 1, "0%")
+    replace_xml(file_path, 'ref="A2:C3"', 'ref="A1"')
+
+    assert read_song(file_path).title == "100%"
+
+
+def test_reads_a_text_title_although_the_styles_are_invalid(tmp_path):
+    file_path = write_song(tmp_path, "밤편지")
+    invalidate_styles(file_path)
+
+    assert read_song(file_path).title == "밤편지"
+
+
+def test_refuses_a_numeric_title_if_the_styles_are_invalid(tmp_path):
+    file_path = write_song(tmp_path, 1, "0%")
+    invalidate_styles(file_path)
+
+    with pytest.raises(ImportRefusedError, match=r"Row 3, column '제목', .*format: unknown"):
+        read_song(file_path)
