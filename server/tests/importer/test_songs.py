@@ -186,6 +186,42 @@ def test_force_accepts_many_reassigned_numbers(importer):
     assert summary.file_changes == ChangeCounts(changed=5)
 
 
+@pytest.mark.parametrize(
+    ("stored_title", "converted_title"),
+    [("0310", "310"), ("+82", "82"), ("2.0", "2"), ("24/7", "07월 24일"), ("1:1", "1:01")],
+)
+def test_refuses_a_title_that_a_spreadsheet_converted(importer, stored_title, converted_title):
+    importer.import_songs("TJ", [(1, stored_title, "백예린")])
+
+    with pytest.raises(
+        ImportRefusedError, match=f"Row 2, column 'title', value '{converted_title}'"
+    ):
+        importer.import_songs("TJ", [(1, converted_title, "백예린")])
+
+
+def test_refuses_an_artist_that_a_spreadsheet_converted(importer):
+    importer.import_songs("TJ", [(1, "그녀석의여자", "24/7")])
+
+    with pytest.raises(ImportRefusedError, match=r"column 'artist', .*converted the stored '24/7'"):
+        importer.import_songs("TJ", [(1, "그녀석의여자", "24-Jul")])
+
+
+def test_accepts_the_repair_of_a_converted_title(importer):
+    importer.import_songs("TJ", [(1, "310", "백예린")])
+
+    importer.import_songs("TJ", [(1, "0310", "백예린")])
+
+    assert importer.load_song("tj-1").title == "0310"
+
+
+def test_force_accepts_a_change_that_resembles_a_conversion(importer):
+    importer.import_songs("TJ", [(1, "0310", "백예린")])
+
+    importer.import_songs("TJ", [(1, "310", "백예린")], force=True)
+
+    assert importer.load_song("tj-1").title == "310"
+
+
 def test_refuses_to_remove_every_song_with_an_empty_file(importer):
     importer.import_songs("TJ", build_song_rows(1))
 

@@ -37,7 +37,7 @@ RemoveMissingOption = Annotated[
     bool, typer.Option("--remove-missing", help="Remove the entries that the file does not list.")
 ]
 ForceOption = Annotated[
-    bool, typer.Option("--force", help="Accept a file that is empty or reassigns many numbers.")
+    bool, typer.Option("--force", help="Accept changes that were refused as likely mistakes.")
 ]
 
 

@@ -1,15 +1,18 @@
-"""Detects reassigned numbers, and refuses a song list that was probably imported by mistake."""
+"""Detects reassigned numbers, and refuses changes to stored songs that are probably mistakes."""
 
+import re
 from collections.abc import Collection, Iterable
 
 from hangok.catalog.song_ids import build_song_id
-from hangok.importer.errors import ImportRefusedError
+from hangok.importer.errors import ImportRefusedError, InvalidCellError
 from hangok.importer.snapshot import CatalogSnapshot, SongRecord
 from hangok.importer.text import normalize_text
 
 # A file may correct this many numbers, or this share of the existing numbers that it lists.
 MAX_REASSIGNED_COUNT = 2
 MAX_REASSIGNED_SHARE = 0.1
+# Text that a spreadsheet reads as a number, date or time and saves differently: 0310, +82, 24/7.
+CONVERTIBLE_TEXT_PATTERN = re.compile(r"[0+]\d+|\d+\.\d*0|\d{1,4}(?:[-/:]\d{1,4}){1,2}")
 
 
 def check_song_list(songs: Collection[SongRecord], brand: str, catalog: CatalogSnapshot) -> None:
@@ -26,6 +29,20 @@ def check_song_list(songs: Collection[SongRecord], brand: str, catalog: CatalogS
             f"{_describe_likely_cause(songs, brand, catalog)} "
             "If the change is intended, pass --force."
         )
+
+
+def check_converted_text(row_number: int, stored_song: SongRecord, song: SongRecord) -> None:
+    """Refuse a title or artist that a spreadsheet converted, such as 0310 to 310."""
+    for column, stored_text, text in [
+        ("title", stored_song.title, song.title),
+        ("artist", stored_song.artist, song.artist),
+    ]:
+        if text != stored_text and CONVERTIBLE_TEXT_PATTERN.fullmatch(stored_text):
+            reason = (
+                f"a spreadsheet probably converted the stored {stored_text!r}; "
+                "format the column as text, or pass --force if the change is intended"
+            )
+            raise InvalidCellError(row_number, column, text, reason)
 
 
 def are_different_songs(first: SongRecord, second: SongRecord) -> bool:

@@ -22,7 +22,12 @@ from hangok.importer.derivation.credits import parse_performers
 from hangok.importer.errors import ImportRefusedError, InvalidCellError
 from hangok.importer.pipeline import ImportContext, run_import
 from hangok.importer.snapshot import CatalogSnapshot, ChartsByKey, SongRecord
-from hangok.importer.song_checks import are_different_songs, check_song_list, find_reassigned_ids
+from hangok.importer.song_checks import (
+    are_different_songs,
+    check_converted_text,
+    check_song_list,
+    find_reassigned_ids,
+)
 from hangok.importer.summary import ChangeCounts, ImportSummary, count_changes
 from hangok.importer.table import read_table
 from hangok.importer.text import normalize_text
@@ -51,7 +56,7 @@ def import_songs(
 
     def edit_catalog(catalog: CatalogSnapshot) -> tuple[CatalogSnapshot, ChangeCounts]:
         added_date = context.current_time.date() if brand in catalog.brands else None
-        file_songs = _read_songs(file_path, brand, catalog, added_date)
+        file_songs = _read_songs(file_path, brand, catalog, added_date, force=force)
         if not force:
             check_song_list(file_songs.values(), brand, catalog)
         retained_songs = {
@@ -73,7 +78,7 @@ def import_songs(
 
 
 def _read_songs(
-    file_path: Path, brand: str, catalog: CatalogSnapshot, added_date: date | None
+    file_path: Path, brand: str, catalog: CatalogSnapshot, added_date: date | None, *, force: bool
 ) -> dict[str, SongRecord]:
     """Read the file's songs. A field whose column is absent keeps its stored value."""
     songs: dict[str, SongRecord] = {}
@@ -89,6 +94,8 @@ def _read_songs(
         song = _update_song(stored_song, values) if stored_song else None
         if song is None:
             song = SongRecord(id=song_id, brand=brand, added_date=added_date, **values)
+        elif stored_song and not force:
+            check_converted_text(row_number, stored_song, song)
         if songs.setdefault(song_id, song) != song:
             reason = f"row {row_numbers[song_id]} has this number with different values"
             raise InvalidCellError(row_number, "number", row.number, reason)
