@@ -1,15 +1,12 @@
 from typing import Annotated
 
 import typer
-import uvicorn
 
 from hangok.ads.cli import import_ads_file
 from hangok.cli_support import exit_with_error, load_settings, open_engine, open_migrated_engine
 from hangok.importer.cli import import_app
 from hangok.migrations.runner import apply_migrations
 from hangok.settings import Settings
-from hangok.videos.provider import create_video_provider
-from hangok.videos.provider_config import ProviderConfigError
 
 # Clients only listen on the WebSocket.
 MAX_WEBSOCKET_MESSAGE_BYTES = 1024
@@ -46,6 +43,12 @@ def serve_api(
     ] = "",
 ) -> None:
     """Run the HTTP API."""
+    # Module-level imports would add to the start-up time of every other command.
+    import uvicorn
+
+    from hangok.videos.provider import create_video_provider
+    from hangok.videos.provider_config import ProviderConfigError
+
     settings = load_settings(Settings)
     with open_migrated_engine() as engine:
         typer.echo(f"Database: {engine.url}")
