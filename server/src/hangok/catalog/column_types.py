@@ -1,16 +1,25 @@
-from collections.abc import Sequence
+from collections.abc import Callable
+from typing import Any
 
-from sqlalchemy import Dialect, String, TypeDecorator
+from sqlalchemy import Dialect
+from sqlalchemy.types import UserDefinedType
 
 
-class TextLines(TypeDecorator[Sequence[str]]):
-    """Stores single-line strings, one per line. Imports convert this faster than a JSON array."""
+class TextLines(UserDefinedType[tuple[str, ...]]):
+    """Stores single-line strings, one per line, in a NOT NULL column.
 
-    impl = String
+    Imports convert this faster than a JSON array or a `TypeDecorator`.
+    """
+
     cache_ok = True
 
-    def process_bind_param(self, value: Sequence[str] | None, _dialect: Dialect) -> str:
-        return "\n".join(value or ())
+    def get_col_spec(self, **_options: object) -> str:
+        return "VARCHAR"
 
-    def process_result_value(self, value: str | None, _dialect: Dialect) -> tuple[str, ...]:
-        return tuple(value.split("\n")) if value else ()
+    def bind_processor(self, _dialect: Dialect) -> Callable[[Any], str]:
+        return "\n".join
+
+    def result_processor(
+        self, _dialect: Dialect, _column_type: object
+    ) -> Callable[[Any], tuple[str, ...]]:
+        return lambda value: tuple(value.split("\n")) if value else ()

@@ -28,9 +28,9 @@ FORMULA_ERRORS = {"#NAME?", "#N/A", "#REF!", "#VALUE!", "#DIV/0!", "#NUM!"}
 
 def parse_text(cell: object) -> str:
     """Return `cell` as one line of NFC text with single spaces."""
-    if isinstance(cell, NumericCell):
-        return cell.restore_text()
     if not isinstance(cell, str):
+        if isinstance(cell, NumericCell):
+            return cell.restore_text()
         raise ValueError("the spreadsheet stored a date or time; format the column as text")
     if cell in FORMULA_ERRORS:
         raise ValueError("the spreadsheet stored a formula error; format the column as text")

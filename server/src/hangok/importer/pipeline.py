@@ -58,7 +58,7 @@ def _derive_songs(catalog: CatalogSnapshot) -> dict[str, SongRecord]:
     links = link_songs(title_groups, alias_index)
     ranks = derive_chart_ranks(catalog, links)
     return {
-        song.id: song._replace(
+        song.id: song.replace_derived_fields(
             artist_aliases=artist_aliases[song.artist],
             equivalent_song_ids=links.get(song.id, ()),
             new_rank=ranks["new"].get(song.id),

@@ -26,11 +26,28 @@ class SongRecord(NamedTuple):
     title_aliases: tuple[str, ...] = ()
     imported_artist_aliases: tuple[str, ...] = ()
     added_date: date | None = None
+    # `replace_derived_fields` requires these fields to be the last, in this order.
     artist_aliases: tuple[str, ...] = ()
     equivalent_song_ids: tuple[str, ...] = ()
     new_rank: int | None = None
     popular_rank: int | None = None
     classic_rank: int | None = None
+
+    def replace_derived_fields(
+        self,
+        *,
+        artist_aliases: tuple[str, ...],
+        equivalent_song_ids: tuple[str, ...],
+        new_rank: int | None,
+        popular_rank: int | None,
+        classic_rank: int | None,
+    ) -> "SongRecord":
+        """Like `_replace`, but faster, and without a copy if no value changes."""
+        values = (artist_aliases, equivalent_song_ids, new_rank, popular_rank, classic_rank)
+        start_index = len(self) - len(values)
+        if self[start_index:] == values:
+            return self
+        return SongRecord._make(self[:start_index] + values)
 
 
 SONG_RECORD_COLUMNS = [StoredSong.__table__.columns[field] for field in SongRecord._fields]

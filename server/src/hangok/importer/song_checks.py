@@ -47,8 +47,11 @@ def check_converted_text(row_number: int, stored_song: SongRecord, song: SongRec
 
 def are_different_songs(first: SongRecord, second: SongRecord) -> bool:
     """Return whether both the title and the artist differ by more than spelling style."""
-    has_same_title = normalize_text(first.title) == normalize_text(second.title)
-    return not has_same_title and normalize_text(first.artist) != normalize_text(second.artist)
+    return (
+        first.title != second.title
+        and normalize_text(first.title) != normalize_text(second.title)
+        and normalize_text(first.artist) != normalize_text(second.artist)
+    )
 
 
 def find_reassigned_ids(songs: Iterable[SongRecord], catalog: CatalogSnapshot) -> set[str]:

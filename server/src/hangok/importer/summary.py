@@ -30,8 +30,9 @@ class ImportSummary:
 
 
 def count_changes(previous: Mapping[KeyT, object], current: Mapping[KeyT, object]) -> ChangeCounts:
+    removed_count = sum(key not in current for key in previous)
     return ChangeCounts(
-        added=sum(key not in previous for key in current),
-        changed=sum(previous.get(key, value) != value for key, value in current.items()),
-        removed=sum(key not in current for key in previous),
+        added=len(current) - (len(previous) - removed_count),
+        changed=sum(current.get(key, value) != value for key, value in previous.items()),
+        removed=removed_count,
     )

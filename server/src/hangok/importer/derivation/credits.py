@@ -27,6 +27,9 @@ class Performer(NamedTuple):
 
 @cache
 def parse_performers(credit: str) -> tuple[Performer, ...]:
+    # Most credits are one word.
+    if credit.isalnum():
+        return (Performer(credit),)
     performers: list[Performer] = []
     segments = split_parentheses(UNENCLOSED_GUEST_PATTERN.sub(r"\1(", credit))
     for index, segment in enumerate(segments):
