@@ -7,16 +7,16 @@ import { usePinnedLyrics } from '../lyrics/use-pinned-lyrics';
 import { useServices } from '../services/ServicesContext';
 import { FavoritesContext } from './favorites-context';
 import { createFavoritesStore } from './favorites-store';
-import { refreshSnapshots } from './song-snapshot';
+import { indexSnapshotsBySongId, refreshSnapshots } from './song-snapshot';
 
 /** Renders `children` once the first read has settled, so no screen shows a false empty state. */
 export function FavoritesProvider({ children }: { children: ReactNode }): ReactNode {
   const { keyValueStorage } = useServices();
   const [store] = useState(() => createFavoritesStore(keyValueStorage));
   const loadStatus = useStore(store, state => state.loadStatus);
-  const songIds = useStore(
+  const snapshots = useStore(
     store,
-    useShallow(state => [...state.favoritesBySongId.keys()]),
+    useShallow(state => indexSnapshotsBySongId(state.favoritesBySongId)),
   );
   const folders = useStore(store, state => state.collection.folders);
   const findSong = useSongLookup();
@@ -33,7 +33,7 @@ export function FavoritesProvider({ children }: { children: ReactNode }): ReactN
     }
   }, [store, findSong, loadStatus, folders]);
 
-  usePinnedLyrics(loadStatus === 'loaded' ? songIds : null);
+  usePinnedLyrics(loadStatus === 'loaded' ? snapshots : null);
 
   return loadStatus !== 'loading' && <FavoritesContext value={store}>{children}</FavoritesContext>;
 }

@@ -1,6 +1,6 @@
 import type { Favorite, SongSnapshot } from '../api/generated/types.gen';
 import type { SongSummary } from '../catalog/song';
-import { normalizeText } from '../search/normalize';
+import { hasSameTitleOrArtist } from '../catalog/song-identity';
 import { groupFavorites } from './collection';
 
 export type SavedSong = Pick<Favorite, 'songId' | 'songSnapshot'>;
@@ -33,12 +33,4 @@ export function isFavoriteOfSong(favorite: SavedSong, song: SongSummary): boolea
 
 function isLinkedTo(song: SongSnapshot, songId: string): boolean {
   return song.equivalentSongs.some(equivalentSong => equivalentSong.songId === songId);
-}
-
-function hasSameTitleOrArtist(first: SongSnapshot, second: SongSnapshot): boolean {
-  return isSameText(first.title, second.title) || isSameText(first.artist, second.artist);
-}
-
-function isSameText(first: string, second: string): boolean {
-  return first === second || normalizeText(first) === normalizeText(second);
 }

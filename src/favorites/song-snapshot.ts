@@ -22,6 +22,18 @@ export function createSongSnapshot(song: SongSnapshot): SongSnapshot {
   };
 }
 
+/** Of several favorites with one song ID, the last one added is the song that has the number. */
+export function indexSnapshotsBySongId(
+  favoritesBySongId: ReadonlyMap<string, readonly Favorite[]>,
+): Map<string, SongSnapshot> {
+  const snapshots = new Map<string, SongSnapshot>();
+  favoritesBySongId.forEach((favorites, songId) => {
+    const newest = favorites.reduce((left, right) => (right.addedAt > left.addedAt ? right : left));
+    snapshots.set(songId, newest.songSnapshot);
+  });
+  return snapshots;
+}
+
 /**
  * Updates each snapshot whose song is still in the catalog. Returns `collection` itself if no
  * snapshot changed.

@@ -2,6 +2,7 @@ import type { ApiClient } from '../api/api-client';
 import { hasHttpStatus } from '../api/api-error';
 import { getLyrics } from '../api/generated/sdk.gen';
 import { readResponse } from '../api/read-response';
+import { hasSameTitleOrArtist, type SongIdentity } from '../catalog/song-identity';
 import { logError } from '../logging/logger';
 import type { Services } from '../services/services';
 import {
@@ -13,7 +14,7 @@ import {
 
 export type LyricsDependencies = Pick<Services, 'apiClient' | 'keyValueStorage'>;
 
-export interface LyricsSong {
+export interface LyricsSong extends SongIdentity {
   id: string;
   /** Absent for a favorite's snapshot. */
   updatedAt?: string;
@@ -21,27 +22,31 @@ export interface LyricsSong {
 
 export async function fetchLyrics(
   apiClient: ApiClient,
-  songId: string,
+  { id: songId, title, artist }: LyricsSong,
   signal?: AbortSignal,
 ): Promise<StoredLyrics> {
   const fetchedAt = new Date().toISOString();
+  const song = { title, artist };
   try {
     const { lyrics } = await readResponse(
       getLyrics({ client: apiClient, signal, path: { songId } }),
     );
-    return { lyrics, fetchedAt };
+    return { lyrics, fetchedAt, song };
   } catch (error) {
     if (hasHttpStatus(error, 404)) {
-      return { lyrics: null, fetchedAt };
+      return { lyrics: null, fetchedAt, song };
     }
     throw error;
   }
 }
 
-/** An import can have added lyrics, or given the song's number to another song. */
-function needsRevalidation({ lyrics, fetchedAt }: StoredLyrics, updatedAt?: string): boolean {
-  const hasSongChanged = updatedAt !== undefined && Date.parse(updatedAt) > Date.parse(fetchedAt);
-  return lyrics === null || hasSongChanged;
+function hasSongChanged({ fetchedAt }: StoredLyrics, { updatedAt }: LyricsSong): boolean {
+  return updatedAt !== undefined && Date.parse(updatedAt) > Date.parse(fetchedAt);
+}
+
+/** Names alone are not sufficient: lyrics can be pinned under another brand's spelling of them. */
+function isNumberReassigned(stored: StoredLyrics, song: LyricsSong): boolean {
+  return hasSongChanged(stored, song) && !hasSameTitleOrArtist(stored.song, song);
 }
 
 /**
@@ -50,17 +55,21 @@ function needsRevalidation({ lyrics, fetchedAt }: StoredLyrics, updatedAt?: stri
  */
 export async function loadLyrics(
   { apiClient, keyValueStorage }: LyricsDependencies,
-  { id: songId, updatedAt }: LyricsSong,
+  song: LyricsSong,
 ): Promise<string | null> {
-  const stored = await readLyricsEntry(keyValueStorage, songId);
-  const isUsable = stored !== null && (stored.isPinned || !areLyricsExpired(stored));
-  if (isUsable && !needsRevalidation(stored, updatedAt)) {
+  const stored = await readLyricsEntry(keyValueStorage, song.id);
+  const isUsable =
+    stored !== null &&
+    (stored.isPinned || !areLyricsExpired(stored)) &&
+    !isNumberReassigned(stored, song);
+  // Importing lyrics does not change the song, so a stored `null` is always revalidated.
+  if (isUsable && stored.lyrics !== null && !hasSongChanged(stored, song)) {
     return stored.lyrics;
   }
   try {
-    const fetched = await fetchLyrics(apiClient, songId);
+    const fetched = await fetchLyrics(apiClient, song);
     const isPinned = stored?.isPinned ?? false;
-    await writeLyricsEntry(keyValueStorage, songId, { ...fetched, isPinned }).catch(logError);
+    await writeLyricsEntry(keyValueStorage, song.id, { ...fetched, isPinned }).catch(logError);
     return fetched.lyrics;
   } catch (error) {
     if (isUsable) {

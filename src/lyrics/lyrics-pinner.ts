@@ -1,3 +1,4 @@
+import type { SongIdentity } from '../catalog/song-identity';
 import { logError } from '../logging/logger';
 import { createTaskQueue } from '../storage/task-queue';
 import { fetchLyrics, type LyricsDependencies } from './load-lyrics';
@@ -18,8 +19,10 @@ interface PinOptions {
   signal: AbortSignal;
 }
 
-/** Makes `songIds` the pinned set. A failure stops the downloads, and the next call continues them. */
-type PinLyrics = (songIds: readonly string[], options: PinOptions) => Promise<void>;
+export type SongsById = ReadonlyMap<string, SongIdentity>;
+
+/** Makes `songs` the pinned set. A failure stops the downloads, and the next call continues them. */
+type PinLyrics = (songs: SongsById, options: PinOptions) => Promise<void>;
 
 function waitForDelay(delayMs: number): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, delayMs));
@@ -43,9 +46,9 @@ export function createLyricsPinner({
     }
   }
 
-  async function downloadLyrics(songIds: readonly string[], signal: AbortSignal): Promise<void> {
+  async function downloadLyrics(songs: SongsById, signal: AbortSignal): Promise<void> {
     let isFirstRequest = true;
-    for (const songId of songIds.filter(candidate => !verifiedSongIds.has(candidate))) {
+    for (const [songId, song] of [...songs].filter(([id]) => !verifiedSongIds.has(id))) {
       if (signal.aborted) {
         return;
       }
@@ -55,7 +58,7 @@ export function createLyricsPinner({
           await waitForDelay(REQUEST_INTERVAL_MS);
         }
         isFirstRequest = false;
-        const fetched = await fetchLyrics(apiClient, songId, signal);
+        const fetched = await fetchLyrics(apiClient, { ...song, id: songId }, signal);
         // A favorite keeps its lyrics after the song leaves the catalog.
         const entry = fetched.lyrics === null && stored?.lyrics ? stored : fetched;
         await writeLyricsEntry(storage, songId, { ...entry, isPinned: true });
@@ -64,12 +67,12 @@ export function createLyricsPinner({
     }
   }
 
-  return (songIds, { canDownload, signal }) =>
+  return (songs, { canDownload, signal }) =>
     enqueueTask(async () => {
       try {
-        await updateStorage(songIds);
+        await updateStorage([...songs.keys()]);
         if (canDownload) {
-          await downloadLyrics(songIds, signal);
+          await downloadLyrics(songs, signal);
         }
       } catch (error) {
         if (!signal.aborted) {

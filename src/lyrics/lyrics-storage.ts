@@ -14,6 +14,8 @@ const storedLyricsSchema = z.object({
   /** `null` records that the server has no lyrics for the song. */
   lyrics: z.string().nullable(),
   fetchedAt: z.iso.datetime(),
+  /** The song that had the ID at `fetchedAt`. */
+  song: z.object({ title: z.string(), artist: z.string() }),
 });
 
 export type StoredLyrics = z.infer<typeof storedLyricsSchema>;

@@ -3,13 +3,13 @@ import { useEffect, useState } from 'react';
 import { useServices } from '../services/ServicesContext';
 import { useIsForeground } from '../services/use-is-foreground';
 import { useIsOnline } from '../services/use-is-online';
-import { createLyricsPinner } from './lyrics-pinner';
+import { createLyricsPinner, type SongsById } from './lyrics-pinner';
 
 /**
- * Keeps the lyrics of exactly `songIds` on the device. `songIds` must be referentially stable,
+ * Keeps the lyrics of exactly `songs` on the device. `songs` must be referentially stable,
  * and `null` leaves the pinned lyrics as they are.
  */
-export function usePinnedLyrics(songIds: readonly string[] | null): void {
+export function usePinnedLyrics(songs: SongsById | null): void {
   const services = useServices();
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
@@ -17,11 +17,11 @@ export function usePinnedLyrics(songIds: readonly string[] | null): void {
   const canDownload = isOnline && isForeground;
 
   useEffect(() => {
-    if (songIds === null) {
+    if (songs === null) {
       return;
     }
     const controller = new AbortController();
-    pinLyrics(songIds, { canDownload, signal: controller.signal });
+    pinLyrics(songs, { canDownload, signal: controller.signal });
     return () => controller.abort();
-  }, [pinLyrics, songIds, canDownload]);
+  }, [pinLyrics, songs, canDownload]);
 }

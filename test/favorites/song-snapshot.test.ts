@@ -1,12 +1,26 @@
 import {
   getSongForBrand,
+  indexSnapshotsBySongId,
   isRemovedFromCatalog,
   refreshSnapshots,
 } from '../../src/favorites/song-snapshot';
-import { buildCollection } from './build-collection';
+import { buildCollection, buildFavorite } from './build-collection';
 import { BALLAD_FAVORITE, BALLADS, LINKED_FAVORITE, LINKED_TJ_SONG } from './sample-collection';
 
 const REASSIGNED_SONG = { ...LINKED_TJ_SONG, title: '응급실', artist: 'izi' };
+
+describe('indexSnapshotsBySongId', () => {
+  it('selects the newest of the favorites that share a song ID', () => {
+    const favorites = [
+      buildFavorite({ song: LINKED_TJ_SONG, addedAt: '2026-01-01T00:00:00.000Z' }),
+      buildFavorite({ song: REASSIGNED_SONG, addedAt: '2026-06-01T00:00:00.000Z' }),
+    ];
+
+    const snapshots = indexSnapshotsBySongId(new Map([[LINKED_TJ_SONG.id, favorites]]));
+
+    expect(snapshots.get(LINKED_TJ_SONG.id)?.title).toBe('응급실');
+  });
+});
 
 describe('refreshSnapshots', () => {
   const collection = buildCollection({ folders: [BALLADS], favorites: [LINKED_FAVORITE] });

@@ -7,6 +7,8 @@ import {
   type FakeKeyValueStorage,
 } from '../fakes/fake-key-value-storage';
 
+export const ARIRANG = { id: 'tj-1', title: '아리랑', artist: '민요' };
+
 export interface LyricsFixture extends LyricsDependencies {
   api: FakeApi;
   keyValueStorage: FakeKeyValueStorage;

@@ -1,21 +1,25 @@
 import { createCatalogStore } from '../../src/catalog/catalog-store';
 import { loadLyrics } from '../../src/lyrics/load-lyrics';
-import { createLyricsPinner } from '../../src/lyrics/lyrics-pinner';
+import { createLyricsPinner, type SongsById } from '../../src/lyrics/lyrics-pinner';
 import { createErrorResponse } from '../fakes/fake-api';
-import { advanceDays, createLyricsFixture, type LyricsFixture } from './lyrics-fixture';
+import { advanceDays, ARIRANG, createLyricsFixture, type LyricsFixture } from './lyrics-fixture';
 
 const ONLINE = { canDownload: true, signal: new AbortController().signal };
 const OFFLINE = { ...ONLINE, canDownload: false };
 
+function buildSongs(songIds: string[]): SongsById {
+  return new Map(songIds.map(songId => [songId, ARIRANG]));
+}
+
 async function createPinnedFixture(): Promise<LyricsFixture> {
   const fixture = createLyricsFixture({ 'tj-1': '아리랑' });
-  await createLyricsPinner(fixture)(['tj-1'], ONLINE);
+  await createLyricsPinner(fixture)(buildSongs(['tj-1']), ONLINE);
   return fixture;
 }
 
 function loadLyricsOffline(fixture: LyricsFixture): Promise<string | null> {
   fixture.api.setReachable(false);
-  return loadLyrics(fixture, { id: 'tj-1' });
+  return loadLyrics(fixture, ARIRANG);
 }
 
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
@@ -26,7 +30,7 @@ describe('pinned lyrics', () => {
     const fixture = await createPinnedFixture();
     advanceDays(31);
 
-    await createLyricsPinner(fixture)(['tj-1'], OFFLINE);
+    await createLyricsPinner(fixture)(buildSongs(['tj-1']), OFFLINE);
 
     expect(await loadLyricsOffline(fixture)).toBe('아리랑');
   });
@@ -44,7 +48,7 @@ describe('pinned lyrics', () => {
     fixture.lyricsBySongId['tj-1'] = '아라리요';
     advanceDays(30);
 
-    await createLyricsPinner(fixture)(['tj-1'], ONLINE);
+    await createLyricsPinner(fixture)(buildSongs(['tj-1']), ONLINE);
 
     expect(await loadLyricsOffline(fixture)).toBe('아라리요');
   });
@@ -54,7 +58,7 @@ describe('pinned lyrics', () => {
     delete fixture.lyricsBySongId['tj-1'];
     advanceDays(30);
 
-    await createLyricsPinner(fixture)(['tj-1'], ONLINE);
+    await createLyricsPinner(fixture)(buildSongs(['tj-1']), ONLINE);
 
     expect(await loadLyricsOffline(fixture)).toBe('아리랑');
   });
@@ -63,18 +67,33 @@ describe('pinned lyrics', () => {
     const fixture = await createPinnedFixture();
     delete fixture.lyricsBySongId['tj-1'];
     advanceDays(1);
-    const newSong = { id: 'tj-1', updatedAt: new Date().toISOString() };
+    const newSong = {
+      id: 'tj-1',
+      title: '가시',
+      artist: '버즈',
+      updatedAt: new Date().toISOString(),
+    };
     advanceDays(30);
 
-    await createLyricsPinner(fixture)(['tj-1'], ONLINE);
+    await createLyricsPinner(fixture)(buildSongs(['tj-1']), ONLINE);
 
     expect(await loadLyrics(fixture, newSong)).toBeNull();
+  });
+
+  it("are available offline under another brand's spelling", async () => {
+    const updatedAt = new Date().toISOString();
+    const fixture = await createPinnedFixture();
+    fixture.api.setReachable(false);
+
+    const linkedSong = { id: 'tj-1', title: 'Arirang', artist: '경기민요', updatedAt };
+
+    expect(await loadLyrics(fixture, linkedSong)).toBe('아리랑');
   });
 
   it('return to the cache when the song is unpinned', async () => {
     const fixture = await createPinnedFixture();
 
-    await createLyricsPinner(fixture)([], OFFLINE);
+    await createLyricsPinner(fixture)(buildSongs([]), OFFLINE);
 
     expect(await fixture.keyValueStorage.getAllKeys()).toEqual(['cache/lyrics/tj-1']);
   });
@@ -83,18 +102,18 @@ describe('pinned lyrics', () => {
 describe('createLyricsPinner', () => {
   it('pins cached lyrics without a connection', async () => {
     const fixture = createLyricsFixture({ 'tj-1': '아리랑' });
-    await loadLyrics(fixture, { id: 'tj-1' });
+    await loadLyrics(fixture, ARIRANG);
 
-    await createLyricsPinner(fixture)(['tj-1'], OFFLINE);
+    await createLyricsPinner(fixture)(buildSongs(['tj-1']), OFFLINE);
 
     expect(await fixture.keyValueStorage.getAllKeys()).toEqual(['pinned-lyrics/tj-1']);
   });
 
   it('does not request a song without lyrics again at the next launch', async () => {
     const fixture = createLyricsFixture({});
-    await createLyricsPinner(fixture)(['tj-1'], ONLINE);
+    await createLyricsPinner(fixture)(buildSongs(['tj-1']), ONLINE);
 
-    await createLyricsPinner(fixture)(['tj-1'], ONLINE);
+    await createLyricsPinner(fixture)(buildSongs(['tj-1']), ONLINE);
 
     expect(fixture.api.requests).toHaveLength(1);
   });
@@ -102,7 +121,7 @@ describe('createLyricsPinner', () => {
   it('waits 250 ms between requests', async () => {
     const startMs = Date.now();
 
-    await createLyricsPinner(createLyricsFixture({}))(['tj-1', 'tj-2', 'tj-3'], ONLINE);
+    await createLyricsPinner(createLyricsFixture({}))(buildSongs(['tj-1', 'tj-2', 'tj-3']), ONLINE);
 
     expect(Date.now() - startMs).toBeGreaterThanOrEqual(500);
   });
@@ -111,17 +130,17 @@ describe('createLyricsPinner', () => {
     const fixture = createLyricsFixture({});
     fixture.api.addRoute('GET', '/lyrics/:songId', () => createErrorResponse(429, 'rate_limited'));
 
-    await createLyricsPinner(fixture)(['tj-1', 'tj-2'], ONLINE);
+    await createLyricsPinner(fixture)(buildSongs(['tj-1', 'tj-2']), ONLINE);
 
     expect(fixture.api.requests).toHaveLength(1);
   });
 
   it('removes expired lyrics from the cache', async () => {
     const fixture = createLyricsFixture({ 'tj-1': '아리랑' });
-    await loadLyrics(fixture, { id: 'tj-1' });
+    await loadLyrics(fixture, ARIRANG);
     advanceDays(30);
 
-    await createLyricsPinner(fixture)([], OFFLINE);
+    await createLyricsPinner(fixture)(buildSongs([]), OFFLINE);
 
     expect(await fixture.keyValueStorage.getAllKeys()).toEqual([]);
   });

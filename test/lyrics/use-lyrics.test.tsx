@@ -5,9 +5,10 @@ import { useLyrics } from '../../src/lyrics/use-lyrics';
 import { AppText } from '../../src/ui/components/AppText';
 import { createTestEnvironment, type TestEnvironment } from '../support/create-test-environment';
 import { changeConnection, renderWithProviders } from '../support/render-app';
+import { ARIRANG } from './lyrics-fixture';
 
 function Lyrics(): ReactNode {
-  const state = useLyrics({ id: 'tj-1' });
+  const state = useLyrics(ARIRANG);
   return <AppText>{state.status === 'available' ? state.lyrics : state.status}</AppText>;
 }
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Song } from '../../../src/catalog/song';
+import { createErrorResponse } from '../../fakes/fake-api';
 import { addFakeVideoRoutes } from '../../fakes/fake-video-routes';
 import { createTestEnvironment, type TestEnvironment } from '../../support/create-test-environment';
 import {
@@ -89,6 +90,17 @@ describe('a number that the catalog gave to another song', () => {
   it('does not show the cached lyrics of the previous song', async () => {
     const environment = await renderSongDetail('previous lyrics');
     delete environment.catalog.lyricsBySongId[NIGHT_LETTER.id];
+
+    await reassignNumber(environment);
+
+    expect(screen.getByText('Lyrics unavailable')).toBeOnTheScreen();
+  });
+
+  it('does not show the cached lyrics of the previous song when the request fails', async () => {
+    const environment = await renderSongDetail('previous lyrics');
+    environment.api.addRoute('GET', '/lyrics/:songId', () =>
+      createErrorResponse(500, 'internal_error'),
+    );
 
     await reassignNumber(environment);
 
