@@ -11,7 +11,7 @@ from hangok.importer.table import read_table
 def write_song(directory, title, title_format="General", number_format="General"):
     """Write one song in row 3, below an empty row and right of an empty column."""
     workbook = openpyxl.Workbook()
-    worksheet = workbook.create_sheet("신곡")
+    worksheet = workbook.create_sheet("신곡 & 인기곡")
     for row in ([], [None, "곡번호", "제목"], [None, 48879, title]):
         worksheet.append(row)
     worksheet["B3"].number_format = number_format
@@ -30,7 +30,7 @@ def replace_xml(file_path, old_text, new_text):
 
 
 def invalidate_styles(file_path):
-    replace_xml(file_path, 'patternType="gray125"', 'patternType="invalid"')
+    replace_xml(file_path, "cellXfs", "unknownElement")
 
 
 def read_song(file_path):
@@ -44,6 +44,7 @@ def read_song(file_path):
         (1, "0%", "100%"),
         (0, "0%", "0%"),
         (1.11, "0.00%", "111%"),
+        (0.999, "0.0%", "99.9%"),
         (1, "General", "1"),
         (99.9, "General", "99.9"),
         (119, "@", "119"),
@@ -65,9 +66,16 @@ def test_ignores_the_format_of_the_machine_number(tmp_path):
     assert read_song(write_song(tmp_path, "밤편지", number_format='0"번"')).number == 48879
 
 
-def test_reads_formats_outside_the_declared_range_of_the_sheet(tmp_path):
+def test_reads_the_format_in_a_column_after_z(tmp_path):
     file_path = write_song(tmp_path, 1, "0%")
-    replace_xml(file_path, 'ref="A2:C3"', 'ref="A1"')
+    replace_xml(file_path, 'r="C', 'r="AA')
+
+    assert read_song(file_path).title == "100%"
+
+
+def test_reads_the_formats_of_a_sheet_with_a_relative_path(tmp_path):
+    file_path = write_song(tmp_path, 1, "0%")
+    replace_xml(file_path, 'Target="/xl/worksheets', 'Target="worksheets')
 
     assert read_song(file_path).title == "100%"
 
@@ -83,5 +91,5 @@ def test_refuses_a_numeric_title_if_the_styles_are_invalid(tmp_path):
     file_path = write_song(tmp_path, 1, "0%")
     invalidate_styles(file_path)
 
-    with pytest.raises(ImportRefusedError, match=r"Row 3, column '제목', .*format: unknown"):
+    with pytest.raises(ImportRefusedError, match=r"Row 3, column '제목', .*formatted number"):
         read_song(file_path)

@@ -8,7 +8,7 @@ from typing import Annotated
 from pydantic import BeforeValidator, Field, HttpUrl, ValidationError
 
 from hangok.catalog.schemas import BRAND_PATTERN, MAX_ALIAS_COUNT, Alias
-from hangok.importer.number_formats import NumericCell
+from hangok.importer.numeric_cell import NumericCell
 
 ALIAS_SEPARATOR = "|"
 

@@ -1,73 +1,61 @@
-"""Restores text that a spreadsheet stored as a number, such as the title `100%` stored as 1."""
+"""Reads the number formats of a worksheet's cells.
 
-import re
-import warnings
-from contextlib import closing
-from dataclasses import dataclass
-from functools import cached_property
+Calamine does not report them, and reading a workbook with openpyxl doubles the time of an import.
+"""
+
+import posixpath
 from pathlib import Path
+from xml.etree.ElementTree import Element, ParseError, fromstring, iterparse
+from zipfile import ZipFile
 
-# The formats that add nothing to a number. `0_ ` only pads it.
-PLAIN_FORMAT_PATTERN = re.compile(r"General|@|0(?:_.*)?")
-PERCENT_FORMAT_PATTERN = re.compile(r"0(?:\.0+)?%")
-
-# A row index and a column index.
-CellIndex = tuple[int, int]
+# Of the formats that ECMA-376 predefines by ID, those from which text can be restored.
+BUILT_IN_FORMATS = {"0": "General", "1": "0", "9": "0%", "10": "0.00%", "49": "@"}
 
 
-@dataclass
-class SheetFormats:
-    """Calamine reports no formats, and openpyxl is far slower, so they are read on first use."""
-
-    file_path: Path
-    sheet_name: str
-
-    @cached_property
-    def number_formats(self) -> dict[CellIndex, str]:
-        """The format of each numeric cell, or no entries if openpyxl rejects the workbook."""
-        # A module-level import would add to the start-up time of every command.
-        from openpyxl import load_workbook
-
-        try:
-            with (
-                # The warnings name features that openpyxl would drop on saving.
-                warnings.catch_warnings(action="ignore"),
-                closing(load_workbook(self.file_path, read_only=True, data_only=True)) as workbook,
-            ):
-                sheet = workbook[self.sheet_name]
-                # Some writers declare the range A1 for a sheet of any size.
-                sheet.reset_dimensions()
-                return {
-                    (cell.row - 1, cell.column - 1): cell.number_format
-                    for cells in sheet.iter_rows()
-                    for cell in cells
-                    if isinstance(cell.value, int | float)
-                }
-        except (LookupError, OSError, SyntaxError, TypeError, ValueError):
-            return {}
+def read_number_formats(file_path: Path, sheet_name: str) -> dict[str, str]:
+    """Map references such as `C3` to formats, or return no entries if the styles are invalid."""
+    try:
+        with ZipFile(file_path) as archive:
+            style_formats = _read_style_formats(archive)
+            style_indexes = _read_style_indexes(archive, _find_sheet_path(archive, sheet_name))
+        return {reference: style_formats[index] for reference, index in style_indexes.items()}
+    except (LookupError, ParseError, ValueError):
+        return {}
 
 
-@dataclass(slots=True)
-class NumericCell:
-    value: float
-    index: CellIndex
-    sheet_formats: SheetFormats
-
-    def __str__(self) -> str:
-        return _format_number(self.value)
-
-    def restore_text(self) -> str:
-        """Return the text that was typed, or raise `ValueError` if it is ambiguous."""
-        number_format = self.sheet_formats.number_formats.get(self.index, "unknown")
-        if PLAIN_FORMAT_PATTERN.fullmatch(number_format):
-            return _format_number(self.value)
-        if PERCENT_FORMAT_PATTERN.fullmatch(number_format):
-            return f"{_format_number(self.value * 100)}%"
-        raise ValueError(
-            f"the spreadsheet stored a number (format: {number_format}); format the column as text"
-        )
+def _read_style_formats(archive: ZipFile) -> list[str]:
+    """Return the format of each cell style, which is empty for the other built-in formats."""
+    styles = _parse_member(archive, "xl/styles.xml")
+    formats = BUILT_IN_FORMATS | {
+        element.attrib["numFmtId"]: element.attrib["formatCode"]
+        for element in styles.iterfind("{*}numFmts/*")
+    }
+    return [formats.get(style.get("numFmtId", ""), "") for style in styles.iterfind("{*}cellXfs/*")]
 
 
-def _format_number(value: float) -> str:
-    # Spreadsheets keep 15 significant digits.
-    return f"{value:.15g}"
+def _find_sheet_path(archive: ZipFile, sheet_name: str) -> str:
+    [relationship_id] = (
+        value
+        for sheet in _parse_member(archive, "xl/workbook.xml").iterfind("{*}sheets/*")
+        for attribute, value in sheet.items()
+        if sheet.get("name") == sheet_name and attribute.endswith("}id")
+    )
+    relationships = _parse_member(archive, "xl/_rels/workbook.xml.rels")
+    targets = {element.attrib["Id"]: element.attrib["Target"] for element in relationships}
+    return posixpath.join("/xl", targets[relationship_id]).removeprefix("/")
+
+
+def _read_style_indexes(archive: ZipFile, sheet_path: str) -> dict[str, int]:
+    """Return the style index of each numeric cell."""
+    style_indexes = {}
+    with archive.open(sheet_path) as sheet_file:
+        for _, element in iterparse(sheet_file):  # noqa: S314
+            if element.tag.endswith("}c") and element.get("t", "n") == "n":
+                style_indexes[element.attrib["r"]] = int(element.get("s", 0))
+            element.clear()
+    return style_indexes
+
+
+def _parse_member(archive: ZipFile, member_path: str) -> Element:
+    # ElementTree resolves no external entities, and Expat limits the expansion of internal ones.
+    return fromstring(archive.read(member_path))  # noqa: S314

@@ -1,11 +1,13 @@
 """Reads the worksheets of an XLSX file."""
 
 from collections.abc import Sequence
+from functools import cache, partial
 from pathlib import Path
 
 from python_calamine import CalamineSheet, CalamineWorkbook, CellError
 
-from hangok.importer.number_formats import CellIndex, NumericCell, SheetFormats
+from hangok.importer.number_formats import read_number_formats
+from hangok.importer.numeric_cell import FormatLoader, NumericCell
 
 Sheet = list[list[object]]
 
@@ -15,19 +17,20 @@ def read_sheets(file_path: Path) -> dict[str, Sheet]:
         return {
             name: _read_sheet(
                 workbook.get_sheet_by_name(name, load_merged_cells=True),
-                SheetFormats(file_path, name),
+                # Only a number in a text column needs the formats.
+                cache(partial(read_number_formats, file_path, name)),
             )
             for name in workbook.sheet_names
         }
 
 
-def _read_sheet(sheet: CalamineSheet, sheet_formats: SheetFormats) -> Sheet:
+def _read_sheet(sheet: CalamineSheet, load_formats: FormatLoader) -> Sheet:
     stored_rows: Sequence[Sequence[object]] = sheet.to_python(
         skip_empty_area=False, preserve_errors=True
     )
     rows = [
         [
-            _convert_cell(cell, (row_index, column_index), sheet_formats)
+            _convert_cell(cell, row_index, column_index, load_formats)
             for column_index, cell in enumerate(cells)
         ]
         for row_index, cells in enumerate(stored_rows)
@@ -40,7 +43,9 @@ def _read_sheet(sheet: CalamineSheet, sheet_formats: SheetFormats) -> Sheet:
     return rows
 
 
-def _convert_cell(cell: object, index: CellIndex, sheet_formats: SheetFormats) -> object:
+def _convert_cell(
+    cell: object, row_index: int, column_index: int, load_formats: FormatLoader
+) -> object:
     """Convert errors and booleans to the text that a CSV file would hold."""
     match cell:
         case CellError():
@@ -48,6 +53,6 @@ def _convert_cell(cell: object, index: CellIndex, sheet_formats: SheetFormats) -
         case bool():
             return str(cell).upper()
         case int() | float():
-            return NumericCell(cell, index, sheet_formats)
+            return NumericCell(cell, row_index, column_index, load_formats)
         case _:
             return cell
