@@ -20,10 +20,9 @@ def list_artist_aliases(credit: str, alias_index: AliasIndex) -> tuple[str, ...]
 def _list_performer_aliases(performer: Performer, alias_index: AliasIndex) -> list[str]:
     """The aliases of a group or a guest get a prefix, so that a search ranks them lower."""
     aliases = _find_other_names(performer.name, alias_index)
-    if performer.qualifier and normalize_text(performer.qualifier) not in map(
-        normalize_text, aliases
-    ):
-        group_aliases = _find_other_names(performer.qualifier, alias_index)
+    qualifier = performer.qualifier
+    if qualifier and normalize_text(qualifier) not in map(normalize_text, aliases):
+        group_aliases = _find_other_names(qualifier, alias_index)
         aliases += [f"{performer.name}({group_alias})" for group_alias in group_aliases]
     return [f"{performer.role} {alias}" for alias in aliases] if performer.role else aliases
 
