@@ -1,4 +1,5 @@
 import zipfile
+from contextlib import contextmanager
 
 import openpyxl
 import pytest
@@ -20,13 +21,20 @@ def write_song(directory, title, title_format="General", number_format="General"
     return directory / "songs.xlsx"
 
 
-def replace_xml(file_path, old_text, new_text):
+@contextmanager
+def edit_members(file_path):
     with zipfile.ZipFile(file_path) as archive:
         members = {name: archive.read(name).decode() for name in archive.namelist()}
-    assert any(old_text in text for text in members.values())
+    yield members
     with zipfile.ZipFile(file_path, "w") as archive:
         for name, text in members.items():
-            archive.writestr(name, text.replace(old_text, new_text))
+            archive.writestr(name, text)
+
+
+def replace_xml(file_path, old_text, new_text):
+    with edit_members(file_path) as members:
+        [name] = (name for name, text in members.items() if old_text in text)
+        members[name] = members[name].replace(old_text, new_text)
 
 
 def invalidate_styles(file_path):
@@ -78,6 +86,14 @@ def test_reads_the_formats_of_a_sheet_with_a_relative_path(tmp_path):
     replace_xml(file_path, 'Target="/xl/worksheets', 'Target="worksheets')
 
     assert read_song(file_path).title == "100%"
+
+
+def test_reads_a_numeric_title_in_a_workbook_without_styles(tmp_path):
+    file_path = write_song(tmp_path, 119)
+    with edit_members(file_path) as members:
+        del members["xl/styles.xml"]
+
+    assert read_song(file_path).title == "119"
 
 
 def test_reads_a_text_title_although_the_styles_are_invalid(tmp_path):

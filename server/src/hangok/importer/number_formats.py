@@ -8,6 +8,7 @@ from pathlib import Path
 from xml.etree.ElementTree import Element, ParseError, fromstring, iterparse
 from zipfile import ZipFile
 
+STYLES_PATH = "xl/styles.xml"
 # Of the formats that ECMA-376 predefines by ID, those from which text can be restored.
 BUILT_IN_FORMATS = {"0": "General", "1": "0", "9": "0%", "10": "0.00%", "49": "@"}
 
@@ -25,7 +26,9 @@ def read_number_formats(file_path: Path, sheet_name: str) -> dict[str, str]:
 
 def _read_style_formats(archive: ZipFile) -> list[str]:
     """Return the format of each cell style, which is empty for the other built-in formats."""
-    styles = _parse_member(archive, "xl/styles.xml")
+    if STYLES_PATH not in archive.namelist():
+        return ["General"]
+    styles = _parse_member(archive, STYLES_PATH)
     formats = BUILT_IN_FORMATS | {
         element.attrib["numFmtId"]: element.attrib["formatCode"]
         for element in styles.iterfind("{*}numFmts/*")
