@@ -20,6 +20,20 @@ function getButton(page: Page, name: string): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 
+async function openUnsortedFolder(
+  app: AppDriver,
+  page: Page,
+  favoriteCount: number,
+): Promise<void> {
+  const collection = buildCollection({ favorites: buildFavorites(favoriteCount) });
+  await app.open({
+    storageEntries: serializeCollection(collection),
+    previewSettings: { network: 'offline' },
+  });
+  await app.openTab('Favorites');
+  await getRow(page, 'Unsorted').click();
+}
+
 async function openPickerWithDuets(app: AppDriver, page: Page): Promise<void> {
   await app.openSong('사랑했지만');
   await getButton(page, 'Add to favorites').click();
@@ -188,13 +202,7 @@ test.describe('an open folder', () => {
 
 test.describe('a scrolled folder', () => {
   test.beforeEach(async ({ app, page }) => {
-    const collection = buildCollection({ favorites: buildFavorites(40) });
-    await app.open({
-      storageEntries: serializeCollection(collection),
-      previewSettings: { network: 'offline' },
-    });
-    await app.openTab('Favorites');
-    await getRow(page, 'Unsorted').click();
+    await openUnsortedFolder(app, page, 40);
     const releaseTouch = await moveTouch(getRow(page, 'Song 7'), { x: 0, y: -400 });
     await releaseTouch();
   });
@@ -242,13 +250,7 @@ test.describe('a scrolled folder', () => {
 });
 
 test('a folder of 2,000 songs mounts only the rows near the viewport', async ({ app, page }) => {
-  const collection = buildCollection({ favorites: buildFavorites(2000) });
-  await app.open({
-    storageEntries: serializeCollection(collection),
-    previewSettings: { network: 'offline' },
-  });
-  await app.openTab('Favorites');
-  await getRow(page, 'Unsorted').click();
+  await openUnsortedFolder(app, page, 2000);
   await getRow(page, 'Song 1').hover();
 
   await expect(async () => {
