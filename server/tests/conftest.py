@@ -11,12 +11,10 @@ from hangok.app import create_app
 from hangok.database import create_database_engine, create_session_factory
 from hangok.migrations.runner import apply_migrations
 from hangok.services import create_production_services
-from hangok.settings import ENVIRONMENT_PREFIX, DatabaseSettings, Settings
-from tests.support.databases import create_temporary_schema
+from hangok.settings import ENVIRONMENT_PREFIX, Settings
+from tests.support.databases import create_temporary_database
 from tests.support.fakes import FakeClock, FakeMailSender
 from tests.support.import_driver import ImportDriver
-
-CONFIGURED_DATABASE_URL = DatabaseSettings().database_url
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, max_examples=50)
 hypothesis.settings.load_profile("seeded")
@@ -29,28 +27,34 @@ def clear_environment(monkeypatch):
             monkeypatch.delenv(name)
 
 
-@pytest.fixture
-def empty_database_url(tmp_path):
-    """A database without tables: on PostgreSQL if HANGOK_DATABASE_URL names it, else SQLite."""
-    if CONFIGURED_DATABASE_URL.startswith("postgresql"):
-        with create_temporary_schema(CONFIGURED_DATABASE_URL) as schema_url:
-            yield schema_url
-    else:
-        yield f"sqlite:///{tmp_path / 'test.sqlite3'}"
+@pytest.fixture(scope="session")
+def template_database_url():
+    """A database that each pytest worker migrates once."""
+    with create_temporary_database() as database_url:
+        engine = create_database_engine(database_url)
+        apply_migrations(engine)
+        engine.dispose()
+        yield database_url
 
 
 @pytest.fixture
-def engine(empty_database_url):
-    engine = create_database_engine(empty_database_url)
-    apply_migrations(engine)
+def empty_database_url():
+    with create_temporary_database() as database_url:
+        yield database_url
+
+
+@pytest.fixture
+def database_url(template_database_url):
+    """The URL of this test's own migrated database."""
+    with create_temporary_database(template_database_url) as database_url:
+        yield database_url
+
+
+@pytest.fixture
+def engine(database_url):
+    engine = create_database_engine(database_url)
     yield engine
     engine.dispose()
-
-
-@pytest.fixture
-def database_url(engine):
-    """The URL of this test's migrated database."""
-    return engine.url.render_as_string(hide_password=False)
 
 
 @pytest.fixture

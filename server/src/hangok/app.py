@@ -9,7 +9,7 @@ from fastapi import FastAPI
 from hangok.ads.routes import router as ads_router
 from hangok.auth.routes import router as auth_router
 from hangok.backup.routes import router as backup_router
-from hangok.backup.size_limit import MAX_BACKUP_BYTES_BY_PATH
+from hangok.backup.uploads import MAX_BACKUP_BYTES_BY_PATH
 from hangok.body_limit import BodyLimitMiddleware
 from hangok.catalog.page_cache import create_page_loader
 from hangok.catalog.routes import router as catalog_router

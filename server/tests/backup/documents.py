@@ -69,7 +69,19 @@ def build_document(**overrides: object) -> JsonObject:
     return {"version": 1, "folders": [build_folder()], "favorites": [build_favorite()]} | overrides
 
 
-def build_largest_document(favorite_count: int = backup.MAX_FAVORITE_COUNT) -> JsonObject:
+def build_full_document() -> JsonObject:
+    """Return a document with the most folders, favorites and saved videos, in ordinary text."""
+    saved_videos = [build_video()] * backup.MAX_SAVED_VIDEO_COUNT
+    return build_document(
+        folders=[build_folder(index) for index in range(backup.MAX_FOLDER_COUNT)],
+        favorites=[
+            build_favorite(index, savedVideos=saved_videos)
+            for index in range(backup.MAX_FAVORITE_COUNT)
+        ],
+    )
+
+
+def build_longest_document(favorite_count: int) -> JsonObject:
     """Return a document with every field at its limit, in random text that compresses poorly."""
     generator = random.Random(0)
 

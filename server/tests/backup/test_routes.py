@@ -9,7 +9,7 @@ from sqlalchemy import select
 from hangok.auth.models import User
 from hangok.auth.sessions import InvalidTokenError
 from hangok.backup.service import save_backup
-from hangok.backup.uploads import UPLOADS_PER_USER
+from hangok.backup.uploads import UPLOAD_LIMIT_PER_USER
 from tests.auth.sign_in import sign_in
 from tests.backup.documents import build_document, build_favorite, build_folder
 
@@ -125,7 +125,7 @@ def test_file_upload_requires_the_file_part(client):
 
 
 def test_limits_uploads_per_user(client):
-    for _ in range(UPLOADS_PER_USER.max_count):
+    for _ in range(UPLOAD_LIMIT_PER_USER.max_count):
         client.put("/backup", json={})
 
     assert client.put("/backup", json=build_document()).status_code == 429

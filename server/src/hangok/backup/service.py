@@ -1,10 +1,10 @@
+import gzip
 from codecs import BOM_UTF8
 from datetime import datetime
 from uuid import UUID
 
 from fastapi.exceptions import RequestValidationError
-from isal import igzip
-from pydantic import TypeAdapter, ValidationError
+from pydantic import ValidationError
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
@@ -14,11 +14,6 @@ from hangok.backup.models import Backup
 from hangok.backup.schemas import BackupBlob, BackupMeta, BackupUpload
 from hangok.database import upsert_row
 from hangok.errors import NotFoundError
-from hangok.garbage_collection import suspend_garbage_collection
-
-GZIP_LEVEL = 1
-# Serializes to bytes; `model_dump_json` would decode up to 27 MB into a `str` first.
-BLOB_ADAPTER = TypeAdapter(BackupBlob)
 
 
 class BackupNotFoundError(NotFoundError):
@@ -28,12 +23,10 @@ class BackupNotFoundError(NotFoundError):
         super().__init__(f"No backup exists for user_id={user_id}")
 
 
-@suspend_garbage_collection()
 def save_backup(database: Session, user_id: UUID, document: bytes, now: datetime) -> BackupMeta:
     """Validate the JSON `document`, then replace the user's backup in one statement."""
     upload = _parse_upload(document)
-    # The constructor would run each favorite's validators a second time.
-    blob = BackupBlob.model_construct(
+    blob = BackupBlob(
         user_id=user_id,
         version=upload.version,
         created_at=now,
@@ -41,7 +34,7 @@ def save_backup(database: Session, user_id: UUID, document: bytes, now: datetime
         folders=upload.folders,
         favorites=upload.favorites,
     )
-    blob_json = BLOB_ADAPTER.dump_json(blob, exclude_unset=True)
+    blob_json = blob.model_dump_json(exclude_unset=True).encode()
     try:
         upsert_row(
             database,
@@ -52,8 +45,7 @@ def save_backup(database: Session, user_id: UUID, document: bytes, now: datetime
             folder_count=len(blob.folders),
             favorite_count=len(blob.favorites),
             size_bytes=blob.size_bytes,
-            # ISA-L writes the gzip format several times faster than zlib.
-            compressed_blob=igzip.compress(blob_json, GZIP_LEVEL),
+            compressed_blob=gzip.compress(blob_json),
         )
     except IntegrityError as error:
         # The account was deleted during the upload.

@@ -1,7 +1,7 @@
 """Reads an uploaded document only after authentication and the rate limit.
 
 FastAPI parses a declared body before it runs any dependency, which would let anonymous clients
-have tens of megabytes parsed. These routes therefore declare none, and describe it to OpenAPI here.
+have megabytes parsed. These routes therefore declare none, and describe it to OpenAPI here.
 """
 
 from datetime import timedelta
@@ -16,7 +16,9 @@ from hangok.dependencies import CurrentTime, SessionFactoryDependency
 from hangok.errors import InvalidRequestError
 from hangok.rate_limits.service import RateLimit, enforce_rate_limit
 
-UPLOADS_PER_USER = RateLimit("backup_uploads_per_user", 120, timedelta(hours=1))
+MAX_BACKUP_BYTES = 12_000_000
+MAX_BACKUP_BYTES_BY_PATH = {"/backup": MAX_BACKUP_BYTES, "/backup/file": MAX_BACKUP_BYTES}
+UPLOAD_LIMIT_PER_USER = RateLimit("backup_uploads_per_user", 120, timedelta(hours=1))
 
 
 def authorize_upload(
@@ -25,7 +27,7 @@ def authorize_upload(
     now: CurrentTime,
 ) -> None:
     with session_factory() as database:
-        enforce_rate_limit(database, UPLOADS_PER_USER, key=str(principal.user_id), now=now)
+        enforce_rate_limit(database, UPLOAD_LIMIT_PER_USER, key=str(principal.user_id), now=now)
 
 
 UploadAuthorization = Annotated[None, Depends(authorize_upload)]

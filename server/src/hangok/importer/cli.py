@@ -1,7 +1,5 @@
 """The `hangok import` commands."""
 
-import atexit
-import gc
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
@@ -46,8 +44,6 @@ ForceOption = Annotated[
 @contextmanager
 def open_import_context(file_path: Path, *, is_dry_run: bool) -> Iterator[ImportContext]:
     """Open the database, and report an `ImportRefusedError` without a traceback."""
-    # At exit, the cycle collector would scan the cached keys of every title and artist.
-    atexit.register(gc.freeze)
     with open_migrated_engine() as engine:
         try:
             yield ImportContext(engine, SystemClock().get_current_time(), is_dry_run)

@@ -6,7 +6,6 @@ from datetime import datetime
 
 from sqlalchemy import Engine
 
-from hangok.garbage_collection import suspend_garbage_collection
 from hangok.importer.console import report_progress
 from hangok.importer.derivation.alias_index import build_alias_index
 from hangok.importer.derivation.artist_aliases import list_artist_aliases
@@ -27,7 +26,6 @@ class ImportContext:
     is_dry_run: bool = False
 
 
-@suspend_garbage_collection()
 def run_import(context: ImportContext, edit_catalog: CatalogEdit) -> ImportSummary:
     """Apply `edit_catalog` to the stored catalog. Only a change to a song raises the version."""
     with context.engine.connect() as connection:
