@@ -13,9 +13,10 @@ import { CatalogProvider } from './catalog/CatalogProvider';
 import { FavoritesProvider } from './favorites/FavoritesProvider';
 import { createI18n } from './i18n/create-i18n';
 import { logError } from './logging/logger';
+import { FavoriteLyricsPinner } from './lyrics/FavoriteLyricsPinner';
 import { PurchaseProvider } from './purchase/PurchaseProvider';
 import type { Services } from './services/services';
-import { ServicesContext } from './services/ServicesContext';
+import { ServicesContext, useServices } from './services/ServicesContext';
 import { SettingsProvider } from './settings/SettingsProvider';
 import { InterstitialAd } from './ui/ads/InterstitialAd';
 import { ModalQueueProvider } from './ui/components/ModalQueueProvider';
@@ -24,6 +25,7 @@ import { ToastHost } from './ui/components/ToastHost';
 import { AppNavigator } from './ui/navigation/AppNavigator';
 import { ErrorScreen } from './ui/navigation/ErrorScreen';
 import { colors } from './ui/theme/colors';
+import { TextScaleProvider } from './ui/theme/TextScaleProvider';
 import { VideosProvider } from './videos/VideosProvider';
 
 export function App({ services }: { services: Services }): ReactNode {
@@ -40,24 +42,22 @@ interface AppProvidersProps {
   children: ReactNode;
 }
 
+/** The error boundary is outside every provider that reads data. Try again reads it all again. */
 export function AppProviders({ services, children }: AppProvidersProps): ReactNode {
-  const [queryClient] = useState(createQueryClient);
   const [i18n] = useState(() => createI18n(services.deviceLocale));
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <ServicesContext value={services}>
           <I18nextProvider i18n={i18n}>
-            <QueryClientProvider client={queryClient}>
+            <ErrorBoundary FallbackComponent={ErrorScreen} onError={logError}>
               <DomainProviders>
-                <ModalQueueProvider>
-                  <ErrorBoundary FallbackComponent={ErrorScreen} onError={logError}>
-                    {children}
-                  </ErrorBoundary>
+                <TextScaleProvider>
+                  <ModalQueueProvider>{children}</ModalQueueProvider>
                   <ToastHost />
-                </ModalQueueProvider>
+                </TextScaleProvider>
               </DomainProviders>
-            </QueryClientProvider>
+            </ErrorBoundary>
           </I18nextProvider>
         </ServicesContext>
       </SafeAreaProvider>
@@ -67,23 +67,28 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
 
 function DomainProviders({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
+  const { networkMonitor } = useServices();
+  const [queryClient] = useState(() => createQueryClient(networkMonitor));
 
   function showSaveError(): void {
     showToast({ message: t('common.saveFailed'), icon: TriangleAlert });
   }
 
   return (
-    <SettingsProvider onSaveError={showSaveError}>
-      <CatalogProvider>
-        <VideosProvider>
-          <FavoritesProvider>
-            <PurchaseProvider>
-              <InterstitialProvider>{children}</InterstitialProvider>
-            </PurchaseProvider>
-          </FavoritesProvider>
-        </VideosProvider>
-      </CatalogProvider>
-    </SettingsProvider>
+    <QueryClientProvider client={queryClient}>
+      <SettingsProvider onSaveError={showSaveError}>
+        <CatalogProvider>
+          <VideosProvider>
+            <FavoritesProvider>
+              <FavoriteLyricsPinner />
+              <PurchaseProvider>
+                <InterstitialProvider>{children}</InterstitialProvider>
+              </PurchaseProvider>
+            </FavoritesProvider>
+          </VideosProvider>
+        </CatalogProvider>
+      </SettingsProvider>
+    </QueryClientProvider>
   );
 }
 

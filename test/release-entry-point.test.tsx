@@ -1,14 +1,14 @@
 import { render } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 
+import { installFakeWebSocket } from './fakes/FakeWebSocket';
 import { createTestEnvironment } from './support/create-test-environment';
 import { getSongRowLabels, waitUntilIdle } from './support/render-app';
 
 jest.mock('react-native-keychain', () => ({ getGenericPassword: async () => false }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
-// React Native provides WebSocket; Node.js 20 does not.
-Object.assign(globalThis, { WebSocket: jest.fn(() => ({ close: jest.fn() })) });
+installFakeWebSocket();
 
 const registerComponentSpy = jest.spyOn(AppRegistry, 'registerComponent');
 const fetchSpy = jest.spyOn(globalThis, 'fetch');

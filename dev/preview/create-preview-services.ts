@@ -7,6 +7,7 @@ import { createPreviewAdProvider } from './stand-ins/ads';
 import { createPreviewBillingClient } from './stand-ins/billing';
 import { IframeVideoPlayer } from './stand-ins/IframeVideoPlayer';
 import { fetchWhileOnline, previewNetworkMonitor } from './stand-ins/network';
+import { previewShareSheet } from './stand-ins/share';
 import { previewMicrophonePermission, previewSpeechRecognizer } from './stand-ins/speech';
 import { previewStorage } from './stand-ins/storage';
 import { previewTokenStore } from './stand-ins/token-store';
@@ -23,6 +24,7 @@ export function createPreviewServices(): Services {
     keyValueStorage: previewStorage,
     microphonePermission: previewMicrophonePermission,
     networkMonitor: previewNetworkMonitor,
+    shareSheet: previewShareSheet,
     speechRecognizer: previewSpeechRecognizer,
     tokenStore: previewTokenStore,
     VideoPlayer: IframeVideoPlayer,

@@ -1,11 +1,13 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { createStoreContext } from '../services/create-store-context';
 import { useServices } from '../services/ServicesContext';
-import { InterstitialContext } from './interstitial-context';
-import { createInterstitialStore } from './interstitial-store';
-import { useAdLanguage } from './use-ad-language';
-import { useAreAdsEnabled } from './use-are-ads-enabled';
+import { useAdLanguage, useAreAdsEnabled } from './ad-hooks';
+import { type InterstitialState, createInterstitialStore } from './interstitial-store';
+
+const interstitialContext = createStoreContext<InterstitialState>('interstitial');
+export const useInterstitial = interstitialContext.useSelector;
 
 export function InterstitialProvider({ children }: { children: ReactNode }): ReactNode {
   const { adProvider, keyValueStorage } = useServices();
@@ -26,5 +28,24 @@ export function InterstitialProvider({ children }: { children: ReactNode }): Rea
     }
   }, [isVisible, areAdsEnabled, hideInterstitial]);
 
-  return <InterstitialContext value={store}>{children}</InterstitialContext>;
+  return <interstitialContext.Context value={store}>{children}</interstitialContext.Context>;
+}
+
+/** Returns the function that counts a play. A due interstitial shows when the caller unmounts. */
+export function useVideoPlayAds(): () => void {
+  const areAdsEnabled = useAreAdsEnabled();
+  const { enterPlayer, leavePlayer, recordVideoPlay } = useInterstitial(state => state);
+
+  useEffect(() => {
+    enterPlayer();
+    return () => {
+      leavePlayer();
+    };
+  }, [enterPlayer, leavePlayer]);
+
+  return useCallback(() => {
+    if (areAdsEnabled) {
+      recordVideoPlay();
+    }
+  }, [areAdsEnabled, recordVideoPlay]);
 }

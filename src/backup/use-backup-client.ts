@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
-import { useAccountClient } from '../account/use-account-client';
-import { useFavoritesStore } from '../favorites/favorites-context';
-import { useSettingsStore } from '../settings/settings-context';
+import { useAccountClient } from '../account/AccountProvider';
+import { useFavoritesStore } from '../favorites/FavoritesProvider';
+import { useSettingsStore } from '../settings/SettingsProvider';
 import { createBackupClient, type BackupClient } from './backup-client';
 
 export function useBackupClient(): BackupClient {

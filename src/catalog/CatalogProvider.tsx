@@ -1,9 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
+import { useIsForeground, useIsOnline } from '../services/device-status';
 import { useServices } from '../services/ServicesContext';
-import { useIsForeground } from '../services/use-is-foreground';
-import { useIsOnline } from '../services/use-is-online';
-import { useSettingsStore } from '../settings/settings-context';
+import { useSettingsStore } from '../settings/SettingsProvider';
 import { CatalogContext } from './catalog-context';
 import { createCatalogStore } from './catalog-store';
 import { isCatalogCurrent, isRefreshDue } from './refresh-policy';

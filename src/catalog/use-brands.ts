@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useSettings } from '../settings/settings-context';
+import { useSettings } from '../settings/SettingsProvider';
 import { useCatalog } from './catalog-context';
 
 interface BrandSelection {

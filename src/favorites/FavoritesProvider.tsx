@@ -1,23 +1,27 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
+import type { Favorite, VideoRef, Folder } from '../api/generated/types.gen';
+import type { SongSummary } from '../catalog/song';
 import { useSongLookup } from '../catalog/use-song-lookup';
-import { usePinnedLyrics } from '../lyrics/use-pinned-lyrics';
+import { createStoreContext } from '../services/create-store-context';
 import { useServices } from '../services/ServicesContext';
-import { FavoritesContext } from './favorites-context';
-import { createFavoritesStore } from './favorites-store';
-import { indexSnapshotsBySongId, refreshSnapshots } from './song-snapshot';
+import { groupFavorites, sortFolders } from './collection';
+import { findFavorite } from './favorite-lookup';
+import { type FavoritesState, createFavoritesStore } from './favorites-store';
+import { refreshSnapshots } from './song-snapshot';
+
+const NO_VIDEOS: VideoRef[] = [];
+
+const favoritesContext = createStoreContext<FavoritesState>('favorites');
+export const useFavoritesStore = favoritesContext.useStore;
+export const useFavorites = favoritesContext.useSelector;
 
 /** Renders `children` once the first read has settled, so no screen shows a false empty state. */
 export function FavoritesProvider({ children }: { children: ReactNode }): ReactNode {
   const { keyValueStorage } = useServices();
   const [store] = useState(() => createFavoritesStore(keyValueStorage));
   const loadStatus = useStore(store, state => state.loadStatus);
-  const snapshots = useStore(
-    store,
-    useShallow(state => indexSnapshotsBySongId(state.favoritesBySongId)),
-  );
   const folders = useStore(store, state => state.collection.folders);
   const findSong = useSongLookup();
 
@@ -33,7 +37,45 @@ export function FavoritesProvider({ children }: { children: ReactNode }): ReactN
     }
   }, [store, findSong, loadStatus, folders]);
 
-  usePinnedLyrics(loadStatus === 'loaded' ? snapshots : null);
+  return (
+    loadStatus !== 'loading' && (
+      <favoritesContext.Context value={store}>{children}</favoritesContext.Context>
+    )
+  );
+}
 
-  return loadStatus !== 'loading' && <FavoritesContext value={store}>{children}</FavoritesContext>;
+function selectFavorite(state: FavoritesState, song: SongSummary): Favorite | undefined {
+  const candidates = state.favoritesBySongId.get(song.id);
+  return candidates && findFavorite(candidates, song);
+}
+
+/** Returns the favorite of `song`, which may have been starred on another brand. */
+export function useFavorite(song: SongSummary | undefined): Favorite | undefined {
+  return useFavorites(state => song && selectFavorite(state, song));
+}
+
+/** Re-renders the caller only when the result changes. */
+export function useIsFavorite(song: SongSummary): boolean {
+  return useFavorites(state => selectFavorite(state, song) !== undefined);
+}
+
+export function useSavedVideos(song: SongSummary | undefined): VideoRef[] {
+  return useFavorites(state => (song && selectFavorite(state, song))?.savedVideos ?? NO_VIDEOS);
+}
+
+export interface FolderSummary extends Folder {
+  /** In collection order, not in the folder's own order. */
+  favorites: Favorite[];
+}
+
+/** Returns every folder, in the user's order. */
+export function useFolderSummaries(): FolderSummary[] {
+  const { folders, favorites } = useFavorites(state => state.collection);
+  return useMemo(() => {
+    const favoritesByFolderId = groupFavorites(favorites, favorite => favorite.folderIds);
+    return sortFolders(folders).map(folder => ({
+      ...folder,
+      favorites: favoritesByFolderId.get(folder.id) ?? [],
+    }));
+  }, [folders, favorites]);
 }

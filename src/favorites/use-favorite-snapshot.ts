@@ -4,7 +4,7 @@ import type { SongSummary } from '../catalog/song';
 import { useSong } from '../catalog/use-song';
 import { useSongLookup } from '../catalog/use-song-lookup';
 import { isFavoriteOfSong } from './favorite-lookup';
-import { useFavoritesStore } from './favorites-context';
+import { useFavoritesStore } from './FavoritesProvider';
 import { getSongForBrand, isRemovedFromCatalog } from './song-snapshot';
 
 interface FavoriteSnapshot {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useIsForeground } from '../services/use-is-foreground';
+import { useIsForeground } from '../services/device-status';
 
 interface DateFormatter {
   /** Formats a calendar date such as `2017-03-24`, independently of the time zone. */

@@ -1,6 +1,12 @@
 const MAX_ENTRY_COUNT = 50;
 
 const entries: string[] = [];
+let errorListener: ((error: unknown) => void) | undefined;
+
+/** Passes each later `logError` argument to `listener`. Debug builds display errors with it. */
+export function setErrorListener(listener: (error: unknown) => void): void {
+  errorListener = listener;
+}
 
 /** Records a handled failure. `error` must not contain a token or a sign-in code. */
 export function logError(error: unknown): void {
@@ -8,6 +14,7 @@ export function logError(error: unknown): void {
   if (entries.length > MAX_ENTRY_COUNT) {
     entries.shift();
   }
+  errorListener?.(error);
 }
 
 /** Returns the last `MAX_ENTRY_COUNT` failures, one per line, oldest first. */

@@ -1,8 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '../services/ServicesContext';
-import { useIsOnline } from '../services/use-is-online';
 import { loadLyrics, type LyricsSong } from './load-lyrics';
 
 type LyricsState =
@@ -13,7 +11,6 @@ type LyricsState =
 
 export function useLyrics(song: LyricsSong): LyricsState {
   const services = useServices();
-  const isOnline = useIsOnline();
   const {
     data: lyrics,
     isError,
@@ -21,14 +18,8 @@ export function useLyrics(song: LyricsSong): LyricsState {
   } = useQuery({
     queryKey: ['lyrics', song.id, song.updatedAt],
     queryFn: () => loadLyrics(services, song),
+    networkMode: 'offlineFirst',
   });
-
-  const retryFailedQuery = useEffectEvent(() => isError && refetch());
-  useEffect(() => {
-    if (isOnline) {
-      retryFailedQuery();
-    }
-  }, [isOnline]);
 
   if (lyrics === undefined) {
     return isError ? { status: 'needs_connection', retry: () => refetch() } : { status: 'loading' };

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { WebView, type WebViewMessageEvent } from 'react-native-webview';
 
-import { useIsForeground } from '../services/use-is-foreground';
+import { useIsForeground } from '../services/device-status';
 import { isPlayerPageMessage, type VideoPlayerProps } from '../services/video-player';
 
 const MAX_REMOUNT_COUNT = 2;

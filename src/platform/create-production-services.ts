@@ -5,10 +5,11 @@ import { createApiClient } from '../api/api-client';
 import type { Services } from '../services/services';
 import { createVideoSearch } from '../videos/create-video-search';
 import { getAppConfig } from './app-config';
-import { createKeychainTokenStore } from './keychain-token-store';
 import { createBillingClient } from './billing-client';
+import { createKeychainTokenStore } from './keychain-token-store';
 import { createMicrophonePermission } from './microphone-permission';
 import { createNetworkMonitor } from './network-monitor';
+import { systemShareSheet } from './share-sheet';
 import { createSpeechRecognizer } from './speech-recognizer';
 import { createWebSocketCatalogUpdates } from './web-socket-catalog-updates';
 import { WebViewVideoPlayer } from './WebViewVideoPlayer';
@@ -29,6 +30,7 @@ export function createProductionServices({ apiUrl, storageName }: ProductionOpti
     keyValueStorage: createAsyncStorage(storageName),
     microphonePermission: createMicrophonePermission(),
     networkMonitor: createNetworkMonitor(apiUrl),
+    shareSheet: systemShareSheet,
     speechRecognizer: createSpeechRecognizer(),
     tokenStore: createKeychainTokenStore(storageName),
     VideoPlayer: WebViewVideoPlayer,

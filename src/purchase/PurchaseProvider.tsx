@@ -1,14 +1,17 @@
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { createStoreContext } from '../services/create-store-context';
+import { useIsForeground, useIsOnline } from '../services/device-status';
 import { useServices } from '../services/ServicesContext';
-import { useIsForeground } from '../services/use-is-foreground';
-import { useIsOnline } from '../services/use-is-online';
-import { useSettingsStore } from '../settings/settings-context';
-import { PurchaseContext } from './purchase-context';
-import { createPurchaseStore } from './purchase-store';
+import { useSettingsStore } from '../settings/SettingsProvider';
+import { type PurchaseStoreState, createPurchaseStore } from './purchase-store';
 
 const RETRY_INTERVAL_MS = 30_000;
+
+const purchaseContext = createStoreContext<PurchaseStoreState>('purchase');
+export const usePurchase = purchaseContext.useSelector;
 
 export function PurchaseProvider({ children }: { children: ReactNode }): ReactNode {
   const { apiClient, billingClient } = useServices();
@@ -43,5 +46,15 @@ export function PurchaseProvider({ children }: { children: ReactNode }): ReactNo
     return () => clearInterval(timer);
   }, [canRefresh, needsRetry, refreshStatus]);
 
-  return <PurchaseContext value={store}>{children}</PurchaseContext>;
+  return <purchaseContext.Context value={store}>{children}</purchaseContext.Context>;
+}
+
+/** Returns the store's localized price of ad removal, or `null` while it is unknown. */
+export function usePrice(): string | null {
+  const { billingClient } = useServices();
+  const { data: price = null } = useQuery({
+    queryKey: ['price'],
+    queryFn: () => billingClient.getPrice(),
+  });
+  return price;
 }

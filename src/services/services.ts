@@ -5,6 +5,7 @@ import type { CatalogUpdates } from './catalog-updates';
 import type { KeyValueStorage } from './key-value-storage';
 import type { MicrophonePermission } from './microphone-permission';
 import type { NetworkMonitor } from './network-monitor';
+import type { ShareSheet } from './share-sheet';
 import type { SpeechRecognizer } from './speech-recognizer';
 import type { TokenStore } from './token-store';
 import type { VideoPlayer } from './video-player';
@@ -21,6 +22,7 @@ export interface Services {
   keyValueStorage: KeyValueStorage;
   microphonePermission: MicrophonePermission;
   networkMonitor: NetworkMonitor;
+  shareSheet: ShareSheet;
   speechRecognizer: SpeechRecognizer;
   tokenStore: TokenStore;
   VideoPlayer: VideoPlayer;

@@ -1,9 +1,14 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import type { StoreApi } from 'zustand';
 
+import { createStoreContext } from '../services/create-store-context';
 import { useServices } from '../services/ServicesContext';
-import { SettingsContext } from './settings-context';
-import { loadSettingsStore, type SettingsState } from './settings-store';
+import { addRecentSearch } from './recent-searches';
+import { type SettingsState, loadSettingsStore } from './settings-store';
+
+const settingsContext = createStoreContext<SettingsState>('settings');
+export const useSettingsStore = settingsContext.useStore;
+export const useSettings = settingsContext.useSelector;
 
 interface SettingsProviderProps {
   onSaveError: () => void;
@@ -20,5 +25,16 @@ export function SettingsProvider({ onSaveError, children }: SettingsProviderProp
     loadSettingsStore(keyValueStorage, () => reportSaveError()).then(setStore);
   }, [keyValueStorage]);
 
-  return store && <SettingsContext value={store}>{children}</SettingsContext>;
+  return store && <settingsContext.Context value={store}>{children}</settingsContext.Context>;
+}
+
+export function useRecordSearch(): (query: string) => void {
+  const store = useSettingsStore();
+  return useCallback(
+    query => {
+      const { recentSearches, updateSettings } = store.getState();
+      updateSettings({ recentSearches: addRecentSearch(recentSearches, query) });
+    },
+    [store],
+  );
 }

@@ -1,11 +1,14 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 
 import { logError } from '../logging/logger';
+import { createStoreContext } from '../services/create-store-context';
+import { useIsForeground } from '../services/device-status';
 import { useServices } from '../services/ServicesContext';
-import { useIsForeground } from '../services/use-is-foreground';
 import { removeExpiredVideoCaches } from './video-cache';
-import { VideosContext } from './videos-context';
-import { createVideosStore } from './videos-store';
+import { type VideosState, createVideosStore } from './videos-store';
+
+const videosContext = createStoreContext<VideosState>('videos');
+export const useVideos = videosContext.useSelector;
 
 export function VideosProvider({ children }: PropsWithChildren): ReactNode {
   const { keyValueStorage } = useServices();
@@ -23,5 +26,5 @@ export function VideosProvider({ children }: PropsWithChildren): ReactNode {
     }
   }, [isForeground, keyValueStorage]);
 
-  return <VideosContext value={store}>{children}</VideosContext>;
+  return <videosContext.Context value={store}>{children}</videosContext.Context>;
 }

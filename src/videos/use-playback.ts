@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 
 import type { VideoRef } from '../api/generated/types.gen';
-import { useIsForeground } from '../services/use-is-foreground';
+import { useIsForeground } from '../services/device-status';
 import type { PlayerStatus } from '../services/video-player';
-import { useVideos } from './videos-context';
+import { useVideos } from './VideosProvider';
 
 const LOAD_TIMEOUT_MS = 15_000;
 

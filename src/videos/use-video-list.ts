@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
 import type { VideoRef } from '../api/generated/types.gen';
-import { useSavedVideos } from '../favorites/use-favorite';
+import { useSavedVideos } from '../favorites/FavoritesProvider';
+import { useIsOnline } from '../services/device-status';
 import { useServices } from '../services/ServicesContext';
-import { useIsOnline } from '../services/use-is-online';
 import { loadSongVideos } from './video-cache';
 import { mergeVideos, type VideoSource } from './video-list';
 import { buildSongQuery, searchVideosByText } from './video-queries';
@@ -28,7 +28,6 @@ export function useVideoList({ song, query }: VideoSource): VideoList {
     queryFn: () =>
       song ? loadSongVideos(services, song) : searchVideosByText(services.videoSearch, query),
     staleTime: STALE_TIME_MS,
-    enabled: isOnline,
   });
 
   // Cached results are withheld offline, because none of them can play.

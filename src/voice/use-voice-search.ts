@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { useIsForeground } from '../services/device-status';
 import { useServices } from '../services/ServicesContext';
-import { useIsForeground } from '../services/use-is-foreground';
 import { createVoiceSearchStore, type VoiceSearchState } from './voice-search-store';
 
 /** Releases the microphone when the app enters the background or the component unmounts. */

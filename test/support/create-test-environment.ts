@@ -47,6 +47,7 @@ export function createTestEnvironment({
     keyValueStorage: createFakeKeyValueStorage(),
     microphonePermission: createFakeMicrophonePermission(),
     networkMonitor: createFakeNetworkMonitor(),
+    shareSheet: { shareText: jest.fn(async (_text: string) => {}) },
     speechRecognizer: createFakeSpeechRecognizer(),
     tokenStore: createFakeTokenStore(),
     VideoPlayer: FakeVideoPlayer,

@@ -1,17 +1,21 @@
 import { act, renderHook } from '@testing-library/react-native';
 
+import { ServicesContext } from '../../src/services/ServicesContext';
 import { usePlayback } from '../../src/videos/use-playback';
-import { VideosContext } from '../../src/videos/videos-context';
-import { createVideosStore } from '../../src/videos/videos-store';
-import { createFakeKeyValueStorage } from '../fakes/fake-key-value-storage';
+import { VideosProvider } from '../../src/videos/VideosProvider';
 import { changeAppState } from '../support/change-app-state';
+import { createTestEnvironment } from '../support/create-test-environment';
 import { advanceTime } from '../support/render-app';
 import { buildVideo } from './build-videos';
 
 function renderPlayback(onVideoStart = jest.fn()) {
-  const store = createVideosStore(createFakeKeyValueStorage());
+  const { services } = createTestEnvironment();
   return renderHook(() => usePlayback(buildVideo('a'), onVideoStart), {
-    wrapper: ({ children }) => <VideosContext value={store}>{children}</VideosContext>,
+    wrapper: ({ children }) => (
+      <ServicesContext value={services}>
+        <VideosProvider>{children}</VideosProvider>
+      </ServicesContext>
+    ),
   });
 }
 

@@ -1,8 +1,9 @@
+import type { ShareSheet } from '../../../src/services/share-sheet';
 import { createPreviewSetting } from '../preview-setting';
 
 export const sharedTextSetting = createPreviewSetting<string>('sharedText', '');
 
-/** react-native-web's `Share` calls `navigator.share`. The panel displays the shared text. */
-export function installShareStandIn(): void {
-  navigator.share = async data => sharedTextSetting.setValue(data?.text ?? '');
-}
+/** The panel displays the shared text. */
+export const previewShareSheet: ShareSheet = {
+  shareText: async text => sharedTextSetting.setValue(text),
+};

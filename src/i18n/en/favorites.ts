@@ -29,7 +29,6 @@ export const favorites = {
   openSong: 'Open song',
   shareFolder: 'Share folder',
   shareSong: 'Share song',
-  shareFailed: "Couldn't open sharing",
 
   reorder: 'Reorder {{name}}',
   moveUp: 'Move up',

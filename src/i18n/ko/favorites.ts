@@ -30,7 +30,6 @@ export const favorites: Translation<typeof english> = {
   openSong: '노래 보기',
   shareFolder: '폴더 공유',
   shareSong: '노래 공유',
-  shareFailed: '공유 화면을 열지 못했어요',
 
   reorder: '{{name}} 순서 바꾸기',
   moveUp: '위로 이동',

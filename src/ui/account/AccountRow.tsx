@@ -3,12 +3,11 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountTasks } from '../../account/account-task-context';
-import { useAccountClient } from '../../account/use-account-client';
+import { useAccountTasks, useAccountClient } from '../../account/AccountProvider';
 import { CardRow } from '../components/CardRow';
 import { showToast } from '../components/show-toast';
 import { TextButton } from '../components/TextButton';
-import { useEffectiveWidth } from '../theme/use-text-scale';
+import { useEffectiveWidth } from '../theme/TextScaleProvider';
 
 // Below this width, a typical address does not fit beside the button.
 const MIN_INLINE_BUTTON_WIDTH = 340;

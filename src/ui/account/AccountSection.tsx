@@ -1,9 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AccountTaskContext } from '../../account/account-task-context';
-import { createAccountTaskStore } from '../../account/account-task-store';
-import { useSettings } from '../../settings/settings-context';
+import { AccountProvider } from '../../account/AccountProvider';
+import { useSettings } from '../../settings/SettingsProvider';
 import { RowCard } from '../components/Card';
 import { Section } from '../components/Section';
 import { AccountRow } from './AccountRow';
@@ -14,11 +13,10 @@ import { SignInSheet } from './SignInSheet';
 
 export function AccountSection(): ReactNode {
   const { t } = useTranslation();
-  const [taskStore] = useState(createAccountTaskStore);
   const email = useSettings(settings => (settings.userId === null ? null : settings.userEmail));
 
   return (
-    <AccountTaskContext value={taskStore}>
+    <AccountProvider>
       <Section title={t('account.sectionTitle')}>
         <RowCard>
           <AccountRow email={email} />
@@ -28,6 +26,6 @@ export function AccountSection(): ReactNode {
         </RowCard>
         <SignInSheet />
       </Section>
-    </AccountTaskContext>
+    </AccountProvider>
   );
 }

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { BackupMeta } from '../../api/generated/types.gen';
-import { useFavorites } from '../../favorites/favorites-context';
+import { useFavorites } from '../../favorites/FavoritesProvider';
 import { useDateFormatter } from '../../i18n/use-date-formatter';
 import { AppText } from '../components/AppText';
 import { colors } from '../theme/colors';
 import { spacing } from '../theme/metrics';
 import { surfaces } from '../theme/surfaces';
-import { useEffectiveWidth } from '../theme/use-text-scale';
+import { useEffectiveWidth } from '../theme/TextScaleProvider';
 
 // Below this width, the two summaries fit side by side only in their compact form.
 const MIN_FULL_SIZE_WIDTH = 340;

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { BackupMeta } from '../../api/generated/types.gen';
 import { useBackupClient } from '../../backup/use-backup-client';
 import { useDateFormatter } from '../../i18n/use-date-formatter';
-import { useSettings } from '../../settings/settings-context';
+import { useSettings } from '../../settings/SettingsProvider';
 import { AppText } from '../components/AppText';
 import { CardRow } from '../components/CardRow';
 import { ConfirmSheet } from '../components/ConfirmSheet';

@@ -3,8 +3,8 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountClient } from '../../account/use-account-client';
-import { useSettingsStore } from '../../settings/settings-context';
+import { useAccountClient } from '../../account/AccountProvider';
+import { useSettingsStore } from '../../settings/SettingsProvider';
 import { CardRow } from '../components/CardRow';
 import { ConfirmSheet } from '../components/ConfirmSheet';
 import { showToast } from '../components/show-toast';

@@ -9,7 +9,7 @@ import { useBackupClient } from '../../backup/use-backup-client';
 import { CardRow } from '../components/CardRow';
 import { ConfirmSheet } from '../components/ConfirmSheet';
 import { showToast } from '../components/show-toast';
-import { useEditFeedback } from '../favorites/use-edit-feedback';
+import { useEditFeedback } from '../favorites/use-collection-edit';
 import { BackupComparison } from './BackupComparison';
 import { useAccountTask } from './use-account-task';
 

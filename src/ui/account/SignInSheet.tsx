@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountTasks } from '../../account/account-task-context';
-import { useAccountClient } from '../../account/use-account-client';
-import { useSettings } from '../../settings/settings-context';
+import { useAccountTasks, useAccountClient } from '../../account/AccountProvider';
+import { useSettings } from '../../settings/SettingsProvider';
 import { Sheet } from '../components/Sheet';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';

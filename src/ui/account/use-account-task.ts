@@ -1,8 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountTasks } from '../../account/account-task-context';
 import type { AccountTask } from '../../account/account-task-store';
+import { useAccountTasks } from '../../account/AccountProvider';
 import { showToast } from '../components/show-toast';
 import { describeFailureCause } from './error-messages';
 

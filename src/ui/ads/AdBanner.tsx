@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { useBannerAd } from '../../ads/use-banner-ad';
-import { usePurchase } from '../../purchase/purchase-context';
+import { useBannerAd } from '../../ads/ad-hooks';
+import { usePurchase } from '../../purchase/PurchaseProvider';
 import type { Ad } from '../../services/ad-provider';
 import { AppText } from '../components/AppText';
 import { Touchable } from '../components/Touchable';
@@ -12,7 +12,7 @@ import { useIsKeyboardVisible } from '../components/use-is-keyboard-visible';
 import { colors } from '../theme/colors';
 import { SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { surfaces } from '../theme/surfaces';
-import { useEffectiveWidth } from '../theme/use-text-scale';
+import { useEffectiveWidth } from '../theme/TextScaleProvider';
 import { AdBadge } from './AdBadge';
 import { useAdContent } from './use-ad-content';
 

@@ -2,8 +2,8 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { useInterstitial } from '../../ads/interstitial-context';
-import { useAreAdsEnabled } from '../../ads/use-are-ads-enabled';
+import { useAreAdsEnabled } from '../../ads/ad-hooks';
+import { useInterstitial } from '../../ads/InterstitialProvider';
 import type { Ad } from '../../services/ad-provider';
 import { QueuedModal } from '../components/QueuedModal';
 import { ANIMATION_DURATION_MS } from '../theme/metrics';

@@ -6,7 +6,7 @@ import { logError } from '../../logging/logger';
 import type { Ad } from '../../services/ad-provider';
 import type { LabeledAction } from '../components/labeled-action';
 import { showToast } from '../components/show-toast';
-import { usePurchaseAction } from './use-purchase-action';
+import { usePurchaseAction } from '../purchase/use-purchase-action';
 
 export interface AdContent {
   headline: string;

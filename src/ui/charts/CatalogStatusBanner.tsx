@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { useCatalogStatus } from '../../catalog/use-catalog-status';
 import { useDateFormatter } from '../../i18n/use-date-formatter';
-import { useIsOnline } from '../../services/use-is-online';
+import { useIsOnline } from '../../services/device-status';
 import { Notice } from '../components/Notice';
 import { SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { DownloadProgressCard } from './DownloadProgressCard';

@@ -4,7 +4,7 @@ import type { Song } from '../../catalog/song';
 import { AppText } from '../components/AppText';
 import { CatalogSongRow } from '../song/CatalogSongRow';
 import { spacing } from '../theme/metrics';
-import { useTextScale } from '../theme/use-text-scale';
+import { useTextScale } from '../theme/TextScaleProvider';
 
 const EMPHASIZED_RANK_COUNT = 3;
 const TWO_DIGIT_WIDTH = 20;

@@ -1,5 +1,5 @@
 import { useCatalogStatus } from '../../catalog/use-catalog-status';
-import { useIsOnline } from '../../services/use-is-online';
+import { useIsOnline } from '../../services/device-status';
 
 /** Returns whether nothing is cached and no download is running or about to start. */
 export function useIsCatalogMissing(): boolean {

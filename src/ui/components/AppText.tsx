@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { colors, type ColorName } from '../theme/colors';
+import { useTextScale } from '../theme/TextScaleProvider';
 import { getTextStyle, type TextVariant } from '../theme/typography';
-import { useTextScale } from '../theme/use-text-scale';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
 
-import { useModalPresentation } from './use-modal-presentation';
+import { useModalPresentation } from './ModalQueueProvider';
 
 export interface QueuedModalProps {
   isVisible: boolean;

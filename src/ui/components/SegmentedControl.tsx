@@ -6,8 +6,8 @@ import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-n
 import { colors } from '../theme/colors';
 import { ANIMATION_DURATION_MS, radii, spacing } from '../theme/metrics';
 import { surfaces } from '../theme/surfaces';
+import { useEffectiveWidth, useTextScale } from '../theme/TextScaleProvider';
 import { getTextStyle } from '../theme/typography';
-import { useEffectiveWidth, useTextScale } from '../theme/use-text-scale';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 

@@ -8,7 +8,7 @@ import type { TextRange } from '../../search/text-range';
 import { colors } from '../theme/colors';
 import { ROW_HEIGHT, spacing } from '../theme/metrics';
 import { surfaces } from '../theme/surfaces';
-import { useEffectiveWidth, useTextScale } from '../theme/use-text-scale';
+import { useEffectiveWidth, useTextScale } from '../theme/TextScaleProvider';
 import { AppText } from './AppText';
 import { Artwork } from './Artwork';
 import { BrandedNumber } from './BrandedNumber';

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { PARENTHESIZED_SUFFIX } from '../../search/search-keys';
 import { sliceRanges, type TextRange } from '../../search/text-range';
+import { useTextScale } from '../theme/TextScaleProvider';
 import { getTextStyle, type TextVariant } from '../theme/typography';
-import { useTextScale } from '../theme/use-text-scale';
 import { AppText, type AppTextProps } from './AppText';
 import { HighlightedText } from './HighlightedText';
 

@@ -11,8 +11,8 @@ import {
 
 import { colors } from '../theme/colors';
 import { ANIMATION_DURATION_MS, CONTROL_HEIGHT, radii, spacing } from '../theme/metrics';
+import { useTextScale } from '../theme/TextScaleProvider';
 import { getTextStyle } from '../theme/typography';
-import { useTextScale } from '../theme/use-text-scale';
 import { FieldError } from './FieldError';
 
 // `value` and `maxLength` interrupt Hangul composition. To replace the text, remount the field

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, shadows } from '../theme/colors';
 import { MAX_CONTENT_WIDTH, radii, SCREEN_MARGIN, spacing } from '../theme/metrics';
-import { useEffectiveWidth } from '../theme/use-text-scale';
+import { useEffectiveWidth } from '../theme/TextScaleProvider';
 import { AppText } from './AppText';
 import type { ToastContent } from './show-toast';
 import { TextButton } from './TextButton';

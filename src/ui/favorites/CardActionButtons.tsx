@@ -7,7 +7,7 @@ import type { MenuItem } from '../components/MenuSheet';
 import { Touchable } from '../components/Touchable';
 import { colors } from '../theme/colors';
 import { radii, spacing } from '../theme/metrics';
-import { useTextScale } from '../theme/use-text-scale';
+import { useTextScale } from '../theme/TextScaleProvider';
 
 const LABEL_WIDTH = 54;
 const MIN_ACTION_WIDTH = 76;

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SongSummary } from '../../catalog/song';
-import { useIsFavorite } from '../../favorites/use-favorite';
+import { useIsFavorite } from '../../favorites/FavoritesProvider';
 import { IconButton } from '../components/IconButton';
 import { FolderPicker } from './FolderPicker';
 

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
-import { useFavorites } from '../../favorites/favorites-context';
+import { useFavorites } from '../../favorites/FavoritesProvider';
 import type { FavoritesStackParamList } from './favorites-routes';
 import { FolderListScreen } from './FolderListScreen';
 import { FolderScreen } from './FolderScreen';

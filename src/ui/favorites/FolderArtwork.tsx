@@ -3,8 +3,8 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { FolderSummary } from '../../favorites/FavoritesProvider';
 import { getSongForBrand } from '../../favorites/song-snapshot';
-import type { FolderSummary } from '../../favorites/use-folder-summaries';
 import { Artwork } from '../components/Artwork';
 import { Gradient } from '../components/Gradient';
 import { colors } from '../theme/colors';

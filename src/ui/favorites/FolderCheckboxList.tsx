@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useFolderSummaries } from '../../favorites/FavoritesProvider';
 import type { NewFolder } from '../../favorites/folder-operations';
-import { useFolderSummaries } from '../../favorites/use-folder-summaries';
 import { AppText } from '../components/AppText';
 import { Touchable } from '../components/Touchable';
 import { colors } from '../theme/colors';

@@ -3,9 +3,12 @@ import Star from 'lucide-react-native/icons/star';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFavorites } from '../../favorites/favorites-context';
+import {
+  useFavorites,
+  useFolderSummaries,
+  type FolderSummary,
+} from '../../favorites/FavoritesProvider';
 import { reorderFolder } from '../../favorites/folder-operations';
-import { useFolderSummaries, type FolderSummary } from '../../favorites/use-folder-summaries';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { EmptyStateContent } from '../components/EmptyState';
 import { IconButton } from '../components/IconButton';

@@ -2,7 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { FolderSummary } from '../../favorites/use-folder-summaries';
+import type { FolderSummary } from '../../favorites/FavoritesProvider';
 import { IconButton } from '../components/IconButton';
 import { formatFolderName } from './format-text';
 

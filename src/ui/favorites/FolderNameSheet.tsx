@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import type { Folder } from '../../api/generated/types.gen';
 import type { FavoritesCollection } from '../../favorites/collection';
-import { useFavorites } from '../../favorites/favorites-context';
+import { useFavorites } from '../../favorites/FavoritesProvider';
 import { findFolderNameError, type FolderNameErrorCode } from '../../favorites/folder-name';
 import { createFolder, renameFolder } from '../../favorites/folder-operations';
 import { generateRecordIdentity } from '../../favorites/record-identity';
 import { Button } from '../components/Button';
 import { Sheet } from '../components/Sheet';
 import { TextField } from '../components/TextField';
-import { useEditSubmit } from './use-collection-edit';
-import { getErrorMessage } from './use-edit-feedback';
+import { useEditSubmit, getErrorMessage } from './use-collection-edit';
 
 interface FolderNameSheetProps {
   isVisible: boolean;

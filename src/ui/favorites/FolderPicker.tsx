@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { VideoRef } from '../../api/generated/types.gen';
 import type { SongSummary } from '../../catalog/song';
-import { useFavorites } from '../../favorites/favorites-context';
+import { useFavorites, useFavorite } from '../../favorites/FavoritesProvider';
 import { applyFolderSelection } from '../../favorites/folder-selection';
 import { generateRecordIdentity } from '../../favorites/record-identity';
-import { useFavorite } from '../../favorites/use-favorite';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { IconButton } from '../components/IconButton';
@@ -15,8 +14,7 @@ import { Sheet } from '../components/Sheet';
 import { TextField } from '../components/TextField';
 import { FolderCheckboxList } from './FolderCheckboxList';
 import { formatSongName } from './format-text';
-import { useEditSubmit } from './use-collection-edit';
-import { getErrorMessage } from './use-edit-feedback';
+import { useEditSubmit, getErrorMessage } from './use-collection-edit';
 import { usePickerDraft } from './use-picker-draft';
 
 interface FolderPickerProps {

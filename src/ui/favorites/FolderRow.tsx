@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { FolderSummary } from '../../favorites/use-folder-summaries';
+import type { FolderSummary } from '../../favorites/FavoritesProvider';
 import { AppText } from '../components/AppText';
 import { Touchable } from '../components/Touchable';
 import { ROW_HEIGHT, spacing } from '../theme/metrics';
 import { surfaces } from '../theme/surfaces';
-import { useEffectiveWidth } from '../theme/use-text-scale';
+import { useEffectiveWidth } from '../theme/TextScaleProvider';
 import { FolderArtwork } from './FolderArtwork';
 import { formatFolderName } from './format-text';
 

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { Favorite } from '../../api/generated/types.gen';
 import { listFolderFavorites } from '../../favorites/collection';
-import { useFavorites } from '../../favorites/favorites-context';
-import type { FolderSummary } from '../../favorites/use-folder-summaries';
+import { useFavorites, type FolderSummary } from '../../favorites/FavoritesProvider';
 import { BrandSwitch } from '../components/BrandSwitch';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
-import { useEffectiveWidth } from '../theme/use-text-scale';
+import { useEffectiveWidth } from '../theme/TextScaleProvider';
 import type { FavoritesScreenProps } from './favorites-routes';
 import { FolderMenu } from './FolderMenu';
 import { FolderMenuButton } from './FolderMenuButton';

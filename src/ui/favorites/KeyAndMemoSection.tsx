@@ -7,7 +7,7 @@ import type { Favorite } from '../../api/generated/types.gen';
 import type { SongSummary } from '../../catalog/song';
 import { MAX_MEMO_LENGTH } from '../../favorites/collection';
 import { setMemo, shiftKeyOffset } from '../../favorites/favorite-operations';
-import { useFavorite } from '../../favorites/use-favorite';
+import { useFavorite } from '../../favorites/FavoritesProvider';
 import { Card } from '../components/Card';
 import { Section } from '../components/Section';
 import { TextField } from '../components/TextField';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Favorite, Folder } from '../../api/generated/types.gen';
 import { moveToFolder } from '../../favorites/favorite-operations';
-import { useFolderSummaries } from '../../favorites/use-folder-summaries';
+import { useFolderSummaries } from '../../favorites/FavoritesProvider';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Sheet } from '../components/Sheet';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useFavorites } from '../../favorites/favorites-context';
+import { useFavorites } from '../../favorites/FavoritesProvider';
 import { Notice } from '../components/Notice';
 import { ROW_GAP } from '../theme/metrics';
 

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFavorites } from '../../favorites/favorites-context';
+import { useFavorites } from '../../favorites/FavoritesProvider';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';

@@ -1,8 +1,47 @@
+import type { TFunction } from 'i18next';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { useFavorites } from '../../favorites/favorites-context';
-import type { CollectionEdit } from '../../favorites/favorites-store';
-import { useEditFeedback } from './use-edit-feedback';
+import type { FavoritesErrorCode } from '../../favorites/favorites-error';
+import type { EditResult, CollectionEdit } from '../../favorites/favorites-store';
+import { useFavorites } from '../../favorites/FavoritesProvider';
+import { MAX_FOLDER_NAME_LENGTH } from '../../favorites/folder-name';
+import { showToast } from '../components/show-toast';
+
+const ERROR_MESSAGE_KEYS = {
+  limit_reached: 'common.limitReached',
+  name_empty: 'favorites.nameEmpty',
+  name_too_long: 'favorites.nameTooLong',
+  name_duplicate: 'favorites.nameDuplicate',
+  default_folder_immutable: 'favorites.unsortedIsFixed',
+  storage_unreadable: 'favorites.unreadableTitle',
+  write_failed: 'common.saveFailed',
+} as const satisfies Record<FavoritesErrorCode, string>;
+
+export function getErrorMessage(t: TFunction, errorCode: FavoritesErrorCode): string {
+  return t(ERROR_MESSAGE_KEYS[errorCode], { maxLength: MAX_FOLDER_NAME_LENGTH });
+}
+
+/** Returns a function that shows a failure, or else `undoableMessage` with Undo, in a toast. */
+export function useEditFeedback(): (result: EditResult, undoableMessage?: string) => void {
+  const { t } = useTranslation();
+  return useCallback(
+    function showEditResult(result: EditResult, undoableMessage?: string): void {
+      if (result.status === 'failed') {
+        showToast({ icon: CircleAlert, message: getErrorMessage(t, result.errorCode) });
+      } else if (undoableMessage !== undefined) {
+        showToast({
+          icon: CircleCheck,
+          message: undoableMessage,
+          action: { label: t('common.undo'), onPress: () => result.undo().then(showEditResult) },
+        });
+      }
+    },
+    [t],
+  );
+}
 
 /** Applies `edit`, reports its result in a toast, and resolves to whether it was saved. */
 type EditCollection = (edit: CollectionEdit, undoableMessage?: string) => Promise<boolean>;

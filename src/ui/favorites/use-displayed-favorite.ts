@@ -6,7 +6,7 @@ import type { SongSummary } from '../../catalog/song';
 import { useBrands } from '../../catalog/use-brands';
 import { useSongLookup } from '../../catalog/use-song-lookup';
 import { getSongForBrand, isRemovedFromCatalog } from '../../favorites/song-snapshot';
-import { useSettings } from '../../settings/settings-context';
+import { useSettings } from '../../settings/SettingsProvider';
 import { useBrandName } from '../components/use-brand-name';
 import type { ColorName } from '../theme/colors';
 import { formatKeyOffset } from './format-text';

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import type { VideoRef } from '../../api/generated/types.gen';
 import type { SongSummary } from '../../catalog/song';
 import { hasSavedVideo, removeSavedVideo, saveVideo } from '../../favorites/favorite-operations';
-import { useFavorite } from '../../favorites/use-favorite';
+import { useFavorite } from '../../favorites/FavoritesProvider';
 import { FolderPicker } from './FolderPicker';
 import { useCollectionEdit } from './use-collection-edit';
 

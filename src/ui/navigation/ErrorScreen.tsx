@@ -2,16 +2,18 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { Share } from 'react-native';
 
-import { getErrorLog, logError } from '../../logging/logger';
+import { getErrorLog } from '../../logging/logger';
 import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
 import { TextButton } from '../components/TextButton';
+import { ToastHost } from '../components/ToastHost';
+import { useShareText } from '../components/use-share-text';
 
-/** Replaces the navigator after a rendering error. */
+/** Replaces the app after a rendering error. It can use no store, because none is mounted. */
 export function ErrorScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
   const { t } = useTranslation();
+  const shareText = useShareText();
   return (
     <Screen>
       <EmptyState
@@ -22,9 +24,10 @@ export function ErrorScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
       >
         <TextButton
           label={t('common.crash.shareDetails')}
-          onPress={() => Share.share({ message: getErrorLog() }).catch(logError)}
+          onPress={() => shareText(getErrorLog())}
         />
       </EmptyState>
+      <ToastHost />
     </Screen>
   );
 }

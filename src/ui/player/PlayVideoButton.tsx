@@ -9,7 +9,7 @@ import type { VideoRef } from '../../api/generated/types.gen';
 import type { SongSummary } from '../../catalog/song';
 import { useVideoList } from '../../videos/use-video-list';
 import { findPlayableVideo } from '../../videos/video-list';
-import { useVideos } from '../../videos/videos-context';
+import { useVideos } from '../../videos/VideosProvider';
 import { Button } from '../components/Button';
 import { showToast } from '../components/show-toast';
 

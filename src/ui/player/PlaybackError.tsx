@@ -12,7 +12,7 @@ import { useServices } from '../../services/ServicesContext';
 import type { Playback } from '../../videos/use-playback';
 import { findPlayableVideo } from '../../videos/video-list';
 import { buildWatchPageUrl } from '../../videos/video-urls';
-import { useVideos } from '../../videos/videos-context';
+import { useVideos } from '../../videos/VideosProvider';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { showToast } from '../components/show-toast';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useVideoPlayAds } from '../../ads/use-video-play-ads';
+import { useVideoPlayAds } from '../../ads/InterstitialProvider';
 import { usePlayback } from '../../videos/use-playback';
 import { useVideoList } from '../../videos/use-video-list';
 import { BrandedNumber } from '../components/BrandedNumber';

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import type { VideoRef } from '../../api/generated/types.gen';
 import type { SongSummary } from '../../catalog/song';
-import { useSavedVideos } from '../../favorites/use-favorite';
+import { useSavedVideos } from '../../favorites/FavoritesProvider';
 import { Button } from '../components/Button';
 import { IconButton } from '../components/IconButton';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { VideoRef } from '../../api/generated/types.gen';
 import type { SongSummary } from '../../catalog/song';
-import { useVideos } from '../../videos/videos-context';
+import { useVideos } from '../../videos/VideosProvider';
 import { AppText } from '../components/AppText';
 import { SkeletonBlock } from '../components/Skeleton';
 import { Touchable } from '../components/Touchable';

@@ -8,7 +8,7 @@ import { Gradient } from '../components/Gradient';
 import { colors } from '../theme/colors';
 import { getArtworkGradient } from '../theme/get-artwork-gradient';
 import { radii, spacing } from '../theme/metrics';
-import { useEffectiveWidth } from '../theme/use-text-scale';
+import { useEffectiveWidth } from '../theme/TextScaleProvider';
 
 const REGULAR_SIZE = { width: 104, height: 58 };
 const COMPACT_SIZE = { width: 72, height: 58 };

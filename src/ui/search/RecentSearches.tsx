@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useSettings } from '../../settings/settings-context';
+import { useSettings } from '../../settings/SettingsProvider';
 import { AppText } from '../components/AppText';
 import { SectionLabel } from '../components/SectionLabel';
 import { TextButton } from '../components/TextButton';

@@ -8,7 +8,7 @@ import { IconButton } from '../components/IconButton';
 import { TextField } from '../components/TextField';
 import { colors } from '../theme/colors';
 import { radii, spacing } from '../theme/metrics';
-import { useEffectiveWidth } from '../theme/use-text-scale';
+import { useEffectiveWidth } from '../theme/TextScaleProvider';
 
 const MIN_WIDTH_FOR_LONG_PLACEHOLDER = 370;
 

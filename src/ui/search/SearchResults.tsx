@@ -8,7 +8,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { useBrands } from '../../catalog/use-brands';
 import { useCatalogStatus } from '../../catalog/use-catalog-status';
 import { useSongSearch } from '../../catalog/use-song-search';
-import { useRecordSearch } from '../../settings/use-record-search';
+import { useRecordSearch } from '../../settings/SettingsProvider';
 import { EmptyState } from '../components/EmptyState';
 import { Notice } from '../components/Notice';
 import { SongListSkeleton } from '../components/SongListSkeleton';

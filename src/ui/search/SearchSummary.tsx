@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { SearchResponse } from '../../search/search-songs';
-import { useIsOnline } from '../../services/use-is-online';
+import { useIsOnline } from '../../services/device-status';
 import { AppText } from '../components/AppText';
 import { SectionLabel } from '../components/SectionLabel';
 import { colors } from '../theme/colors';

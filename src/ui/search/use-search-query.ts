@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
 
-import { useRecordSearch } from '../../settings/use-record-search';
+import { useRecordSearch } from '../../settings/SettingsProvider';
 
 const DEBOUNCE_MS = 250;
 
@@ -18,17 +19,19 @@ export function useSearchQuery(): SearchQuery {
   const recordSearch = useRecordSearch();
   const [query, setQuery] = useState('');
   const [replacement, setReplacement] = useState({ text: '', revision: 0 });
-  const debounceTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => () => clearTimeout(debounceTimer.current), []);
+  const applyTextDebounced = useDebouncedCallback(applyText, DEBOUNCE_MS);
 
   function applyText(text: string): void {
-    clearTimeout(debounceTimer.current);
+    applyTextDebounced.cancel();
     setQuery(text.trim());
   }
 
   function changeText(text: string): void {
-    clearTimeout(debounceTimer.current);
-    debounceTimer.current = setTimeout(() => applyText(text), text === '' ? 0 : DEBOUNCE_MS);
+    if (text === '') {
+      applyText(text);
+    } else {
+      applyTextDebounced(text);
+    }
   }
 
   function submitText(text: string): void {

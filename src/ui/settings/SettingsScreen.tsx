@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountSection } from '../account/AccountSection';
-import { PurchaseSection } from '../ads/PurchaseSection';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { Screen } from '../components/Screen';
 import { ScreenScrollView } from '../components/ScreenScrollView';
+import { PurchaseSection } from '../purchase/PurchaseSection';
 import { PrivacySection } from './PrivacySection';
 import { StorageSection } from './StorageSection';
 import { TextSizeSection } from './TextSizeSection';

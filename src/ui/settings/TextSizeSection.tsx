@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useCharts } from '../../catalog/use-charts';
-import { useSettings } from '../../settings/settings-context';
+import { useSettings } from '../../settings/SettingsProvider';
 import { Card } from '../components/Card';
 import { Section } from '../components/Section';
 import { SegmentedControl } from '../components/SegmentedControl';

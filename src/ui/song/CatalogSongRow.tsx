@@ -3,7 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import type { Song } from '../../catalog/song';
-import { useIsFavorite } from '../../favorites/use-favorite';
+import { useIsFavorite } from '../../favorites/FavoritesProvider';
 import { SongRow } from '../components/SongRow';
 import { ROW_GAP } from '../theme/metrics';
 

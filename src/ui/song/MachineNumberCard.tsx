@@ -9,7 +9,7 @@ import { Card } from '../components/Card';
 import { MachineNumber } from '../components/MachineNumber';
 import { useBrandName } from '../components/use-brand-name';
 import { spacing } from '../theme/metrics';
-import { useEffectiveWidth } from '../theme/use-text-scale';
+import { useEffectiveWidth } from '../theme/TextScaleProvider';
 
 const MIN_WIDTH_FOR_ONE_ROW = 325;
 

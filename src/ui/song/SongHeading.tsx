@@ -11,7 +11,7 @@ import { SongTitle } from '../components/SongTitle';
 import { Touchable } from '../components/Touchable';
 import { colors } from '../theme/colors';
 import { spacing } from '../theme/metrics';
-import { useEffectiveWidth } from '../theme/use-text-scale';
+import { useEffectiveWidth } from '../theme/TextScaleProvider';
 
 const ARTWORK_SIZE = 88;
 const MIN_WIDTH_FOR_ARTWORK = 270;

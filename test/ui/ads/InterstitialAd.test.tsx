@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { useState, type ReactNode } from 'react';
 
-import { useVideoPlayAds } from '../../../src/ads/use-video-play-ads';
+import { useVideoPlayAds } from '../../../src/ads/InterstitialProvider';
 import { InterstitialAd } from '../../../src/ui/ads/InterstitialAd';
 import { Button } from '../../../src/ui/components/Button';
 import { createTestEnvironment, type TestEnvironment } from '../../support/create-test-environment';

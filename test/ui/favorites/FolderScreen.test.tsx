@@ -1,5 +1,4 @@
 import { screen, within } from '@testing-library/react-native';
-import { Share } from 'react-native';
 
 import { buildCollection, buildFavorite, buildFavorites } from '../../favorites/build-collection';
 import { BALLAD_SONG, DUETS, listTitles } from '../../favorites/sample-collection';
@@ -16,10 +15,6 @@ async function selectMenuItem(label: string): Promise<void> {
   await pressButton('Options for Ballads');
   await pressButton(label);
 }
-
-afterEach(() => {
-  jest.restoreAllMocks();
-});
 
 describe('the song list', () => {
   it('shows the key and the memo in the row', async () => {
@@ -98,37 +93,37 @@ describe('the folder menu', () => {
   });
 
   it('shares the songs with their brands and numbers', async () => {
-    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-    await renderFolder('Ballads');
+    const { services } = await renderFolder('Ballads');
 
     await selectMenuItem('Share folder');
 
-    expect(share).toHaveBeenCalledWith({
-      message: [
+    expect(services.shareSheet.shareText).toHaveBeenCalledWith(
+      [
         'Ballads',
         '',
         '밤편지 · 아이유 (TJ 48879, KY 49492)',
         '잔소리 · 아이유, 임슬옹 (TJ 32663)',
         '좋니 · 윤종신 (TJ 49818)',
       ].join('\n'),
-    });
+    );
   });
 
   it('marks a shared number that the catalog gave to another song', async () => {
-    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-    await renderFolder('Unsorted', { songs: [buildSong({ number: '11019' })] });
+    const { services } = await renderFolder('Unsorted', {
+      songs: [buildSong({ number: '11019' })],
+    });
 
     await pressButton('Options for Unsorted');
     await pressButton('Share folder');
 
-    expect(share).toHaveBeenLastCalledWith({
-      message: 'Unsorted\n\n체념 · 빅마마 (TJ 11019: no longer in catalog)',
-    });
+    expect(services.shareSheet.shareText).toHaveBeenCalledWith(
+      'Unsorted\n\n체념 · 빅마마 (TJ 11019: no longer in catalog)',
+    );
   });
 
   it('reports a share sheet that fails to open', async () => {
-    jest.spyOn(Share, 'share').mockRejectedValue(new Error('No activity'));
-    await renderFolder('Ballads');
+    const { services } = await renderFolder('Ballads');
+    services.shareSheet.shareText.mockRejectedValue(new Error('No activity'));
 
     await selectMenuItem('Share folder');
 

@@ -1,16 +1,19 @@
 import { screen } from '@testing-library/react-native';
-import { Share } from 'react-native';
 
 import { AppText } from '../../../src/ui/components/AppText';
+import { createTestEnvironment } from '../../support/create-test-environment';
 import { pressButton, renderWithProviders } from '../../support/render-app';
 
-async function renderFailingScreen() {
+beforeEach(() => {
   jest.spyOn(console, 'error').mockImplementation();
+});
+
+async function renderFailingScreen() {
   const FailingScreen = jest.fn().mockImplementation(() => {
     throw new Error('Rendering failed');
   });
-  await renderWithProviders(<FailingScreen />);
-  return FailingScreen;
+  const { services } = await renderWithProviders(<FailingScreen />);
+  return { FailingScreen, services };
 }
 
 it('replaces a screen that throws', async () => {
@@ -19,8 +22,19 @@ it('replaces a screen that throws', async () => {
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 });
 
+it('replaces the app when a provider throws', async () => {
+  const environment = createTestEnvironment();
+  environment.services.billingClient.subscribe = () => {
+    throw new Error('The billing module is missing');
+  };
+
+  await renderWithProviders(null, environment);
+
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+});
+
 it('renders the screen again on Try again', async () => {
-  const FailingScreen = await renderFailingScreen();
+  const { FailingScreen } = await renderFailingScreen();
   FailingScreen.mockImplementation(() => <AppText>Recovered</AppText>);
 
   await pressButton('Try again');
@@ -29,10 +43,11 @@ it('renders the screen again on Try again', async () => {
 });
 
 it('shares the logged error', async () => {
-  const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-  await renderFailingScreen();
+  const { services } = await renderFailingScreen();
 
   await pressButton('Share error details');
 
-  expect(shareSpy).toHaveBeenCalledWith({ message: expect.stringContaining('Rendering failed') });
+  expect(services.shareSheet.shareText).toHaveBeenCalledWith(
+    expect.stringContaining('Rendering failed'),
+  );
 });

@@ -1,12 +1,22 @@
 import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
-import type { Ad } from '../services/ad-provider';
+import type { AdLanguage, Ad } from '../services/ad-provider';
+import { useIsForeground, useIsOnline } from '../services/device-status';
 import { useServices } from '../services/ServicesContext';
-import { useIsForeground } from '../services/use-is-foreground';
-import { useAdLanguage } from './use-ad-language';
-import { useAreAdsEnabled } from './use-are-ads-enabled';
+import { useSettings } from '../settings/SettingsProvider';
 
 const BANNER_STALE_TIME_MS = 5 * 60_000;
+
+export function useAdLanguage(): AdLanguage {
+  return useTranslation().i18n.language === 'ko' ? 'ko' : 'en';
+}
+
+export function useAreAdsEnabled(): boolean {
+  const isOnline = useIsOnline();
+  const adsRemoved = useSettings(settings => settings.adsRemoved);
+  return isOnline && !adsRemoved;
+}
 
 /** Returns the ad to show, if any. A stale ad is replaced on return to the foreground. */
 export function useBannerAd(): Ad | undefined {

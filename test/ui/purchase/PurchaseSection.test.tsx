@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { PurchaseSection } from '../../../src/ui/ads/PurchaseSection';
+import { PurchaseSection } from '../../../src/ui/purchase/PurchaseSection';
 import { STORE_PURCHASE } from '../../fakes/fake-billing-client';
 import { addFakePurchaseRoutes, failVerification } from '../../fakes/fake-purchase-routes';
 import type { TestEnvironment } from '../../support/create-test-environment';

@@ -1,12 +1,21 @@
+import { createContext, useContext, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { useSettings } from '../../settings/settings-context';
+import { useSettings } from '../../settings/SettingsProvider';
 import { MAX_CONTENT_WIDTH } from './metrics';
 import { TEXT_SCALE_MULTIPLIERS } from './typography';
 
+// The error screen renders without the settings, so it takes the size that every user can read.
+const TextScaleContext = createContext<number>(TEXT_SCALE_MULTIPLIERS.L);
+
+export function TextScaleProvider({ children }: { children: ReactNode }): ReactNode {
+  const multiplier = useSettings(settings => TEXT_SCALE_MULTIPLIERS[settings.textScale]);
+  return <TextScaleContext value={multiplier}>{children}</TextScaleContext>;
+}
+
 /** Returns the multiplier of the in-app text size. The system font scale applies on top of it. */
 export function useTextScale(): number {
-  return useSettings(settings => TEXT_SCALE_MULTIPLIERS[settings.textScale]);
+  return useContext(TextScaleContext);
 }
 
 /**

@@ -1,6 +1,13 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
+import { useServices } from './ServicesContext';
+
+export function useIsOnline(): boolean {
+  const { networkMonitor } = useServices();
+  return useSyncExternalStore(networkMonitor.subscribe, networkMonitor.isOnline);
+}
+
 function subscribeToAppState(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', listener);
   return () => subscription.remove();

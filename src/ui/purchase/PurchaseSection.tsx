@@ -5,9 +5,8 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePurchase } from '../../purchase/purchase-context';
-import { usePrice } from '../../purchase/use-price';
-import { useSettings } from '../../settings/settings-context';
+import { usePurchase, usePrice } from '../../purchase/PurchaseProvider';
+import { useSettings } from '../../settings/SettingsProvider';
 import { AppText } from '../components/AppText';
 import { RowCard } from '../components/Card';
 import { CardRow } from '../components/CardRow';

@@ -5,9 +5,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 
-import { usePurchase } from '../../purchase/purchase-context';
 import type { PurchaseOutcome } from '../../purchase/purchase-operations';
 import type { PurchaseAction } from '../../purchase/purchase-store';
+import { usePurchase } from '../../purchase/PurchaseProvider';
 import { useServices } from '../../services/ServicesContext';
 import { showToast, type ToastContent } from '../components/show-toast';
 
