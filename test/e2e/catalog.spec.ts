@@ -28,7 +28,7 @@ test('acceptance 2: Popular shows offline with the Offline strip', async ({ app,
 test('acceptance 3: initials find a song', async ({ app }) => {
   await app.searchSongs('ㅅㄹㅎㅈㅁ');
 
-  await expect(app.getSongRows().first()).toHaveAccessibleName('사랑했지만, 김광석, TJ 2929');
+  await expect(app.getSongRows().first()).toHaveAccessibleName('사랑했지만, 김광석, TJ 1102');
 });
 
 test('acceptance 4: spacing does not change the results', async ({ app, page }) => {
@@ -46,8 +46,15 @@ test('acceptance 4: spacing does not change the results', async ({ app, page }) 
 test("acceptance 5: an alias lists the artist's songs", async ({ app }) => {
   await app.searchSongs('iu');
 
-  await expect(app.getSongRows('밤편지, 아이유')).toBeVisible();
-  await expect(app.getSongRows('좋은 날, 아이유')).toBeVisible();
+  await expect(app.getSongRows('TJ 48879')).toBeVisible();
+  await expect(app.getSongRows('TJ 33393')).toBeVisible();
+});
+
+test('the Korean name lists the songs that TJ credits to IU', async ({ app }) => {
+  await app.searchSongs('아이유');
+
+  await expect(app.getSongRows('TJ 48879')).toBeVisible();
+  await expect(app.getSongRows('TJ 33393')).toBeVisible();
 });
 
 test('acceptance 11: Large text enlarges the rows and keeps the number visible', async ({
@@ -73,7 +80,7 @@ test('the brand switch changes the number of a search result', async ({ app, pag
 
   await page.getByRole('radio', { name: 'KY' }).click();
 
-  await expect(app.getSongRows().first()).toHaveAccessibleName('사랑했지만, 김광석, KY 6825');
+  await expect(app.getSongRows().first()).toHaveAccessibleName('사랑했지만, 김광석, KY 1479');
 });
 
 test('a double tap on a row opens one Song Detail', async ({ app, page }) => {

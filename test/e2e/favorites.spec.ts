@@ -95,7 +95,7 @@ test.describe('empty favorites', () => {
     await restartInFavorites(app);
     await getRow(page, 'Duets').click();
 
-    await expect(getButton(page, '사랑했지만, 김광석, TJ 2929')).toBeVisible();
+    await expect(getButton(page, '사랑했지만, 김광석, TJ 1102')).toBeVisible();
   });
 
   test('a double tap on Save creates one folder with one song', async ({ app, page }) => {
@@ -133,13 +133,13 @@ test.describe('an open folder', () => {
   test.beforeEach(({ app, page }) => openBallads(app, page));
 
   test('a dragged song keeps its position after a restart', async ({ app, page }) => {
-    await dragToRow(getButton(page, 'Reorder 밤편지'), getRow(page, '소주 한 잔'));
+    await dragToRow(getButton(page, 'Reorder 밤편지'), getRow(page, '야생화'));
     await expect(app.getSongRows().first()).toContainText('좋니');
 
     await restartInFavorites(app);
     await getRow(page, 'Ballads').click();
 
-    await expect(app.getSongRows()).toContainText(['좋니', '소주 한 잔', '밤편지', '옛 노래']);
+    await expect(app.getSongRows()).toContainText(['좋니', '야생화', '밤편지', '옛 노래']);
   });
 
   test('a song removed by a swipe stays removed after a restart', async ({ app, page }) => {
@@ -157,7 +157,7 @@ test.describe('an open folder', () => {
 
     await getButton(page, 'Undo').click();
 
-    await expect(app.getSongRows()).toContainText(['밤편지', '좋니', '소주 한 잔']);
+    await expect(app.getSongRows()).toContainText(['밤편지', '좋니', '야생화']);
   });
 
   test('a swiped song moves to another folder', async ({ app, page }) => {
@@ -196,7 +196,7 @@ test.describe('an open folder', () => {
     await restartInFavorites(app);
     await getRow(page, 'Ballads').click();
 
-    await expect(getButton(page, '체념, 빅마마, TJ 5744, Key +2, breathe first')).toBeVisible();
+    await expect(getButton(page, '체념, 빅마마, TJ 11019, Key +2, breathe first')).toBeVisible();
   });
 });
 

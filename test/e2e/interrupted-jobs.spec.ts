@@ -15,7 +15,7 @@ test('a singer reads a number from a recent search', async ({ app, page }) => {
   await app.openTab('Search');
   await page.getByTestId('recent-search').click();
 
-  await expect(app.getSongRows().first()).toHaveAccessibleName('사랑했지만, 김광석, TJ 2929');
+  await expect(app.getSongRows().first()).toHaveAccessibleName('사랑했지만, 김광석, TJ 1102');
 });
 
 test('a home singer plays a video sideways', async ({ app, page }) => {

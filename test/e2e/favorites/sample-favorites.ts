@@ -13,15 +13,15 @@ const PRACTICE = buildFolder({
 
 // Songs of the sample catalog, except for number 99998.
 const ROWS = [
-  { number: '35875', title: '밤편지', artist: '아이유', folders: [BALLADS], keyOffset: -2 },
-  { number: '52659', title: '좋니', artist: '윤종신', folders: [BALLADS], memo: '2절은 간주 점프' },
-  { number: '2186', title: '소주 한 잔', artist: '임창정', folders: [BALLADS, PARTY] },
+  { number: '48879', title: '밤편지', artist: 'IU', folders: [BALLADS], keyOffset: -2 },
+  { number: '49818', title: '좋니', artist: '윤종신', folders: [BALLADS], memo: '2절은 간주 점프' },
+  { number: '38263', title: '야생화', artist: '박효신', folders: [BALLADS, PARTY] },
   { number: '99998', title: '옛 노래', artist: '한소리', folders: [BALLADS] },
-  { number: '5744', title: '체념', artist: '빅마마', folders: [BALLADS] },
-  { number: '46481', title: '잔소리', artist: '아이유,임슬옹', folders: [DUETS] },
-  { number: '310', title: '남행열차', artist: '김수희', folders: [PARTY] },
-  { number: '3961', title: '그대에게', artist: '무한궤도', folders: [PARTY] },
-  { number: '13164', title: '응급실', artist: 'izi', folders: [UNSORTED_FOLDER] },
+  { number: '11019', title: '체념', artist: '빅마마', folders: [BALLADS] },
+  { number: '32663', title: '잔소리', artist: 'IU(With 임슬옹(2AM))', folders: [DUETS] },
+  { number: '911', title: '남행열차', artist: '김수희', folders: [PARTY] },
+  { number: '786', title: '그대에게', artist: '무한궤도', folders: [PARTY] },
+  { number: '14515', title: '응급실(쾌걸춘향OST)', artist: 'izi', folders: [UNSORTED_FOLDER] },
 ];
 
 export const SAMPLE_FAVORITES_ENTRIES = serializeCollection(

@@ -8,7 +8,7 @@ defineScene('song-detail', async ({ app, page, t }) => {
 
 defineScene('song-long-title', async ({ app }) => {
   await app.open();
-  await app.openSong('어떻게 이별까지');
+  await app.openSong('사랑하겠어');
 });
 
 defineScene('song-lyrics', async ({ app, page, t }) => {
