@@ -15,7 +15,9 @@ from dev.smtp_inbox import create_inbox_router, run_smtp_inbox
 from dev.video_platform.app import VIDEO_PLATFORM_PATH, video_platform
 from hangok.app import create_app
 from hangok.cli import MAX_WEBSOCKET_MESSAGE_BYTES
+from hangok.clock import SystemClock
 from hangok.database import create_database_engine
+from hangok.importer.pipeline import ImportContext, update_derived_fields
 from hangok.migrations.runner import apply_migrations
 from hangok.services import create_production_services
 from hangok.settings import Settings
@@ -34,6 +36,7 @@ class DevServer(uvicorn.Server):
 def prepare_database(settings: Settings) -> None:
     engine = create_database_engine(settings.database_url)
     apply_migrations(engine)
+    update_derived_fields(ImportContext(engine, SystemClock().get_current_time()))
     load_sample_catalog(engine)
     engine.dispose()
 

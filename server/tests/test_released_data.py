@@ -7,8 +7,10 @@ import jwt
 import pytest
 
 from hangok.database import create_database_engine
+from hangok.importer.pipeline import update_derived_fields
 from hangok.migrations.runner import apply_migrations
 from tests.auth.sign_in import request_code, sign_in, verify_code
+from tests.support.import_driver import ImportDriver
 from tests.support.released_database import RELEASE_DIRECTORY, load_released_database
 
 BACKUP_JSON = (RELEASE_DIRECTORY / "backup.json").read_bytes()
@@ -20,10 +22,11 @@ KY_NUMBERS = [525, 1479, 6286, 7033, 9431, 28017, 45117, 49445, 49492, 58259, 69
 
 
 @pytest.fixture
-def database_url(empty_database_url):
+def database_url(empty_database_url, tmp_path):
     engine = create_database_engine(empty_database_url)
     load_released_database(engine)
     apply_migrations(engine)
+    update_derived_fields(ImportDriver(engine, tmp_path).context)
     engine.dispose()
     return empty_database_url
 

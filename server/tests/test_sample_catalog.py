@@ -19,7 +19,7 @@ def invented_sample(importer):
 def test_an_empty_catalog_gets_at_least_500_songs_of_each_brand(engine, importer):
     load_sample_catalog(engine)
 
-    song_counts = Counter(song.brand for song in importer.load_catalog().songs.values())
+    song_counts = Counter(song.brand for song in importer.load_catalog().imported.songs.values())
     assert min(song_counts["TJ"], song_counts["KY"]) >= 500
 
 
@@ -28,7 +28,7 @@ class TestInventedSample:
     def test_its_numbers_are_replaced(self, engine, importer):
         load_sample_catalog(engine)
 
-        songs = importer.load_catalog().songs.values()
+        songs = importer.load_catalog().imported.songs.values()
         assert [song.id for song in songs if song.title == "밤편지"] == ["tj-48879"]
 
     def test_its_lyrics_do_not_pass_to_the_true_song_of_a_number(self, engine, client):

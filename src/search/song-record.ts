@@ -21,6 +21,9 @@ type SongRecord = [
   popularRank?: number | null,
   newRank?: number | null,
   classicRank?: number | null,
+  workId?: string | null,
+  popularity?: number | null,
+  performers?: Song['performers'] | null,
 ];
 
 function buildSongId(brand: string, number: string): string {
@@ -47,6 +50,9 @@ export function encodeRecord(song: Song, timestamps: readonly string[]): string 
     song.popularRank,
     song.newRank,
     song.classicRank,
+    song.workId,
+    song.popularity,
+    song.performers,
   ];
   while (isEmptyField(record[record.length - 1])) {
     record.pop();
@@ -76,5 +82,8 @@ export function decodeRecord(text: string, context: RecordContext): Song {
     popularRank: record[10] ?? undefined,
     newRank: record[11] ?? undefined,
     classicRank: record[12] ?? undefined,
+    workId: record[13] ?? '',
+    popularity: record[14] ?? 0,
+    performers: record[15] ?? [],
   };
 }

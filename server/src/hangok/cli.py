@@ -4,7 +4,10 @@ import typer
 
 from hangok.ads.cli import import_ads_file
 from hangok.cli_support import exit_with_error, load_settings, open_engine, open_migrated_engine
-from hangok.importer.cli import import_app
+from hangok.clock import SystemClock
+from hangok.importer.cli import import_app, print_version
+from hangok.importer.errors import ImportRefusedError
+from hangok.importer.pipeline import ImportContext, update_derived_fields
 from hangok.migrations.runner import apply_migrations
 from hangok.settings import Settings
 
@@ -23,10 +26,15 @@ app.add_typer(import_app, name="import")
 
 @app.command("migrate")
 def migrate_database() -> None:
-    """Create the database schema, or upgrade it to this version."""
+    """Create the database schema, or upgrade it and the catalog to this release."""
     with open_engine() as engine:
         apply_migrations(engine)
         typer.echo(f"The schema of {engine.url} is current.")
+        try:
+            summary = update_derived_fields(ImportContext(engine, SystemClock().get_current_time()))
+        except ImportRefusedError as error:
+            exit_with_error(str(error))
+        print_version(summary)
 
 
 @app.command("serve")

@@ -1,3 +1,5 @@
+from unittest.mock import ANY
+
 import pytest
 from sqlalchemy import event
 
@@ -39,6 +41,9 @@ def test_song_omits_the_optional_fields_that_it_lacks(client, importer):
         "number": "48879",
         "title": "밤편지",
         "artist": "IU",
+        "performers": [{"id": "IU", "name": "IU", "aliases": ["아이유"]}],
+        "popularity": ANY,
+        "workId": ANY,
         "artistAliases": ["아이유"],
         "titleAliases": [],
         "equivalentSongs": [{"songId": "ky-49492", "brand": "KY", "number": "49492"}],

@@ -14,10 +14,12 @@ def import_linked_songs(importer):
 
 def load_ranks(importer, brand, chart):
     """Return the machine numbers of a chart by rank."""
+    catalog = importer.load_catalog()
     return {
         rank: song.number
-        for song in importer.load_catalog().songs.values()
-        if song.brand == brand and (rank := getattr(song, f"{chart}_rank"))
+        for song in catalog.imported.songs.values()
+        if song.brand == brand
+        and (rank := getattr(catalog.derived_songs[song.id], f"{chart}_rank"))
     }
 
 

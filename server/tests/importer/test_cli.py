@@ -39,7 +39,7 @@ def test_dry_run_prints_the_summary_and_writes_nothing(run_command, importer):
     result = run_command("songs", SONG_HEADER, build_song_rows(2), "--brand", "TJ", "--dry-run")
 
     assert result.stdout.startswith("TJ songs: 2 added, 0 changed, 0 removed. Dry run")
-    assert importer.load_catalog().songs == {}
+    assert importer.load_catalog().imported.songs == {}
 
 
 def test_invalid_file_exits_with_status_1_and_names_the_cell(run_command):

@@ -5,12 +5,13 @@ from dataclasses import dataclass, field
 from pathlib import Path
 
 from sqlalchemy import Engine
+from sqlalchemy.orm import Session
 
 from hangok.importer.aliases import import_aliases
 from hangok.importer.charts import import_charts
+from hangok.importer.loader import load_catalog
 from hangok.importer.lyrics import import_lyrics
 from hangok.importer.pipeline import ImportContext
-from hangok.importer.snapshot import load_snapshot
 from hangok.importer.songs import import_songs
 from tests.support.fakes import FakeClock
 
@@ -31,7 +32,10 @@ class ImportDriver:
 
     @property
     def context(self):
-        return ImportContext(self.engine, self.clock.get_current_time())
+        """Its default data is only what `write_default_data` has written."""
+        return ImportContext(
+            self.engine, self.clock.get_current_time(), default_data_directory=self.directory
+        )
 
     def import_songs(self, brand, rows, header=SONG_HEADER, **options):
         return import_songs(self.context, self.write_table(header, rows), brand, **options)
@@ -48,14 +52,20 @@ class ImportDriver:
         return import_lyrics(self.context, self.write_table("brand,number,lyrics", rows), **options)
 
     def load_catalog(self):
-        with self.engine.connect() as connection:
-            return load_snapshot(connection)
+        with Session(self.engine) as database:
+            return load_catalog(database)
 
     def load_song(self, song_id):
-        return self.load_catalog().songs[song_id]
+        return self.load_catalog().imported.songs[song_id]
 
-    def write_table(self, header, rows):
-        file_path = self.directory / "table.csv"
+    def load_derived(self, song_id):
+        return self.load_catalog().derived_songs[song_id]
+
+    def write_default_data(self, file_name, rows):
+        self.write_table("header", rows, file_name)
+
+    def write_table(self, header, rows, file_name="table.csv"):
+        file_path = self.directory / file_name
         with file_path.open("w", encoding="utf-8", newline="") as file:
             csv.writer(file).writerows([header.split(","), *rows])
         return file_path

@@ -1,8 +1,8 @@
 """Keyset pagination over the songs that changed after a catalog version."""
 
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
-from sqlalchemy import func, select, tuple_
+from sqlalchemy import Row, func, select, tuple_
 from sqlalchemy.orm import Session
 
 from hangok.catalog.models import StoredSong
@@ -19,6 +19,9 @@ from hangok.errors import ApiError
 
 PAGE_SIZE = 2000
 CURSOR_PATTERN = rf"^{BRAND_PATTERN}(\.[0-9]{{1,9}}){{4}}$"
+
+# A row of the table of `StoredSong`.
+SongRow = Row[Any]
 
 
 class CatalogVersionChangedError(ApiError):
@@ -78,7 +81,7 @@ def _check_version(expected_version: int, current_version: int) -> None:
         )
 
 
-def _format_cursor(song: StoredSong, version: int, total_count: int) -> str:
+def _format_cursor(song: SongRow, version: int, total_count: int) -> str:
     cursor = Cursor(song.brand, song.number, song.delta_priority, version, total_count)
     return ".".join(map(str, cursor))
 
@@ -90,41 +93,33 @@ def _count_changed_songs(database: Session, since: int) -> int:
 
 def _select_changed_songs(
     database: Session, since: int, cursor: Cursor | None, *, limit: int
-) -> list[StoredSong]:
+) -> list[SongRow]:
     sort_key = (StoredSong.delta_priority, StoredSong.brand, StoredSong.number)
-    query = select(StoredSong).where(StoredSong.version > since).order_by(*sort_key).limit(limit)
+    query = select(StoredSong.__table__).where(StoredSong.version > since)
     if since == 0:
         query = query.where(~StoredSong.is_removed)
     if cursor:
         query = query.where(
             tuple_(*sort_key) > (cursor.delta_priority, cursor.brand, cursor.number)
         )
-    return list(database.scalars(query))
+    return list(database.execute(query.order_by(*sort_key).limit(limit)))
 
 
-def _convert_song(song: StoredSong) -> Song:
+def _convert_song(row: SongRow) -> Song:
+    """Each column is sent as the `Song` field of the same name, if there is one."""
     ranks_by_chart: dict[Chart, int | None] = {
-        "new": song.new_rank,
-        "popular": song.popular_rank,
-        "classic": song.classic_rank,
+        "new": row.new_rank,
+        "popular": row.popular_rank,
+        "classic": row.classic_rank,
     }
-    return Song(
-        id=song.id,
-        brand=song.brand,
-        number=str(song.number),
-        title=song.title,
-        artist=song.artist,
-        artist_aliases=list(song.artist_aliases),
-        title_aliases=list(song.title_aliases),
-        equivalent_songs=[_build_equivalent_song(song_id) for song_id in song.equivalent_song_ids],
-        chart_tags=[chart for chart, rank in ranks_by_chart.items() if rank is not None],
-        updated_at=song.updated_at,
-        release_date=song.release_date,
-        artwork_url=song.artwork_url,
-        popular_rank=song.popular_rank,
-        new_rank=song.new_rank,
-        classic_rank=song.classic_rank,
-    )
+    converted_values = {
+        "number": str(row.number),
+        "equivalent_songs": [
+            _build_equivalent_song(song_id) for song_id in row.equivalent_song_ids
+        ],
+        "chart_tags": [chart for chart, rank in ranks_by_chart.items() if rank is not None],
+    }
+    return Song.model_validate(row._asdict() | converted_values)
 
 
 def _build_equivalent_song(song_id: str) -> EquivalentSong:

@@ -1,11 +1,23 @@
+from dataclasses import dataclass
 from datetime import date, datetime
 
 from sqlalchemy import JSON, ForeignKey, Index, String
 from sqlalchemy.orm import Mapped, mapped_column
 
-from hangok.catalog.column_types import TextLines
+from hangok.catalog.column_types import JsonText, TextLines
 from hangok.catalog.schemas import Chart
 from hangok.database import Base
+
+
+@dataclass(frozen=True, slots=True)
+class PerformerRecord:
+    """The stored form of `schemas.Performer`."""
+
+    id: str
+    name: str
+    aliases: tuple[str, ...] = ()
+    readings: tuple[str, ...] = ()
+    is_guest: bool = False
 
 
 class CatalogState(Base):
@@ -27,6 +39,7 @@ class StoredSong(Base):
         Index("ix_songs_delta_order", "delta_priority", "brand", "number", "version", "is_removed"),
     )
 
+    # The imported columns.
     id: Mapped[str] = mapped_column(primary_key=True)
     brand: Mapped[str]
     number: Mapped[int]
@@ -34,20 +47,36 @@ class StoredSong(Base):
     artist: Mapped[str]
     release_date: Mapped[date | None]
     artwork_url: Mapped[str | None]
-    title_aliases: Mapped[tuple[str, ...]] = mapped_column(TextLines)
+    imported_title_aliases: Mapped[tuple[str, ...]] = mapped_column(TextLines)
     imported_artist_aliases: Mapped[tuple[str, ...]] = mapped_column(TextLines)
-    # NULL for the songs of a brand's first import.
+    # The date of the import that added the song, if that was a small addition to an existing brand.
     added_date: Mapped[date | None]
+    # The version marker, such as MR, that an earlier list had in the title and a later one omitted.
+    omitted_version_label: Mapped[str | None]
 
-    # Every import derives these again from the whole catalog.
-    artist_aliases: Mapped[tuple[str, ...]] = mapped_column(TextLines)
+    # The derived columns, which every import computes again from the whole catalog.
+    work_id: Mapped[str]
+    former_work_ids: Mapped[tuple[str, ...]] = mapped_column(TextLines)
     equivalent_song_ids: Mapped[tuple[str, ...]] = mapped_column(TextLines)
+    performers: Mapped[tuple[PerformerRecord, ...]] = mapped_column(
+        JsonText(tuple[PerformerRecord, ...])
+    )
+    artist_aliases: Mapped[tuple[str, ...]] = mapped_column(TextLines)
+    main_title: Mapped[str | None]
+    subtitle: Mapped[str | None]
+    version_label: Mapped[str | None]
+    title_aliases: Mapped[tuple[str, ...]] = mapped_column(TextLines)
+    title_readings: Mapped[tuple[str, ...]] = mapped_column(TextLines)
+    korean_title: Mapped[str | None]
+    series: Mapped[str | None]
+    series_aliases: Mapped[tuple[str, ...]] = mapped_column(TextLines)
+    popularity: Mapped[int]
     new_rank: Mapped[int | None]
     popular_rank: Mapped[int | None]
     classic_rank: Mapped[int | None]
+
     # 0 for chart songs, which a delta sends first; otherwise 1.
     delta_priority: Mapped[int]
-
     # The catalog version that last changed or removed the song.
     version: Mapped[int]
     updated_at: Mapped[datetime]
@@ -61,6 +90,16 @@ class ImportedChart(Base):
     brand: Mapped[str] = mapped_column(primary_key=True)
     chart: Mapped[Chart] = mapped_column(String, primary_key=True)
     ranks_by_song_id: Mapped[dict[str, int]] = mapped_column(JSON)
+
+
+class ChartHistoryEntry(Base):
+    """The best rank that a song has had in any imported file of a chart."""
+
+    __tablename__ = "chart_history"
+
+    song_id: Mapped[str] = mapped_column(primary_key=True)
+    chart: Mapped[Chart] = mapped_column(String, primary_key=True)
+    best_rank: Mapped[int]
 
 
 class ImportedArtistAlias(Base):

@@ -10,6 +10,7 @@ MAX_TEXT_LENGTH = 200
 MAX_ARTWORK_URL_LENGTH = 500
 MAX_ALIAS_COUNT = 50
 MAX_BRAND_COUNT = 8
+MAX_POPULARITY = 1000
 BRAND_PATTERN = "[A-Z0-9]{1,16}"
 
 SongId = Annotated[str, Field(pattern="^[a-z0-9]+-[0-9]+$", max_length=32)]
@@ -25,6 +26,8 @@ Chart = Literal["new", "popular", "classic"]
 T = TypeVar("T")
 # A field that is absent from the JSON instead of null.
 Omittable = Annotated[T | SkipJsonSchema[None], Field(exclude_if=lambda value: value is None)]
+# A list that is absent from the JSON instead of empty.
+OmittableList = Annotated[list[T], Field(exclude_if=lambda value: not value)]
 
 
 class EquivalentSong(ApiModel):
@@ -35,21 +38,66 @@ class EquivalentSong(ApiModel):
     number: MachineNumber
 
 
+class Performer(ApiModel):
+    """One artist with all their names, as credited on one song."""
+
+    id: str = Field(description="Unique per artist, and equal on all brands.")
+    name: str = Field(description="The best-known name.")
+    aliases: OmittableList[Alias] = Field(
+        default_factory=list, description="Other names and nicknames, best first."
+    )
+    readings: OmittableList[str] = Field(
+        default_factory=list, description="Hangul spellings from dictionaries, for matching only."
+    )
+    is_guest: bool = Field(default_factory=bool, exclude_if=lambda value: not value)
+
+
 class Song(ApiModel):
     """One entry of one brand's song list."""
 
     id: SongId
     brand: Brand
     number: MachineNumber
-    title: Title
-    artist: Artist
-    artist_aliases: list[Alias]
-    title_aliases: list[Alias]
-    equivalent_songs: list[EquivalentSong]
+    title: Title = Field(description="As imported.")
+    main_title: Omittable[Title] = Field(
+        default=None,
+        description="The title proper, with word spacing. Omitted if it equals title.",
+    )
+    subtitle: Omittable[Title] = None
+    version_label: Omittable[str] = Field(
+        default=None, description="Such as MR, Live or Japanese Ver. Omitted for an original."
+    )
+    korean_title: Omittable[Title] = Field(
+        default=None, description="The Hangul reading of a Japanese or Chinese title."
+    )
+    title_readings: OmittableList[str] = Field(
+        default_factory=list, description="Hangul spellings from dictionaries, for matching only."
+    )
+    series: Omittable[Title] = Field(
+        default=None, description="The drama, film, anime or game that the song is from."
+    )
+    series_aliases: OmittableList[Alias] = Field(default_factory=list)
+    artist: Artist = Field(description="As imported.")
+    performers: list[Performer] = Field(description="In credit order, leads first.")
+    artist_aliases: list[Alias] = Field(description="The other names of the performers.")
+    title_aliases: list[Alias] = Field(description="The other titles of the work.")
+    equivalent_songs: list[EquivalentSong] = Field(
+        description="The best listing of the same work and version on each other brand."
+    )
     chart_tags: list[Chart]
     updated_at: AwareDatetime
+    popularity: int = Field(
+        ge=0, le=MAX_POPULARITY, description="How likely this listing is the one that is meant."
+    )
+    work_id: str = Field(
+        description="Shared by all listings of one song by one lead artist, on all brands."
+    )
+    former_work_ids: OmittableList[str] = Field(
+        default_factory=list, description="The IDs that this listing's work had earlier."
+    )
     release_date: Omittable[date] = None
     artwork_url: Omittable[ArtworkUrl] = None
+    highest_note: Omittable[int] = Field(default=None, description="A MIDI note number; A4 is 69.")
     popular_rank: Omittable[int] = None
     new_rank: Omittable[int] = None
     classic_rank: Omittable[int] = None

@@ -9,7 +9,7 @@ from pydantic import BaseModel, BeforeValidator, Field
 from hangok.catalog.schemas import Artist
 from hangok.importer.cells import AliasesCell, parse_text
 from hangok.importer.pipeline import ImportContext, run_import
-from hangok.importer.snapshot import CatalogSnapshot
+from hangok.importer.records import CatalogEdit, StoredCatalog
 from hangok.importer.summary import ChangeCounts, ImportSummary
 from hangok.importer.table import read_table
 
@@ -28,12 +28,12 @@ def import_aliases(
         for alias in row.artist_aliases
     )
 
-    def edit_catalog(catalog: CatalogSnapshot) -> tuple[CatalogSnapshot, ChangeCounts]:
-        stored_aliases = catalog.imported_aliases
+    def edit_catalog(catalog: StoredCatalog) -> CatalogEdit:
+        stored_aliases = catalog.imported.artist_aliases
         aliases = file_aliases if remove_missing else stored_aliases | file_aliases
         changes = ChangeCounts(
-            added=len(aliases - stored_aliases), removed=len(stored_aliases - aliases)
+            added_count=len(aliases - stored_aliases), removed_count=len(stored_aliases - aliases)
         )
-        return replace(catalog, imported_aliases=aliases), changes
+        return CatalogEdit(replace(catalog.imported, artist_aliases=aliases), changes)
 
     return run_import(context, edit_catalog)

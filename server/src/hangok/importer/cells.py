@@ -20,7 +20,9 @@ SEPARATED_DATE_PATTERN = re.compile(
 )
 COMPACT_DATE_PATTERN = re.compile(r"(\d{4})(\d\d)(\d\d)(?:\.0)?")
 YEAR_RANGE = range(1800, 2100)
-ZERO_WIDTH_PATTERN = re.compile("[\u200b\u2060\ufeff]")
+ZERO_WIDTH_PATTERN = re.compile("[\u200b\u2060\ufe0f\ufeff]")
+# KY lists write We've as `We&#39ve`.
+ESCAPED_APOSTROPHE_PATTERN = re.compile("&#39;?")
 CONTROL_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0e-\x1f\x7f]")
 # Excel evaluates a title such as -ing as a formula and saves the error in its place.
 FORMULA_ERRORS = {"#NAME?", "#N/A", "#REF!", "#VALUE!", "#DIV/0!", "#NUM!"}
@@ -28,17 +30,16 @@ FORMULA_ERRORS = {"#NAME?", "#N/A", "#REF!", "#VALUE!", "#DIV/0!", "#NUM!"}
 
 def parse_text(cell: object) -> str:
     """Return `cell` as one line of NFC text with single spaces."""
+    if isinstance(cell, NumericCell):
+        return cell.restore_text()
     if not isinstance(cell, str):
-        if isinstance(cell, NumericCell):
-            return cell.restore_text()
         raise ValueError("the spreadsheet stored a date or time; format the column as text")
     if cell in FORMULA_ERRORS:
         raise ValueError("the spreadsheet stored a formula error; format the column as text")
-    if not cell.isprintable():
-        if match := CONTROL_CHARACTER_PATTERN.search(cell):
-            raise ValueError(f"the text contains the control character U+{ord(match[0]):04X}")
-        cell = ZERO_WIDTH_PATTERN.sub("", cell)
-    return " ".join(unicodedata.normalize("NFC", cell).split())
+    if match := CONTROL_CHARACTER_PATTERN.search(cell):
+        raise ValueError(f"the text contains the control character U+{ord(match[0]):04X}")
+    text = ESCAPED_APOSTROPHE_PATTERN.sub("'", ZERO_WIDTH_PATTERN.sub("", cell))
+    return " ".join(unicodedata.normalize("NFC", text).split())
 
 
 def parse_optional_text(cell: object) -> str | None:
@@ -93,8 +94,6 @@ def parse_date(cell: object) -> date | None:
 
 
 def parse_aliases(cell: object) -> tuple[str, ...]:
-    if cell == "":
-        return ()
     aliases = (alias.strip() for alias in parse_text(cell).split(ALIAS_SEPARATOR))
     return tuple(dict.fromkeys(alias for alias in aliases if alias))
 

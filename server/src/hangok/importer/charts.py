@@ -11,9 +11,15 @@ from hangok.catalog.schemas import Chart
 from hangok.importer.cells import PositiveIntegerCell, parse_text
 from hangok.importer.errors import InvalidCellError
 from hangok.importer.pipeline import ImportContext, run_import
-from hangok.importer.snapshot import CatalogSnapshot, ChartsByKey, RanksBySongId
+from hangok.importer.records import (
+    CatalogEdit,
+    ChartHistory,
+    ChartsByKey,
+    RanksBySongId,
+    StoredCatalog,
+)
 from hangok.importer.song_reference import SongReferenceRow, resolve_song_id
-from hangok.importer.summary import ChangeCounts, ImportSummary, count_changes
+from hangok.importer.summary import ImportSummary, count_changes
 from hangok.importer.table import read_table
 
 CHARTS_BY_SYNONYM = {
@@ -39,11 +45,13 @@ def import_charts(
 ) -> ImportSummary:
     """Replace each chart that the file lists for a brand. `remove_missing` removes the others."""
 
-    def edit_catalog(catalog: CatalogSnapshot) -> tuple[CatalogSnapshot, ChangeCounts]:
-        file_charts = _read_charts(file_path, catalog.songs)
-        charts = file_charts if remove_missing else {**catalog.imported_charts, **file_charts}
-        changes = count_changes(_flatten_charts(catalog.imported_charts), _flatten_charts(charts))
-        return replace(catalog, imported_charts=charts), changes
+    def edit_catalog(catalog: StoredCatalog) -> CatalogEdit:
+        imported = catalog.imported
+        file_charts = _read_charts(file_path, imported.songs)
+        charts = file_charts if remove_missing else {**imported.charts, **file_charts}
+        history = _extend_history(imported.chart_history, file_charts)
+        changes = count_changes(_flatten_charts(imported.charts), _flatten_charts(charts))
+        return CatalogEdit(replace(imported, charts=charts, chart_history=history), changes)
 
     return run_import(context, edit_catalog)
 
@@ -59,9 +67,16 @@ def _read_charts(file_path: Path, song_ids: Container[str]) -> ChartsByKey:
     return charts
 
 
-def _flatten_charts(charts: ChartsByKey) -> dict[tuple[Chart, str], int]:
+def _extend_history(history: ChartHistory, charts: ChartsByKey) -> ChartHistory:
+    best_ranks = {
+        key: min(rank, history.get(key, rank)) for key, rank in _flatten_charts(charts).items()
+    }
+    return {**history, **best_ranks}
+
+
+def _flatten_charts(charts: ChartsByKey) -> dict[tuple[str, Chart], int]:
     return {
-        (chart, song_id): rank
+        (song_id, chart): rank
         for (_, chart), ranks in charts.items()
         for song_id, rank in ranks.items()
     }

@@ -108,10 +108,7 @@ def print_changes(context: ImportContext, subject: str, changes: ChangeCounts) -
     typer.echo(f"{subject}: {changes}.{suffix}")
 
 
-def _print_summary(context: ImportContext, subject: str, summary: ImportSummary) -> None:
-    print_changes(context, subject, summary.file_changes)
-    if context.is_dry_run:
-        return
+def print_version(summary: ImportSummary) -> None:
     if summary.affected_song_count == 0:
         typer.echo(f"The catalog stays at version {summary.version}.")
     else:
@@ -119,3 +116,11 @@ def _print_summary(context: ImportContext, subject: str, summary: ImportSummary)
             f"The catalog is now at version {summary.version}. Songs affected, "
             f"including aliases, links and ranks: {summary.affected_song_count:,}."
         )
+
+
+def _print_summary(context: ImportContext, subject: str, summary: ImportSummary) -> None:
+    print_changes(context, subject, summary.file_changes)
+    if not context.is_dry_run:
+        print_version(summary)
+    for warning in summary.warnings:
+        typer.echo(f"Warning: {warning}")

@@ -3,11 +3,12 @@
 import csv
 import io
 import zipfile
+import zlib
 from collections.abc import Iterator, Sequence
 from pathlib import Path
+from xml.etree.ElementTree import ParseError
 
 import charset_normalizer
-from python_calamine import CalamineError
 
 from hangok.importer.errors import ImportRefusedError
 from hangok.importer.workbook import read_sheets
@@ -16,6 +17,16 @@ MAX_FILE_SIZE_BYTES = 100_000_000
 MAX_UNCOMPRESSED_WORKBOOK_SIZE_BYTES = 500_000_000
 DELIMITERS = ",\t;|"
 ENCODINGS = ["utf_8", "cp949", "utf_16"]
+# openpyxl has no exception type of its own for invalid content.
+DAMAGED_WORKBOOK_ERRORS = (
+    zipfile.BadZipFile,
+    zlib.error,
+    ParseError,
+    LookupError,
+    OSError,
+    TypeError,
+    ValueError,
+)
 
 Grid = Iterator[Sequence[object]]
 
@@ -50,7 +61,7 @@ def _read_workbook_grids(file_path: Path) -> dict[str, Grid]:
             size_bytes = sum(member.file_size for member in archive.infolist())
         _check_size("The uncompressed workbook", size_bytes, MAX_UNCOMPRESSED_WORKBOOK_SIZE_BYTES)
         sheets = read_sheets(file_path)
-    except (zipfile.BadZipFile, CalamineError) as error:
+    except DAMAGED_WORKBOOK_ERRORS as error:
         raise ImportRefusedError(
             f"The file is not an XLSX workbook, or is damaged or password-protected: {error}"
         ) from error

@@ -1,22 +1,25 @@
-"""The steps that the imports of songs, charts and aliases share."""
+"""The steps that the imports of songs, charts and aliases share: load, edit, derive and write."""
 
 from collections.abc import Callable
 from dataclasses import dataclass, replace
 from datetime import datetime
+from pathlib import Path
 
 from sqlalchemy import Engine
+from sqlalchemy.orm import Session
 
 from hangok.importer.console import report_progress
-from hangok.importer.derivation.alias_index import build_alias_index
-from hangok.importer.derivation.artist_aliases import list_artist_aliases
-from hangok.importer.derivation.chart_ranks import derive_chart_ranks
-from hangok.importer.derivation.links import link_songs
-from hangok.importer.derivation.titles import group_by_title
-from hangok.importer.snapshot import CatalogSnapshot, SongRecord, load_snapshot
-from hangok.importer.summary import ChangeCounts, ImportSummary, count_changes
-from hangok.importer.writer import write_snapshot
-
-CatalogEdit = Callable[[CatalogSnapshot], tuple[CatalogSnapshot, ChangeCounts]]
+from hangok.importer.defaults import DEFAULT_DATA_DIRECTORY, load_default_data
+from hangok.importer.derivation.derive import derive_songs
+from hangok.importer.loader import load_catalog
+from hangok.importer.records import CatalogEdit, StoredCatalog
+from hangok.importer.summary import ChangeCounts, ImportSummary
+from hangok.importer.writer import (
+    delete_lyrics,
+    write_charts_and_aliases,
+    write_songs,
+    write_state,
+)
 
 
 @dataclass(frozen=True)
@@ -24,44 +27,41 @@ class ImportContext:
     engine: Engine
     current_time: datetime
     is_dry_run: bool = False
+    default_data_directory: Path = DEFAULT_DATA_DIRECTORY
 
 
-def run_import(context: ImportContext, edit_catalog: CatalogEdit) -> ImportSummary:
-    """Apply `edit_catalog` to the stored catalog. Only a change to a song raises the version."""
-    with context.engine.connect() as connection:
-        report_progress("Loading the catalog")
-        previous = load_snapshot(connection)
-        edited, file_changes = edit_catalog(previous)
+def run_import(
+    context: ImportContext, edit_catalog: Callable[[StoredCatalog], CatalogEdit]
+) -> ImportSummary:
+    """Apply `edit_catalog` in one transaction. Only a change to a song raises the version."""
+    report_progress("Loading the catalog")
+    with Session(context.engine) as database:
+        previous = load_catalog(database)
+    edit = edit_catalog(previous)
 
-        report_progress(f"Deriving aliases, links and charts for {len(edited.songs):,} songs")
-        current = replace(edited, songs=_derive_songs(edited))
-        song_changes = count_changes(previous.songs, current.songs)
-        if song_changes.total > 0:
-            current = replace(current, version=previous.version + 1)
+    report_progress(f"Deriving the fields of {len(edit.imported.songs):,} songs")
+    default_data = load_default_data(context.default_data_directory)
+    derived_songs = dict(previous.derived_songs)
+    changed_ids = sorted(previous.imported.songs.keys() - edit.imported.songs.keys())
+    for song, derived in derive_songs(edit, previous, default_data):
+        if song != previous.imported.songs.get(song.id) or derived != derived_songs.get(song.id):
+            derived_songs[song.id] = derived
+            changed_ids.append(song.id)
+    version = previous.version + 1 if changed_ids else previous.version
+    current = replace(
+        previous, version=version, imported=edit.imported, derived_songs=derived_songs
+    )
 
-        if current != previous and not context.is_dry_run:
-            report_progress(f"Writing {song_changes.total:,} songs")
-            write_snapshot(connection, previous, current, context.current_time)
-    return ImportSummary(file_changes, song_changes.total, current.version)
+    if current != previous and not context.is_dry_run:
+        report_progress(f"Writing {len(changed_ids):,} songs")
+        with Session(context.engine) as database, database.begin():
+            write_state(database, current)
+            write_songs(database, current, changed_ids, context.current_time)
+            delete_lyrics(database, edit.reassigned_ids)
+            write_charts_and_aliases(database, current.imported)
+    return ImportSummary(edit.file_changes, len(changed_ids), version, edit.warnings)
 
 
-def _derive_songs(catalog: CatalogSnapshot) -> dict[str, SongRecord]:
-    songs = catalog.songs.values()
-    title_groups = group_by_title(catalog)
-    alias_index = build_alias_index(catalog, title_groups)
-    artist_aliases = {
-        credit: list_artist_aliases(credit, alias_index)
-        for credit in {song.artist for song in songs}
-    }
-    links = link_songs(title_groups, alias_index)
-    ranks = derive_chart_ranks(catalog, links)
-    return {
-        song.id: song.replace_derived_fields(
-            artist_aliases=artist_aliases[song.artist],
-            equivalent_song_ids=links.get(song.id, ()),
-            new_rank=ranks["new"].get(song.id),
-            popular_rank=ranks["popular"].get(song.id),
-            classic_rank=ranks["classic"].get(song.id),
-        )
-        for song in songs
-    }
+def update_derived_fields(context: ImportContext) -> ImportSummary:
+    """Apply this release's derivation rules and default data to the stored songs."""
+    return run_import(context, lambda catalog: CatalogEdit(catalog.imported, ChangeCounts()))

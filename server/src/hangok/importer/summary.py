@@ -9,30 +9,30 @@ KeyT = TypeVar("KeyT", bound=Hashable)
 
 @dataclass(frozen=True)
 class ChangeCounts:
-    added: int = 0
-    changed: int = 0
-    removed: int = 0
-
-    @property
-    def total(self) -> int:
-        return self.added + self.changed + self.removed
+    added_count: int = 0
+    changed_count: int = 0
+    removed_count: int = 0
 
     def __str__(self) -> str:
-        return f"{self.added:,} added, {self.changed:,} changed, {self.removed:,} removed"
+        return (
+            f"{self.added_count:,} added, {self.changed_count:,} changed, "
+            f"{self.removed_count:,} removed"
+        )
 
 
 @dataclass(frozen=True)
 class ImportSummary:
     file_changes: ChangeCounts
-    # Includes the songs of which only the aliases, links or chart ranks changed.
+    # Includes the songs of which only derived fields changed.
     affected_song_count: int
     version: int
+    # Accepted data that the operator should check.
+    warnings: tuple[str, ...] = ()
 
 
 def count_changes(previous: Mapping[KeyT, object], current: Mapping[KeyT, object]) -> ChangeCounts:
-    removed_count = sum(key not in current for key in previous)
     return ChangeCounts(
-        added=len(current) - (len(previous) - removed_count),
-        changed=sum(current.get(key, value) != value for key, value in previous.items()),
-        removed=removed_count,
+        added_count=len(current.keys() - previous.keys()),
+        changed_count=sum(previous[key] != current[key] for key in previous if key in current),
+        removed_count=len(previous.keys() - current.keys()),
     )

@@ -1,102 +1,92 @@
-"""Writes the differences between two snapshots in one transaction.
+"""Writes the differences between two states of the catalog."""
 
-SQLite has one write lock, for which backups wait. The changed songs are therefore first staged in a
-temporary table, which takes no lock, and the transaction only copies them within the database.
-"""
-
+from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import (
-    ColumnElement,
-    Connection,
-    case,
-    delete,
-    exists,
-    func,
-    insert,
-    literal,
-    select,
-    update,
-)
+from sqlalchemy import delete, insert, update
+from sqlalchemy.orm import Session
 
 from hangok.catalog.models import (
     CatalogState,
+    ChartHistoryEntry,
     ImportedArtistAlias,
     ImportedChart,
     StoredLyrics,
     StoredSong,
 )
-from hangok.database import UtcDateTime
+from hangok.database import Base, build_upsert
 from hangok.importer.errors import ImportRefusedError
-from hangok.importer.snapshot import CatalogSnapshot
-from hangok.importer.song_checks import find_reassigned_ids
-from hangok.importer.staging import STAGED_SONGS, create_staging_table, stage_songs
+from hangok.importer.records import ImportedCatalog, StoredCatalog
+
+WRITE_BATCH_SIZE = 1000
 
 
-def write_snapshot(
-    connection: Connection,
-    previous: CatalogSnapshot,
-    current: CatalogSnapshot,
-    current_time: datetime,
-) -> None:
-    changed_songs = [song for song in current.songs.values() if song != previous.songs.get(song.id)]
-    removed_songs = [song for song in previous.songs.values() if song.id not in current.songs]
-    reassigned_ids = find_reassigned_ids(changed_songs, previous)
-    with create_staging_table(connection):
-        with connection.begin():
-            stage_songs(connection, changed_songs, is_removed=False)
-            stage_songs(connection, removed_songs, is_removed=True)
-        with connection.begin():
-            _write_state(connection, current)
-            _copy_staged_songs(connection, current.version, current_time)
-            for song_id in reassigned_ids:
-                connection.execute(delete(StoredLyrics).filter_by(song_id=song_id))
-            if current.imported_charts != previous.imported_charts:
-                _write_charts(connection, current)
-            if current.imported_aliases != previous.imported_aliases:
-                _write_aliases(connection, current)
-
-
-def _write_state(connection: Connection, catalog: CatalogSnapshot) -> None:
-    result = connection.execute(
+def write_state(database: Session, catalog: StoredCatalog) -> None:
+    """Refuse the import if another one has committed since `catalog` was loaded."""
+    result = database.connection().execute(
         update(CatalogState)
         .where(CatalogState.import_count == catalog.import_count)
         .values(
             import_count=catalog.import_count + 1,
             version=catalog.version,
-            song_count=len(catalog.songs),
-            brands=catalog.brands,
+            song_count=len(catalog.imported.songs),
+            brands=catalog.imported.brands,
         )
     )
     if result.rowcount == 0:
         raise ImportRefusedError("Another import finished while this one ran. Run it again.")
 
 
-def _copy_staged_songs(connection: Connection, version: int, current_time: datetime) -> None:
-    staged = STAGED_SONGS.columns
-    any_rank = func.coalesce(staged.new_rank, staged.popular_rank, staged.classic_rank)
-    values: dict[str, ColumnElement[Any]] = {
-        **{column.name: column for column in staged if column is not staged.id},
-        "delta_priority": case((any_rank.is_(None), 1), else_=0),
-        "version": literal(version),
-        "updated_at": literal(current_time.replace(microsecond=0), UtcDateTime),
+def write_songs(
+    database: Session, catalog: StoredCatalog, song_ids: Sequence[str], current_time: datetime
+) -> None:
+    statement = build_upsert(database, StoredSong)
+    statement = statement.on_conflict_do_update(
+        index_elements=[StoredSong.id], set_=dict(statement.excluded.items())
+    )
+    for start_index in range(0, len(song_ids), WRITE_BATCH_SIZE):
+        batch_ids = song_ids[start_index : start_index + WRITE_BATCH_SIZE]
+        rows = [_build_song_row(catalog, song_id, current_time) for song_id in batch_ids]
+        database.connection().execute(statement, rows)
+
+
+def delete_lyrics(database: Session, song_ids: frozenset[str]) -> None:
+    for song_id in song_ids:
+        database.execute(delete(StoredLyrics).filter_by(song_id=song_id))
+
+
+def write_charts_and_aliases(database: Session, catalog: ImportedCatalog) -> None:
+    chart_rows = [
+        {"brand": brand, "chart": chart, "ranks_by_song_id": ranks}
+        for (brand, chart), ranks in catalog.charts.items()
+    ]
+    history_rows = [
+        {"song_id": song_id, "chart": chart, "best_rank": rank}
+        for (song_id, chart), rank in catalog.chart_history.items()
+    ]
+    alias_rows = [{"artist": artist, "alias": alias} for artist, alias in catalog.artist_aliases]
+    _replace_rows(database, ImportedChart, chart_rows)
+    _replace_rows(database, ChartHistoryEntry, history_rows)
+    _replace_rows(database, ImportedArtistAlias, alias_rows)
+
+
+def _build_song_row(catalog: StoredCatalog, song_id: str, current_time: datetime) -> dict[str, Any]:
+    is_removed = song_id not in catalog.imported.songs
+    song = (catalog.imported.removed_songs if is_removed else catalog.imported.songs)[song_id]
+    derived = catalog.derived_songs[song_id]
+    is_charted = derived.new_rank or derived.popular_rank or derived.classic_rank
+    return {
+        **song._asdict(),
+        **derived._asdict(),
+        "delta_priority": 0 if is_charted else 1,
+        "version": catalog.version,
+        "updated_at": current_time.replace(microsecond=0),
+        "is_removed": is_removed,
     }
-    has_same_id = StoredSong.id == staged.id
-    connection.execute(update(StoredSong).where(has_same_id).values(values))
-    new_songs = select(staged.id, *values.values()).where(~exists().where(has_same_id))
-    connection.execute(insert(StoredSong).from_select(["id", *values], new_songs))
 
 
-def _write_charts(connection: Connection, catalog: CatalogSnapshot) -> None:
-    connection.execute(delete(ImportedChart))
-    for (brand, chart), ranks in catalog.imported_charts.items():
-        connection.execute(
-            insert(ImportedChart).values(brand=brand, chart=chart, ranks_by_song_id=ranks)
-        )
-
-
-def _write_aliases(connection: Connection, catalog: CatalogSnapshot) -> None:
-    connection.execute(delete(ImportedArtistAlias))
-    if rows := [{"artist": artist, "alias": alias} for artist, alias in catalog.imported_aliases]:
-        connection.execute(insert(ImportedArtistAlias), rows)
+def _replace_rows(database: Session, model: type[Base], rows: Sequence[dict[str, Any]]) -> None:
+    database.execute(delete(model))
+    if rows:
+        database.execute(insert(model), rows)

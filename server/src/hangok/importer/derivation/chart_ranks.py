@@ -1,24 +1,25 @@
 """Ranks each brand's charts, from chart files where they exist."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from itertools import chain
 
 from hangok.catalog.schemas import Chart
 from hangok.importer.derivation.links import Links
-from hangok.importer.snapshot import CatalogSnapshot, RanksBySongId
+from hangok.importer.derivation.release_dates import estimate_release_dates
+from hangok.importer.records import ImportedCatalog, RanksBySongId
 
 DERIVED_CHART_SIZE = 100
 # Popular is absent because it is a brand's own statistic.
 DERIVABLE_CHARTS = {"new", "classic"}
 
 
-def derive_chart_ranks(catalog: CatalogSnapshot, links: Links) -> dict[Chart, RanksBySongId]:
+def derive_chart_ranks(catalog: ImportedCatalog, links: Links) -> dict[Chart, RanksBySongId]:
     ranks_by_chart: dict[Chart, RanksBySongId] = {"new": {}, "popular": {}, "classic": {}}
     for chart, ranks in ranks_by_chart.items():
-        own_rankings = {brand: _rank_own_songs(catalog, brand, chart) for brand in catalog.brands}
+        own_rankings = _rank_own_songs(catalog, chart, links)
         for brand in catalog.brands:
-            if (brand, chart) in catalog.imported_charts:
-                ranks.update(catalog.imported_charts[brand, chart])
+            if (brand, chart) in catalog.charts:
+                ranks.update(catalog.charts[brand, chart])
             elif chart in DERIVABLE_CHARTS:
                 linked_ids = (
                     linked_id
@@ -30,18 +31,21 @@ def derive_chart_ranks(catalog: CatalogSnapshot, links: Links) -> dict[Chart, Ra
     return ranks_by_chart
 
 
-def _rank_own_songs(catalog: CatalogSnapshot, brand: str, chart: Chart) -> list[str]:
-    """Order song IDs by the brand's chart file or, for New without one, by date."""
-    if imported_ranks := catalog.imported_charts.get((brand, chart)):
-        return sorted(imported_ranks, key=lambda song_id: (imported_ranks[song_id], song_id))
-    if chart != "new":
-        return []
-    sort_keys = [
-        (song_date, song.number, song.id)
-        for song in catalog.songs.values()
-        if song.brand == brand and (song_date := song.release_date or song.added_date)
-    ]
-    return [song_id for _, _, song_id in sorted(sort_keys, reverse=True)]
+def _rank_own_songs(
+    catalog: ImportedCatalog, chart: Chart, links: Links
+) -> Mapping[str, list[str]]:
+    """Order each brand's song IDs by its chart file or, for New without one, by date."""
+    rankings: dict[str, list[str]] = {brand: [] for brand in catalog.brands}
+    if chart == "new":
+        dated_songs = estimate_release_dates(catalog, links)
+        for song, _ in sorted(
+            dated_songs, key=lambda pair: (pair[1], pair[0].number), reverse=True
+        ):
+            rankings[song.brand].append(song.id)
+    for brand in catalog.brands:
+        if ranks := catalog.charts.get((brand, chart)):
+            rankings[brand] = sorted(ranks, key=lambda song_id: (ranks[song_id], song_id))
+    return rankings
 
 
 def _assign_ranks(song_ids: Iterable[str]) -> RanksBySongId:

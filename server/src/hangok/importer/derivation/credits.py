@@ -1,53 +1,133 @@
-"""Splits a credit, the artist field of a song, into its performers."""
+"""Splits a credit, the artist field of a song, into the names that it mentions."""
 
 import re
-from functools import cache
+from enum import Enum
 from typing import NamedTuple
 
-from hangok.importer.text import split_parentheses
+from hangok.importer.derivation.transliteration import are_transliterations
+from hangok.importer.text import contains_hangul, normalize_text, split_parentheses
 
-# "&" separates only next to a space or Hangul, because it is also part of names such as H&D.
-SEPARATOR_PATTERN = re.compile(r"(?i)[,，、×＆]|\s(?:[x&]|with|and)\s|&(?=[가-힣])|(?<=[가-힣])&")
-UNENCLOSED_GUEST_PATTERN = re.compile(r"(?i)^([^(]+) (?=feat\.|featuring )")
-ROLE_PREFIX_PATTERN = re.compile(
-    r"(?ia)(?:(?:\w+ by|duet|with|vocal|feat|featuring|ft|prod|rap|narr)\b(?:\. ?by\b)?[.:,&\s]*)+"
+# These always separate two names. A comma before a space and a Latin letter may not: Earth, Wind.
+SEPARATOR_PATTERN = re.compile(r"[，、×]|,(?! [A-Za-z]|000)|(?<=[^\x00-\x7f]),")
+# These separate two names in 강타&바네스, and are part of one name in Simon & Garfunkel.
+AMBIGUOUS_SEPARATOR_PATTERN = re.compile(
+    r"\s*[,&＆+/・]\s*|\s+(?:x|and|with|vs\.?|starring|meets)\s+", re.IGNORECASE
 )
-LEAD_ROLE_PATTERN = re.compile(r"(?i)duet|with|vocal|song")
-# A member's solo on the group's album, or text that the brand's list cut off.
-IGNORED_QUALIFIER_PATTERN = re.compile(r"(?i)(?:solo|\.\.)$")
+# The start of a parenthesis that credits other people: (Feat.지코), (Prod. By 2soo).
+ROLE_PATTERN = re.compile(
+    r"(?:(?:(?:\w+ |prod\.?|song|sung)?by|featuring|feat|ft|duet|with|vocals?|rap|narration|narr?"
+    r"|produced?|prod|chorus|cv)(?![a-z])[.:,&\s]*)+|(?:guitar|piano|violin|sax)[.:]\s*",
+    re.IGNORECASE,
+)
+SINGING_ROLE_PATTERN = re.compile(
+    "feat|ft|duet|with|vocal|rap|song|sung|nar|chorus|cv", re.IGNORECASE
+)
+UNENCLOSED_GUEST_PATTERN = re.compile(r"(?i)^([^(]+?|.+\)) ?(?<![a-z])(?=feat\.|featuring |ft\. )")
+# Parentheses that are part of a name: (여자)아이들, (G)I-DLE, f(x).
+NAME_PARENTHESES_PATTERN = re.compile(r"(?<![^,(&.])\((\w+)\)(?=\w)|(?<=\b[fF])\(([xX])\)")
+RESTORED_PARENTHESES = str.maketrans("⟮⟯", "()")
+# "And others": 유희열 외 13명, 엄정화외 다수.
+OTHERS_PATTERN = re.compile(
+    r"(?:\s[외外他]|[외外他](?=\s?(?:다수|\d)))\s?(?:다수|\d+[명名])?(?=$|[()])"
+)
+CUT_PATTERN = re.compile(r"\s*\.{2,}\)?$")
+# KY tells namesakes apart by a genre or a profession, usually in brackets: 김경민[성인가요].
+TAG_PATTERN = re.compile("OST|성인가[요수]|트로트|배우|만화|동요|인디", re.IGNORECASE)
+BRACKET_PATTERN = re.compile(r"\[([^\[\]()]+)")
+SOLO_PATTERN = re.compile(r"(?:solo|솔로)$", re.IGNORECASE)
+# The article is optional unless the rest is short: The Beatles and Beatles, but The One and ONE.
+OPTIONAL_WORD_PATTERN = re.compile(r"^the (?=.{6})| and ", re.IGNORECASE)
 
 
-class Performer(NamedTuple):
+class Role(Enum):
+    LEAD = "lead"
+    # Listed after the name of a unit: 투하트(우현,키).
+    MEMBER = "member"
+    GUEST = "guest"
+
+
+class Mention(NamedTuple):
+    """One name in a credit."""
+
     name: str
-    # The text in parentheses after the name: an alias in 아이유(IU), but a group in 백현(EXO).
-    qualifier: str = ""
-    # Empty for a singer who leads or shares the song; for a guest, a prefix such as "Feat.".
-    role: str = ""
+    key: str
+    role: Role
+    # The texts in parentheses after the name: an alias in 아이유(IU), but a group in 백현(EXO).
+    qualifiers: tuple[str, ...] = ()
+    # Texts that are never an alias: a genre, or a group in brackets as in 지코(Zico)[블락비].
+    tags: tuple[str, ...] = ()
 
 
-@cache
-def parse_performers(credit: str) -> tuple[Performer, ...]:
-    # Most credits are one word.
-    if credit.isalnum():
-        return (Performer(credit),)
-    performers: list[Performer] = []
-    segments = split_parentheses(UNENCLOSED_GUEST_PATTERN.sub(r"\1(", credit))
-    for index, segment in enumerate(segments):
-        text = segment.strip()
+def normalize_name(name: str) -> str:
+    return normalize_text(OPTIONAL_WORD_PATTERN.sub("", name))
+
+
+def build_mention(name: str, role: Role) -> Mention:
+    return Mention(name, normalize_name(name), role)
+
+
+def is_incomplete_credit(credit: str) -> bool:
+    """Return whether the list cut `credit` off, or replaced some names with "and others"."""
+    return bool(CUT_PATTERN.search(credit) or OTHERS_PATTERN.search(credit))
+
+
+def split_compound_name(name: str) -> list[str]:
+    """Return the names that `name` consists of, if it is not one artist's name."""
+    return [part for part in AMBIGUOUS_SEPARATOR_PATTERN.split(name) if part]
+
+
+def parse_credit(credit: str) -> tuple[Mention, ...]:
+    """Return the singers in credit order. Producers and names that were cut off are left out."""
+    text = UNENCLOSED_GUEST_PATTERN.sub(r"\1(", OTHERS_PATTERN.sub("", credit))
+    text = NAME_PARENTHESES_PATTERN.sub(r"⟮\1\2⟯", text)
+    return tuple(_parse_names(text, Role.LEAD))
+
+
+def parse_guests(segment: str) -> tuple[Mention, ...]:
+    """Return the singers in `segment`, the text of a parenthesis that matches `ROLE_PATTERN`."""
+    match = ROLE_PATTERN.match(segment)
+    if match is None or not SINGING_ROLE_PATTERN.search(match[0]):
+        return ()
+    text = NAME_PARENTHESES_PATTERN.sub(r"⟮\1\2⟯", OTHERS_PATTERN.sub("", segment[match.end() :]))
+    return tuple(_parse_names(text, Role.GUEST))
+
+
+def _parse_names(text: str, role: Role) -> list[Mention]:
+    mentions: list[Mention] = []
+    for index, segment in enumerate(part.strip() for part in split_parentheses(text)):
         if index % 2 == 0:
-            names = (name.strip() for name in SEPARATOR_PATTERN.split(segment))
-            performers += [Performer(name) for name in names if name]
-        elif match := ROLE_PREFIX_PATTERN.match(text):
-            role = "" if LEAD_ROLE_PATTERN.match(text) else match[0].strip()
-            performers += [
-                other._replace(role=role) for other in parse_performers(text[match.end() :])
-            ]
-        elif not performers:
-            # The parenthesis is part of the name, as in (여자)아이들.
-            return (Performer(credit),)
-        elif "," in text:
-            # The members of a unit, as in 투하트(우현,키).
-            performers += parse_performers(text)
-        elif not performers[-1].qualifier and not IGNORED_QUALIFIER_PATTERN.search(text):
-            performers[-1] = performers[-1]._replace(qualifier=text)
-    return tuple(performers)
+            mentions += _parse_name_list(segment, role, is_first=not mentions)
+        elif ROLE_PATTERN.match(segment):
+            mentions += parse_guests(segment)
+        elif not mentions:
+            mentions += _parse_name_list(segment, role, is_first=True)
+        elif _is_member_list(mentions[-1].name, segment):
+            mentions += _parse_names(segment, Role.MEMBER if role is Role.LEAD else role)
+        elif segment and not (CUT_PATTERN.search(segment) or SOLO_PATTERN.search(segment)):
+            is_tag = segment in BRACKET_PATTERN.findall(text) or TAG_PATTERN.fullmatch(segment)
+            mentions[-1] = _add_qualifier(mentions[-1], segment, is_tag=bool(is_tag))
+    return mentions
+
+
+def _parse_name_list(text: str, role: Role, *, is_first: bool) -> list[Mention]:
+    # After a parenthesis, as in 포맨(4Men)&박정은, every separator is certain.
+    if not is_first and (match := AMBIGUOUS_SEPARATOR_PATTERN.match(f" {text}")):
+        text = text[match.end() - 1 :]
+    names = [name.strip() for name in SEPARATOR_PATTERN.split(text)]
+    if CUT_PATTERN.search(names[-1]):
+        is_only_lead = is_first and len(names) == 1 and role is Role.LEAD
+        names[-1] = CUT_PATTERN.sub("", names[-1]) if is_only_lead else ""
+    return [build_mention(name.translate(RESTORED_PARENTHESES), role) for name in names if name]
+
+
+def _is_member_list(name: str, segment: str) -> bool:
+    has_separator = "," in segment or ("&" in segment and contains_hangul(segment))
+    return has_separator and not are_transliterations(name, segment)
+
+
+def _add_qualifier(mention: Mention, segment: str, *, is_tag: bool) -> Mention:
+    # Of i-dle(아이들) in 미연(i-dle(아이들)), the first name suffices.
+    text = (split_parentheses(segment)[0].strip() or segment).translate(RESTORED_PARENTHESES)
+    if is_tag:
+        return mention._replace(tags=(*mention.tags, text))
+    return mention._replace(qualifiers=(*mention.qualifiers, text))

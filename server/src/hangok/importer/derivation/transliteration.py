@@ -7,7 +7,8 @@ k (ㄱ ㅋ), t (ㄷ ㅌ), p (ㅂ ㅍ), s (ㅅ ㅈ ㅊ), l (ㄹ), m (ㅁ), n (ㄴ
 import re
 import unicodedata
 
-HANGUL_PATTERN = re.compile("[가-힣]")
+from hangok.importer.text import contains_hangul
+
 LATIN_PATTERN = re.compile("[A-Za-z0-9]")
 SILENT_LETTER_PATTERN = re.compile(r"\bp(?=sy)|\bk(?=n)|(?<=m)b\b|(?<=i)s(?=land)")
 
@@ -55,10 +56,6 @@ READINGS_BY_CHARACTER = {
     "8": ["t", "pl"],
     "9": ["n", "k"],
 }
-
-
-def contains_hangul(text: str) -> bool:
-    return HANGUL_PATTERN.search(text) is not None
 
 
 def are_transliterations(first_name: str, second_name: str) -> bool:

@@ -1,0 +1,68 @@
+"""Joins the names that belong to one artist, without joining artists that share a name."""
+
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
+
+from hangok.importer.derivation.credits import normalize_name
+from hangok.importer.derivation.disjoint_sets import DisjointSets
+from hangok.importer.derivation.name_index import NameIndex
+from hangok.importer.derivation.name_pairs import NamePair, Source, are_similar_names
+from hangok.importer.text import are_spelling_variants, contains_hangul
+
+# Two names that each have this many titles on several brands, and share none, are two artists.
+MIN_CONFIRMED_TITLE_COUNT = 3
+STATED_SOURCES = {Source.ALIAS_FILE, Source.DEFAULT_DATA, Source.ALIAS_COLUMN}
+
+
+def group_names(pairs: Sequence[NamePair], index: NameIndex) -> DisjointSets[str]:
+    """Join the normalized names of each pair, unless earlier pairs or the catalog contradict it."""
+    groups: DisjointSets[str] = DisjointSets()
+    shared_alias_keys = _find_shared_aliases(pairs)
+    for pair in pairs:
+        key, alias_key = normalize_name(pair.name), normalize_name(pair.alias)
+        if groups.find_root(key) == groups.find_root(alias_key):
+            continue
+        if (pair.source, alias_key) in shared_alias_keys and not are_similar_names(*pair[1:]):
+            continue
+        keys, alias_keys = groups.list_members(key), groups.list_members(alias_key)
+        if pair.source is not Source.ALIAS_FILE and _are_independent(keys, alias_keys, index):
+            continue
+        is_weak = pair.source > Source.SHARED_TITLES
+        if is_weak and _has_competitor(key, alias_keys):
+            continue
+        if is_weak and _has_competitor(alias_key, keys):
+            continue
+        groups.join(key, alias_key)
+    return groups
+
+
+def _find_shared_aliases(pairs: Iterable[NamePair]) -> set[tuple[Source, str]]:
+    """Find the aliases that one source gives to several artists, such as their group's name."""
+    keys_by_alias = defaultdict(set)
+    for source, name, alias in pairs:
+        if source in STATED_SOURCES:
+            keys_by_alias[source, normalize_name(alias)].add(normalize_name(name))
+    return {alias for alias, keys in keys_by_alias.items() if len(keys) > 1}
+
+
+def _are_independent(first_keys: list[str], second_keys: list[str], index: NameIndex) -> bool:
+    """Return whether the brands agree on separate songs for both, as for 이브 and Eve."""
+    for keys in (first_keys, second_keys):
+        if sum(map(index.count_confirmed_titles, keys)) < MIN_CONFIRMED_TITLE_COUNT:
+            return False
+    first_titles, second_titles = (
+        set().union(*map(index.list_titles, keys)) for keys in (first_keys, second_keys)
+    )
+    return first_titles.isdisjoint(second_titles)
+
+
+def _has_competitor(key: str, group_keys: list[str]) -> bool:
+    """Return whether the group has another name in the script of `key`, as Izi is for EZ."""
+    competitors = [other for other in group_keys if _get_script(other) == _get_script(key)]
+    return bool(competitors) and not any(are_spelling_variants(key, other) for other in competitors)
+
+
+def _get_script(key: str) -> str:
+    if contains_hangul(key):
+        return "Hangul"
+    return "Latin" if key.isascii() else "other"
