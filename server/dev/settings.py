@@ -8,7 +8,7 @@ from dev.video_platform.app import write_provider_file
 from hangok.settings import Settings
 
 # Parallel end-to-end tests all connect from the loopback address.
-LIMIT_PER_CLIENT = 1_000_000
+HOURLY_LIMIT = 1_000_000
 
 
 def create_dev_settings(
@@ -18,7 +18,8 @@ def create_dev_settings(
     return Settings(
         database_url=f"sqlite:///{data_directory / 'hangok-dev.sqlite3'}",
         jwt_secret=_load_jwt_secret(data_directory / "jwt-secret"),
-        sign_in_hourly_limit_per_client=LIMIT_PER_CLIENT,
+        sign_in_hourly_limit_per_client=HOURLY_LIMIT,
+        mail_hourly_limit=HOURLY_LIMIT,
         google_play_public_key=google_play_public_key,
         smtp_host=LOOPBACK_HOST,
         smtp_port=smtp_port,
@@ -27,7 +28,7 @@ def create_dev_settings(
         smtp_username=None,
         smtp_password=None,
         video_provider_file=write_provider_file(data_directory, api_port),
-        video_search_hourly_limit_per_client=LIMIT_PER_CLIENT,
+        video_search_hourly_limit_per_client=HOURLY_LIMIT,
     )
 
 

@@ -43,8 +43,8 @@ class SmtpInbox:
 
 
 @contextmanager
-def run_smtp_inbox() -> Iterator[SmtpInbox]:
-    inbox = SmtpInbox()
+def run_smtp_inbox(inbox_type: type[SmtpInbox] = SmtpInbox) -> Iterator[SmtpInbox]:
+    inbox = inbox_type()
     controller = Controller(inbox, LOOPBACK_HOST, inbox.port, server_hostname="localhost")
     controller.start()
     try:

@@ -122,6 +122,13 @@ def test_stored_backup_keeps_its_meta(client, fake_mail_sender):
     assert (meta["createdAt"], meta["folders"], meta["favorites"]) == (BACKUP["createdAt"], 3, 6)
 
 
+def test_stored_backup_can_be_replaced_with_its_etag(client, fake_mail_sender):
+    client.headers.update(sign_in(client, fake_mail_sender))
+    etag = client.get("/backup").headers["ETag"]
+
+    assert client.put("/backup", json=BACKUP, headers={"If-Match": etag}).status_code == 200
+
+
 def test_saved_backup_file_can_be_uploaded(client, fake_mail_sender):
     client.headers.update(sign_in(client, fake_mail_sender, "other@example.com"))
 

@@ -8,6 +8,7 @@ import {
   revokeToken,
   verifySignInCode,
 } from '../api/generated/sdk.gen';
+import type { CodeRequest, CodeSubmission } from '../api/generated/types.gen';
 import { readResponse } from '../api/read-response';
 import { logError } from '../logging/logger';
 import type { TokenStore } from '../services/token-store';
@@ -23,8 +24,8 @@ interface AuthorizedOptions {
 }
 
 export interface AccountClient {
-  requestCode(email: string, language: string): Promise<void>;
-  signIn(email: string, code: string): Promise<void>;
+  requestCode(request: CodeRequest, language: string): Promise<void>;
+  signIn(submission: CodeSubmission): Promise<void>;
   /** Also succeeds offline. */
   signOut(): Promise<void>;
   deleteAccount(): Promise<void>;
@@ -91,21 +92,19 @@ export function createAccountClient({
   return {
     sendAuthorized,
 
-    async requestCode(email, language) {
+    async requestCode(request, language) {
       const headers = { 'accept-language': language };
-      await readResponse(requestSignInCode({ client, headers, body: { email } }));
+      await readResponse(requestSignInCode({ client, headers, body: request }));
     },
 
-    async signIn(email, code) {
-      const { token, userId } = await readResponse(
-        verifySignInCode({ client, body: { email, code } }),
-      );
+    async signIn(submission) {
+      const { token, userId } = await readResponse(verifySignInCode({ client, body: submission }));
       await tokenStore.writeToken(token);
       const { userEmail, lastBackupAt } = settingsStore.getState();
       await updateSettings({
         userId,
-        userEmail: email,
-        lastBackupAt: email === userEmail ? lastBackupAt : null,
+        userEmail: submission.email,
+        lastBackupAt: submission.email === userEmail ? lastBackupAt : null,
       });
     },
 

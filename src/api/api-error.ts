@@ -4,6 +4,8 @@ interface HttpErrorDetails {
   status?: number;
   /** The `code` field of the server's error body. */
   code?: string;
+  /** The `reason` field, which names a special case of `code`. */
+  reason?: string;
   retryAfterSeconds?: number;
 }
 
@@ -13,6 +15,7 @@ export class ApiError extends Error {
   readonly kind: ApiErrorKind;
   readonly status?: number;
   readonly code?: string;
+  readonly reason?: string;
   readonly retryAfterSeconds?: number;
 
   constructor(kind: ApiErrorKind, message: string, details: HttpErrorDetails = {}) {
@@ -20,6 +23,7 @@ export class ApiError extends Error {
     this.kind = kind;
     this.status = details.status;
     this.code = details.code;
+    this.reason = details.reason;
     this.retryAfterSeconds = details.retryAfterSeconds;
   }
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { ApiError } from './api-error';
 import { describeRequest } from './describe-request';
 
-const errorBodySchema = z.object({ code: z.string() });
+const errorBodySchema = z.object({ code: z.string(), reason: z.string().optional() });
 
 interface CallResult<Data> {
   data?: Data;
@@ -26,7 +26,7 @@ export async function readResponse<Data>(call: Promise<CallResult<Data>>): Promi
   }
   throw new ApiError('http', `${describeRequest(request)} returned status=${response.status}`, {
     status: response.status,
-    code: errorBodySchema.safeParse(error).data?.code,
+    ...errorBodySchema.safeParse(error).data,
     retryAfterSeconds: Number(response.headers.get('Retry-After')) || undefined,
   });
 }

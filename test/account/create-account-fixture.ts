@@ -9,8 +9,8 @@ export async function createAccountFixture(environment = createTestEnvironment()
   const accountClient = createAccountClient({ ...environment.services, settingsStore });
 
   async function signIn(email = EMAIL): Promise<void> {
-    await accountClient.requestCode(email, 'en');
-    await accountClient.signIn(email, environment.accounts.getLatestCode());
+    await accountClient.requestCode({ email }, 'en');
+    await accountClient.signIn({ email, code: environment.accounts.getLatestCode() });
   }
 
   return { ...environment, settingsStore, accountClient, signIn };

@@ -1,11 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import type { BackupBlob, BackupMeta, Credentials } from '../../src/api/generated/types.gen';
+import type {
+  BackupBlob,
+  BackupMeta,
+  Credentials,
+  ErrorResponse,
+} from '../../src/api/generated/types.gen';
 import { zBackupBlob, zCodeRequest, zCodeSubmission } from '../../src/api/generated/zod.gen';
 import type { FavoritesCollection } from '../../src/favorites/collection';
 import { createErrorResponse, createJsonResponse, type FakeApi } from './fake-api';
 
 const FIRST_CODE = 100_001;
+const MAX_ATTEMPT_COUNT = 5;
 const uploadSchema = zBackupBlob.pick({ version: true, folders: true, favorites: true });
 
 interface SentMail {
@@ -25,7 +31,22 @@ interface FakeAccounts {
 }
 
 function buildMeta({ version, createdAt, sizeBytes, folders, favorites }: BackupBlob): BackupMeta {
-  return { version, createdAt, sizeBytes, folders: folders.length, favorites: favorites.length };
+  const etag = `"${createdAt}"`;
+  return {
+    etag,
+    version,
+    createdAt,
+    sizeBytes,
+    folders: folders.length,
+    favorites: favorites.length,
+  };
+}
+
+function isPreconditionFailed(headers: Headers, storedBlob: BackupBlob | undefined): boolean {
+  if (headers.has('If-Match')) {
+    return !storedBlob || headers.get('If-Match') !== buildMeta(storedBlob).etag;
+  }
+  return headers.get('If-None-Match') === '*' && storedBlob !== undefined;
 }
 
 function createEmptyResponse(): Response {
@@ -35,7 +56,7 @@ function createEmptyResponse(): Response {
 /** Adds the sign-in, account and backup routes. */
 export function addFakeAccountRoutes(api: FakeApi): FakeAccounts {
   const sentMails: SentMail[] = [];
-  const codesByEmail = new Map<string, string>();
+  const codesByRequest = new Map<string, { code: string; attemptCount: number }>();
   const userIdsByEmail = new Map<string, string>();
   const emailsByToken = new Map<string, string>();
   const backupsByEmail = new Map<string, BackupBlob>();
@@ -64,13 +85,18 @@ export function addFakeAccountRoutes(api: FakeApi): FakeAccounts {
   function addPrivateRoute(
     method: Parameters<FakeApi['addRoute']>[0],
     path: string,
-    handleRequest: (request: { email: string; token: string; body: unknown }) => Response,
+    handleRequest: (request: {
+      email: string;
+      token: string;
+      headers: Headers;
+      body: unknown;
+    }) => Response,
   ): void {
     api.addRoute(method, path, ({ headers, body }) => {
       const token = headers.get('Authorization')?.match(/^Bearer (.+)$/)?.[1] ?? '';
       const email = emailsByToken.get(token);
       return email
-        ? handleRequest({ email, token, body })
+        ? handleRequest({ email, token, headers, body })
         : createErrorResponse(401, 'invalid_token');
     });
   }
@@ -83,20 +109,29 @@ export function addFakeAccountRoutes(api: FakeApi): FakeAccounts {
   }
 
   api.addRoute('POST', '/auth/request', ({ headers, body }) => {
-    const { email } = zCodeRequest.parse(body);
+    const { email, requestId } = zCodeRequest.parse(body);
     const code = String(FIRST_CODE + sentMails.length);
-    codesByEmail.set(email, code);
+    codesByRequest.set(`${email} ${requestId}`, { code, attemptCount: 0 });
     sentMails.push({ email, code, language: headers.get('Accept-Language') });
     return createEmptyResponse();
   });
 
   api.addRoute('POST', '/auth/verify', ({ body }) => {
-    const { email, code } = zCodeSubmission.parse(body);
-    if (codesByEmail.get(email) !== code) {
+    const { email, requestId, code } = zCodeSubmission.parse(body);
+    const sentCode = codesByRequest.get(`${email} ${requestId}`);
+    if (!sentCode) {
       return createErrorResponse(401, 'invalid_code');
     }
+    sentCode.attemptCount += 1;
+    if (sentCode.code !== code || sentCode.attemptCount > MAX_ATTEMPT_COUNT) {
+      const reason = sentCode.attemptCount >= MAX_ATTEMPT_COUNT ? 'attempts_exhausted' : undefined;
+      return createJsonResponse<ErrorResponse>(
+        { code: 'invalid_code', message: 'Refused', reason },
+        401,
+      );
+    }
     const token = randomUUID();
-    codesByEmail.delete(email);
+    codesByRequest.delete(`${email} ${requestId}`);
     emailsByToken.set(token, email);
     return createJsonResponse<Credentials>({ token, userId: getOrCreateUserId(email) });
   });
@@ -113,8 +148,10 @@ export function addFakeAccountRoutes(api: FakeApi): FakeAccounts {
     return createEmptyResponse();
   });
 
-  addPrivateRoute('PUT', '/backup', ({ email, body }) =>
-    createJsonResponse(storeBackup(email, uploadSchema.parse(body))),
+  addPrivateRoute('PUT', '/backup', ({ email, headers, body }) =>
+    isPreconditionFailed(headers, backupsByEmail.get(email))
+      ? createErrorResponse(412, 'backup_changed')
+      : createJsonResponse(storeBackup(email, uploadSchema.parse(body))),
   );
   addBackupQuery('/backup', createJsonResponse);
   addBackupQuery('/backup/meta', blob => createJsonResponse(buildMeta(blob)));

@@ -3,6 +3,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
+from anyio import CapacityLimiter
 from anyio.to_thread import current_default_thread_limiter
 from fastapi import FastAPI
 
@@ -57,6 +58,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.services = services
     app.state.session_factory = session_factory
     app.state.pool_semaphore = asyncio.Semaphore(pool_size)
+    app.state.backup_encoding_limiter = CapacityLimiter(1)
     app.state.load_catalog_page = create_page_loader(services.clock)
     app.state.catalog_update_notifier = CatalogUpdateNotifier(
         session_factory, settings.max_websocket_connections

@@ -18,9 +18,9 @@ from hangok.errors import (
     InvalidRequestError,
     MethodNotAllowedError,
     NotFoundError,
+    describe_validation_errors,
 )
 
-MAX_REPORTED_ERROR_COUNT = 5
 CODE_BY_STATUS = {
     error_type.status_code: error_type.code
     for error_type in (BadRequestError, NotFoundError, BodyTooLargeError)
@@ -30,7 +30,9 @@ CODE_BY_STATUS = {
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
-        return _build_response(error.status_code, error.code, str(error), error.headers)
+        return _build_response(
+            error.status_code, error.code, str(error), error.headers, error.reason
+        )
 
     @app.exception_handler(HTTPException)
     async def handle_http_exception(_request: Request, error: HTTPException) -> JSONResponse:
@@ -47,10 +49,7 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_validation_error(
         _request: Request, error: RequestValidationError
     ) -> JSONResponse:
-        message = "; ".join(
-            f"{'.'.join(map(str, detail['loc']))}: {detail['msg']}"
-            for detail in error.errors()[:MAX_REPORTED_ERROR_COUNT]
-        )
+        message = describe_validation_errors(error.errors())
         return _build_response(InvalidRequestError.status_code, InvalidRequestError.code, message)
 
     @app.exception_handler(ClientDisconnect)
@@ -76,7 +75,11 @@ def _list_allowed_methods(app: FastAPI, request: Request) -> list[str]:
 
 
 def _build_response(
-    status_code: int, code: str, message: str, headers: Mapping[str, str] | None = None
+    status_code: int,
+    code: str,
+    message: str,
+    headers: Mapping[str, str] | None = None,
+    reason: str | None = None,
 ) -> JSONResponse:
-    body = ErrorResponse(code=code, message=message)
-    return JSONResponse(body.model_dump(), status_code, headers)
+    body = ErrorResponse(code=code, message=message, reason=reason)
+    return JSONResponse(body.model_dump(exclude_none=True), status_code, headers)

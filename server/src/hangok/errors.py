@@ -1,17 +1,23 @@
 """The API's one error shape, and the exceptions that produce it."""
 
 from collections import defaultdict
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from typing import Any, ClassVar
 
 from pydantic import Field
+from pydantic.json_schema import SkipJsonSchema
 
 from hangok.schemas import ApiModel
+
+MAX_REPORTED_ERROR_COUNT = 5
 
 
 class ErrorResponse(ApiModel):
     code: str = Field(description="Stable identifier by which a client selects its own text.")
     message: str = Field(description="Technical description for developers.")
+    reason: str | SkipJsonSchema[None] = Field(
+        default=None, description="Stable identifier of a special case of `code`."
+    )
 
 
 class ApiError(Exception):
@@ -19,6 +25,7 @@ class ApiError(Exception):
 
     status_code: ClassVar[int] = 500
     code: ClassVar[str] = "internal_error"
+    reason: ClassVar[str | None] = None
 
     def __init__(self, message: str, *, headers: Mapping[str, str] | None = None) -> None:
         super().__init__(message)
@@ -53,6 +60,16 @@ class InvalidRequestError(ApiError):
 class ServiceUnavailableError(ApiError):
     status_code = 503
     code = "service_unavailable"
+
+
+def describe_validation_errors(
+    details: Sequence[Mapping[str, Any]], location_prefix: tuple[str, ...] = ()
+) -> str:
+    """Return a message such as `body.email: Field required` for Pydantic's error `details`."""
+    return "; ".join(
+        f"{'.'.join(map(str, location_prefix + detail['loc']))}: {detail['msg']}"
+        for detail in details[:MAX_REPORTED_ERROR_COUNT]
+    )
 
 
 def document_errors(*error_types: type[ApiError]) -> dict[int | str, dict[str, Any]]:

@@ -46,8 +46,8 @@ class DatabaseSettings(BaseSettings):
 
 class Settings(DatabaseSettings, PurchaseSettings):
     jwt_secret: SecretStr
-    # Mobile carriers put many subscribers behind one IPv4 address.
-    sign_in_hourly_limit_per_client: Annotated[int, Field(ge=1)] = 30
+    # Mobile carriers put hundreds of phones behind one IPv4 address, which counts as one client.
+    sign_in_hourly_limit_per_client: Annotated[int, Field(ge=1)] = 1000
     # Per worker, and below the common limit of 1,024 open files per process.
     max_websocket_connections: Annotated[int, Field(ge=0)] = 500
 
@@ -57,9 +57,10 @@ class Settings(DatabaseSettings, PurchaseSettings):
     smtp_sender: str | None = None
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
+    mail_hourly_limit: Annotated[int, Field(ge=1)] = 5000
 
     video_provider_file: Path | None = None
-    video_search_hourly_limit_per_client: Annotated[int, Field(ge=1)] = 60
+    video_search_hourly_limit_per_client: Annotated[int, Field(ge=1)] = 6000
 
     @field_validator("jwt_secret")
     @classmethod

@@ -44,12 +44,12 @@ def test_malformed_code_shows_an_error(client):
     assert "That code is wrong or has expired." in confirm_deletion(client, "12").text
 
 
-def test_five_wrong_attempts_end_the_code(client, fake_mail_sender):
+def test_says_to_request_a_new_code_after_five_wrong_attempts(client, fake_mail_sender):
     code = request_deletion_code(client, fake_mail_sender)
     for _ in range(5):
         confirm_deletion(client, get_wrong_code(code))
 
-    assert confirm_deletion(client, code).status_code == 401
+    assert "Request a new code." in confirm_deletion(client, code).text
 
 
 def test_shares_the_request_limit_with_sign_in(client, fake_mail_sender):
@@ -83,7 +83,7 @@ def test_reports_a_mail_failure(client, fake_mail_sender):
 
     response = client.post("/account/delete", data={"email": EMAIL})
 
-    assert (response.status_code, "Try again." in response.text) == (503, True)
+    assert "We couldn&#39;t send the email. Try again." in response.text
 
 
 def test_escapes_the_entered_text(client):

@@ -1,6 +1,7 @@
 import json
 from codecs import BOM_UTF8
 from datetime import timedelta
+from unittest.mock import ANY
 from uuid import uuid4
 
 import pytest
@@ -8,6 +9,8 @@ from sqlalchemy import select
 
 from hangok.auth.models import User
 from hangok.auth.sessions import InvalidTokenError
+from hangok.backup.models import Backup
+from hangok.backup.preconditions import Preconditions
 from hangok.backup.service import save_backup
 from hangok.backup.uploads import UPLOAD_LIMIT_PER_USER
 from tests.auth.sign_in import sign_in
@@ -37,6 +40,7 @@ def test_meta_describes_the_backup(client):
     client.put("/backup", content=body)
 
     assert client.get("/backup/meta").json() == {
+        "etag": ANY,
         "version": 1,
         "createdAt": "2027-01-01T00:00:00Z",
         "folders": 1,
@@ -121,7 +125,7 @@ def test_saved_copy_can_be_put_back_as_a_file(client, prefix):
 def test_file_upload_requires_the_file_part(client):
     response = client.put("/backup/file", files={"other": ("backup.json", b"{}")})
 
-    assert (response.status_code, "'file'" in response.json()["message"]) == (422, True)
+    assert "a file part named 'file'" in response.json()["message"]
 
 
 def test_limits_uploads_per_user(client):
@@ -131,8 +135,6 @@ def test_limits_uploads_per_user(client):
     assert client.put("/backup", json=build_document()).status_code == 429
 
 
-def test_upload_for_a_deleted_account_is_unauthorized(database, fake_clock):
-    document = json.dumps(build_document()).encode()
-
+def test_upload_for_a_deleted_account_is_unauthorized(database):
     with pytest.raises(InvalidTokenError):
-        save_backup(database, uuid4(), document, fake_clock.get_current_time())
+        save_backup(database, Backup(user_id=uuid4()), Preconditions())

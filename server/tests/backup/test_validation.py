@@ -44,6 +44,7 @@ INVALID_DOCUMENTS = {
     "long title": (build_with_favorite(songSnapshot=build_snapshot(title="가" * 201)), "title"),
     "long memo": (build_with_favorite(memo="가" * 101), "memo"),
     "key out of range": (build_with_favorite(keyOffset=7), "keyOffset"),
+    "key as text": (build_with_favorite(keyOffset="1"), "keyOffset"),
     "time without offset": (build_with_favorite(addedAt="2026-12-24T12:00:00"), "addedAt"),
 }
 
@@ -65,6 +66,13 @@ def test_names_the_cause_of_an_invalid_document(client, document, expected_messa
 )
 def test_rejects_malformed_json(client, body):
     assert client.put("/backup", content=body).status_code == 422
+
+
+@pytest.mark.parametrize("element", [b"0", b"[0]", b'{"a":0}', b"[[[[[[[[]]]]]]]]"])
+def test_refuses_too_many_values_before_parsing(client, element):
+    body = b",".join([element] * ((MAX_BACKUP_BYTES - 2) // (len(element) + 1)))
+
+    assert client.put("/backup", content=b"[" + body + b"]").status_code == 413
 
 
 def test_validates_an_uploaded_file(client):

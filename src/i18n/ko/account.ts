@@ -27,6 +27,7 @@ export const account: Translation<typeof english> = {
     invalidEmail: 'name@example.com 형식으로 입력해 주세요.',
     incompleteCode: '6자리를 모두 입력해 주세요.',
     invalidCode: '인증번호가 틀렸거나 만료됐어요.',
+    attemptsExhausted: '인증번호를 여러 번 틀렸어요. 새 인증번호를 받아 주세요.',
     rateLimitedMinutes_other: '시도 횟수가 너무 많아요. {{count}}분 후에 다시 시도해 주세요.',
     rateLimitedHours_other: '시도 횟수가 너무 많아요. {{count}}시간 후에 다시 시도해 주세요.',
     mailUnavailable: '메일을 보내지 못했어요.',

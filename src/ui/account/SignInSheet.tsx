@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
 
 import { useAccountTasks, useAccountClient } from '../../account/AccountProvider';
 import { useSettings } from '../../settings/SettingsProvider';
@@ -20,14 +21,16 @@ export function SignInSheet(): ReactNode {
   const expiredEmail = useSettings(settings => settings.userEmail);
   const [emailText, setEmailText] = useState<string>();
   const [sentCode, setSentCode] = useState<SentCode>();
+  // The server keeps a code per ID, so other people's requests and guesses do not affect this one.
+  const [requestId] = useState(() => generateUuid());
 
   async function requestCode(email: string): Promise<void> {
-    await accountClient.requestCode(email, i18n.language);
+    await accountClient.requestCode({ email, requestId }, i18n.language);
     setSentCode({ email, sentAtMs: Date.now() });
   }
 
   async function signIn(email: string, code: string): Promise<void> {
-    await accountClient.signIn(email, code);
+    await accountClient.signIn({ email, requestId, code });
     completeSignIn();
     setEmailText(undefined);
     setSentCode(undefined);

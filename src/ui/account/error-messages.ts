@@ -31,8 +31,13 @@ export function describeSignInFailure(t: TFunction, error: unknown): SignInFailu
   switch (apiError?.code) {
     case 'invalid_request':
       return { kind: 'input', message: t('account.signIn.invalidEmail') };
-    case 'invalid_code':
-      return { kind: 'input', message: t('account.signIn.invalidCode') };
+    case 'invalid_code': {
+      const isExhausted = apiError.reason === 'attempts_exhausted';
+      return {
+        kind: 'input',
+        message: t(`account.signIn.${isExhausted ? 'attemptsExhausted' : 'invalidCode'}`),
+      };
+    }
     case 'rate_limited':
       return { kind: 'temporary', message: describeRateLimit(t, apiError.retryAfterSeconds) };
     case 'mail_unavailable':

@@ -55,6 +55,15 @@ defineSignInScene('wrong-code', async ({ account, page }) => {
   await expect(page.getByRole('alert')).toBeVisible();
 });
 
+defineSignInScene('attempts-exhausted', async ({ account, page, t }) => {
+  await account.submitEmail();
+  for (const wrongCode of ['482913', '482914', '482915', '482916', '482917']) {
+    await account.getCodeField().fill(wrongCode);
+    await expect(page.getByRole('alert')).toBeVisible();
+  }
+  await expect(page.getByRole('alert')).toHaveText(t('account.signIn.attemptsExhausted'));
+});
+
 defineSettingsScene('no-backup', async ({ account, page, t }) => {
   await account.pressRow(t('account.restore.action'));
   await account.completeSignIn();

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { requestSignInCode } from '../../../src/api/generated/sdk.gen';
+import { readResponse } from '../../../src/api/read-response';
 import { EMAIL } from '../../account/create-account-fixture';
 import { createErrorResponse } from '../../fakes/fake-api';
 import type { TestEnvironment } from '../../support/create-test-environment';
@@ -93,6 +95,29 @@ describe('code step', () => {
     await enterCode('000000');
 
     expect(screen.getByRole('alert')).toHaveTextContent('That code is wrong or has expired.');
+  });
+
+  it('says to request a new code after five wrong ones', async () => {
+    const { accounts } = await openCodeStep();
+    for (const wrongCode of ['000001', '000002', '000003', '000004', '000005']) {
+      await enterCode(wrongCode);
+    }
+
+    await enterCode(accounts.getLatestCode());
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Request a new code\.$/);
+  });
+
+  it('accepts its code after someone else requested one for the address', async () => {
+    const environment = await openCodeStep();
+    const code = environment.accounts.getLatestCode();
+    await readResponse(
+      requestSignInCode({ client: environment.services.apiClient, body: { email: EMAIL } }),
+    );
+
+    await enterCode(code);
+
+    expect(screen.getByText(EMAIL)).toBeOnTheScreen();
   });
 
   it('explains an incomplete code', async () => {

@@ -4,6 +4,7 @@ Nothing here reads the users table, so no response or timing depends on whether 
 """
 
 import hmac
+import logging
 import secrets
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -15,8 +16,15 @@ from sqlalchemy import delete, update
 from sqlalchemy.orm import Session
 
 from hangok.auth.code_mail import CodePurpose, build_code_mail
+from hangok.auth.limits import (
+    MAIL_BUDGET_NAME,
+    MAX_ATTEMPTS_PER_CODE,
+    build_attempt_limit,
+    list_failure_quotas,
+    list_request_quotas,
+)
 from hangok.auth.models import VerificationCode
-from hangok.auth.schemas import CODE_LENGTH
+from hangok.auth.schemas import CODE_LENGTH, CodeRequest, CodeSubmission
 from hangok.database import upsert_row
 from hangok.dependencies import (
     ClientAddress,
@@ -26,21 +34,34 @@ from hangok.dependencies import (
     SettingsDependency,
 )
 from hangok.errors import ApiError
-from hangok.rate_limits.service import RateLimit, enforce_rate_limit, reset_rate_limit
+from hangok.mail import MailUnavailableError
+from hangok.rate_limits.service import (
+    Quota,
+    RateLimitedError,
+    consume_quotas,
+    enforce_rate_limit,
+    refund_quotas,
+)
 from hangok.schemas import Language
 
 CODE_LIFETIME_MINUTES = 10
-MAX_ATTEMPTS_PER_CODE = 5
-REQUESTS_PER_ADDRESS = RateLimit("code_requests_per_address", 5, timedelta(minutes=15))
-FAILURES_PER_ADDRESS = RateLimit("code_failures_per_address", 15, timedelta(days=1))
+
+logger = logging.getLogger(__name__)
 
 
 class InvalidCodeError(ApiError):
     status_code = 401
     code = "invalid_code"
 
+    def __init__(self, message: str = "The code is wrong, expired or already used") -> None:
+        super().__init__(message)
+
+
+class AttemptsExhaustedError(InvalidCodeError):
+    reason = "attempts_exhausted"
+
     def __init__(self) -> None:
-        super().__init__("The code is wrong, expired or already used")
+        super().__init__(f"The code had {MAX_ATTEMPTS_PER_CODE} wrong attempts; request a new code")
 
 
 @dataclass(frozen=True)
@@ -53,69 +74,90 @@ class CodeVerifier:
     client_address: ClientAddress
     now: CurrentTime
 
-    async def send_code(self, email: str, purpose: CodePurpose, language: Language) -> None:
-        """Mail a new code. The previous one stays valid if the mail cannot be sent."""
-        await run_in_threadpool(self._enforce_request_limits, email)
+    async def send_code(
+        self, request: CodeRequest, purpose: CodePurpose, language: Language
+    ) -> None:
+        """Mail a new code. If that fails, the previous code stays valid and no quota is used."""
         code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
         mail = build_code_mail(
-            email=email,
+            email=request.email,
             code=code,
             purpose=purpose,
             language=language,
             lifetime_minutes=CODE_LIFETIME_MINUTES,
         )
-        await self.services.mail_sender.send_mail(mail)
-        await run_in_threadpool(self._store_code_hash, email, self._hash_code(email, code, purpose))
+        quotas = list_request_quotas(self.settings, request.email, self.client_address)
+        await run_in_threadpool(self._consume_request_quotas, quotas)
+        try:
+            await self.services.mail_sender.send_mail(mail)
+        except MailUnavailableError:
+            await run_in_threadpool(self._refund_request_quotas, quotas)
+            raise
+        await run_in_threadpool(self._store_code, request, code, purpose)
 
-    def consume_code(self, database: Session, email: str, code: str, purpose: CodePurpose) -> None:
-        """Delete the matching code in the transaction of `database`, or raise `InvalidCodeError`.
+    def consume_code(
+        self, database: Session, submission: CodeSubmission, purpose: CodePurpose
+    ) -> None:
+        """Delete the matching code in the transaction of `database`, or raise an `ApiError`.
 
-        The attempt is committed before the comparison, so parallel guesses cannot exceed a limit.
+        The attempt is counted as a failure before the comparison. That locks the counters, so
+        parallel guesses cannot exceed a limit.
         """
-        client_limit = RateLimit(
-            "code_attempts_per_client",
-            self.settings.sign_in_hourly_limit_per_client * MAX_ATTEMPTS_PER_CODE,
-            timedelta(hours=1),
-        )
-        enforce_rate_limit(database, client_limit, key=self.client_address, now=self.now)
+        attempt_limit = build_attempt_limit(self.settings)
+        enforce_rate_limit(database, attempt_limit, key=self.client_address, now=self.now)
 
-        count_attempt = (
+        stored_code = self._count_attempt(database, submission)
+        failure_quotas = list_failure_quotas(submission, self.client_address)
+        consume_quotas(database, failure_quotas, self.now)
+
+        code_hash = self._hash_code(submission.email, submission.code, purpose)
+        if not hmac.compare_digest(code_hash, stored_code.code_hash):
+            database.commit()
+            is_last_attempt = stored_code.attempt_count == MAX_ATTEMPTS_PER_CODE
+            raise AttemptsExhaustedError if is_last_attempt else InvalidCodeError
+        refund_quotas(database, failure_quotas)
+        database.delete(stored_code)
+        database.flush()
+
+    def _count_attempt(self, database: Session, request: CodeRequest) -> VerificationCode:
+        stored_code = database.scalar(
             update(VerificationCode)
-            .where(
-                VerificationCode.email == email,
-                VerificationCode.expires_at > self.now,
-                VerificationCode.attempt_count < MAX_ATTEMPTS_PER_CODE,
-            )
+            .filter_by(email=request.email, request_id=request.request_id)
+            .where(VerificationCode.expires_at > self.now)
             .values(attempt_count=VerificationCode.attempt_count + 1)
+            .returning(VerificationCode)
         )
-        if database.scalar(count_attempt.returning(VerificationCode.email)) is None:
+        if stored_code is None:
             raise InvalidCodeError
-        enforce_rate_limit(database, FAILURES_PER_ADDRESS, key=email, now=self.now)
+        if stored_code.attempt_count > MAX_ATTEMPTS_PER_CODE:
+            database.rollback()
+            raise AttemptsExhaustedError
+        return stored_code
 
-        delete_match = delete(VerificationCode).filter_by(
-            email=email, code_hash=self._hash_code(email, code, purpose)
-        )
-        if database.scalar(delete_match.returning(VerificationCode.email)) is None:
-            raise InvalidCodeError
-        reset_rate_limit(database, FAILURES_PER_ADDRESS, key=email)
+    def _consume_request_quotas(self, quotas: list[Quota]) -> None:
+        try:
+            with self.session_factory.begin() as database:
+                consume_quotas(database, quotas, self.now)
+        except RateLimitedError as error:
+            if error.limit.name != MAIL_BUDGET_NAME:
+                raise
+            # A 429 would tell this user that they had tried too often.
+            message = f"HANGOK_MAIL_HOURLY_LIMIT={error.limit.max_count} is reached"
+            logger.warning(message)
+            raise MailUnavailableError(message, headers=error.headers) from error
 
-    def _enforce_request_limits(self, email: str) -> None:
-        client_limit = RateLimit(
-            "code_requests_per_client",
-            self.settings.sign_in_hourly_limit_per_client,
-            timedelta(hours=1),
-        )
-        with self.session_factory() as database:
-            enforce_rate_limit(database, client_limit, key=self.client_address, now=self.now)
-            enforce_rate_limit(database, REQUESTS_PER_ADDRESS, key=email, now=self.now)
+    def _refund_request_quotas(self, quotas: list[Quota]) -> None:
+        with self.session_factory.begin() as database:
+            refund_quotas(database, quotas)
 
-    def _store_code_hash(self, email: str, code_hash: str) -> None:
+    def _store_code(self, request: CodeRequest, code: str, purpose: CodePurpose) -> None:
         with self.session_factory.begin() as database:
             upsert_row(
                 database,
                 VerificationCode,
-                email=email,
-                code_hash=code_hash,
+                email=request.email,
+                request_id=request.request_id,
+                code_hash=self._hash_code(request.email, code, purpose),
                 attempt_count=0,
                 expires_at=self.now + timedelta(minutes=CODE_LIFETIME_MINUTES),
             )

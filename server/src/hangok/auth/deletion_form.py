@@ -49,7 +49,7 @@ class DeletionPage:
             text=text,
             step=step,
             email=email,
-            error_message=text[error.code] if error else None,
+            error_message=text[error.reason or error.code] if error else None,
         )
         if error is None:
             return HTMLResponse(html, status.HTTP_200_OK, PAGE_HEADERS)
@@ -70,7 +70,7 @@ async def request_deletion_code(
     page: PageDependency, verifier: CodeVerifierDependency, email: FormField = ""
 ) -> HTMLResponse:
     try:
-        await verifier.send_code(CodeRequest(email=email).email, "delete_account", page.language)
+        await verifier.send_code(CodeRequest(email=email), "delete_account", page.language)
     except ValidationError:
         return page.render_step("email", email, InvalidEmailError("email is not an address"))
     except ApiError as error:
@@ -88,7 +88,7 @@ def confirm_deletion(
 ) -> HTMLResponse:
     try:
         submission = CodeSubmission(email=email, code=code)
-        verifier.consume_code(database, submission.email, submission.code, "delete_account")
+        verifier.consume_code(database, submission, "delete_account")
     except ValidationError:
         return page.render_step("code", email, InvalidCodeError())
     except ApiError as error:

@@ -26,11 +26,12 @@ class UserSession(Base):
 
 
 class VerificationCode(Base):
-    """The latest code mailed to an address, whether or not that address has an account."""
+    """The latest code of one `CodeRequest`, whether or not its address has an account."""
 
     __tablename__ = "verification_codes"
 
     email: Mapped[str] = mapped_column(primary_key=True)
+    request_id: Mapped[str] = mapped_column(primary_key=True)
     code_hash: Mapped[str]
     attempt_count: Mapped[int]
     expires_at: Mapped[datetime]

@@ -24,7 +24,7 @@ async def request_sign_in_code(
     body: CodeRequest, verifier: CodeVerifierDependency, language: RequestLanguage
 ) -> None:
     """Mail a six-digit code that works once, for 10 minutes."""
-    await verifier.send_code(body.email, "sign_in", language)
+    await verifier.send_code(body, "sign_in", language)
 
 
 @router.post("/auth/verify", responses=document_errors(InvalidCodeError, RateLimitedError))
@@ -36,7 +36,7 @@ def verify_sign_in_code(
     now: CurrentTime,
 ) -> Credentials:
     """Exchange a code for a token. The first sign-in creates the account."""
-    verifier.consume_code(database, body.email, body.code, "sign_in")
+    verifier.consume_code(database, body, "sign_in")
     user_id = get_or_create_user_id(database, body.email, now)
     token = issue_token(database, user_id, secret=settings.jwt_secret, now=now)
     return Credentials(token=token, user_id=user_id)

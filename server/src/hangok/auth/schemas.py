@@ -26,6 +26,14 @@ class CodeRequest(ApiModel):
         AfterValidator(normalize_email),
         Field(json_schema_extra={"format": "email"}),
     ]
+    request_id: str = Field(
+        default="",
+        pattern="^[0-9A-Za-z_-]{0,64}$",
+        description=(
+            "A random value that the client repeats when it verifies the code. Requests with "
+            "another value can neither replace that code nor use its attempts."
+        ),
+    )
 
 
 class CodeSubmission(CodeRequest):

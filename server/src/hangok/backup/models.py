@@ -12,6 +12,8 @@ class Backup(Base):
     __tablename__ = "backups"
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), primary_key=True)
+    # The ETag header's value, with its quotes.
+    etag: Mapped[str]
     version: Mapped[int]
     created_at: Mapped[datetime]
     folder_count: Mapped[int]

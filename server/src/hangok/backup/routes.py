@@ -1,62 +1,74 @@
-from fastapi import APIRouter, Request, Response
+from typing import Any
+
+from fastapi import APIRouter, Request, Response, status
 
 from hangok.auth.sessions import CurrentPrincipal, InvalidTokenError
+from hangok.backup.models import Backup
+from hangok.backup.preconditions import BackupChangedError, PreconditionsDependency
 from hangok.backup.schemas import BackupBlob, BackupMeta
-from hangok.backup.service import (
-    BackupNotFoundError,
-    read_backup_meta,
-    read_compressed_blob,
-    save_backup,
-)
-from hangok.backup.uploads import FileDocument, JsonDocument, describe_file_body, describe_json_body
-from hangok.dependencies import CurrentTime, DatabaseDependency
+from hangok.backup.service import BackupNotFoundError, read_backup, save_backup
+from hangok.backup.uploads import FileUpload, JsonUpload, describe_file_body, describe_json_body
+from hangok.dependencies import DatabaseDependency
 from hangok.errors import document_errors
 from hangok.gzip_response import build_gzip_response
 from hangok.rate_limits.service import RateLimitedError
 
-# The HTTP clients of both phones would otherwise keep the response in a disk cache.
-NO_STORE_HEADERS = {"Cache-Control": "no-store"}
+ETAG_RESPONSE: dict[int | str, dict[str, Any]] = {
+    status.HTTP_200_OK: {
+        "headers": {
+            "ETag": {"description": "Changes with every upload.", "schema": {"type": "string"}}
+        }
+    }
+}
+UPLOAD_RESPONSES = document_errors(BackupChangedError, RateLimitedError)
 
-router = APIRouter(tags=["backup"], responses=document_errors(InvalidTokenError))
+router = APIRouter(tags=["backup"], responses=ETAG_RESPONSE | document_errors(InvalidTokenError))
 
 
-@router.put(
-    "/backup", responses=document_errors(RateLimitedError), openapi_extra=describe_json_body()
-)
+@router.put("/backup", responses=UPLOAD_RESPONSES, openapi_extra=describe_json_body())
 def put_backup(
-    principal: CurrentPrincipal,
-    document: JsonDocument,
+    response: Response,
+    backup: JsonUpload,
+    preconditions: PreconditionsDependency,
     database: DatabaseDependency,
-    now: CurrentTime,
 ) -> BackupMeta:
-    """Replace the user's backup. An invalid document leaves the old one."""
-    return save_backup(database, principal.user_id, document, now)
+    """Replace the user's backup. A refused upload leaves the old one."""
+    save_backup(database, backup, preconditions)
+    return _build_meta(response, backup)
 
 
-@router.put(
-    "/backup/file", responses=document_errors(RateLimitedError), openapi_extra=describe_file_body()
-)
+@router.put("/backup/file", responses=UPLOAD_RESPONSES, openapi_extra=describe_file_body())
 def put_backup_file(
-    principal: CurrentPrincipal,
-    document: FileDocument,
+    response: Response,
+    backup: FileUpload,
+    preconditions: PreconditionsDependency,
     database: DatabaseDependency,
-    now: CurrentTime,
 ) -> BackupMeta:
     """Replace the user's backup with an uploaded file, such as a saved response of GET /backup."""
-    return save_backup(database, principal.user_id, document, now)
+    save_backup(database, backup, preconditions)
+    return _build_meta(response, backup)
 
 
 @router.get("/backup", response_model=BackupBlob, responses=document_errors(BackupNotFoundError))
 def get_backup(
     request: Request, principal: CurrentPrincipal, database: DatabaseDependency
 ) -> Response:
-    compressed_blob = read_compressed_blob(database, principal.user_id)
-    return build_gzip_response(request, compressed_blob, NO_STORE_HEADERS)
+    backup = read_backup(database, principal.user_id, include_blob=True)
+    return build_gzip_response(request, backup.compressed_blob, _build_headers(backup))
 
 
 @router.get("/backup/meta", responses=document_errors(BackupNotFoundError))
 def get_backup_meta(
     response: Response, principal: CurrentPrincipal, database: DatabaseDependency
 ) -> BackupMeta:
-    response.headers.update(NO_STORE_HEADERS)
-    return read_backup_meta(database, principal.user_id)
+    return _build_meta(response, read_backup(database, principal.user_id))
+
+
+def _build_meta(response: Response, backup: Backup) -> BackupMeta:
+    response.headers.update(_build_headers(backup))
+    return BackupMeta.model_validate(backup)
+
+
+def _build_headers(backup: Backup) -> dict[str, str]:
+    # Without no-store, the HTTP clients of both phones keep the response in a disk cache.
+    return {"ETag": backup.etag, "Cache-Control": "no-store"}

@@ -4,7 +4,7 @@ from typing import Annotated, Literal, Self
 from uuid import UUID
 
 import regex
-from pydantic import AwareDatetime, Field, field_validator, model_validator
+from pydantic import AwareDatetime, Field, StrictBool, StrictInt, field_validator, model_validator
 
 from hangok.catalog.schemas import (
     MAX_BRAND_COUNT,
@@ -31,7 +31,7 @@ MAX_SORT_ORDER = 2**31 - 1
 
 # A string, not a `UUID`, so that it compares equal to a folder reference without conversion.
 EntityId = Annotated[str, Field(pattern=r"^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$")]
-SortOrder = Annotated[int, Field(ge=0, le=MAX_SORT_ORDER)]
+SortOrder = Annotated[StrictInt, Field(ge=0, le=MAX_SORT_ORDER)]
 
 
 class Folder(ApiModel):
@@ -42,7 +42,7 @@ class Folder(ApiModel):
         description=f"1 to {MAX_FOLDER_NAME_GRAPHEME_COUNT} grapheme clusters.",
     )
     sort_order: SortOrder
-    is_default: bool
+    is_default: StrictBool
     created_at: AwareDatetime
 
     @field_validator("name")
@@ -79,7 +79,7 @@ class Favorite(ApiModel):
     saved_videos: list[VideoRef] = Field(max_length=MAX_SAVED_VIDEO_COUNT)
     sort_order: SortOrder
     added_at: AwareDatetime
-    key_offset: int = Field(ge=-MAX_KEY_OFFSET, le=MAX_KEY_OFFSET)
+    key_offset: StrictInt = Field(ge=-MAX_KEY_OFFSET, le=MAX_KEY_OFFSET)
     memo: str = Field(max_length=MAX_MEMO_LENGTH)
 
     @model_validator(mode="after")
@@ -131,6 +131,7 @@ class BackupBlob(FavoritesCollection):
 
 
 class BackupMeta(ApiModel):
+    etag: str = Field(description="The ETag header's value, for the If-Match of the next upload.")
     version: int
     created_at: AwareDatetime
     folder_count: int = Field(alias="folders", description="Number of folders.")

@@ -1,11 +1,12 @@
 """Fixed-window rate limits. The counters are in the database, so all workers share them."""
 
 import math
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from hashlib import sha256
 
-from sqlalchemy import case, delete
+from sqlalchemy import case, delete, update
 from sqlalchemy.orm import Session
 
 from hangok.database import build_upsert
@@ -20,6 +21,18 @@ class RateLimit:
     window: timedelta
 
 
+@dataclass(frozen=True)
+class Quota:
+    """The counter of `limit` for one `key`, such as a client address."""
+
+    limit: RateLimit
+    key: str
+
+    @property
+    def primary_key(self) -> dict[str, str]:
+        return {"limit_name": self.limit.name, "key_hash": sha256(self.key.encode()).hexdigest()}
+
+
 class RateLimitedError(ApiError):
     status_code = 429
     code = "rate_limited"
@@ -29,19 +42,49 @@ class RateLimitedError(ApiError):
             f"Rate limit {limit.name} exceeded: max_count={limit.max_count}, window={limit.window}",
             headers={"Retry-After": str(retry_after_seconds)},
         )
+        self.limit = limit
 
 
 def enforce_rate_limit(database: Session, limit: RateLimit, *, key: str, now: datetime) -> None:
-    """Count one request for `key`, and raise `RateLimitedError` if it exceeds `limit`.
+    """Consume one quota and commit `database`, so that a request that fails later still counts."""
+    consume_quotas(database, [Quota(limit, key)], now)
+    database.commit()
 
-    Commits `database`, so that a request that fails later still counts.
+
+def consume_quotas(database: Session, quotas: Iterable[Quota], now: datetime) -> None:
+    """Count one request in every quota, without committing.
+
+    If one is exceeded, roll `database` back and raise `RateLimitedError`: a refused request uses
+    none of the quotas. The counters stay locked until the transaction ends, so callers that share
+    quotas must list them in the same order.
     """
+    for quota in quotas:
+        request_count, expires_at = _increment_counter(database, quota, now)
+        if request_count > quota.limit.max_count:
+            database.rollback()
+            raise RateLimitedError(quota.limit, math.ceil((expires_at - now).total_seconds()))
+
+
+def refund_quotas(database: Session, quotas: Iterable[Quota]) -> None:
+    """Undo one `consume_quotas`, without committing."""
+    for quota in quotas:
+        database.execute(
+            update(RateLimitCounter)
+            .filter_by(**quota.primary_key)
+            .where(RateLimitCounter.request_count > 0)
+            .values(request_count=RateLimitCounter.request_count - 1)
+        )
+
+
+def delete_expired_counters(database: Session, now: datetime) -> None:
+    database.execute(delete(RateLimitCounter).where(RateLimitCounter.expires_at <= now))
+
+
+def _increment_counter(database: Session, quota: Quota, now: datetime) -> tuple[int, datetime]:
+    """Return the new count and the end of its window."""
     is_expired = RateLimitCounter.expires_at <= now
     insert = build_upsert(database, RateLimitCounter).values(
-        limit_name=limit.name,
-        key_hash=_hash_key(key),
-        request_count=1,
-        expires_at=now + limit.window,
+        **quota.primary_key, request_count=1, expires_at=now + quota.limit.window
     )
     upsert = insert.on_conflict_do_update(
         index_elements=[RateLimitCounter.limit_name, RateLimitCounter.key_hash],
@@ -53,20 +96,4 @@ def enforce_rate_limit(database: Session, limit: RateLimit, *, key: str, now: da
         },
     ).returning(RateLimitCounter.request_count, RateLimitCounter.expires_at)
     request_count, expires_at = database.execute(upsert).one()
-    database.commit()
-    if request_count > limit.max_count:
-        raise RateLimitedError(limit, math.ceil((expires_at - now).total_seconds()))
-
-
-def reset_rate_limit(database: Session, limit: RateLimit, *, key: str) -> None:
-    database.execute(
-        delete(RateLimitCounter).filter_by(limit_name=limit.name, key_hash=_hash_key(key))
-    )
-
-
-def delete_expired_counters(database: Session, now: datetime) -> None:
-    database.execute(delete(RateLimitCounter).where(RateLimitCounter.expires_at <= now))
-
-
-def _hash_key(key: str) -> str:
-    return sha256(key.encode()).hexdigest()
+    return request_count, expires_at
