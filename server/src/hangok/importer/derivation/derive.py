@@ -13,6 +13,7 @@ from hangok.importer.derivation.title_fields import TitleFieldBuilder
 from hangok.importer.derivation.work_finder import WorkFinder
 from hangok.importer.derivation.work_ids import assign_work_ids
 from hangok.importer.derivation.works import group_works
+from hangok.importer.readings.song_readings import ReadingBuilder
 from hangok.importer.records import CatalogEdit, DerivedSong, ImportedSong, StoredCatalog
 
 
@@ -37,6 +38,7 @@ def derive_songs(
     popularity = score_listings(works, catalog, links, work_finder, default_data.known_songs)
     title_builder = TitleFieldBuilder(listings, work_finder, default_data)
     performer_builder = PerformerBuilder(artists)
+    reading_builder = ReadingBuilder(listings)
 
     for work in works:
         for listing in work.listings:
@@ -61,4 +63,4 @@ def derive_songs(
                 popular_rank=ranks["popular"].get(song.id),
                 classic_rank=ranks["classic"].get(song.id),
             )
-            yield song, derived
+            yield song, reading_builder.add_readings(listing, derived)
