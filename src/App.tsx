@@ -15,6 +15,7 @@ import { createI18n } from './i18n/create-i18n';
 import { logError } from './logging/logger';
 import { FavoriteLyricsPinner } from './lyrics/FavoriteLyricsPinner';
 import { PurchaseProvider } from './purchase/PurchaseProvider';
+import { SearchProvider } from './search/SearchProvider';
 import type { Services } from './services/services';
 import { ServicesContext, useServices } from './services/ServicesContext';
 import { SettingsProvider } from './settings/SettingsProvider';
@@ -78,14 +79,16 @@ function DomainProviders({ children }: { children: ReactNode }): ReactNode {
     <QueryClientProvider client={queryClient}>
       <SettingsProvider onSaveError={showSaveError}>
         <CatalogProvider>
-          <VideosProvider>
-            <FavoritesProvider>
-              <FavoriteLyricsPinner />
-              <PurchaseProvider>
-                <InterstitialProvider>{children}</InterstitialProvider>
-              </PurchaseProvider>
-            </FavoritesProvider>
-          </VideosProvider>
+          <SearchProvider>
+            <VideosProvider>
+              <FavoritesProvider>
+                <FavoriteLyricsPinner />
+                <PurchaseProvider>
+                  <InterstitialProvider>{children}</InterstitialProvider>
+                </PurchaseProvider>
+              </FavoritesProvider>
+            </VideosProvider>
+          </SearchProvider>
         </CatalogProvider>
       </SettingsProvider>
     </QueryClientProvider>

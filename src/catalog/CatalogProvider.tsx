@@ -1,18 +1,48 @@
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
+import { useStore, type StoreApi } from 'zustand';
 
+import { createStoreContext } from '../services/create-store-context';
 import { useIsForeground, useIsOnline } from '../services/device-status';
 import { useServices } from '../services/ServicesContext';
 import { useSettingsStore } from '../settings/SettingsProvider';
-import { CatalogContext } from './catalog-context';
-import { createCatalogStore } from './catalog-store';
-import { isCatalogCurrent, isRefreshDue } from './refresh-policy';
+import { createCatalogStore, type CatalogState } from './catalog-store';
+import { isCatalogCurrent, isDownloadRequired, isRefreshDue } from './refresh-policy';
 
-interface CatalogProviderProps {
-  children: ReactNode;
+const FIRST_RETRY_DELAY_MS = 1_000;
+const MAX_RETRY_DELAY_MS = 5 * 60_000;
+
+const catalogContext = createStoreContext<CatalogState>('catalog');
+export const useCatalogStore = catalogContext.useStore;
+export const useCatalog = catalogContext.useSelector;
+
+/** Repeats a failed download with backoff. React Query pauses it while the phone is offline. */
+function useDownloadRetries(store: StoreApi<CatalogState>, isForeground: boolean): void {
+  // Space is not freed within seconds, and each attempt would download songs only to discard them.
+  const shouldRetry = useStore(
+    store,
+    ({ catalog, failure }) =>
+      failure !== null && failure !== 'storage' && isDownloadRequired(catalog),
+  );
+  useQuery({
+    // Another key abandons the retries of the previous one, which `enabled` alone does not.
+    queryKey: ['catalog-download', shouldRetry, isForeground],
+    enabled: shouldRetry && isForeground,
+    retry: true,
+    retryDelay: retryCount => Math.min(FIRST_RETRY_DELAY_MS * 2 ** retryCount, MAX_RETRY_DELAY_MS),
+    gcTime: 0,
+    queryFn: async () => {
+      const result = await store.getState().refreshCatalog({ isRetry: true });
+      if (result.status === 'failed') {
+        throw new Error(`The catalog download ended with failure=${result.failure}`);
+      }
+      return result;
+    },
+  });
 }
 
 /** Reads the stored catalog, and keeps it current while the app is online and in the foreground. */
-export function CatalogProvider({ children }: CatalogProviderProps): ReactNode {
+export function CatalogProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
   const settingsStore = useSettingsStore();
   const isOnline = useIsOnline();
@@ -22,8 +52,10 @@ export function CatalogProvider({ children }: CatalogProviderProps): ReactNode {
   const canRefresh = isOnline && isForeground;
 
   useEffect(() => {
-    store.getState().loadCatalog(settingsStore.getState().selectedBrand);
-  }, [store, settingsStore]);
+    if (isForeground) {
+      store.getState().loadCatalog(settingsStore.getState().selectedBrand);
+    }
+  }, [store, settingsStore, isForeground]);
 
   useEffect(() => {
     if (!canRefresh) {
@@ -36,5 +68,7 @@ export function CatalogProvider({ children }: CatalogProviderProps): ReactNode {
     );
   }, [store, services, canRefresh, launchedAtMs]);
 
-  return <CatalogContext value={store}>{children}</CatalogContext>;
+  useDownloadRetries(store, isForeground);
+
+  return <catalogContext.Context value={store}>{children}</catalogContext.Context>;
 }

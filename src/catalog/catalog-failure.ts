@@ -1,6 +1,6 @@
 import { ApiError } from '../api/api-error';
 
-/** `network` includes a timeout. The usual cause of `storage` is a full disk. */
+/** `network` includes a timeout. `storage` is a failed write, usually because the disk is full. */
 export type CatalogFailure = 'network' | 'server' | 'storage';
 
 export class CatalogStorageError extends Error {

@@ -1,17 +1,16 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { ApiClient } from '../api/api-client';
 import { logError } from '../logging/logger';
-import type { KeyValueStorage } from '../services/key-value-storage';
-import { CACHE_KEY_PREFIX } from '../storage/cache-keys';
-import { removeKeys } from '../storage/remove-keys';
+import type { Services } from '../services/services';
 import { createTaskQueue } from '../storage/task-queue';
-import { isCatalogComplete, type Catalog } from './catalog';
+import { needsReplacement, type Catalog } from './catalog';
 import { classifyFailure, type CatalogFailure } from './catalog-failure';
-import { MANIFEST_KEY, type PersistedCatalog } from './catalog-formats';
 import { downloadCatalog, type DownloadProgress } from './download-catalog';
+import { MANIFEST_KEY, type KeysByShard } from './manifest';
 import { readCatalog } from './read-catalog';
-import { removeOrphanedKeys, writeCatalog } from './write-catalog';
+import { writeCatalog } from './write-catalog';
+
+const MAX_READ_ATTEMPT_COUNT = 3;
 
 type RefreshResult =
   { status: 'succeeded' | 'cancelled' } | { status: 'failed'; failure: CatalogFailure };
@@ -20,74 +19,101 @@ export interface CatalogState {
   /** While `isLoading`, it lacks the shards of the brands that are not read yet. */
   catalog: Catalog | null;
   isLoading: boolean;
+  /** Storage failed to read. What it holds is kept, and each refresh reads it again first. */
+  isUnreadable: boolean;
   isRefreshing: boolean;
   progress: DownloadProgress | null;
   /** Why the last refresh failed. */
   failure: CatalogFailure | null;
-  /** Reads the stored catalog. Must be called once, before the other actions. */
+  /** Reads the stored catalog, unless that has succeeded. Must precede the other actions. */
   loadCatalog: (preferredBrand: string | null) => Promise<void>;
-  /** Downloads what the server has changed, or joins the refresh that is running. */
-  refreshCatalog: () => Promise<RefreshResult>;
+  /**
+   * Downloads what the server has changed, or joins the refresh that is running. An automatic retry
+   * keeps `failure` until it ends, so that screens do not alternate between two states.
+   */
+  refreshCatalog: (options?: { isRetry: boolean }) => Promise<RefreshResult>;
   /** Waits for a running refresh, which may fail or get an older version, then tests `isNeeded`. */
   refreshCatalogIf: (isNeeded: (catalog: Catalog | null) => boolean) => Promise<void>;
-  /** Cancels a running refresh and removes every key that starts with `CACHE_KEY_PREFIX`. */
-  clearCache: () => Promise<void>;
-}
-
-interface CatalogDependencies {
-  apiClient: ApiClient;
-  keyValueStorage: KeyValueStorage;
+  /** Cancels a running refresh and removes the manifest, after which no catalog key is in use. */
+  discardCatalog: () => Promise<void>;
 }
 
 export function createCatalogStore({
   apiClient,
   keyValueStorage: storage,
-}: CatalogDependencies): StoreApi<CatalogState> {
+}: Pick<Services, 'apiClient' | 'keyValueStorage'>): StoreApi<CatalogState> {
   const enqueueTask = createTaskQueue();
-  let stored: PersistedCatalog | null = null;
+  let keysByShard: KeysByShard = new Map();
+  // The pages of an interrupted download that is to replace the catalog in use.
+  let partialReplacement: Catalog | null = null;
   let runningRefresh: { result: Promise<RefreshResult>; controller: AbortController } | null = null;
 
   const store = createStore<CatalogState>(() => ({
     catalog: null,
     isLoading: true,
+    isUnreadable: false,
     isRefreshing: false,
     progress: null,
     failure: null,
     loadCatalog: preferredBrand => enqueueTask(() => loadCatalog(preferredBrand)),
     refreshCatalog,
     refreshCatalogIf,
-    clearCache,
+    discardCatalog,
   }));
 
-  async function loadCatalog(preferredBrand: string | null): Promise<void> {
-    try {
-      stored = await readCatalog(storage, {
-        preferredBrand,
-        onPartRead: catalog => store.setState({ catalog, isLoading: true }),
-      });
-    } catch (error) {
-      logError(error);
-      await storage.removeItem(MANIFEST_KEY).catch(logError);
-    }
-    store.setState({ catalog: stored?.catalog ?? null, isLoading: false });
-    await removeOrphanedKeys(storage, stored);
+  async function commitCatalog(catalog: Catalog): Promise<void> {
+    keysByShard = await writeCatalog(storage, catalog, keysByShard);
+    store.setState({ catalog, isUnreadable: false });
   }
 
-  async function commitCatalog(catalog: Catalog): Promise<void> {
-    stored = await writeCatalog(storage, stored, catalog);
-    store.setState({ catalog });
+  async function readStoredCatalog(preferredBrand: string | null): Promise<void> {
+    const { catalog, isConverted, ...result } = await readCatalog(storage, {
+      preferredBrand,
+      onPartRead: part => store.setState({ catalog: part, isLoading: true }),
+    });
+    keysByShard = result.keysByShard;
+    store.setState({ catalog, isLoading: false, isUnreadable: false });
+    // A manifest cannot record damage, so a damaged catalog stays in its old format until replaced.
+    if (catalog && isConverted && !catalog.isDamaged) {
+      await commitCatalog(catalog).catch(logError);
+    }
+  }
+
+  async function loadCatalog(preferredBrand: string | null): Promise<void> {
+    if (!store.getState().isLoading && !store.getState().isUnreadable) {
+      return;
+    }
+    for (let attemptCount = 0; attemptCount < MAX_READ_ATTEMPT_COUNT; attemptCount++) {
+      try {
+        return await readStoredCatalog(preferredBrand);
+      } catch (error) {
+        logError(error);
+      }
+    }
+    store.setState({ catalog: null, isLoading: false, isUnreadable: true });
   }
 
   async function updateCatalog(signal: AbortSignal): Promise<void> {
-    const cached = stored?.catalog ?? null;
-    async function onPage(catalog: Catalog, progress: DownloadProgress): Promise<void> {
-      // A complete catalog is only ever replaced by another complete one.
-      if (!isCatalogComplete(cached)) {
-        await commitCatalog(catalog);
+    await loadCatalog(null);
+    const { catalog, isUnreadable } = store.getState();
+    // Only a first download is stored page by page. Any other catalog may hold more songs.
+    const isFirstDownload = catalog
+      ? catalog.summary.nextCursor !== null && !needsReplacement(catalog)
+      : !isUnreadable;
+
+    async function onPage(progress: DownloadProgress, partialCatalog: Catalog | null) {
+      if (isFirstDownload && partialCatalog) {
+        await commitCatalog(partialCatalog);
+      } else {
+        partialReplacement = partialCatalog;
       }
       store.setState({ progress });
     }
-    await commitCatalog(await downloadCatalog(cached, { apiClient, signal, onPage }));
+
+    const base = partialReplacement ?? catalog;
+    const downloadedCatalog = await downloadCatalog(base, { apiClient, signal, onPage });
+    partialReplacement = null;
+    await commitCatalog(downloadedCatalog);
   }
 
   async function runRefresh(signal: AbortSignal): Promise<RefreshResult> {
@@ -106,11 +132,11 @@ export function createCatalogStore({
     return failure === null ? { status: 'succeeded' } : { status: 'failed', failure };
   }
 
-  function refreshCatalog(): Promise<RefreshResult> {
+  function refreshCatalog({ isRetry } = { isRetry: false }): Promise<RefreshResult> {
     if (runningRefresh === null) {
       const controller = new AbortController();
       runningRefresh = { controller, result: enqueueTask(() => runRefresh(controller.signal)) };
-      store.setState({ isRefreshing: true, failure: null });
+      store.setState(({ failure }) => ({ isRefreshing: true, failure: isRetry ? failure : null }));
     }
     return runningRefresh.result;
   }
@@ -122,16 +148,15 @@ export function createCatalogStore({
     }
   }
 
-  function clearCache(): Promise<void> {
+  function discardCatalog(): Promise<void> {
     runningRefresh?.controller.abort();
     runningRefresh = null;
     store.setState({ isRefreshing: false, failure: null });
     return enqueueTask(async () => {
-      // The manifest goes first, so an interrupted removal never leaves part of a catalog active.
       await storage.removeItem(MANIFEST_KEY);
-      stored = null;
-      store.setState({ catalog: null, progress: null });
-      await removeKeys(storage, key => key.startsWith(CACHE_KEY_PREFIX));
+      keysByShard = new Map();
+      partialReplacement = null;
+      store.setState({ catalog: null, isUnreadable: false, progress: null });
     });
   }
 

@@ -1,29 +1,107 @@
 import { z } from 'zod';
 
-import { zCatalogMeta } from '../api/generated/zod.gen';
-import type { Song } from './song';
-import type { ShardsByBrand } from './song-shards';
+import { parseSongId, type Song, type SongLookup } from '../songs/song';
+import { findShardSong, listShardWorkSongs, type Shard } from './shard';
+import { SONG_FIELDS_VERSION } from './song-record';
 
-export const catalogSummarySchema = zCatalogMeta.extend({
+// A shard is one storage value. Real ones stay near 100 kB, and Android reads up to 2 MB.
+const NUMBERS_PER_SHARD = 500;
+
+export const catalogSummarySchema = z.object({
+  catalogId: z.string(),
+  version: z.int(),
+  songCount: z.int(),
+  brands: z.array(z.string()),
+  songFieldsVersion: z.int(),
   downloadedAt: z.iso.datetime(),
   /** When the server last confirmed that `version` is current. */
   checkedAt: z.iso.datetime(),
-  /** The page at which an interrupted first download resumes, or `null` if the catalog is complete. */
+  /** The page at which an interrupted first download resumes, or `null` after the last page. */
   nextCursor: z.string().nullable(),
 });
 
 export type CatalogSummary = z.infer<typeof catalogSummarySchema>;
 
+/** One brand's shards by shard index. */
+export type BrandShards = ReadonlyMap<number, Shard>;
+export type ShardsByBrand = ReadonlyMap<string, BrandShards>;
+
 /** Immutable. An update keeps the identity of every part that it does not change. */
 export interface CatalogSongs {
-  chartSongs: readonly Song[];
+  /** A second copy of each brand's chart songs, which launch reads first. */
+  chartsByBrand: ReadonlyMap<string, Shard>;
   shardsByBrand: ShardsByBrand;
 }
 
 export interface Catalog extends CatalogSongs {
   summary: CatalogSummary;
+  /** A stored shard was missing or invalid, so its songs are absent. */
+  isDamaged: boolean;
 }
 
+export const NO_SONGS: CatalogSongs = { chartsByBrand: new Map(), shardsByBrand: new Map() };
+
 export function isCatalogComplete(catalog: Catalog | null): boolean {
-  return catalog?.summary.nextCursor === null;
+  return catalog?.summary.nextCursor === null && !catalog.isDamaged;
+}
+
+/** Returns whether `catalog` lacks songs or fields that no delta would supply. */
+export function needsReplacement(catalog: Catalog): boolean {
+  return catalog.isDamaged || catalog.summary.songFieldsVersion < SONG_FIELDS_VERSION;
+}
+
+export function getShardIndex(number: string): number {
+  return Math.floor(Number(number) / NUMBERS_PER_SHARD);
+}
+
+export function findSong(shards: BrandShards, number: string): Song | undefined {
+  const shard = shards.get(getShardIndex(number));
+  return shard && findShardSong(shard, number);
+}
+
+export function countSongs(shardsByBrand: ShardsByBrand): number {
+  return [...shardsByBrand.values()]
+    .flatMap(shards => [...shards.values()])
+    .reduce((songCount, shard) => songCount + shard.songCount, 0);
+}
+
+function createSongLookup(shardsByBrand: ShardsByBrand): SongLookup {
+  // Finding a work scans the whole brand.
+  const songsByWork = new Map<string, Song[]>();
+  return {
+    findSong(songId) {
+      const { brand, number } = parseSongId(songId);
+      const shards = shardsByBrand.get(brand);
+      return shards && findSong(shards, number);
+    },
+    listWorkSongs(workId, brand) {
+      const key = `${brand}/${workId}`;
+      const songs =
+        songsByWork.get(key) ??
+        [...(shardsByBrand.get(brand)?.values() ?? [])]
+          .flatMap(shard => listShardWorkSongs(shard, workId))
+          .sort(
+            (left, right) =>
+              right.popularity - left.popularity || Number(left.number) - Number(right.number),
+          );
+      songsByWork.set(key, songs);
+      return songs;
+    },
+  };
+}
+
+const songLookups = new WeakMap<ShardsByBrand, SongLookup>();
+
+/** Returns the same lookup for as long as the songs are unchanged. */
+export function getSongLookup(shardsByBrand: ShardsByBrand): SongLookup {
+  const lookup = songLookups.get(shardsByBrand) ?? createSongLookup(shardsByBrand);
+  songLookups.set(shardsByBrand, lookup);
+  return lookup;
+}
+
+export function putBrandFirst(brands: readonly string[], firstBrand: string | null): string[] {
+  return [
+    ...brands.filter(brand => brand === firstBrand),
+    ...brands.filter(brand => brand !== firstBrand),
+  ];
 }

@@ -1,4 +1,5 @@
-import type { ChartTag, Song } from './song';
+import type { ChartTag, Song } from '../songs/song';
+import { decodeShard, listShardNumbers, updateShard, type Shard, type ShardChanges } from './shard';
 
 export type Charts = Record<ChartTag, Song[]>;
 
@@ -9,8 +10,8 @@ function getChart(songs: readonly Song[], tag: ChartTag): Song[] {
     .sort((left, right) => getRank(left) - getRank(right));
 }
 
-export function getCharts(chartSongs: readonly Song[], brand: string | null): Charts {
-  const songs = chartSongs.filter(song => song.brand === brand);
+export function getCharts(chartShard: Shard | undefined): Charts {
+  const songs = chartShard ? decodeShard(chartShard) : [];
   return {
     new: getChart(songs, 'new'),
     popular: getChart(songs, 'popular'),
@@ -18,16 +19,18 @@ export function getCharts(chartSongs: readonly Song[], brand: string | null): Ch
   };
 }
 
-/** Returns `chartSongs` itself if no chart is affected. */
-export function updateChartSongs(
-  chartSongs: readonly Song[],
-  upsertedSongs: readonly Song[],
-  removedSongIds: readonly string[],
-): readonly Song[] {
-  const changedIds = new Set([...upsertedSongs.map(song => song.id), ...removedSongIds]);
-  const unchangedSongs = chartSongs.filter(song => !changedIds.has(song.id));
-  const addedSongs = upsertedSongs.filter(song => song.chartTags.length > 0);
-  return unchangedSongs.length === chartSongs.length && addedSongs.length === 0
-    ? chartSongs
-    : [...unchangedSongs, ...addedSongs];
+/** Applies the `changes` of all songs of `brand`. Returns `chartShard` itself if no chart is affected. */
+export function updateChartShard(
+  chartShard: Shard | undefined,
+  brand: string,
+  { upsertedSongs, removedNumbers }: ShardChanges,
+): Shard | undefined {
+  const changedNumbers = new Set(upsertedSongs.map(song => song.number).concat(removedNumbers));
+  const changes = {
+    upsertedSongs: upsertedSongs.filter(song => song.chartTags.length > 0),
+    removedNumbers: listShardNumbers(chartShard).filter(number => changedNumbers.has(number)),
+  };
+  return changes.upsertedSongs.length + changes.removedNumbers.length === 0
+    ? chartShard
+    : updateShard(chartShard, brand, changes);
 }

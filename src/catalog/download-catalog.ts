@@ -3,14 +3,14 @@ import { hasHttpStatus } from '../api/api-error';
 import { getCatalogMeta } from '../api/generated/sdk.gen';
 import type { CatalogMeta } from '../api/generated/types.gen';
 import { readResponse } from '../api/read-response';
-import { applyDeltaPage } from './apply-delta-page';
-import { isCatalogComplete, type Catalog, type CatalogSongs } from './catalog';
+import { runInTimeSlices } from '../services/time-slice';
+import { applyChanges } from './apply-changes';
+import { countSongs, isCatalogComplete, needsReplacement, NO_SONGS, type Catalog } from './catalog';
 import { fetchDeltaPage } from './fetch-delta-page';
 import { isCatalogCurrent } from './refresh-policy';
-import { countSongs } from './song-shards';
+import { SONG_FIELDS_VERSION } from './song-record';
 
 const MAX_ATTEMPT_COUNT = 3;
-const NO_SONGS: CatalogSongs = { chartSongs: [], shardsByBrand: new Map() };
 
 export interface DownloadProgress {
   downloadedCount: number;
@@ -20,8 +20,8 @@ export interface DownloadProgress {
 interface DownloadOptions {
   apiClient: ApiClient;
   signal: AbortSignal;
-  /** Receives the incomplete catalog after each page but the last. */
-  onPage: (catalog: Catalog, progress: DownloadProgress) => Promise<void>;
+  /** Runs after each page but the last. A full download can resume from `partialCatalog`. */
+  onPage: (progress: DownloadProgress, partialCatalog: Catalog | null) => Promise<void>;
 }
 
 /** An import was published between the request for the meta and the request for a page. */
@@ -35,6 +35,7 @@ function canExtendCatalog(catalog: Catalog, meta: CatalogMeta): boolean {
   const { catalogId, version } = catalog.summary;
   return (
     catalogId === meta.catalogId &&
+    !needsReplacement(catalog) &&
     (isCatalogComplete(catalog) ? version < meta.version : version === meta.version)
   );
 }
@@ -54,19 +55,26 @@ async function downloadPages(
     if (page.version !== meta.version) {
       throw new VersionChangedError(`Expected version=${meta.version}, received ${page.version}`);
     }
-    songs = await applyDeltaPage(songs, page);
+    songs = await runInTimeSlices(applyChanges(songs, page));
 
     const now = new Date().toISOString();
-    const summary = { ...meta, downloadedAt: now, checkedAt: now, nextCursor: page.nextCursor };
+    const summary = {
+      ...meta,
+      songFieldsVersion: SONG_FIELDS_VERSION,
+      downloadedAt: now,
+      checkedAt: now,
+      nextCursor: page.nextCursor,
+    };
+    const catalog = { ...songs, summary, isDamaged: false };
     if (page.nextCursor === null) {
-      return { ...songs, summary };
+      return catalog;
     }
     cursor = page.nextCursor;
     downloadedCount += page.songs.length;
     if (downloadedCount > page.totalCount) {
       throw new SongCountError(`Received more songs than totalCount=${page.totalCount}`);
     }
-    await onPage({ ...songs, summary }, { downloadedCount, totalCount: page.totalCount });
+    await onPage({ downloadedCount, totalCount: page.totalCount }, since === 0 ? catalog : null);
   }
 }
 

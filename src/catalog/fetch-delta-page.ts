@@ -5,7 +5,7 @@ import { getCatalogDelta } from '../api/generated/sdk.gen';
 import type { CatalogDelta, GetCatalogDeltaData } from '../api/generated/types.gen';
 import { zCatalogDelta } from '../api/generated/zod.gen';
 import { readResponse } from '../api/read-response';
-import { yieldToEventLoop } from './time-slice';
+import { yieldToEventLoop } from '../services/time-slice';
 
 // Compiled on first use, because most launches download nothing.
 let compiledPageSchema: typeof zCatalogDelta | undefined;

@@ -1,80 +1,69 @@
-import type { Shard } from '../search/shard';
-import { openShard } from '../search/shard-format';
+import { logError } from '../logging/logger';
 import type { KeyValueStorage } from '../services/key-value-storage';
-import { parseDocument, type DocumentFormat } from '../storage/stored-document';
-import type { Catalog } from './catalog';
-import {
-  CHARTS_FORMAT,
-  MANIFEST_FORMAT,
-  MANIFEST_KEY,
-  SHARD_TABLE_FORMAT,
-  type ShardEntry,
-  type PersistedCatalog,
-} from './catalog-formats';
-import { readText } from './chunked-text';
-import type { BrandShards } from './song-shards';
+import { readLargeValues } from '../storage/large-values';
+import { parseDocument } from '../storage/stored-document';
+import { putBrandFirst, type Catalog } from './catalog';
+import { MANIFEST_FORMAT, MANIFEST_KEY, type KeysByShard } from './manifest';
+import { readVersion1Catalog } from './read-version-1-catalog';
+import { openShard, type Shard } from './shard';
 
-// Reading all shards at once delays the first chart render. Reading them singly delays the first
-// search, because a frame can be rendered between any two reads.
-const CONCURRENT_READ_COUNT = 16;
-
-interface ReadOptions {
+export interface ReadOptions {
   /** The brand to read before the others. The default is the catalog's first brand. */
   preferredBrand: string | null;
   /** Receives the catalog once its charts are read, and again after each brand. */
   onPartRead: (catalog: Catalog) => void;
 }
 
-function parseValidDocument<Value>(format: DocumentFormat<Value>, text: string): Value {
-  const parsed = parseDocument(format, text);
-  if (parsed.status !== 'valid') {
-    throw new Error(`A stored catalog document has status=${parsed.status}`);
-  }
-  return parsed.value;
+interface ReadResult {
+  catalog: Catalog | null;
+  keysByShard: KeysByShard;
+  /** The catalog was converted from an older format, and is not yet stored in the current one. */
+  isConverted: boolean;
 }
 
-async function readShards(storage: KeyValueStorage, entries: ShardEntry[]): Promise<BrandShards> {
-  const shards = new Map<number, Shard>();
-  for (let start = 0; start < entries.length; start += CONCURRENT_READ_COUNT) {
-    const reads = entries.slice(start, start + CONCURRENT_READ_COUNT).map(async entry => {
-      shards.set(entry.shardIndex, openShard(await readText(storage, entry)));
-    });
-    await Promise.all(reads);
-  }
-  return shards;
-}
-
-/** Returns `null` if no catalog is stored, and throws if any part is missing or invalid. */
+/** Omits a shard that is missing or invalid. Rejects if storage fails, and never writes to it. */
 export async function readCatalog(
   storage: KeyValueStorage,
-  { preferredBrand, onPartRead }: ReadOptions,
-): Promise<PersistedCatalog | null> {
-  const manifestText = await storage.getItem(MANIFEST_KEY);
-  if (manifestText === null) {
-    return null;
-  }
-  const manifest = parseValidDocument(MANIFEST_FORMAT, manifestText);
-  let catalog: Catalog = {
-    summary: manifest.summary,
-    chartSongs: parseValidDocument(CHARTS_FORMAT, await readText(storage, manifest.charts)),
-    shardsByBrand: new Map(),
-  };
-  onPartRead(catalog);
+  options: ReadOptions,
+): Promise<ReadResult> {
+  const keysByShard = new Map<Shard, string>();
+  let isDamaged = false;
 
-  const shardTable = parseValidDocument(
-    SHARD_TABLE_FORMAT,
-    await readText(storage, manifest.shardTable),
-  );
-  const { brands } = manifest.summary;
-  const orderedBrands = [
-    ...brands.filter(brand => brand === preferredBrand),
-    ...brands.filter(brand => brand !== preferredBrand),
-  ];
-  for (const brand of orderedBrands) {
-    const entries = shardTable.filter(entry => entry.brand === brand);
-    const shards = await readShards(storage, entries);
-    catalog = { ...catalog, shardsByBrand: new Map(catalog.shardsByBrand).set(brand, shards) };
-    onPartRead(catalog);
+  async function readShards<Name>(entries: [Name, string][]): Promise<Map<Name, Shard>> {
+    const texts = await readLargeValues(
+      storage,
+      entries.map(([, key]) => key),
+    );
+    const shards = new Map<Name, Shard>();
+    entries.forEach(([name, key], index) => {
+      try {
+        const shard = openShard(texts[index] ?? '');
+        shards.set(name, shard);
+        keysByShard.set(shard, key);
+      } catch (error) {
+        logError(`The shard under key=${key} is invalid: ${String(error)}`);
+        isDamaged = true;
+      }
+    });
+    return shards;
   }
-  return { catalog, manifest, shardTable };
+
+  const manifestText = await storage.getItem(MANIFEST_KEY);
+  const manifest = parseDocument(MANIFEST_FORMAT, manifestText);
+  if (manifest.status !== 'valid') {
+    const catalog = await readVersion1Catalog(storage, manifestText, options.onPartRead);
+    return { catalog, keysByShard, isConverted: catalog !== null };
+  }
+
+  const { summary, chartKeys, shardKeys } = manifest.value;
+  const chartsByBrand = await readShards(chartKeys);
+  let catalog: Catalog = { summary, chartsByBrand, shardsByBrand: new Map(), isDamaged };
+  options.onPartRead(catalog);
+  for (const brand of putBrandFirst(summary.brands, options.preferredBrand)) {
+    const shards = await readShards(shardKeys[brand] ?? []);
+    const shardsByBrand = new Map(catalog.shardsByBrand).set(brand, shards);
+    catalog = { ...catalog, shardsByBrand, isDamaged };
+    options.onPartRead(catalog);
+  }
+  return { catalog, keysByShard, isConverted: false };
 }

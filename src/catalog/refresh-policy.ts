@@ -1,12 +1,17 @@
 import type { CatalogMeta } from '../api/generated/types.gen';
 import { DAY_MS } from '../storage/cache-expiry';
-import { isCatalogComplete, type Catalog } from './catalog';
+import { isCatalogComplete, needsReplacement, type Catalog } from './catalog';
 
 const CHECK_INTERVAL_MS = DAY_MS;
 
+/** Returns whether songs or fields are missing, whatever version the server has. */
+export function isDownloadRequired(catalog: Catalog | null): boolean {
+  return catalog === null || !isCatalogComplete(catalog) || needsReplacement(catalog);
+}
+
 export function isCatalogCurrent(catalog: Catalog | null, meta: CatalogMeta): boolean {
   return (
-    isCatalogComplete(catalog) &&
+    !isDownloadRequired(catalog) &&
     catalog?.summary.catalogId === meta.catalogId &&
     catalog.summary.version === meta.version &&
     catalog.summary.songCount === meta.songCount
@@ -19,7 +24,7 @@ export function isRefreshDue(
   launchedAtMs: number,
   nowMs: number,
 ): boolean {
-  if (catalog === null || !isCatalogComplete(catalog)) {
+  if (catalog === null || isDownloadRequired(catalog)) {
     return true;
   }
   const checkedAtMs = Date.parse(catalog.summary.checkedAt);

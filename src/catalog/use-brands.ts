@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useSettings } from '../settings/SettingsProvider';
-import { useCatalog } from './catalog-context';
+import { useCatalog } from './CatalogProvider';
 
 interface BrandSelection {
   brands: string[];

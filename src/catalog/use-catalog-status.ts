@@ -1,12 +1,15 @@
 import { useShallow } from 'zustand/react/shallow';
 
 import { isCatalogComplete } from './catalog';
-import { useCatalog } from './catalog-context';
+import { useCatalog } from './CatalogProvider';
 import type { CatalogState } from './catalog-store';
 
 type CatalogAvailability = 'loading' | 'missing' | 'partial' | 'complete';
 
-interface CatalogStatus extends Pick<CatalogState, 'isRefreshing' | 'progress' | 'failure'> {
+interface CatalogStatus extends Pick<
+  CatalogState,
+  'isUnreadable' | 'isRefreshing' | 'progress' | 'failure'
+> {
   availability: CatalogAvailability;
   /** The time of the last successful check, in ISO 8601. */
   checkedAt: string | null;
@@ -23,10 +26,15 @@ export function useCatalogStatus(): CatalogStatus {
   return useCatalog(
     useShallow(state => ({
       availability: getAvailability(state),
+      isUnreadable: state.isUnreadable,
       isRefreshing: state.isRefreshing,
       progress: state.progress,
       failure: state.failure,
       checkedAt: state.catalog?.summary.checkedAt ?? null,
     })),
   );
+}
+
+export function useRefreshCatalog(): CatalogState['refreshCatalog'] {
+  return useCatalog(state => state.refreshCatalog);
 }

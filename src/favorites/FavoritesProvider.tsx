@@ -2,8 +2,8 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import type { Favorite, VideoRef, Folder } from '../api/generated/types.gen';
-import type { SongSummary } from '../catalog/song';
-import { useSongLookup } from '../catalog/use-song-lookup';
+import type { SongSummary } from '../songs/song';
+import { useSongLookup } from '../catalog/use-songs';
 import { createStoreContext } from '../services/create-store-context';
 import { useServices } from '../services/ServicesContext';
 import { groupFavorites, sortFolders } from './collection';
@@ -23,7 +23,7 @@ export function FavoritesProvider({ children }: { children: ReactNode }): ReactN
   const [store] = useState(() => createFavoritesStore(keyValueStorage));
   const loadStatus = useStore(store, state => state.loadStatus);
   const folders = useStore(store, state => state.collection.folders);
-  const findSong = useSongLookup();
+  const findSong = useSongLookup()?.findSong ?? null;
 
   useEffect(() => {
     store.getState().loadFavorites();

@@ -1,6 +1,6 @@
 import type { Favorite, SongSnapshot } from '../api/generated/types.gen';
-import type { SongSummary } from '../catalog/song';
-import { hasSameTitleOrArtist } from '../catalog/song-identity';
+import type { SongSummary } from '../songs/song';
+import { hasSameTitleOrArtist } from '../songs/song-identity';
 import { groupFavorites } from './collection';
 
 export type SavedSong = Pick<Favorite, 'songId' | 'songSnapshot'>;

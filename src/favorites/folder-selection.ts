@@ -1,5 +1,5 @@
 import type { Favorite, VideoRef } from '../api/generated/types.gen';
-import type { SongSummary } from '../catalog/song';
+import type { SongSummary } from '../songs/song';
 import { type FavoritesCollection, MAX_FAVORITE_COUNT } from './collection';
 import { findFavorite } from './favorite-lookup';
 import { saveVideo, updateFolderIds } from './favorite-operations';

@@ -1,5 +1,5 @@
 import type { Favorite, SongSnapshot } from '../api/generated/types.gen';
-import type { SongSummary } from '../catalog/song';
+import type { SongSummary } from '../songs/song';
 import type { FavoritesCollection } from './collection';
 import { isFavoriteOfSong, type SavedSong } from './favorite-lookup';
 

@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 
-import type { SongSummary } from '../catalog/song';
-import { useSong } from '../catalog/use-song';
-import { useSongLookup } from '../catalog/use-song-lookup';
+import type { SongSummary } from '../songs/song';
+import { useSong, useSongLookup } from '../catalog/use-songs';
 import { isFavoriteOfSong } from './favorite-lookup';
 import { useFavoritesStore } from './FavoritesProvider';
 import { getSongForBrand, isRemovedFromCatalog } from './song-snapshot';
@@ -29,7 +28,7 @@ export function useFavoriteSnapshot(
   );
   const songResult = useSong(songId);
   const catalogSong = songResult.status === 'available' ? songResult.song : undefined;
-  const findSong = useSongLookup();
+  const findSong = useSongLookup()?.findSong ?? null;
 
   return useMemo(() => {
     if (!favorite || (catalogSong && isFavoriteOfSong(favorite, catalogSong))) {

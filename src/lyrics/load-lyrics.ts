@@ -2,7 +2,7 @@ import type { ApiClient } from '../api/api-client';
 import { hasHttpStatus } from '../api/api-error';
 import { getLyrics } from '../api/generated/sdk.gen';
 import { readResponse } from '../api/read-response';
-import { hasSameTitleOrArtist, type SongIdentity } from '../catalog/song-identity';
+import { hasSameTitleOrArtist, type SongIdentity } from '../songs/song-identity';
 import { logError } from '../logging/logger';
 import type { Services } from '../services/services';
 import {

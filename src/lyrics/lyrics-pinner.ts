@@ -1,4 +1,4 @@
-import type { SongIdentity } from '../catalog/song-identity';
+import type { SongIdentity } from '../songs/song-identity';
 import { logError } from '../logging/logger';
 import { createTaskQueue } from '../storage/task-queue';
 import { fetchLyrics, type LyricsDependencies } from './load-lyrics';

@@ -1,6 +1,10 @@
 const FIRST_SYLLABLE_CODE = 0xac00;
 const LAST_SYLLABLE_CODE = 0xd7a3;
-const SYLLABLE = /[가-힣]/;
+const FIRST_CONSONANT_CODE = 0x3131;
+const LAST_CONSONANT_CODE = 0x314e;
+const LAST_ASCII_CODE = 0x7f;
+const FIRST_INITIAL_CODE = 'A'.charCodeAt(0);
+const NO_INITIAL_CODE = '?'.charCodeAt(0);
 const FINAL_COUNT = 28;
 const SYLLABLE_COUNT_PER_INITIAL = 588;
 const INITIAL_CONSONANTS = 'ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ';
@@ -11,24 +15,38 @@ const BASE_VOWEL_INDEXES = [0, 1, 2, 3, 4, 5, 6, 7, 8, 8, 8, 8, 12, 13, 13, 13, 
 /** By final index: ㄱ is followed by ㄲㄳ, ㄴ by ㄵㄶ, ㄹ by ㄺ..ㅀ, ㅂ by ㅄ, and ㅅ by ㅆ. */
 const COMPOUND_FINAL_COUNTS: Partial<Record<number, number>> = { 1: 2, 4: 2, 8: 7, 17: 1, 19: 1 };
 
-function isSyllableCode(code: number): boolean {
+export function isSyllableCode(code: number): boolean {
   return code >= FIRST_SYLLABLE_CODE && code <= LAST_SYLLABLE_CODE;
 }
 
-/** Replaces each Hangul syllable of `text` with its initial consonant; the length is unchanged. */
-export function getInitials(text: string): string {
-  if (!SYLLABLE.test(text)) {
-    return text;
+export function isConsonantCode(code: number): boolean {
+  return code >= FIRST_CONSONANT_CODE && code <= LAST_CONSONANT_CODE;
+}
+
+function getInitialCode(code: number): number {
+  if (code <= LAST_ASCII_CODE) {
+    return code;
   }
-  const characters = text.split('');
-  for (let index = 0; index < characters.length; index++) {
+  const initialIndex = isSyllableCode(code)
+    ? Math.floor((code - FIRST_SYLLABLE_CODE) / SYLLABLE_COUNT_PER_INITIAL)
+    : INITIAL_CONSONANTS.indexOf(String.fromCharCode(code));
+  return initialIndex === -1 ? NO_INITIAL_CODE : FIRST_INITIAL_CODE + initialIndex;
+}
+
+const INITIAL_CODES = new Uint8Array(0x10000);
+
+/**
+ * Returns the initials of the normalized `text`, with the same length. They are ASCII, which Hermes
+ * stores in half the memory: `A` to `S` stand for ㄱ to ㅎ, and `?` for any other character outside
+ * ASCII. 밤편지, ㅂㅍㅈ and 밤ㅍㅈ all give `HRM`.
+ */
+export function encodeInitials(text: string): string {
+  const codes = new Array<number>(text.length);
+  for (let index = 0; index < codes.length; index++) {
     const code = text.charCodeAt(index);
-    if (isSyllableCode(code)) {
-      const initialIndex = Math.floor((code - FIRST_SYLLABLE_CODE) / SYLLABLE_COUNT_PER_INITIAL);
-      characters[index] = INITIAL_CONSONANTS.charAt(initialIndex);
-    }
+    codes[index] = INITIAL_CODES[code] ||= getInitialCode(code);
   }
-  return characters.join('');
+  return String.fromCharCode.apply(null, codes);
 }
 
 /**
@@ -49,12 +67,12 @@ export function getLastCompletionCode(code: number): number {
   return code + (lastVowelIndex - vowelIndex + 1) * FINAL_COUNT - 1;
 }
 
-/** Returns the syllable `code` after its first two keystrokes (고 for 괜); other codes unchanged. */
-export function getBaseSyllableCode(code: number): number {
-  if (!isSyllableCode(code)) {
-    return code;
-  }
-  const syllableIndex = (code - FIRST_SYLLABLE_CODE) % SYLLABLE_COUNT_PER_INITIAL;
-  const baseVowelIndex = BASE_VOWEL_INDEXES[(syllableIndex / FINAL_COUNT) | 0] ?? 0;
-  return code - syllableIndex + baseVowelIndex * FINAL_COUNT;
+/** Returns the indexes of the initial (0 to 18), vowel (0 to 20) and final (0 for none) of a syllable. */
+export function splitSyllable(code: number): [initial: number, vowel: number, final: number] {
+  const syllableIndex = code - FIRST_SYLLABLE_CODE;
+  return [
+    Math.floor(syllableIndex / SYLLABLE_COUNT_PER_INITIAL),
+    Math.floor((syllableIndex % SYLLABLE_COUNT_PER_INITIAL) / FINAL_COUNT),
+    syllableIndex % FINAL_COUNT,
+  ];
 }

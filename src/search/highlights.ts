@@ -1,65 +1,69 @@
-import { getInitials } from './hangul';
-import { normalizeCharacters, splitCharacters } from './normalize';
+import { normalizeCodePoint, normalizeText } from '../songs/normalize';
+import { getMainTitle } from '../songs/song';
+import { encodeInitials } from './hangul';
 import { isMatchAt, type Pattern } from './pattern';
-import type { SearchResult } from './search-songs';
+import type { Term } from './ranking';
+import { listNames, type NameField, type SearchableSong } from './song-names';
 import type { TextRange } from './text-range';
 
-interface MatchedAlias {
+export interface MatchedName {
+  field: NameField;
   text: string;
   ranges: TextRange[];
 }
 
-export interface Highlights {
-  titleRanges: TextRange[];
-  artistRanges: TextRange[];
-  /** The alias that matched where the displayed title or artist did not. */
-  matchedAlias?: MatchedAlias;
-}
-
 /** Returns the normalized `text`, and for each of its code units the range that produced it. */
-function normalizeWithRanges(text: string): { key: string; sourceRanges: TextRange[] } {
-  const characters = splitCharacters(text);
-  const normalizedCharacters = normalizeCharacters(characters);
+function normalizeWithRanges(text: string): { normalized: string; sourceRanges: TextRange[] } {
+  const characters = Array.from(text);
+  const isPunctuation = characters.every(
+    character => !normalizeCodePoint(character.codePointAt(0) ?? 0),
+  );
+  const parts = characters.map(character =>
+    isPunctuation || normalizeCodePoint(character.codePointAt(0) ?? 0)
+      ? normalizeText(character)
+      : '',
+  );
   let end = 0;
   const sourceRanges = characters.flatMap((character, index) => {
     const start = end;
     end += character.length;
-    return new Array<TextRange>(normalizedCharacters[index]?.length ?? 0).fill({ start, end });
+    return new Array<TextRange>(parts[index]?.length ?? 0).fill({ start, end });
   });
-  return { key: normalizedCharacters.join(''), sourceRanges };
+  return { normalized: parts.join(''), sourceRanges };
 }
 
-/** Returns the range of the first occurrence of `pattern` in the displayed `text`, if any. */
-function findRanges(text: string, pattern: Pattern | undefined): TextRange[] {
-  if (!pattern) {
-    return [];
-  }
-  const { key, sourceRanges } = normalizeWithRanges(text);
-  const initials = getInitials(key);
-  const offset = sourceRanges.findIndex((_, index) => isMatchAt(pattern, key, initials, index));
+function findPatternRange(text: string, pattern: Pattern): TextRange | undefined {
+  const { normalized, sourceRanges } = normalizeWithRanges(text);
+  const initials = encodeInitials(normalized);
+  const offset = sourceRanges.findIndex((_, index) =>
+    isMatchAt(pattern, normalized, initials, index),
+  );
   const firstRange = sourceRanges[offset];
   const lastRange = sourceRanges[offset + pattern.text.length - 1];
-  return firstRange && lastRange ? [{ start: firstRange.start, end: lastRange.end }] : [];
+  return firstRange && lastRange && { start: firstRange.start, end: lastRange.end };
 }
 
-function findAlias(
-  aliases: readonly string[],
-  pattern: Pattern | undefined,
-): MatchedAlias | undefined {
-  return aliases
-    .map(text => ({ text, ranges: findRanges(text, pattern) }))
+/** Returns the ascending, disjoint ranges of the displayed `text` that the `terms` of `field` match. */
+export function findRanges(text: string, terms: readonly Term[], field: NameField): TextRange[] {
+  return terms
+    .flatMap(term => (term.field === field && findPatternRange(text, term.pattern)) || [])
+    .sort((left, right) => left.start - right.start)
+    .filter((range, index, ranges) =>
+      ranges.slice(0, index).every(({ end }) => end <= range.start),
+    );
+}
+
+/** Returns the alias, reading or series that matched where the title and the artist show no match. */
+export function findMatchedName(
+  song: SearchableSong,
+  terms: readonly Term[],
+): MatchedName | undefined {
+  const displayedTexts = { title: getMainTitle(song), artist: song.artist, series: '' };
+  return (['title', 'series', 'artist'] as const)
+    .filter(field => terms.some(term => term.field === field))
+    .filter(field => findRanges(displayedTexts[field], terms, field).length === 0)
+    .flatMap(field =>
+      listNames(song, field).map(text => ({ field, text, ranges: findRanges(text, terms, field) })),
+    )
     .find(({ ranges }) => ranges.length > 0);
-}
-
-export function getHighlights({ song, terms }: SearchResult): Highlights {
-  const titleRanges = findRanges(song.title, terms.title);
-  const artistRanges = findRanges(song.artist, terms.artist);
-  const titleAlias = titleRanges.length > 0 ? undefined : findAlias(song.titleAliases, terms.title);
-  const artistAlias =
-    artistRanges.length > 0 ? undefined : findAlias(song.artistAliases, terms.artist);
-  return {
-    titleRanges,
-    artistRanges,
-    matchedAlias: titleAlias ?? artistAlias,
-  };
 }

@@ -1,6 +1,6 @@
 import { disassemble, hasBatchim, removeLastCharacter } from 'es-hangul';
 
-import { getInitials, getLastCompletionCode } from './hangul';
+import { encodeInitials, getLastCompletionCode, isConsonantCode } from './hangul';
 
 const CONSONANT = /[ㄱ-ㅎ]/;
 
@@ -8,7 +8,6 @@ const CONSONANT = /[ㄱ-ㅎ]/;
 export interface Pattern {
   text: string;
   initials: string;
-  hasLoneConsonant: boolean;
   /** The leading part of `text` that matches only itself. */
   literalPrefix: string;
   /** The last character of `text` also matches every code from its own up to this one. */
@@ -19,28 +18,21 @@ export function createPattern(text: string): Pattern {
   const consonantIndex = text.search(CONSONANT);
   return {
     text,
-    initials: getInitials(text),
-    hasLoneConsonant: consonantIndex !== -1,
+    initials: encodeInitials(text),
     literalPrefix: consonantIndex === -1 ? text : text.slice(0, consonantIndex),
     maxLastCode: text.charCodeAt(text.length - 1),
   };
 }
 
-/** Creates the pattern whose last syllable may still grow: 밤펴 matches 밤펴 and 밤편. */
-function createOpenSyllablePattern(text: string): Pattern {
+/** Creates the patterns for what further keystrokes can turn `text` into: 밤펴 and 밤펹 into 밤편지. */
+export function createCompletionPatterns(text: string): Pattern[] {
+  const patterns: Pattern[] = [];
   const pattern = createPattern(text);
   const maxLastCode = getLastCompletionCode(pattern.maxLastCode);
-  if (maxLastCode === pattern.maxLastCode) {
-    return pattern;
+  if (maxLastCode !== pattern.maxLastCode) {
+    const literalPrefix = pattern.literalPrefix.slice(0, text.length - 1);
+    patterns.push({ text, initials: pattern.initials, literalPrefix, maxLastCode });
   }
-  const literalPrefix = pattern.literalPrefix.slice(0, text.length - 1);
-  const { initials, hasLoneConsonant } = pattern;
-  return { text, initials, hasLoneConsonant, literalPrefix, maxLastCode };
-}
-
-/** Creates the patterns for `text` and for all that further keystrokes can turn it into. */
-export function createCompletionPatterns(text: string): Pattern[] {
-  const patterns = [createOpenSyllablePattern(text)];
   const lastCharacter = text.slice(-1);
   if (hasBatchim(lastCharacter)) {
     // A keyboard shows the next initial as a final until its vowel is typed: 아잉 is 아이ㅇ.
@@ -50,23 +42,21 @@ export function createCompletionPatterns(text: string): Pattern[] {
   return patterns;
 }
 
-/** Tests `pattern` at `offset` of the normalized text `keys`, whose initials are `initials`. */
+/** Tests `pattern` at `offset` of the normalized `text`, whose encoded initials are `initials`. */
 export function isMatchAt(
   pattern: Pattern,
-  keys: string,
+  text: string,
   initials: string,
   offset: number,
 ): boolean {
-  if (!initials.startsWith(pattern.initials, offset)) {
-    return false;
-  }
   const lastIndex = pattern.text.length - 1;
   for (let index = lastIndex; index >= 0; index--) {
     const minCode = pattern.text.charCodeAt(index);
-    const maxCode = index === lastIndex ? pattern.maxLastCode : minCode;
-    const code = keys.charCodeAt(offset + index);
-    const isSyllable = minCode !== pattern.initials.charCodeAt(index);
-    if (isSyllable && (code < minCode || code > maxCode)) {
+    const code = text.charCodeAt(offset + index);
+    const isMatch = isConsonantCode(minCode)
+      ? initials.charCodeAt(offset + index) === pattern.initials.charCodeAt(index)
+      : code >= minCode && code <= (index === lastIndex ? pattern.maxLastCode : minCode);
+    if (!isMatch) {
       return false;
     }
   }

@@ -1,68 +1,96 @@
-import type { Anchor, Match } from './scan';
-import { NAME_SEPARATOR } from './search-keys';
-import type { NameField } from './shard';
+import { scanColumn, type Anchor, type Occurrence, type ScanLimit } from './index/scan';
+import type { SearchField, SearchIndex } from './index/search-index';
+import type { Pattern } from './pattern';
 
-export const MAX_RESULT_COUNT = 200;
+/** The specification's four tiers, then an unfinished last syllable, then everything inferred. */
+export const Tier = {
+  number: 0,
+  title: 1,
+  artist: 2,
+  substring: 3,
+  completion: 4,
+  inferred: 5,
+} as const;
 
-/** One song more than is shown, which tells a truncated list from a full one. */
-export const MAX_MATCH_COUNT = MAX_RESULT_COUNT + 1;
+export type TierIndex = (typeof Tier)[keyof typeof Tier];
 
-/**
- * Concatenates the matches of `tiers`, keeping the first match of each song. A tier is evaluated
- * only if the earlier ones found fewer than `maxSongCount` songs.
- */
-export function collectTiers(
-  tiers: readonly (() => readonly Match[])[],
-  maxSongCount = MAX_MATCH_COUNT,
-): Match[] {
-  const positions = new Set<number>();
-  const matches: Match[] = [];
-  for (const findMatches of tiers) {
-    for (const match of findMatches()) {
-      if (!positions.has(match.position)) {
-        positions.add(match.position);
-        matches.push(match);
-      }
-      if (matches.length === maxSongCount) {
-        return matches;
-      }
+/** Text that matched in one field of a song. */
+export interface Term {
+  field: SearchField;
+  pattern: Pattern;
+}
+
+export interface Match {
+  row: number;
+  tier: TierIndex;
+  /** The query consists of whole names of the song. */
+  isWhole: boolean;
+  /** How unlikely the match is. Each unit ranks it like a song twice as far down the popularity order. */
+  cost: number;
+  /** The song accounts for the query only in part, or only after a correction. */
+  isApproximate: boolean;
+  terms: readonly Term[];
+}
+
+export interface SearchContext {
+  index: SearchIndex;
+  /** Its `exemptRows` are the user's own songs. */
+  limit: ScanLimit;
+  ownRows: ReadonlySet<number>;
+}
+
+/** Among the best-known songs, a difference of a few rows says little about what is meant. */
+const ROW_OFFSET = 50;
+/** A guess about a famous song should not displace a closer one about another song. */
+const INFERRED_COST_FACTOR = 1.7;
+const OWN_SONG_DISCOUNT = 3;
+/** Exceeds every `getUnlikeliness`. */
+const CLASS_SIZE = 100;
+const TIER_SIZE = 1e9;
+
+export function scanField(
+  { index, limit }: SearchContext,
+  { field, pattern }: Term,
+  anchor: Anchor,
+): Occurrence[] {
+  return scanColumn(index.columns[field], pattern, anchor, limit);
+}
+
+export function getUnlikeliness({ row, cost, tier }: Match): number {
+  return Math.log2(row + ROW_OFFSET) + cost * (tier === Tier.inferred ? INFERRED_COST_FACTOR : 1);
+}
+
+export function findLikeliestMatch(matches: readonly Match[]): Match | undefined {
+  return matches.reduce<Match | undefined>(
+    (best, match) => (best && getUnlikeliness(best) <= getUnlikeliness(match) ? best : match),
+    undefined,
+  );
+}
+
+/** Within a literal tier: `popularRank`, the user's own songs, whole names, then popularity. */
+function getSortKey(match: Match, { index, ownRows }: SearchContext): number {
+  const isOwn = ownRows.has(match.row);
+  const tierKey = match.tier * TIER_SIZE;
+  if (match.tier === Tier.inferred) {
+    return tierKey + getUnlikeliness(match) - (isOwn ? OWN_SONG_DISCOUNT : 0);
+  }
+  if (match.row < index.rankedRowCount) {
+    return tierKey + match.row + (match.isWhole ? match.cost / CLASS_SIZE : 0.5);
+  }
+  const classIndex = (isOwn ? 0 : 2) + (match.isWhole ? 0 : 1);
+  return tierKey + index.rankedRowCount + classIndex * CLASS_SIZE + getUnlikeliness(match);
+}
+
+/** Returns the best match of each row, best first. */
+export function rankMatches(context: SearchContext, matches: readonly Match[]): Match[] {
+  const bestByRow = new Map<number, { match: Match; key: number }>();
+  matches.forEach(match => {
+    const key = getSortKey(match, context);
+    if (key < (bestByRow.get(match.row)?.key ?? Infinity)) {
+      bestByRow.set(match.row, { match, key });
     }
-  }
-  return matches;
-}
-
-export interface ScoredMatch {
-  match: Match;
-  penalty: number;
-}
-
-/** Returns the matches by ascending penalty, then in scan order, which has popular songs first. */
-export function sortByPenalty(scoredMatches: ScoredMatch[]): Match[] {
-  return scoredMatches
-    .sort(
-      (left, right) => left.penalty - right.penalty || left.match.position - right.match.position,
-    )
-    .map(({ match }) => match);
-}
-
-export function comparePositions(left: Match, right: Match): number {
-  return left.position - right.position;
-}
-
-/** Returns the part of a name that the `length` characters at `offset` of `keys` cover. */
-export function getAnchor(keys: string, offset: number, length: number): Anchor {
-  if (keys[offset - 1] !== NAME_SEPARATOR) {
-    return 'substring';
-  }
-  return keys[offset + length] === NAME_SEPARATOR ? 'whole' : 'prefix';
-}
-
-const ANCHOR_PENALTIES = {
-  title: { whole: 0, prefix: 2, substring: 4 },
-  artist: { whole: 1, prefix: 3, substring: 4 },
-};
-
-/** Scores a `match` of `length` characters: whole names, prefixes, substrings; titles first. */
-export function getAnchorPenalty(match: Match, field: NameField, length: number): number {
-  return ANCHOR_PENALTIES[field][getAnchor(match.shard.keys[field].text, match.offset, length)];
+  });
+  return Array.from(bestByRow.values())
+    .sort((left, right) => left.key - right.key)
+    .map(entry => entry.match);
 }

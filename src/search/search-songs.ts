@@ -1,85 +1,66 @@
-import type { Song } from '../catalog/song';
-import { findArtistWithTitleMatches } from './matchers/artist-with-title';
-import { findDirectMatches } from './matchers/direct';
-import { findExtendedCreditMatches } from './matchers/extended-credit';
-import { findIncompleteSyllableMatches } from './matchers/incomplete-syllable';
-import { switchKeyboardLayout } from './matchers/keyboard-layout';
-import { findTypoMatches } from './matchers/typo';
-import { normalizeText } from './normalize';
-import { collectTiers, MAX_MATCH_COUNT, MAX_RESULT_COUNT } from './ranking';
-import type { Match, MatchTerms } from './scan';
-import type { SearchIndex } from './search-index';
-import { decodeSong } from './shard';
+import { parseSongId } from '../songs/song';
+import { findArtistCard, type ArtistCard } from './artist-card';
+import { findNumberRow, type BrandIndex } from './brand-index';
+import { findMatches } from './find-matches';
+import { groupRowsByBlock } from './index/scan';
+import { getOriginalRow } from './index/search-index';
+import { Tier, type Match, type SearchContext } from './ranking';
 
-export { MAX_RESULT_COUNT };
+export const MAX_RESULT_COUNT = 200;
 
-/** A query with more characters than this, whitespace aside, finds nothing. */
-const MAX_QUERY_LENGTH = 200;
-const INITIALS_ONLY = /^[ㄱ-ㅎ]+$/;
-const WHITESPACE = /\s+/g;
-const TRAILING_CHEONJIIN_DOTS = /[\u318d\u11a2]+$/;
-
-export interface SearchResult {
-  song: Song;
-  terms: MatchTerms;
-}
+/** One song more than is shown, which tells a truncated list from a full one. */
+const MAX_MATCH_COUNT = MAX_RESULT_COUNT + 1;
 
 export interface SearchResponse {
-  results: SearchResult[];
+  /** The songs of `artistCard` and the versions of an earlier result are left out. */
+  results: Match[];
+  artistCard: ArtistCard | undefined;
+  /** The count of matched songs, up to `MAX_RESULT_COUNT`, before any is left out. */
+  songCount: number;
   /** More than `MAX_RESULT_COUNT` songs matched. */
   isTruncated: boolean;
-  /** The results match a correction of the query, not the query itself. */
+  /** The best match is a correction or a guess, and not what the query spells. */
   isApproximate: boolean;
 }
 
-function findMatches(index: SearchIndex, text: string): Match[] {
-  if (text === '') {
-    return [];
-  }
-  const directMatches = findDirectMatches(index, text);
-  // Most short runs of initials spell some artist and title by coincidence.
-  if (
-    directMatches.length === MAX_MATCH_COUNT ||
-    (directMatches.length > 0 && INITIALS_ONLY.test(text))
-  ) {
-    return directMatches;
-  }
-  return collectTiers([
-    () => directMatches,
-    () => findIncompleteSyllableMatches(index, text),
-    () => findArtistWithTitleMatches(index, text),
-  ]);
+/** A brand's index, prepared for one user. `getRowSong` returns the song of a result's `row`. */
+export interface BrandSearch extends BrandIndex, SearchContext {}
+
+/** `ownSongIds` are the songs that the user has saved or sung, which rank before their equals. */
+export function createBrandSearch(
+  brandIndex: BrandIndex,
+  ownSongIds: Iterable<string> = [],
+): BrandSearch {
+  const ownRows = new Set(
+    Array.from(ownSongIds, parseSongId)
+      .filter(({ brand }) => brand === brandIndex.brand)
+      .flatMap(({ number }) => findNumberRow(brandIndex, number) ?? []),
+  );
+  const limit = { maxRowCount: MAX_MATCH_COUNT, exemptRows: groupRowsByBlock(ownRows) };
+  return { ...brandIndex, ownRows, limit };
 }
 
-function buildResponse(matches: Match[], isCorrected: boolean): SearchResponse {
+/** Returns the songs of one brand that match `query`, best first. See docs/search.md. */
+export function searchSongs(search: BrandSearch, query: string): SearchResponse {
+  const allMatches = findMatches(search, query);
+  const matches = allMatches.slice(0, MAX_RESULT_COUNT);
+  const artistCard =
+    matches[0]?.tier === Tier.number ? undefined : findArtistCard(search, allMatches);
+
+  // A version that the query names matches better than its original, so it is not folded.
+  const listedRows = new Set(artistCard?.songs.map(({ row }) => row));
+  const results = matches.filter(({ row }) => {
+    const isListed = listedRows.has(row) || listedRows.has(getOriginalRow(search.index, row));
+    if (!isListed) {
+      listedRows.add(row);
+    }
+    return !isListed;
+  });
   return {
-    results: matches.slice(0, MAX_RESULT_COUNT).map(({ shard, rowIndex, terms }) => ({
-      song: decodeSong(shard, rowIndex),
-      terms,
-    })),
-    isTruncated: matches.length > MAX_RESULT_COUNT,
-    isApproximate: isCorrected && matches.length > 0,
+    results,
+    artistCard,
+    songCount: matches.length,
+    isTruncated: allMatches.length > MAX_RESULT_COUNT,
+    isApproximate: matches[0]?.isApproximate ?? false,
   };
-}
-
-/** Returns the songs of `index` that match `query`, best first. See docs/search.md. */
-export function searchSongs(index: SearchIndex, query: string): SearchResponse {
-  const compactQuery = query.replace(WHITESPACE, '');
-  if (compactQuery.length > MAX_QUERY_LENGTH) {
-    return buildResponse([], false);
-  }
-  const typedText = compactQuery.normalize('NFC').replace(TRAILING_CHEONJIIN_DOTS, '');
-  const text = normalizeText(typedText);
-  const matches = findMatches(index, text);
-  if (matches.length > 0) {
-    return buildResponse(matches, false);
-  }
-  const correctedMatches = collectTiers([
-    () => findMatches(index, normalizeText(switchKeyboardLayout(typedText))),
-    () => findTypoMatches(index, text),
-  ]);
-  if (correctedMatches.length > 0) {
-    return buildResponse(correctedMatches, true);
-  }
-  return buildResponse(collectTiers([() => findExtendedCreditMatches(index, text)]), true);
 }

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../services/key-value-storage';
 
-export const MAX_BATCH_KEY_COUNT = 500;
+const MAX_BATCH_KEY_COUNT = 500;
 
 export async function removeKeys(
   storage: KeyValueStorage,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { VideoRef } from '../api/generated/types.gen';
 import { zVideoRef } from '../api/generated/zod.gen';
-import type { SongSummary } from '../catalog/song';
+import type { SongSummary } from '../songs/song';
 import { logError } from '../logging/logger';
 import type { KeyValueStorage } from '../services/key-value-storage';
 import type { Services } from '../services/services';

@@ -1,5 +1,5 @@
 import type { VideoRef } from '../api/generated/types.gen';
-import type { SongSummary } from '../catalog/song';
+import type { SongSummary } from '../songs/song';
 
 const MAX_VIDEO_COUNT = 10;
 

@@ -1,5 +1,5 @@
 import type { VideoRef } from '../api/generated/types.gen';
-import type { SongSummary } from '../catalog/song';
+import type { SongSummary } from '../songs/song';
 import type { VideoSearch } from '../services/video-search';
 
 const KARAOKE_KEYWORD = '노래방';

@@ -1,12 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 
-import { useCatalog } from '../../src/catalog/catalog-context';
+import { useCatalog } from '../../src/catalog/CatalogProvider';
 import { AppText } from '../../src/ui/components/AppText';
-import { createJsonResponse } from '../fakes/fake-api';
+import { createErrorResponse, createJsonResponse } from '../fakes/fake-api';
 import { changeAppState } from '../support/change-app-state';
 import { createTestEnvironment, type TestEnvironment } from '../support/create-test-environment';
-import { changeConnection, renderWithProviders, waitUntilIdle } from '../support/render-app';
+import {
+  advanceTime,
+  changeConnection,
+  renderWithProviders,
+  waitUntilIdle,
+} from '../support/render-app';
 import { buildSongs } from './catalog-fixture';
 
 const HOUR_MS = 60 * 60 * 1_000;
@@ -124,5 +129,45 @@ describe('live updates', () => {
     await changeConnection(environment, false);
 
     expect(environment.services.catalogUpdates.isConnected()).toBe(false);
+  });
+});
+
+describe('a first download that fails while online', () => {
+  function createFailingEnvironment() {
+    const environment = createTestEnvironment({ songs: buildSongs(5), pageSize: 2 });
+    const restoreServer = environment.api.addRoute('GET', '/catalog/delta', () =>
+      createErrorResponse(500, 'internal_error'),
+    );
+    return { environment, restoreServer };
+  }
+
+  it('resumes without the user', async () => {
+    const { environment, restoreServer } = createFailingEnvironment();
+    await renderSongCount(environment);
+
+    restoreServer();
+    await advanceTime(5_000);
+
+    expect(screen.getByText('5 songs')).toBeVisible();
+  });
+
+  it('waits longer after each failure', async () => {
+    const { environment } = createFailingEnvironment();
+    await renderSongCount(environment);
+
+    await advanceTime(10 * 60_000);
+
+    expect(countChecks(environment)).toBeLessThan(15);
+  });
+
+  it('is not retried in the background', async () => {
+    const { environment } = createFailingEnvironment();
+    await renderSongCount(environment);
+    await changeAppState('background');
+    const checkCount = countChecks(environment);
+
+    await advanceTime(60_000);
+
+    expect(countChecks(environment)).toBe(checkCount);
   });
 });

@@ -1,8 +1,8 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import { createCatalogStore, type CatalogState } from '../../src/catalog/catalog-store';
-import type { Song } from '../../src/catalog/song';
-import { decodeSong, type Shard } from '../../src/search/shard';
+import type { Song } from '../../src/songs/song';
+import { decodeShard } from '../../src/catalog/shard';
 import { createFakeApi, type FakeApi } from '../fakes/fake-api';
 import { addFakeCatalogRoutes, type FakeCatalog } from '../fakes/fake-catalog-routes';
 import {
@@ -58,13 +58,15 @@ export function sortSongs(songs: readonly Song[]): Song[] {
   return [...songs].sort((left, right) => left.id.localeCompare(right.id, 'en', { numeric: true }));
 }
 
-function decodeSongs(shard: Shard): Song[] {
-  return Array.from({ length: shard.songCount }, (_, rowIndex) => decodeSong(shard, rowIndex));
+export function listChartSongs(store: CatalogStore): Song[] {
+  return sortSongs(
+    [...(store.getState().catalog?.chartsByBrand.values() ?? [])].flatMap(decodeShard),
+  );
 }
 
 export function listSongs(store: CatalogStore): Song[] {
   const brandShards = [...(store.getState().catalog?.shardsByBrand.values() ?? [])];
-  return sortSongs(brandShards.flatMap(shards => [...shards.values()].flatMap(decodeSongs)));
+  return sortSongs(brandShards.flatMap(shards => [...shards.values()].flatMap(decodeShard)));
 }
 
 export function listDeltaQueries(api: FakeApi): Record<string, string>[] {

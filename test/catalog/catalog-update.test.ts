@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 
-import { CHART_TAGS } from '../../src/catalog/song';
+import { CHART_TAGS } from '../../src/songs/song';
 import { createJsonResponse } from '../fakes/fake-api';
 import { addFakeCatalogRoutes } from '../fakes/fake-catalog-routes';
 import { buildSong } from '../support/build-song';
 import {
   buildSongs,
   createDownloadedFixture,
+  listChartSongs,
   listDeltaQueries,
   listSongs,
   sortSongs,
@@ -45,17 +46,14 @@ describe('refreshing a complete catalog', () => {
     expect(listDeltaQueries(api)).toEqual([{ since: '1' }]);
   });
 
-  it('rewrites only the shard of a changed song', async () => {
+  it('does not write the songs of distant numbers again', async () => {
     const { server, storage, store } = await createDownloadedFixture(SONGS);
-    const oldKeys = new Set(storage.values.keys());
-    server.publishSongs(buildSongs(6));
+    const setMany = jest.spyOn(storage, 'setMany');
+    server.publishSongs([...SONGS, buildSong({ number: '48879', title: '밤편지' })]);
 
     await store.getState().refreshCatalog();
 
-    expect([...storage.values.keys()].filter(key => !oldKeys.has(key))).toEqual([
-      'cache/catalog/4/TJ-2/0',
-      'cache/catalog/4/shard-table/0',
-    ]);
+    expect(JSON.stringify(setMany.mock.calls)).not.toContain('사랑했지만');
   });
 
   it('downloads everything from a server with another catalogId', async () => {
@@ -118,7 +116,7 @@ describe('refreshing a complete catalog', () => {
 
         expect(listDeltaQueries(incremental.api)).not.toContainEqual({ since: '0' });
         expect(listSongs(store)).toEqual(listSongs(expectedStore));
-        expect(sortSongs(store.getState().catalog?.chartSongs ?? [])).toEqual(
+        expect(listChartSongs(store)).toEqual(
           sortSongs(finalSongs.filter(song => song.chartTags.length > 0)),
         );
       },

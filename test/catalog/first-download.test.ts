@@ -3,6 +3,7 @@ import {
   buildSongs,
   createCatalogFixture,
   createDownloadedFixture,
+  listChartSongs,
   listDeltaQueries,
   listSongs,
   runAfterFirstPage,
@@ -32,7 +33,7 @@ describe('the first download', () => {
     const store = await createCatalogFixture(SONGS).loadStore();
     let chartSongIds: string[] | undefined;
     runAfterFirstPage(store, () => {
-      chartSongIds = store.getState().catalog?.chartSongs.map(song => song.id);
+      chartSongIds = listChartSongs(store).map(song => song.id);
     });
 
     await store.getState().refreshCatalog();

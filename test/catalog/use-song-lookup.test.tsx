@@ -1,4 +1,4 @@
-import { useSongLookup } from '../../src/catalog/use-song-lookup';
+import { useSongLookup } from '../../src/catalog/use-songs';
 import { createTestEnvironment, type TestEnvironment } from '../support/create-test-environment';
 import { renderWithProviders } from '../support/render-app';
 import { buildSongs } from './catalog-fixture';
@@ -13,7 +13,9 @@ async function collectLookupTitles(environment: TestEnvironment, songId: string)
   }
   await renderWithProviders(<LookupConsumer />, environment);
   screen.unmount();
-  return [...lookups].filter(lookup => lookup !== null).map(findSong => findSong(songId)?.title);
+  return [...lookups]
+    .filter(lookup => lookup !== null)
+    .map(lookup => lookup.findSong(songId)?.title);
 }
 
 describe('useSongLookup', () => {

@@ -1,5 +1,4 @@
-import type { CatalogDelta, CatalogMeta, Lyrics } from '../../src/api/generated/types.gen';
-import type { Song } from '../../src/catalog/song';
+import type { CatalogDelta, CatalogMeta, Lyrics, Song } from '../../src/api/generated/types.gen';
 import { createErrorResponse, createJsonResponse, type FakeApi } from './fake-api';
 
 interface FakeCatalogOptions {

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import type { Favorite, Folder } from '../../src/api/generated/types.gen';
-import type { SongSummary } from '../../src/catalog/song';
+import type { SongSummary } from '../../src/songs/song';
 import { type FavoritesCollection, UNSORTED_FOLDER } from '../../src/favorites/collection';
 import { createSongSnapshot } from '../../src/favorites/song-snapshot';
 import { buildSong } from '../support/build-song';

@@ -1,4 +1,4 @@
-import { createCatalogStore } from '../../src/catalog/catalog-store';
+import { removeCacheKeys } from '../../src/storage/cache-keys';
 import { loadLyrics } from '../../src/lyrics/load-lyrics';
 import { createLyricsPinner, type SongsById } from '../../src/lyrics/lyrics-pinner';
 import { createErrorResponse } from '../fakes/fake-api';
@@ -38,7 +38,7 @@ describe('pinned lyrics', () => {
   it('survive Clear cache', async () => {
     const fixture = await createPinnedFixture();
 
-    await createCatalogStore(fixture).getState().clearCache();
+    await removeCacheKeys(fixture.keyValueStorage);
 
     expect(await loadLyricsOffline(fixture)).toBe('아리랑');
   });

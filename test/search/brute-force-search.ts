@@ -1,4 +1,4 @@
-import type { Song } from '../../src/catalog/song';
+import type { Song } from '../../src/songs/song';
 
 // A literal reading of the direct matches in docs/search.md, which shares no code with the index.
 const INITIAL_CONSONANTS = 'ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ';
@@ -22,16 +22,22 @@ function hasSubstring(name: string, query: string): boolean {
   return [...name].some((_, index) => hasPrefix(name.slice(index), query));
 }
 
-function isWholeTitle(title: string, query: string): boolean {
-  return [title, title.replace(/ \(.*\)$/, '')]
-    .map(normalizeName)
-    .some(name => name.length === query.length && hasPrefix(name, query));
+function listTitles(song: Song): string[] {
+  return [song.title, song.mainTitle ?? song.title, ...song.titleAliases].map(normalizeName);
+}
+
+function listArtists(song: Song): string[] {
+  return [song.artist, ...song.artistAliases].map(normalizeName);
+}
+
+function hasWholeName(names: string[], query: string): boolean {
+  return names.some(name => name.length === query.length && hasPrefix(name, query));
 }
 
 /** Returns -1 if `song` does not match. */
 function getTier(song: Song, query: string): number {
-  const titles = [song.title, ...song.titleAliases].map(normalizeName);
-  const artists = [song.artist, ...song.artistAliases].map(normalizeName);
+  const titles = listTitles(song);
+  const artists = listArtists(song);
   return [
     song.number === query,
     titles.some(title => hasPrefix(title, query)),
@@ -40,21 +46,27 @@ function getTier(song: Song, query: string): number {
   ].indexOf(true);
 }
 
-export function searchByBruteForce(songs: readonly Song[], typedQuery: string): Song[] {
+export function searchByBruteForce(
+  songs: readonly Song[],
+  typedQuery: string,
+  ownSongIds: string[],
+): Song[] {
   const query = normalizeName(typedQuery);
   return songs
     .map(song => {
       const tier = getTier(song, query);
-      const isWhole =
-        tier === 1 && [song.title, ...song.titleAliases].some(title => isWholeTitle(title, query));
-      return { song, tier, rank: song.popularRank ?? Number.MAX_SAFE_INTEGER, isWhole };
+      const isWhole = hasWholeName([[], listTitles(song), listArtists(song)][tier] ?? [], query);
+      const rank = song.popularRank ?? Number.MAX_SAFE_INTEGER;
+      return { song, tier, rank, isOwn: ownSongIds.includes(song.id), isWhole };
     })
     .filter(({ tier }) => query !== '' && tier !== -1)
     .sort(
       (left, right) =>
         left.tier - right.tier ||
         left.rank - right.rank ||
-        Number(right.isWhole) - Number(left.isWhole),
+        Number(right.isOwn) - Number(left.isOwn) ||
+        Number(right.isWhole) - Number(left.isWhole) ||
+        right.song.popularity - left.song.popularity,
     )
     .slice(0, 200)
     .map(({ song }) => song);

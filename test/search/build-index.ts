@@ -1,30 +1,52 @@
-import type { Song } from '../../src/catalog/song';
-import { createSearchIndex, type SearchIndex } from '../../src/search/search-index';
-import { searchSongs } from '../../src/search/search-songs';
-import { createShard } from '../../src/search/shard';
-import { openShard, serializeShard } from '../../src/search/shard-format';
+import { applyChanges } from '../../src/catalog/apply-changes';
+import { NO_SONGS } from '../../src/catalog/catalog';
+import { buildBrandIndex, getRowSong, type BrandIndex } from '../../src/search/brand-index';
+import { openIndex, serializeIndex } from '../../src/search/index/index-format';
+import { createBrandSearch, searchSongs, type BrandSearch } from '../../src/search/search-songs';
+import { runToCompletion } from '../../src/services/time-slice';
+import type { Song } from '../../src/songs/song';
 import { buildSong } from '../support/build-song';
 
-const SONGS_PER_SHARD = 7;
 const FIRST_NUMBER = 70_000;
 
-/** Completes `songs`, numbering them in ascending order unless they have a number. */
+/** Completes `songs`. Unless it says otherwise, each is its own work, numbered in ascending order. */
 export function buildSongs(songs: readonly Partial<Song>[]): Song[] {
   return songs.map((song, index) =>
-    buildSong({ number: String(FIRST_NUMBER + index), title: '제목', artist: '무명', ...song }),
+    buildSong({
+      number: String(FIRST_NUMBER + index),
+      workId: `work${index}`,
+      title: '제목',
+      artist: '무명',
+      ...song,
+    }),
   );
 }
 
-/** Builds an index of `songs` from several shards, each read back from its stored text. */
-export function buildIndex(songs: readonly Partial<Song>[]): SearchIndex {
-  const remainingSongs = buildSongs(songs);
-  const storedTexts = [];
-  while (remainingSongs.length > 0) {
-    storedTexts.push(serializeShard(createShard(remainingSongs.splice(0, SONGS_PER_SHARD))));
-  }
-  return createSearchIndex(storedTexts.map(openShard));
+/** Builds the index of `songs`, and reads it back from its stored form. */
+export function buildIndex(songs: readonly Partial<Song>[], brand = 'TJ'): BrandIndex {
+  const changes = {
+    songs: buildSongs(songs.map(song => ({ brand, ...song }))),
+    removedSongIds: [],
+  };
+  const shards =
+    runToCompletion(applyChanges(NO_SONGS, changes)).shardsByBrand.get(brand) ?? new Map();
+  return {
+    brand,
+    shards,
+    index: openIndex(serializeIndex(runToCompletion(buildBrandIndex(shards)))),
+  };
+}
+
+export function buildSearch(songs: readonly Partial<Song>[], ownSongIds?: string[]): BrandSearch {
+  return createBrandSearch(buildIndex(songs), ownSongIds);
+}
+
+/** Returns the songs in the order of the screen, those of the artist card first. */
+export function listShownSongs(search: BrandSearch, query: string): Song[] {
+  const { artistCard, results } = searchSongs(search, query);
+  return [...(artistCard?.songs ?? []), ...results].map(({ row }) => getRowSong(search, row));
 }
 
 export function searchTitles(songs: readonly Partial<Song>[], query: string): string[] {
-  return searchSongs(buildIndex(songs), query).results.map(({ song }) => song.title);
+  return listShownSongs(buildSearch(songs), query).map(song => song.title);
 }

@@ -1,5 +1,5 @@
 import { searchSongs } from '../../src/search/search-songs';
-import { buildIndex, searchTitles } from './build-index';
+import { buildSearch, listShownSongs, searchTitles } from './build-index';
 
 describe('matching', () => {
   it.each([
@@ -10,12 +10,11 @@ describe('matching', () => {
     { kind: 'other spacing', title: '사랑 했지만', query: '사랑했 지 만' },
     { kind: 'a trailing Cheonjiin dot', title: '사랑했지만', query: '사랑ㅎㆍ' },
     { kind: 'its punctuation', title: '!!!', query: '!!!' },
+    { kind: 'the other kana script', title: 'コネクト', query: 'こねくと' },
+    { kind: 'half-width kana', title: 'コネクト', query: 'ｺﾈｸﾄ' },
     { kind: 'its digits', title: '119', query: '119' },
   ])('finds a title by $kind', ({ title, query }) => {
-    expect(searchSongs(buildIndex([{ title }, { title: '밤편지' }]), query)).toMatchObject({
-      results: [{ song: { title } }],
-      isApproximate: false,
-    });
+    expect(searchTitles([{ title }, { title: '밤편지' }], query)).toEqual([title]);
   });
 
   it('requires the syllables of a mixed query to be equal', () => {
@@ -70,7 +69,7 @@ describe('ranking', () => {
 
   it('ranks a title alias as a title', () => {
     const songs = [
-      { title: 'Artist', artist: '블루' },
+      { title: 'Artist', artist: '블루스' },
       { title: 'Blueming', titleAliases: ['블루밍'] },
     ];
 
@@ -87,20 +86,71 @@ describe('ranking', () => {
     expect(searchTitles(songs, '봄')).toEqual(['봄날', '봄비', '봄']);
   });
 
-  it.each(['봄', '봄 (드라마 OST)', '봄 (Feat.가인(BEG))', '봄 (드라마'])(
-    'puts the title %s before 300 longer ones',
-    title => {
-      const songs = [...new Array(300).fill({ title: '봄날' }), { title }];
+  it('puts a whole title before 300 longer and more popular ones', () => {
+    const songs = [
+      ...new Array(300).fill({ title: '봄날', popularity: 900 }),
+      { title: '봄 (드라마 OST)', mainTitle: '봄' },
+    ];
 
-      expect(searchTitles(songs, '봄')[0]).toBe(title);
-    },
-  );
+    expect(searchTitles(songs, '봄')[0]).toBe('봄 (드라마 OST)');
+  });
+
+  it('orders equal titles by popularity', () => {
+    const songs = [
+      { title: '거짓말', artist: '조항조', popularity: 500 },
+      { title: '거짓말', artist: '빅뱅', popularity: 900 },
+    ];
+
+    expect(listShownSongs(buildSearch(songs), '거짓말')[0]?.artist).toBe('빅뱅');
+  });
+
+  it("puts the user's own song before 300 more popular ones", () => {
+    const songs = [
+      ...new Array(300).fill({ title: '봄', popularity: 900 }),
+      { number: '1', title: '봄비' },
+    ];
+
+    expect(listShownSongs(buildSearch(songs, ['tj-1']), '봄')[0]?.title).toBe('봄비');
+  });
+
+  it("puts a charted song before the user's own", () => {
+    const songs = [
+      { number: '1', title: '봄비' },
+      { title: '봄날', popularRank: 9 },
+    ];
+
+    expect(listShownSongs(buildSearch(songs, ['tj-1']), '봄')[0]?.title).toBe('봄날');
+  });
+
+  it("does not take the user's song on another brand for the same number", () => {
+    const songs = [
+      { title: '봄날', popularity: 900 },
+      { number: '1', title: '봄비' },
+    ];
+
+    expect(listShownSongs(buildSearch(songs, ['ky-1']), '봄')[0]?.title).toBe('봄날');
+  });
+
+  it('ranks the songs of a named series with the titles', () => {
+    const songs = [{ title: '도깨비 방망이' }, { title: 'Beautiful', series: '도깨비' }];
+
+    expect(searchTitles(songs, '도깨비')).toEqual(['Beautiful', '도깨비 방망이']);
+  });
+
+  it('ranks the start of a series as a substring', () => {
+    const songs = [
+      { title: '마음을 드려요', series: '사랑의 불시착', popularity: 900 },
+      { title: '사랑의 배터리' },
+    ];
+
+    expect(searchTitles(songs, '사랑의')).toEqual(['사랑의 배터리', '마음을 드려요']);
+  });
 
   it.each([
     { songCount: 200, isTruncated: false },
     { songCount: 201, isTruncated: true },
   ])('reports isTruncated=$isTruncated for $songCount matches', ({ songCount, isTruncated }) => {
-    const response = searchSongs(buildIndex(new Array(songCount).fill({ title: '봄봄' })), '봄');
+    const response = searchSongs(buildSearch(new Array(songCount).fill({ title: '봄봄' })), '봄');
 
     expect(response.results).toHaveLength(200);
     expect(response.isTruncated).toBe(isTruncated);

@@ -1,10 +1,17 @@
-import type { Song } from '../../src/catalog/song';
-import { getHighlights, type Highlights } from '../../src/search/highlights';
+import { findMatchedName, findRanges } from '../../src/search/highlights';
 import { searchSongs } from '../../src/search/search-songs';
-import { buildIndex } from './build-index';
+import type { Song } from '../../src/songs/song';
+import { buildSearch, buildSongs } from './build-index';
 
-function highlightSong(song: Partial<Song>, query: string): Highlights | undefined {
-  return searchSongs(buildIndex([song]), query).results.map(getHighlights)[0];
+function highlightSong(fields: Partial<Song>, query: string) {
+  const song = buildSongs([fields])[0]!;
+  const { artistCard, results } = searchSongs(buildSearch([song]), query);
+  const { terms } = (artistCard?.songs ?? results)[0]!;
+  return {
+    titleRanges: findRanges(song.title, terms, 'title'),
+    artistRanges: findRanges(song.artist, terms, 'artist'),
+    matchedName: findMatchedName(song, terms),
+  };
 }
 
 it.each([
@@ -20,9 +27,17 @@ it.each([
   { kind: 'of punctuation', title: '!!!', query: '!!', start: 0, end: 2 },
   { kind: 'for an incomplete syllable', title: '밤편지', query: '밤펴', start: 0, end: 2 },
   { kind: 'for the wrong layout', title: '밤편지', query: 'vuswl', start: 1, end: 3 },
-  { kind: 'for a typo', title: 'First Love (Live)', query: 'firstove', start: 0, end: 10 },
+  { kind: 'for a typo', title: 'First Love', query: 'firstove', start: 0, end: 10 },
+  { kind: 'for a romanization', title: '봄날', query: 'bomnal', start: 0, end: 2 },
 ])('marks the title range $kind', ({ title, query, start, end }) => {
-  expect(highlightSong({ title }, query)?.titleRanges).toEqual([{ start, end }]);
+  expect(highlightSong({ title }, query).titleRanges).toEqual([{ start, end }]);
+});
+
+it('marks words that the query has in another order', () => {
+  expect(highlightSong({ title: '걱정 말아요 그대' }, '그대 걱정말아요').titleRanges).toEqual([
+    { start: 0, end: 6 },
+    { start: 7, end: 9 },
+  ]);
 });
 
 it('marks no name for a match of the number', () => {
@@ -36,12 +51,15 @@ it('marks both parts of an artist with title query', () => {
   });
 });
 
-it.each(['titleAliases', 'artistAliases'])('returns the one of %s that matched', field => {
-  expect(highlightSong({ [field]: ['파랑', '블루밍'] }, '블루')?.matchedAlias).toEqual({
-    text: '블루밍',
-    ranges: [{ start: 0, end: 2 }],
-  });
-});
+it.each(['titleAliases', 'titleReadings', 'artistAliases'])(
+  'returns the one of %s that matched',
+  field => {
+    expect(highlightSong({ [field]: ['파랑', '블루밍'] }, '블루').matchedName).toMatchObject({
+      text: '블루밍',
+      ranges: [{ start: 0, end: 2 }],
+    });
+  },
+);
 
 it('returns no alias when the displayed artist shows the match', () => {
   expect(highlightSong({ artist: '아이유(IU)', artistAliases: ['IU'] }, 'iu')).toEqual({

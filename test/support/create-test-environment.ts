@@ -1,5 +1,5 @@
 import { createApiAdProvider } from '../../src/ads/api-ad-provider';
-import type { Song } from '../../src/catalog/song';
+import type { Song } from '../../src/api/generated/types.gen';
 import type { Services } from '../../src/services/services';
 import { createVideoSearch } from '../../src/videos/create-video-search';
 import { addFakeAccountRoutes } from '../fakes/fake-account-routes';

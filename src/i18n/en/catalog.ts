@@ -11,6 +11,14 @@ export const catalog = {
     title: 'Connect once to download song lists',
     message: 'After that, charts and search work without a connection.',
   },
+  serverError: {
+    title: "Song lists aren't available right now",
+    message: 'The problem is on our side. The app keeps trying.',
+  },
+  unreadable: {
+    title: "Couldn't open the song lists",
+    message: 'Nothing was deleted. Retry, or restart the app.',
+  },
   storageFull: {
     title: 'Not enough space for song lists',
     message: 'Free up about 60 MB on this phone, then retry.',

@@ -14,6 +14,14 @@ export const catalog: Translation<typeof english> = {
     title: '처음 한 번만 인터넷에 연결해 주세요',
     message: '곡 목록을 받아 두면 인터넷 없이도 차트와 검색을 쓸 수 있어요.',
   },
+  serverError: {
+    title: '지금은 노래 목록을 받을 수 없어요',
+    message: '서버에 문제가 있어요. 자동으로 다시 시도할게요.',
+  },
+  unreadable: {
+    title: '노래 목록을 열지 못했어요',
+    message: '지워진 것은 없어요. 다시 시도하거나 앱을 다시 열어 주세요.',
+  },
   storageFull: {
     title: '곡 목록을 저장할 공간이 부족해요',
     message: '저장 공간을 60MB쯤 비운 뒤 다시 시도해 주세요.',

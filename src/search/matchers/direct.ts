@@ -1,71 +1,79 @@
-import { createPattern, type Pattern } from '../pattern';
-import { collectTiers, comparePositions, getAnchor, MAX_MATCH_COUNT } from '../ranking';
-import { type Anchor, type Match, planScan, runScan } from '../scan';
-import type { SearchIndex } from '../search-index';
-import { type SearchField, UNRANKED } from '../shard';
+import type { Anchor } from '../index/scan';
+import type { SearchField } from '../index/search-index';
+import { createCompletionPatterns, createPattern } from '../pattern';
+import {
+  scanField,
+  Tier,
+  type Match,
+  type SearchContext,
+  type Term,
+  type TierIndex,
+} from '../ranking';
 
 const DIGITS_ONLY = /^\d+$/;
+/** Inside a name, a shorter unfinished query would match most of the catalog. */
+const MIN_INNER_COMPLETION_LENGTH = 3;
 
-type FindInField = (anchor: Anchor) => Match[];
+const TIERS: Record<SearchField, Record<Anchor, TierIndex>> = {
+  number: { whole: Tier.number, prefix: Tier.substring, substring: Tier.substring },
+  title: { whole: Tier.title, prefix: Tier.title, substring: Tier.substring },
+  artist: { whole: Tier.artist, prefix: Tier.artist, substring: Tier.substring },
+  series: { whole: Tier.title, prefix: Tier.substring, substring: Tier.substring },
+};
 
-/** Prefixes are among the substrings, so they need their own scan only if that one stopped early. */
-function createFieldFinder(index: SearchIndex, field: SearchField, pattern: Pattern): FindInField {
-  let substringMatches: Match[] | undefined;
+/** A song with the title is likelier to be meant than one from the series of that name. */
+const SERIES_COST = 1;
 
-  function scanField(anchor: Anchor): Match[] {
-    return runScan(index, planScan(field, pattern, anchor), MAX_MATCH_COUNT);
-  }
+/** Returns the songs in which `term` covers at least `anchor`, each in the tier of what it covers. */
+export function findTermMatches(
+  context: SearchContext,
+  term: Term,
+  anchor: Anchor,
+  cost = 0,
+): Match[] {
+  const terms = [term];
+  const tiers = TIERS[term.field];
+  const wholeCost = cost + (term.field === 'series' ? SERIES_COST : 0);
+  return scanField(context, term, anchor).map(occurrence => ({
+    row: occurrence.row,
+    tier: tiers[occurrence.anchor],
+    isWhole: occurrence.anchor === 'whole',
+    cost: occurrence.anchor === 'whole' ? wholeCost : cost,
+    isApproximate: false,
+    terms,
+  }));
+}
 
-  function isPrefix({ shard, offset }: Match): boolean {
-    return getAnchor(shard.keys[field].text, offset, pattern.text.length) !== 'substring';
-  }
-
-  return anchor => {
-    if (anchor === 'whole') {
-      return scanField('whole');
+/** One scan finds all anchors, unless it stops at the limit before it reaches the better ones. */
+function findFieldMatches(context: SearchContext, term: Term): Match[] {
+  let matches: Match[] = [];
+  for (const anchor of ['substring', 'prefix', 'whole'] as const) {
+    const anchorMatches = findTermMatches(context, term, anchor);
+    matches = matches.concat(anchorMatches);
+    if (anchorMatches.length < context.limit.maxRowCount) {
+      break;
     }
-    substringMatches ??= scanField('substring');
-    if (anchor === 'substring') {
-      return substringMatches;
-    }
-    return substringMatches.length < MAX_MATCH_COUNT
-      ? substringMatches.filter(isPrefix)
-      : scanField('prefix');
-  };
+  }
+  return matches;
 }
 
-function getPopularRank({ shard, rowIndex }: Match): number {
-  return shard.popularRanks[rowIndex] ?? UNRANKED;
-}
-
-function isPopular({ shard, rowIndex }: Match): boolean {
-  return rowIndex < shard.popularRanks.length;
-}
-
-/** Among songs of equal `popularRank`, whole titles precede longer ones. */
-function findTitlePrefixes(findInTitles: FindInField): Match[] {
-  const matches = findInTitles('whole').concat(findInTitles('prefix'));
-  return matches
-    .filter(isPopular)
-    .sort((left, right) => getPopularRank(left) - getPopularRank(right))
-    .concat(matches);
-}
-
-/** Finds the songs that contain `text`: exact number, title prefix, artist prefix, substring. */
-export function findDirectMatches(index: SearchIndex, text: string): Match[] {
+/** Finds the songs whose number, title, artist or series contains the normalized `text`. */
+export function findDirectMatches(context: SearchContext, text: string): Match[] {
   const pattern = createPattern(text);
-  const findInTitles = createFieldFinder(index, 'title', pattern);
-  const findInArtists = createFieldFinder(index, 'artist', pattern);
-  const findInNumbers: FindInField = DIGITS_ONLY.test(text)
-    ? createFieldFinder(index, 'number', pattern)
-    : () => [];
-  return collectTiers([
-    () => findInNumbers('whole'),
-    () => findTitlePrefixes(findInTitles),
-    () => findInArtists('prefix'),
-    () =>
-      findInTitles('substring')
-        .concat(findInArtists('substring'), findInNumbers('substring'))
-        .sort(comparePositions),
-  ]);
+  const fields: SearchField[] = ['title', 'artist', 'series'];
+  return (DIGITS_ONLY.test(text) ? fields.concat('number') : fields).flatMap(field =>
+    findFieldMatches(context, { field, pattern }),
+  );
+}
+
+/** Finds the songs that further keystrokes would match: 밤펴 finds 밤편지. */
+export function findCompletionMatches(context: SearchContext, text: string): Match[] {
+  const anchor = text.length < MIN_INNER_COMPLETION_LENGTH ? 'prefix' : 'substring';
+  return createCompletionPatterns(text)
+    .flatMap((pattern): Term[] => [
+      { field: 'title', pattern },
+      { field: 'artist', pattern },
+    ])
+    .flatMap(term => findTermMatches(context, term, anchor))
+    .map(match => ({ ...match, tier: Tier.completion }));
 }

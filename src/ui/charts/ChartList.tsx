@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
-import type { ChartTag, Song } from '../../catalog/song';
+import type { ChartTag, Song } from '../../songs/song';
 import { EmptyState } from '../components/EmptyState';
 import { SongList } from '../song/SongList';
 import { colors } from '../theme/colors';

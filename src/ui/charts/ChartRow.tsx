@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 
-import type { Song } from '../../catalog/song';
+import type { Song } from '../../songs/song';
 import { AppText } from '../components/AppText';
 import { CatalogSongRow } from '../song/CatalogSongRow';
 import { spacing } from '../theme/metrics';

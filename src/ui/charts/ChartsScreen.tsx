@@ -5,9 +5,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { CHART_TAGS, type ChartTag } from '../../catalog/song';
+import { CHART_TAGS, type ChartTag } from '../../songs/song';
 import { useCatalogStatus } from '../../catalog/use-catalog-status';
-import { useCharts } from '../../catalog/use-charts';
+import { useCharts } from '../../catalog/use-songs';
 import { AdBanner } from '../ads/AdBanner';
 import { BrandSwitch } from '../components/BrandSwitch';
 import { CapsuleHeader } from '../components/CapsuleHeader';

@@ -1,9 +1,9 @@
 import { useCatalogStatus } from '../../catalog/use-catalog-status';
 import { useIsOnline } from '../../services/device-status';
 
-/** Returns whether nothing is cached and no download is running or about to start. */
+/** Returns whether nothing is cached and the download has failed or cannot start. */
 export function useIsCatalogMissing(): boolean {
-  const { availability, isRefreshing, failure } = useCatalogStatus();
+  const { availability, failure } = useCatalogStatus();
   const isOnline = useIsOnline();
-  return availability === 'missing' && (!isOnline || (failure !== null && !isRefreshing));
+  return availability === 'missing' && (!isOnline || failure !== null);
 }

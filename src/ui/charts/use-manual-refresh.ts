@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRefreshCatalog } from '../../catalog/use-refresh-catalog';
+import { useRefreshCatalog } from '../../catalog/use-catalog-status';
 import { showToast } from '../components/show-toast';
 
 interface ManualRefresh {

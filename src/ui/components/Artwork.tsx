@@ -3,7 +3,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { Image, StyleSheet, Text, View, type TextStyle } from 'react-native';
 import { Circle, G } from 'react-native-svg';
 
-import type { SongSummary } from '../../catalog/song';
+import type { SongSummary } from '../../songs/song';
 import { colors } from '../theme/colors';
 import { getArtworkGradient } from '../theme/get-artwork-gradient';
 import { ROW_ARTWORK_SIZE } from '../theme/metrics';

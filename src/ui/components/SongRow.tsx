@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { SongSummary } from '../../catalog/song';
+import type { SongSummary } from '../../songs/song';
 import type { TextRange } from '../../search/text-range';
 import { colors } from '../theme/colors';
 import { ROW_HEIGHT, spacing } from '../theme/metrics';

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { PARENTHESIZED_SUFFIX } from '../../search/search-keys';
 import { sliceRanges, type TextRange } from '../../search/text-range';
 import { useTextScale } from '../theme/TextScaleProvider';
 import { getTextStyle, type TextVariant } from '../theme/typography';
 import { AppText, type AppTextProps } from './AppText';
 import { HighlightedText } from './HighlightedText';
+
+// The second alternative is a title that its listing cut off inside the parenthesis.
+const PARENTHESIZED_SUFFIX = /[(（](.*[)）]\s*|[^)）]*|.*[(（][^)）]*)$/;
 
 interface SongTitleProps extends Pick<AppTextProps, 'role'> {
   title: string;

@@ -2,7 +2,7 @@ import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SongSummary } from '../../catalog/song';
+import type { SongSummary } from '../../songs/song';
 import { useIsFavorite } from '../../favorites/FavoritesProvider';
 import { IconButton } from '../components/IconButton';
 import { FolderPicker } from './FolderPicker';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { VideoRef } from '../../api/generated/types.gen';
-import type { SongSummary } from '../../catalog/song';
+import type { SongSummary } from '../../songs/song';
 import { useFavorites, useFavorite } from '../../favorites/FavoritesProvider';
 import { applyFolderSelection } from '../../favorites/folder-selection';
 import { generateRecordIdentity } from '../../favorites/record-identity';

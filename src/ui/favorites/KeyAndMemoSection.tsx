@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Favorite } from '../../api/generated/types.gen';
-import type { SongSummary } from '../../catalog/song';
+import type { SongSummary } from '../../songs/song';
 import { MAX_MEMO_LENGTH } from '../../favorites/collection';
 import { setMemo, shiftKeyOffset } from '../../favorites/favorite-operations';
 import { useFavorite } from '../../favorites/FavoritesProvider';

@@ -2,7 +2,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SongSummary } from '../../catalog/song';
+import type { SongSummary } from '../../songs/song';
 import { IconButton } from '../components/IconButton';
 import { useShareSongs } from './use-share-songs';
 

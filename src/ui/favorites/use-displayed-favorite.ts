@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Favorite } from '../../api/generated/types.gen';
-import type { SongSummary } from '../../catalog/song';
+import type { SongSummary } from '../../songs/song';
 import { useBrands } from '../../catalog/use-brands';
-import { useSongLookup } from '../../catalog/use-song-lookup';
+import { useSongLookup } from '../../catalog/use-songs';
 import { getSongForBrand, isRemovedFromCatalog } from '../../favorites/song-snapshot';
 import { useSettings } from '../../settings/SettingsProvider';
 import { useBrandName } from '../components/use-brand-name';
@@ -31,7 +31,7 @@ export function useDisplayedFavorite(favorite: Favorite): DisplayedFavorite {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getBrandName = useBrandName();
-  const findSong = useSongLookup();
+  const findSong = useSongLookup()?.findSong ?? null;
   const { selectedBrand } = useBrands();
   // `selectedBrand` is null without a catalog, but the snapshot still has each brand's number.
   const brand = useSettings(settings => selectedBrand ?? settings.selectedBrand);

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import type { VideoRef } from '../../api/generated/types.gen';
-import type { SongSummary } from '../../catalog/song';
+import type { SongSummary } from '../../songs/song';
 import { hasSavedVideo, removeSavedVideo, saveVideo } from '../../favorites/favorite-operations';
 import { useFavorite } from '../../favorites/FavoritesProvider';
 import { FolderPicker } from './FolderPicker';

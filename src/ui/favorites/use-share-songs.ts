@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { EquivalentSong } from '../../api/generated/types.gen';
-import type { SongSummary } from '../../catalog/song';
-import { useSongLookup } from '../../catalog/use-song-lookup';
+import type { SongSummary } from '../../songs/song';
+import { useSongLookup } from '../../catalog/use-songs';
 import { isRemovedFromCatalog } from '../../favorites/song-snapshot';
 import { useBrandName } from '../components/use-brand-name';
 import { useShareText } from '../components/use-share-text';
@@ -13,7 +13,7 @@ export function useShareSongs(): (songs: SongSummary[], heading?: string) => Pro
   const { t } = useTranslation();
   const getBrandName = useBrandName();
   const shareText = useShareText();
-  const findSong = useSongLookup();
+  const findSong = useSongLookup()?.findSong ?? null;
 
   function formatNumber(song: SongSummary, { songId, brand, number }: EquivalentSong): string {
     const text = `${getBrandName(brand)} ${number}`;

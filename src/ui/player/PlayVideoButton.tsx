@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { VideoRef } from '../../api/generated/types.gen';
-import type { SongSummary } from '../../catalog/song';
+import type { SongSummary } from '../../songs/song';
 import { useVideoList } from '../../videos/use-video-list';
 import { findPlayableVideo } from '../../videos/video-list';
 import { useVideos } from '../../videos/VideosProvider';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { SongSummary } from '../../catalog/song';
+import type { SongSummary } from '../../songs/song';
 import type { Playback } from '../../videos/use-playback';
 import type { VideoList } from '../../videos/use-video-list';
 import { AppText } from '../components/AppText';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { VideoRef } from '../../api/generated/types.gen';
-import type { SongSummary } from '../../catalog/song';
+import type { SongSummary } from '../../songs/song';
 import { useSavedVideos } from '../../favorites/FavoritesProvider';
 import { Button } from '../components/Button';
 import { IconButton } from '../components/IconButton';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SongSummary } from '../../catalog/song';
+import type { SongSummary } from '../../songs/song';
 import { useVideoList } from '../../videos/use-video-list';
 import { Section } from '../components/Section';
 import { VideoRows } from './VideoRows';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { VideoRef } from '../../api/generated/types.gen';
-import type { SongSummary } from '../../catalog/song';
+import type { SongSummary } from '../../songs/song';
 import { useVideos } from '../../videos/VideosProvider';
 import { AppText } from '../components/AppText';
 import { SkeletonBlock } from '../components/Skeleton';

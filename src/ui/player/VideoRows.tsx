@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { VideoRef } from '../../api/generated/types.gen';
-import type { SongSummary } from '../../catalog/song';
+import type { SongSummary } from '../../songs/song';
 import type { VideoList } from '../../videos/use-video-list';
 import { Notice } from '../components/Notice';
 import { Skeleton } from '../components/Skeleton';

@@ -1,26 +1,29 @@
 import { memo, type ReactNode } from 'react';
 
-import { getHighlights } from '../../search/highlights';
-import type { SearchResult } from '../../search/search-songs';
+import { findMatchedName, findRanges } from '../../search/highlights';
+import type { Term } from '../../search/ranking';
+import type { Song } from '../../songs/song';
 import { CatalogSongRow } from '../song/CatalogSongRow';
 
 interface SearchResultRowProps {
-  result: SearchResult;
+  song: Song;
+  terms: readonly Term[];
   onOpen: () => void;
 }
 
 export const SearchResultRow = memo(function SearchResultRowView({
-  result,
+  song,
+  terms,
   onOpen,
 }: SearchResultRowProps): ReactNode {
-  const { titleRanges, artistRanges, matchedAlias } = getHighlights(result);
+  const matchedName = findMatchedName(song, terms);
   return (
     <CatalogSongRow
-      song={result.song}
-      titleRanges={titleRanges}
-      artistRanges={artistRanges}
-      detail={matchedAlias?.text}
-      detailRanges={matchedAlias?.ranges}
+      song={song}
+      titleRanges={findRanges(song.title, terms, 'title')}
+      artistRanges={findRanges(song.artist, terms, 'artist')}
+      detail={matchedName?.text}
+      detailRanges={matchedName?.ranges}
       onOpen={onOpen}
     />
   );

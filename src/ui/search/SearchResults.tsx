@@ -5,9 +5,10 @@ import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { useBrands } from '../../catalog/use-brands';
 import { useCatalogStatus } from '../../catalog/use-catalog-status';
-import { useSongSearch } from '../../catalog/use-song-search';
+import { getRowSong } from '../../search/brand-index';
+import type { BrandSearch } from '../../search/search-songs';
+import { useBrandSearch, useSongSearch } from '../../search/SearchProvider';
 import { useRecordSearch } from '../../settings/SettingsProvider';
 import { EmptyState } from '../components/EmptyState';
 import { Notice } from '../components/Notice';
@@ -17,12 +18,32 @@ import { SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { SearchResultRow } from './SearchResultRow';
 import { SearchSummary } from './SearchSummary';
 
+const NO_SONG_IDS: string[] = [];
+
 export function SearchResults({ query }: { query: string }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const response = useSongSearch(query);
-  const { selectedBrand } = useBrands();
+  const search = useBrandSearch(NO_SONG_IDS);
   const { availability } = useCatalogStatus();
+  return (
+    <>
+      {(availability === 'missing' || availability === 'partial') && (
+        <Notice
+          variant="strip"
+          icon={CloudDownload}
+          message={t('search.incomplete')}
+          style={styles.notice}
+        />
+      )}
+      {search ? <ResultList search={search} query={query} /> : <SongListSkeleton />}
+    </>
+  );
+}
+
+function ResultList({ search, query }: { search: BrandSearch; query: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const response = useSongSearch(search, query);
+  const results = [...(response.artistCard?.songs ?? []), ...response.results];
   const recordSearch = useRecordSearch();
   const recordQuery = useCallback(() => recordSearch(query), [recordSearch, query]);
 
@@ -32,32 +53,10 @@ export function SearchResults({ query }: { query: string }): ReactNode {
     navigation.navigate('VideoResults', { query });
   }
 
-  if (response === null) {
-    return <SongListSkeleton />;
-  }
-
-  const incompleteNotice = availability !== 'complete' && (
-    <Notice
-      variant="strip"
-      icon={CloudDownload}
-      message={t('search.incomplete')}
-      style={styles.notice}
-    />
-  );
-  if (availability === 'missing') {
-    return (
-      <>
-        {incompleteNotice}
-        <SongListSkeleton />
-      </>
-    );
-  }
-
   return (
     <>
-      {incompleteNotice}
       <SearchSummary response={response} />
-      {response.results.length === 0 ? (
+      {results.length === 0 ? (
         <EmptyState
           icon={SearchX}
           title={t('search.noResults.title')}
@@ -66,10 +65,16 @@ export function SearchResults({ query }: { query: string }): ReactNode {
         />
       ) : (
         <SongList
-          contentKey={`${selectedBrand}/${query}`}
-          data={response.results}
-          keyExtractor={result => result.song.id}
-          renderItem={({ item }) => <SearchResultRow result={item} onOpen={recordQuery} />}
+          contentKey={`${search.brand}/${query}`}
+          data={results}
+          keyExtractor={result => String(result.row)}
+          renderItem={({ item }) => (
+            <SearchResultRow
+              song={getRowSong(search, item.row)}
+              terms={item.terms}
+              onOpen={recordQuery}
+            />
+          )}
         />
       )}
     </>

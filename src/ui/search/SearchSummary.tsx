@@ -12,10 +12,9 @@ import { colors } from '../theme/colors';
 import { SCREEN_MARGIN, spacing } from '../theme/metrics';
 
 function describeResults(
-  { results, isApproximate, isTruncated }: SearchResponse,
+  { songCount: count, isApproximate, isTruncated }: SearchResponse,
   t: TFunction,
 ): string {
-  const count = results.length;
   const countText = isTruncated
     ? t('search.firstResults', { count })
     : t('common.songCount', { count });
@@ -26,7 +25,7 @@ function describeResults(
 export function SearchSummary({ response }: { response: SearchResponse }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  if (isOnline && response.results.length === 0) {
+  if (isOnline && response.songCount === 0) {
     return null;
   }
 

@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useClearCache } from '../../catalog/use-clear-cache';
+import { useClearCache } from './use-clear-cache';
 import { logError } from '../../logging/logger';
 import { RowCard } from '../components/Card';
 import { CardRow } from '../components/CardRow';

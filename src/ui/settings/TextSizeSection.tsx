@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useCharts } from '../../catalog/use-charts';
+import { useCharts } from '../../catalog/use-songs';
 import { useSettings } from '../../settings/SettingsProvider';
 import { Card } from '../components/Card';
 import { Section } from '../components/Section';

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useArtistSongs } from '../../catalog/use-artist-songs';
-import { useSong } from '../../catalog/use-song';
+import { useSong } from '../../catalog/use-songs';
+import { listPerformerSongs } from '../../search/brand-index';
+import { useBrandIndex } from '../../search/SearchProvider';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { Screen } from '../components/Screen';
 import { SongListSkeleton } from '../components/SongListSkeleton';
@@ -16,7 +17,12 @@ export function ArtistScreen({ navigation, route }: RootScreenProps<'Artist'>): 
   const { t } = useTranslation();
   const getBrandName = useBrandName();
   const songState = useSong(route.params.songId);
-  const songs = useArtistSongs(route.params.songId);
+  const song = songState.status === 'available' ? songState.song : undefined;
+  const brandIndex = useBrandIndex(song?.brand ?? null);
+  const songs = useMemo(
+    () => brandIndex && listPerformerSongs(brandIndex, song?.performers[0]?.id ?? ''),
+    [brandIndex, song],
+  );
 
   if (songState.status !== 'available' || songs === null) {
     return (
@@ -38,7 +44,7 @@ export function ArtistScreen({ navigation, route }: RootScreenProps<'Artist'>): 
       <SongList
         contentKey={route.params.songId}
         data={songs}
-        keyExtractor={song => song.id}
+        keyExtractor={item => item.id}
         renderItem={({ item }) => <CatalogSongRow song={item} />}
       />
     </Screen>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import type { Song } from '../../catalog/song';
+import type { Song } from '../../songs/song';
 import { useIsFavorite } from '../../favorites/FavoritesProvider';
 import { SongRow } from '../components/SongRow';
 import { ROW_GAP } from '../theme/metrics';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { SongSummary } from '../../catalog/song';
+import type { SongSummary } from '../../songs/song';
 import { AppText } from '../components/AppText';
 import { BrandedNumber } from '../components/BrandedNumber';
 import { Card } from '../components/Card';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import type { Song, SongSummary } from '../../catalog/song';
+import type { Song, SongSummary } from '../../songs/song';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { ScreenScrollView } from '../components/ScreenScrollView';
 import { FavoriteButton } from '../favorites/FavoriteButton';

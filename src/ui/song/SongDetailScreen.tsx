@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useSong } from '../../catalog/use-song';
+import { useSong } from '../../catalog/use-songs';
 import { useFavoriteSnapshot } from '../../favorites/use-favorite-snapshot';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { Screen } from '../components/Screen';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Song, SongSummary } from '../../catalog/song';
+import type { Song, SongSummary } from '../../songs/song';
 import { useDateFormatter } from '../../i18n/use-date-formatter';
 import { AppText } from '../components/AppText';
 import { Artwork } from '../components/Artwork';

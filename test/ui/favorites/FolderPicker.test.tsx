@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import type { SongSummary } from '../../../src/catalog/song';
+import type { SongSummary } from '../../../src/songs/song';
 import { FavoriteButton } from '../../../src/ui/favorites/FavoriteButton';
 import { buildCollection, buildFavorites, buildFolders } from '../../favorites/build-collection';
 import {

@@ -1,0 +1,117 @@
+import { isConsonantCode } from '../hangul';
+import { isMatchAt, type Pattern } from '../pattern';
+import {
+  FIRST_BLOCK_CODE,
+  getRowAt,
+  listGrams,
+  NAME_SEPARATOR,
+  ROWS_PER_BLOCK,
+  type Column,
+} from './column';
+
+const NAME_SEPARATOR_CODE = NAME_SEPARATOR.charCodeAt(0);
+
+/** The part of a name that a pattern covers. Each includes the ones before it. */
+export type Anchor = 'whole' | 'prefix' | 'substring';
+
+export interface Occurrence {
+  row: number;
+  anchor: Anchor;
+  /** The block, and the offset in it at which the pattern matched. */
+  text: string;
+  offset: number;
+}
+
+export interface ScanLimit {
+  maxRowCount: number;
+  /** Rows that are returned even after `maxRowCount` is reached, by block index. */
+  exemptRows?: ReadonlyMap<number, ReadonlySet<number>>;
+}
+
+export function groupRowsByBlock(rows: Iterable<number>): Map<number, Set<number>> {
+  const rowsByBlock = new Map<number, Set<number>>();
+  for (const row of rows) {
+    const blockIndex = Math.floor(row / ROWS_PER_BLOCK);
+    rowsByBlock.set(blockIndex, (rowsByBlock.get(blockIndex) ?? new Set<number>()).add(row));
+  }
+  return rowsByBlock;
+}
+
+/** Returns the blocks of the rarest gram that a match must have, or `undefined` if it need have none. */
+function findCandidateBlocks(column: Column, pattern: Pattern, anchor: Anchor): string | undefined {
+  const start = anchor === 'substring' ? '' : NAME_SEPARATOR;
+  const end = anchor === 'whole' ? NAME_SEPARATOR : '';
+  const { blocksByGram } = column;
+  let rarestBlocks: string | undefined;
+  listGrams(start + pattern.literalPrefix, start + pattern.initials + end).forEach(gram => {
+    const blocks = blocksByGram[gram % blocksByGram.length] ?? '';
+    if (rarestBlocks === undefined || blocks.length < rarestBlocks.length) {
+      rarestBlocks = blocks;
+    }
+  });
+  return rarestBlocks;
+}
+
+function getAnchorAt(text: string, offset: number, length: number): Anchor {
+  if (text.charCodeAt(offset - 1) !== NAME_SEPARATOR_CODE) {
+    return 'substring';
+  }
+  return text.charCodeAt(offset + length) === NAME_SEPARATOR_CODE ? 'whole' : 'prefix';
+}
+
+/** Returns the occurrences of `pattern` that cover at least `anchor`, in ascending order of rows. */
+export function scanColumn(
+  column: Column,
+  pattern: Pattern,
+  anchor: Anchor,
+  { maxRowCount, exemptRows }: ScanLimit,
+): Occurrence[] {
+  const { literalPrefix, text: patternText } = pattern;
+  // One syllable occurs about as rarely as two initials.
+  const usesInitials = literalPrefix.length * 2 < patternText.length;
+  const needle = usesInitials ? pattern.initials : literalPrefix;
+  const isNeedleSufficient = usesInitials
+    ? Array.from(patternText).every(character => isConsonantCode(character.charCodeAt(0)))
+    : needle === patternText;
+  const haystacks = usesInitials ? column.initials : column.texts;
+  const blocks = findCandidateBlocks(column, pattern, anchor);
+  const blockCount = blocks?.length ?? haystacks.length;
+  const occurrences: Occurrence[] = [];
+  let rowCount = 0;
+  let previousRow = -1;
+
+  for (let index = 0; index < blockCount; index++) {
+    const blockIndex = blocks === undefined ? index : blocks.charCodeAt(index) - FIRST_BLOCK_CODE;
+    if (rowCount >= maxRowCount && !exemptRows?.has(blockIndex)) {
+      if (!exemptRows?.size) {
+        break;
+      }
+      continue;
+    }
+    const haystack = haystacks[blockIndex] ?? '';
+    let offset = -1;
+    while ((offset = haystack.indexOf(needle, offset + 1)) !== -1) {
+      const foundAnchor = getAnchorAt(haystack, offset, patternText.length);
+      if (foundAnchor !== anchor && foundAnchor !== 'whole' && anchor !== 'substring') {
+        continue;
+      }
+      const text = column.texts[blockIndex] ?? '';
+      if (
+        !isNeedleSufficient &&
+        !isMatchAt(pattern, text, column.initials[blockIndex] ?? '', offset)
+      ) {
+        continue;
+      }
+      const row = getRowAt(text, blockIndex, offset);
+      if (row !== previousRow) {
+        if (rowCount >= maxRowCount && !exemptRows?.get(blockIndex)?.has(row)) {
+          continue;
+        }
+        rowCount++;
+        previousRow = row;
+      }
+      occurrences.push({ row, anchor: foundAnchor, text, offset });
+    }
+  }
+  return occurrences;
+}

@@ -1,0 +1,27 @@
+import { normalizeText } from '../../songs/normalize';
+import { removeSpokenWords } from './spoken-words';
+
+const BRANDS_BY_KOREAN_NAME: Record<string, string> = {
+  태진: 'TJ',
+  티제이: 'TJ',
+  금영: 'KY',
+  케이와이: 'KY',
+};
+const BRAND_AND_NUMBER = /^(\D+?)(?:노래방|미디어)?(?:번호)?0*(\d{1,9})$/;
+
+/** Returns the brand of `brands` and the number that `query` consists of, as `TJ 11491` or `금영 9431번` does. */
+export function parseBrandNumber(
+  query: string,
+  brands: readonly string[],
+): { brand: string; number: string } | undefined {
+  for (const text of removeSpokenWords(normalizeText(query))) {
+    const [, name = '', number = ''] = BRAND_AND_NUMBER.exec(text) ?? [];
+    const brand = brands.find(candidate =>
+      [name.toUpperCase(), BRANDS_BY_KOREAN_NAME[name]].includes(candidate),
+    );
+    if (brand !== undefined) {
+      return { brand, number };
+    }
+  }
+  return undefined;
+}
