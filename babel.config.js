@@ -6,4 +6,18 @@ module.exports = {
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
   ],
+  overrides: [
+    {
+      // Under Jest a module loads on first use, as it does with Metro's inline requires on a phone.
+      // Test files are excluded, because their imports register hooks such as `beforeEach`.
+      exclude: './test',
+      env: {
+        test: {
+          presets: [
+            ['module:@react-native/babel-preset', { lazyImportExportTransform: () => true }],
+          ],
+        },
+      },
+    },
+  ],
 };

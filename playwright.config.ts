@@ -12,7 +12,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: '100%',
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 20_000 },

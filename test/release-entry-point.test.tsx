@@ -5,6 +5,7 @@ import { installFakeWebSocket } from './fakes/FakeWebSocket';
 import { createTestEnvironment } from './support/create-test-environment';
 import { getSongRowLabels, waitUntilIdle } from './support/render-app';
 
+jest.unmock('react-native-svg');
 jest.mock('react-native-keychain', () => ({ getGenericPassword: async () => false }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 

@@ -19,6 +19,16 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
   default: require('./MockModal').MockModal,
 }));
 
+// Each SVG element, such as `Circle`, becomes a host component of that name.
+jest.mock(
+  'react-native-svg',
+  () =>
+    new Proxy(
+      { __esModule: true, default: 'Svg' },
+      { get: (exports, name) => Reflect.get(exports, name) ?? name },
+    ),
+);
+
 // The factory defers `setUpTests`, so tests that render nothing do not load Reanimated.
 jest.mock('react-native-reanimated', () => {
   const reanimated = jest.requireActual('react-native-reanimated');
