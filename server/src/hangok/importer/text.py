@@ -18,6 +18,9 @@ NUMERAL_PATTERN = re.compile(r"\d+|(?<=[^\x00-\x7f])i+$|ii+$")
 LETTER_COUNT_PER_EDIT = 7
 # A Han character carries a syllable, and the lists mix its variants: 八代亞紀 and 八代亜紀.
 HAN_LETTER_COUNT_PER_EDIT = 3
+# A shorter name occurs in other names by chance.
+MIN_NAME_LENGTH = 2
+MIN_LATIN_NAME_LENGTH = 5
 
 
 def normalize_text(text: str) -> str:
@@ -45,6 +48,12 @@ def are_spelling_variants(first_key: str, second_key: str) -> bool:
     letter_count_per_edit = HAN_LETTER_COUNT_PER_EDIT if is_han else LETTER_COUNT_PER_EDIT
     max_edit_count = max(len(first), len(second)) // letter_count_per_edit
     return OSA.distance(first, second) <= max_edit_count and have_equal_numerals(first, second)
+
+
+def contains_name(key: str, name_key: str) -> bool:
+    """Return whether `key` extends a name, as 이준호 does 준호. 애프터스쿨 does not extend 쿨."""
+    min_length = MIN_LATIN_NAME_LENGTH if name_key.isascii() else MIN_NAME_LENGTH
+    return len(name_key) >= min_length and name_key in key
 
 
 def have_equal_numerals(first_key: str, second_key: str) -> bool:

@@ -1,7 +1,7 @@
 """Splits a credit, the artist field of a song, into the names that it mentions."""
 
 import re
-from enum import Enum
+from enum import IntEnum, auto
 from typing import NamedTuple
 
 from hangok.importer.derivation.transliteration import are_transliterations
@@ -10,40 +10,49 @@ from hangok.importer.text import contains_hangul, normalize_text, split_parenthe
 # These always separate two names. A comma before a space and a Latin letter may not: Earth, Wind.
 SEPARATOR_PATTERN = re.compile(r"[，、×]|,(?! [A-Za-z]|000)|(?<=[^\x00-\x7f]),")
 # These separate two names in 강타&바네스, and are part of one name in Simon & Garfunkel.
+SYMBOL_SEPARATOR_PATTERN = re.compile(r"\s*[,&＆+/・]\s*")
+WORD_SEPARATOR_PATTERN = re.compile(
+    r"\s+(?:x|and|with|vs\.?|starring|meets)\s+|(?<=[가-힣])(?:x|vs)(?=[가-힣])", re.IGNORECASE
+)
 AMBIGUOUS_SEPARATOR_PATTERN = re.compile(
-    r"\s*[,&＆+/・]\s*|\s+(?:x|and|with|vs\.?|starring|meets)\s+", re.IGNORECASE
+    f"{SYMBOL_SEPARATOR_PATTERN.pattern}|{WORD_SEPARATOR_PATTERN.pattern}", re.IGNORECASE
 )
 # The start of a parenthesis that credits other people: (Feat.지코), (Prod. By 2soo).
 ROLE_PATTERN = re.compile(
-    r"(?:(?:(?:\w+ |prod\.?|song|sung)?by|featuring|feat|ft|duet|with|vocals?|rap|narration|narr?"
-    r"|produced?|prod|chorus|cv)(?![a-z])[.:,&\s]*)+|(?:guitar|piano|violin|sax)[.:]\s*",
+    r"(?:(?:(?:\w+ |prod\.?|song|sung)?by|featuring|feat|ft\.|duet|with|vocals?|rap|narration|narr?"
+    r"|produced?|prod|chorus|cv)(?:(?<=\.)|(?![a-z]))[.:,&\s]*)+"
+    r"|(?:art|guitar|piano|violin|sax)[.:]\s*",
     re.IGNORECASE,
 )
 SINGING_ROLE_PATTERN = re.compile(
     "feat|ft|duet|with|vocal|rap|song|sung|nar|chorus|cv", re.IGNORECASE
 )
-UNENCLOSED_GUEST_PATTERN = re.compile(r"(?i)^([^(]+?|.+\)) ?(?<![a-z])(?=feat\.|featuring |ft\. )")
+UNENCLOSED_GUEST_PATTERN = re.compile(
+    r"(?i)^([^(]+?|.+\)) ?(?<![a-z])(?=feat[. ]|featuring |ft\. )"
+)
 # Parentheses that are part of a name: (여자)아이들, (G)I-DLE, f(x).
-NAME_PARENTHESES_PATTERN = re.compile(r"(?<![^,(&.])\((\w+)\)(?=\w)|(?<=\b[fF])\(([xX])\)")
+NAME_PARENTHESES_PATTERN = re.compile(r"(?<![^,(&. ])\((\w+)\)(?=\w)|(?<=\b[fF])\(([xX])\)")
 RESTORED_PARENTHESES = str.maketrans("⟮⟯", "()")
 # "And others": 유희열 외 13명, 엄정화외 다수.
 OTHERS_PATTERN = re.compile(
-    r"(?:\s[외外他]|[외外他](?=\s?(?:다수|\d)))\s?(?:다수|\d+[명名])?(?=$|[()])"
+    r"(?:[\s,][외外他]|[외外他](?=\s?(?:다수|\d)))\s?(?:다수|\d+[명名])?(?=$|[()])"
 )
 CUT_PATTERN = re.compile(r"\s*\.{2,}\)?$")
 # KY tells namesakes apart by a genre or a profession, usually in brackets: 김경민[성인가요].
 TAG_PATTERN = re.compile("OST|성인가[요수]|트로트|배우|만화|동요|인디", re.IGNORECASE)
 BRACKET_PATTERN = re.compile(r"\[([^\[\]()]+)")
 SOLO_PATTERN = re.compile(r"(?:solo|솔로)$", re.IGNORECASE)
+# Words before a name or a group: (Feat.지코, Rap. Bigtone), 허영생(Of SS501), [nZk]:mizuki.
+NAME_PREFIX_PATTERN = re.compile(r"^(?:(?:of|from) |(?:feat|rap|narr|vocal)\. ?|:)", re.IGNORECASE)
 # The article is optional unless the rest is short: The Beatles and Beatles, but The One and ONE.
-OPTIONAL_WORD_PATTERN = re.compile(r"^the (?=.{6})| and ", re.IGNORECASE)
+OPTIONAL_WORD_PATTERN = re.compile(r"^the (?=.{5})| and ", re.IGNORECASE)
 
 
-class Role(Enum):
-    LEAD = "lead"
+class Role(IntEnum):
+    LEAD = auto()
     # Listed after the name of a unit: 투하트(우현,키).
-    MEMBER = "member"
-    GUEST = "guest"
+    MEMBER = auto()
+    GUEST = auto()
 
 
 class Mention(NamedTuple):
@@ -110,14 +119,21 @@ def _parse_names(text: str, role: Role) -> list[Mention]:
 
 
 def _parse_name_list(text: str, role: Role, *, is_first: bool) -> list[Mention]:
-    # After a parenthesis, as in 포맨(4Men)&박정은, every separator is certain.
+    # After a parenthesis comes a group, as in 종현(Jonghyun) of SHINee, or a certain separator, as
+    # in 포맨(4Men)&박정은.
+    if not is_first and text.lower().startswith("of "):
+        text = text.partition(",")[2]
     if not is_first and (match := AMBIGUOUS_SEPARATOR_PATTERN.match(f" {text}")):
         text = text[match.end() - 1 :]
-    names = [name.strip() for name in SEPARATOR_PATTERN.split(text)]
+    names = [NAME_PREFIX_PATTERN.sub("", name.strip()) for name in SEPARATOR_PATTERN.split(text)]
     if CUT_PATTERN.search(names[-1]):
         is_only_lead = is_first and len(names) == 1 and role is Role.LEAD
         names[-1] = CUT_PATTERN.sub("", names[-1]) if is_only_lead else ""
-    return [build_mention(name.translate(RESTORED_PARENTHESES), role) for name in names if name]
+    return [
+        build_mention(name.translate(RESTORED_PARENTHESES), role)
+        for name in names
+        if name.strip("-") and not name.lower().endswith(" solo")
+    ]
 
 
 def _is_member_list(name: str, segment: str) -> bool:
@@ -127,7 +143,8 @@ def _is_member_list(name: str, segment: str) -> bool:
 
 def _add_qualifier(mention: Mention, segment: str, *, is_tag: bool) -> Mention:
     # Of i-dle(아이들) in 미연(i-dle(아이들)), the first name suffices.
-    text = (split_parentheses(segment)[0].strip() or segment).translate(RESTORED_PARENTHESES)
+    text = split_parentheses(segment)[0].strip() or segment
+    text = NAME_PREFIX_PATTERN.sub("", text).translate(RESTORED_PARENTHESES)
     if is_tag:
         return mention._replace(tags=(*mention.tags, text))
     return mention._replace(qualifiers=(*mention.qualifiers, text))

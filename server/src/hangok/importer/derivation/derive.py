@@ -5,10 +5,10 @@ from collections.abc import Iterator
 from hangok.importer.defaults import DefaultData
 from hangok.importer.derivation.artists import identify_artists
 from hangok.importer.derivation.chart_ranks import derive_chart_ranks
-from hangok.importer.derivation.links import find_version_label, link_songs
+from hangok.importer.derivation.links import link_songs
 from hangok.importer.derivation.listings import parse_listings
 from hangok.importer.derivation.performers import PerformerBuilder
-from hangok.importer.derivation.popularity import score_listings
+from hangok.importer.derivation.popularity import find_known_tiers, score_songs
 from hangok.importer.derivation.title_fields import TitleFieldBuilder
 from hangok.importer.derivation.work_finder import WorkFinder
 from hangok.importer.derivation.work_ids import assign_work_ids
@@ -25,25 +25,25 @@ def derive_songs(
     `previous` only keeps work IDs and links stable, so deriving a result again does not change it.
     """
     catalog = edit.imported
-    stated_names = [name for pair in catalog.artist_aliases for name in pair if "," not in name]
-    for name, aliases in default_data.artist_aliases:
-        stated_names += [name, *aliases]
-    listings = parse_listings(catalog, stated_names)
+    listings = parse_listings(catalog, default_data)
     artists = identify_artists(catalog, default_data, listings)
     works = group_works(listings, artists)
     work_ids = assign_work_ids(works, edit, previous)
     links = link_songs(works, artists, catalog, previous.derived_songs)
     ranks = derive_chart_ranks(catalog, links)
     work_finder = WorkFinder(works)
-    popularity = score_listings(works, catalog, links, work_finder, default_data.known_songs)
+    known_tiers = find_known_tiers(default_data.known_songs, work_finder)
+    popularity = score_songs(works, catalog, links, known_tiers, work_ids.removed_song_ids_by_work)
     title_builder = TitleFieldBuilder(listings, work_finder, default_data)
     performer_builder = PerformerBuilder(artists)
     reading_builder = ReadingBuilder(listings)
 
     for work in works:
-        for listing in work.listings:
+        titles = title_builder.build_fields(work)
+        for listing, version_label, title in zip(
+            work.listings, work.version_labels, titles, strict=True
+        ):
             song = listing.song
-            title = title_builder.build_fields(listing, work)
             performers, artist_aliases = performer_builder.build_fields(listing, work)
             derived = DerivedSong(
                 work_id=work_ids.ids_by_work[work],
@@ -53,12 +53,12 @@ def derive_songs(
                 artist_aliases=artist_aliases,
                 main_title=None if title.main_title == song.title else title.main_title,
                 subtitle=title.subtitle,
-                version_label=find_version_label(listing, work),
+                version_label=version_label,
                 title_aliases=title.title_aliases,
                 korean_title=title.korean_title,
                 series=title.series,
                 series_aliases=title.series_aliases,
-                popularity=popularity[listing],
+                popularity=popularity[song.id],
                 new_rank=ranks["new"].get(song.id),
                 popular_rank=ranks["popular"].get(song.id),
                 classic_rank=ranks["classic"].get(song.id),

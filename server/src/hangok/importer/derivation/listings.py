@@ -1,16 +1,19 @@
 """Parses every song of the catalog once."""
 
 import re
-from collections.abc import Container, Iterable, Iterator
+from collections.abc import Container, Iterable
 from dataclasses import dataclass
+from itertools import chain
 
+from hangok.importer.defaults import DefaultData
 from hangok.importer.derivation.credits import (
+    SYMBOL_SEPARATOR_PATTERN,
+    WORD_SEPARATOR_PATTERN,
     Mention,
     Role,
     build_mention,
     normalize_name,
     parse_credit,
-    split_compound_name,
 )
 from hangok.importer.derivation.titles import ParsedTitle, parse_title
 from hangok.importer.records import ImportedCatalog, ImportedSong
@@ -42,52 +45,69 @@ class KnownNames:
         return key in self.stated_keys or key in self.lead_keys
 
 
-def parse_listings(catalog: ImportedCatalog, stated_names: Iterable[str]) -> list[Listing]:
+def parse_listings(catalog: ImportedCatalog, default_data: DefaultData) -> list[Listing]:
     """Return the listings by brand and number, the order in which later steps break ties."""
     songs = sorted(
         catalog.songs.values(), key=lambda song: (catalog.brands.index(song.brand), song.number)
     )
-    mentions_by_credit = {
-        credit: parse_credit(credit) for credit in {song.artist for song in songs}
+    stated_keys = _collect_stated_keys(catalog, default_data)
+    parsed_credits = {
+        credit: _parse_known_credit(credit, stated_keys)
+        for credit in {song.artist for song in songs}
     }
-    known_names = KnownNames(
-        stated_keys=set(map(normalize_name, stated_names)),
-        lead_keys={
-            mention.key
-            for mentions in mentions_by_credit.values()
-            for mention in mentions
-            if mention.role is Role.LEAD
-        },
-    )
-    for credit, mentions in mentions_by_credit.items():
-        mentions_by_credit[credit] = _split_mentions(mentions, known_names)
-    titles = {title: parse_title(title) for title in {song.title for song in songs}}
-    return [
-        Listing(
-            song,
-            titles[song.title],
-            mentions_by_credit[song.artist]
-            + _split_mentions(titles[song.title].guests, known_names),
-        )
-        for song in songs
+    mentions = chain.from_iterable(parsed_credits.values())
+    lead_keys = {mention.key for mention in mentions if mention.role is Role.LEAD}
+    known_names = KnownNames(stated_keys, lead_keys)
+    mentions_by_credit = {
+        credit: _split_mentions(mentions, known_names)
+        for credit, mentions in parsed_credits.items()
+    }
+    titles = {text: parse_title(text) for text in {song.title for song in songs}}
+    listings = []
+    for song in songs:
+        title = titles[song.title]
+        guests = _split_mentions(title.guests, known_names) if title.guests else ()
+        listings.append(Listing(song, title, mentions_by_credit[song.artist] + guests))
+    return listings
+
+
+def _collect_stated_keys(catalog: ImportedCatalog, default_data: DefaultData) -> set[str]:
+    # An alias file may list a duet, as in `성시경,IU` with `성시경,아이유`.
+    names = [
+        name for pair in catalog.artist_aliases for name in pair if len(parse_credit(name)) == 1
     ]
+    for name, aliases in default_data.artist_aliases:
+        names += [name, *aliases]
+    return set(map(normalize_name, names))
+
+
+def _parse_known_credit(credit: str, stated_keys: Container[str]) -> tuple[Mention, ...]:
+    """Keep `Earth,Wind & Fire` whole if an alias file has that name."""
+    if "," in credit and normalize_name(credit) in stated_keys:
+        return (build_mention(credit, Role.LEAD),)
+    return parse_credit(credit)
 
 
 def _split_mentions(mentions: Iterable[Mention], known_names: KnownNames) -> tuple[Mention, ...]:
+    """Split at symbols first, which keeps `연준 of TOMORROW X TOGETHER & milet` in two parts."""
     return tuple(
-        _extract_group(part, known_names)
+        single_mention
         for mention in mentions
-        for part in _split_mention(mention, known_names)
+        for part in _split_mention(mention, SYMBOL_SEPARATOR_PATTERN, known_names)
+        for single_mention in _split_mention(
+            _extract_group(part, known_names), WORD_SEPARATOR_PATTERN, known_names
+        )
     )
 
 
-def _split_mention(mention: Mention, known_names: KnownNames) -> Iterator[Mention]:
-    names = split_compound_name(mention.name)
+def _split_mention(
+    mention: Mention, separator_pattern: re.Pattern[str], known_names: KnownNames
+) -> list[Mention]:
+    names = [name for name in separator_pattern.split(mention.name) if name]
     if len(names) < 2 or not _are_separate_artists(mention, names, known_names):
-        yield mention
-        return
-    yield from (build_mention(name, mention.role) for name in names[:-1])
-    yield mention._replace(name=names[-1], key=normalize_name(names[-1]))
+        return [mention]
+    last_mention = mention._replace(name=names[-1], key=normalize_name(names[-1]))
+    return [*(build_mention(name, mention.role) for name in names[:-1]), last_mention]
 
 
 def _are_separate_artists(mention: Mention, names: list[str], known_names: KnownNames) -> bool:
@@ -105,7 +125,10 @@ def _are_separate_artists(mention: Mention, names: list[str], known_names: Known
 def _extract_group(mention: Mention, known_names: KnownNames) -> Mention:
     """Convert `SUGA of BTS` to the name SUGA with the tag BTS."""
     match = MEMBER_OF_GROUP_PATTERN.fullmatch(mention.name)
-    if match is None or (mention.name in known_names and not contains_hangul(match[1])):
+    if match is None or mention.key in known_names.stated_keys:
         return mention
     name, group = match.groups()
+    is_certain = not name.isascii() or normalize_name(group) in known_names.stated_keys
+    if not is_certain and mention.key in known_names.lead_keys:
+        return mention
     return Mention(name, normalize_name(name), mention.role, tags=(group,))

@@ -6,12 +6,16 @@ from collections.abc import Iterable, Sequence
 from hangok.importer.derivation.credits import normalize_name
 from hangok.importer.derivation.disjoint_sets import DisjointSets
 from hangok.importer.derivation.name_index import NameIndex
-from hangok.importer.derivation.name_pairs import NamePair, Source, are_similar_names
+from hangok.importer.derivation.name_pairs import (
+    STATED_SOURCES,
+    NamePair,
+    Source,
+    are_similar_names,
+)
 from hangok.importer.text import are_spelling_variants, contains_hangul
 
 # Two names that each have this many titles on several brands, and share none, are two artists.
-MIN_CONFIRMED_TITLE_COUNT = 3
-STATED_SOURCES = {Source.ALIAS_FILE, Source.DEFAULT_DATA, Source.ALIAS_COLUMN}
+MIN_CONFIRMED_TITLE_COUNT = 2
 
 
 def group_names(pairs: Sequence[NamePair], index: NameIndex) -> DisjointSets[str]:
@@ -22,18 +26,24 @@ def group_names(pairs: Sequence[NamePair], index: NameIndex) -> DisjointSets[str
         key, alias_key = normalize_name(pair.name), normalize_name(pair.alias)
         if groups.find_root(key) == groups.find_root(alias_key):
             continue
-        if (pair.source, alias_key) in shared_alias_keys and not are_similar_names(*pair[1:]):
+        is_shared = (pair.source, alias_key) in shared_alias_keys
+        if is_shared and not are_similar_names(pair.name, pair.alias):
             continue
-        keys, alias_keys = groups.list_members(key), groups.list_members(alias_key)
-        if pair.source is not Source.ALIAS_FILE and _are_independent(keys, alias_keys, index):
-            continue
-        is_weak = pair.source > Source.SHARED_TITLES
-        if is_weak and _has_competitor(key, alias_keys):
-            continue
-        if is_weak and _has_competitor(alias_key, keys):
-            continue
-        groups.join(key, alias_key)
+        if not _is_contradicted(pair.source, key, alias_key, groups, index):
+            groups.join(key, alias_key)
     return groups
+
+
+def _is_contradicted(
+    source: Source, key: str, alias_key: str, groups: DisjointSets[str], index: NameIndex
+) -> bool:
+    if source in {Source.ALIAS_FILE, Source.DEFAULT_DATA}:
+        return False
+    keys, alias_keys = groups.list_members(key), groups.list_members(alias_key)
+    competitor_count = has_competitor(key, alias_keys) + has_competitor(alias_key, keys)
+    if source is Source.SHARED_TITLES:
+        return competitor_count == 2 and not are_spelling_variants(key, alias_key)
+    return competitor_count > 0 or _are_independent(keys, alias_keys, index)
 
 
 def _find_shared_aliases(pairs: Iterable[NamePair]) -> set[tuple[Source, str]]:
@@ -56,7 +66,7 @@ def _are_independent(first_keys: list[str], second_keys: list[str], index: NameI
     return first_titles.isdisjoint(second_titles)
 
 
-def _has_competitor(key: str, group_keys: list[str]) -> bool:
+def has_competitor(key: str, group_keys: list[str]) -> bool:
     """Return whether the group has another name in the script of `key`, as Izi is for EZ."""
     competitors = [other for other in group_keys if _get_script(other) == _get_script(key)]
     return bool(competitors) and not any(are_spelling_variants(key, other) for other in competitors)

@@ -21,6 +21,9 @@ MAX_PAIR_COUNT_OF_RARE_TITLE = 4
 # Names that do not resemble each other need this many titles, and this share of each one's titles.
 MIN_SHARED_TITLE_COUNT = 3
 MIN_SHARED_TITLE_SHARE = 0.5
+# A name in parentheses that sounds different needs this share of the artist's listings. A rarer
+# one, as in 김민석(Baby Bounce), belongs to a namesake.
+MIN_TRANSLATION_SHARE = 0.2
 
 
 class Source(IntEnum):
@@ -32,6 +35,10 @@ class Source(IntEnum):
     QUALIFIER = 4
     ALIAS_COLUMN = 5
     RARE_TITLE = 6
+
+
+# These state an alias, which is therefore shown even if the names are not joined.
+STATED_SOURCES = {Source.ALIAS_FILE, Source.DEFAULT_DATA, Source.ALIAS_COLUMN}
 
 
 class NamePair(NamedTuple):
@@ -116,6 +123,7 @@ def _infer_pairs_from_qualifiers(index: NameIndex, stated_keys: set[str]) -> Ite
                 contains_hangul(mention.name) != contains_hangul(qualifier)
                 and not may_be_group
                 and mention.key not in index.qualified_keys
+                and listing_count >= MIN_TRANSLATION_SHARE * index.count_listings(mention.key)
             )
             if is_translation or are_similar_names(mention.name, qualifier):
                 yield from [NamePair(Source.QUALIFIER, mention.name, qualifier)] * listing_count
@@ -130,12 +138,13 @@ def _infer_pairs_from_titles(listings: Iterable[Listing], index: NameIndex) -> I
         if len(key_pairs) <= MAX_PAIR_COUNT_OF_RARE_TITLE:
             rare_title_pairs.update(key_pairs)
     for key_pair, title_count in title_counts.items():
+        if title_count == 1 and key_pair not in rare_title_pairs:
+            continue
         name, alias = (index.spellings_by_key[key] for key in key_pair)
-        if title_count == 1:
-            if key_pair in rare_title_pairs and are_similar_names(name, alias):
-                yield NamePair(Source.RARE_TITLE, name, alias)
-        elif are_similar_names(name, alias) or _share_most_titles(key_pair, title_count, index):
-            yield from [NamePair(Source.SHARED_TITLES, name, alias)] * title_count
+        is_similar = are_transliterations(name, alias) or _is_misspelling(key_pair, index)
+        if is_similar or _share_most_titles(key_pair, title_count, index):
+            source = Source.SHARED_TITLES if title_count > 1 else Source.RARE_TITLE
+            yield from [NamePair(source, name, alias)] * title_count
 
 
 def _list_unmatched_pairs(listings: Iterable[Listing]) -> Iterator[list[tuple[str, str]]]:
@@ -152,7 +161,16 @@ def _list_unmatched_pairs(listings: Iterable[Listing]) -> Iterator[list[tuple[st
             first_keys = [key for key in first if key not in second]
             second_keys = [key for key in second if key not in first]
             if len(first_keys) * len(second_keys) <= MAX_PAIR_COUNT_PER_TITLE:
-                yield [(min(pair), max(pair)) for pair in product(first_keys, second_keys)]
+                yield [
+                    (min(pair), max(pair))
+                    for pair in product(first_keys, second_keys)
+                    if first[pair[0]].role is second[pair[1]].role
+                ]
+
+
+def _is_misspelling(key_pair: tuple[str, str], index: NameIndex) -> bool:
+    """Several brands do not make the same typo, so 김영임 and 김용임 are two singers."""
+    return are_spelling_variants(*key_pair) and not all(map(index.count_confirmed_titles, key_pair))
 
 
 def _share_most_titles(key_pair: tuple[str, str], title_count: int, index: NameIndex) -> bool:

@@ -4,7 +4,8 @@ from typing import NamedTuple
 
 from hangok.catalog.models import PerformerRecord
 from hangok.catalog.schemas import MAX_ALIAS_COUNT
-from hangok.importer.derivation.artists import Artist, ArtistsByListing
+from hangok.importer.derivation.artist_names import Artist
+from hangok.importer.derivation.artists import ArtistsByListing
 from hangok.importer.derivation.credits import Mention, Role, is_incomplete_credit, normalize_name
 from hangok.importer.derivation.listings import Listing
 from hangok.importer.derivation.works import Work

@@ -30,18 +30,22 @@ class SeriesNames:
         for name, default_names in default_aliases:
             for key in {normalize_text(text) for text in (name, *default_names)}:
                 self._aliases_by_key[key] += [name, *default_names]
-        self._spellings_by_key: dict[str, str] = {}
+        # The most common spelling that has spaces, or else the most common one.
+        best_spellings: dict[str, str] = {}
         for name in sorted(name_counts, key=lambda name: (" " not in name, -name_counts[name])):
-            self._spellings_by_key.setdefault(normalize_text(name), name)
+            best_spellings.setdefault(normalize_text(name), name)
+        self._names_by_spelling = {
+            name: self._list_names(best_spellings[normalize_text(name)]) for name in name_counts
+        }
 
-    def get_spelling(self, name: str) -> str:
-        """Return the most common spelling of `name` that has spaces, if a listing has one."""
-        return self._spellings_by_key[normalize_text(name)]
+    def find_names(self, series_names: Sequence[str]) -> tuple[str | None, tuple[str, ...]]:
+        """Return the spelling and the aliases for the `series_names` of a parsed title."""
+        return self._names_by_spelling[series_names[0]] if series_names else (None, ())
 
-    def list_aliases(self, name: str) -> tuple[str, ...]:
+    def _list_names(self, name: str) -> tuple[str, tuple[str, ...]]:
         keys = (normalize_text(name), normalize_text(SEASON_PATTERN.sub("", name)))
         aliases = [alias for key in keys for alias in self._aliases_by_key.get(key, ())]
-        return remove_duplicate_texts([name, *aliases])[1 : MAX_ALIAS_COUNT + 1]
+        return name, remove_duplicate_texts([name, *aliases])[1 : MAX_ALIAS_COUNT + 1]
 
 
 def _parse_aliases(listing: Listing) -> list[str]:

@@ -13,6 +13,7 @@ from hangok.importer.derivation.titles import ParsedTitle, parse_title
 from hangok.importer.derivation.work_finder import WorkFinder
 from hangok.importer.derivation.works import Work
 from hangok.importer.text import (
+    are_spelling_variants,
     contains_hangul,
     is_japanese_or_chinese,
     normalize_text,
@@ -20,6 +21,8 @@ from hangok.importer.text import (
 )
 
 HANGUL_SPACE_PATTERN = re.compile("[가-힣] [가-힣]")
+# A letter or digit with the punctuation that follows it.
+LETTER_PATTERN = re.compile(r"^[\W_]*[^\W_][\W_]*|[^\W_][\W_]*")
 
 
 class TitleFields(NamedTuple):
@@ -41,71 +44,88 @@ class TitleFieldBuilder:
             for work in work_finder.find_works(title, artist):
                 self._default_aliases[work] += aliases
         # A reading depends only on the title, so it also serves covers.
-        self._readings_by_title = {
-            listing.title.key: reading
-            for listing in reversed(listings)
-            if is_japanese_or_chinese(listing.title.main_title)
-            and (reading := _find_hangul(_parse_imported_aliases([listing])))
-        }
+        self._readings_by_title: dict[str, str] = {}
+        for listing in listings:
+            if is_japanese_or_chinese(listing.title.main_title):
+                for reading in filter(contains_hangul, _parse_imported_aliases([listing])):
+                    self._readings_by_title.setdefault(listing.title.key, reading)
 
-    def build_fields(self, listing: Listing, work: Work) -> TitleFields:
-        listings = [listing, *(other for other in work.listings if other is not listing)]
-        titles = [other.title for other in listings]
-        main_title = _complete_main_title(listing.title, titles)
-        subtitle = next((title.subtitles[0] for title in titles if title.subtitles), None)
-        if subtitle and normalize_text(subtitle) == normalize_text(main_title):
-            subtitle = None
-        aliases = [*_parse_imported_aliases(listings), *self._default_aliases.get(work, ())]
-        other_titles = [title.main_title for title in titles if not title.is_cut]
-        known_titles = remove_duplicate_texts([main_title, *listing.title.subtitles])
-        all_titles = remove_duplicate_texts([*known_titles, *aliases, *other_titles])
-        series = next((title.series_names[0] for title in titles if title.series_names), None)
-        korean_title = None
-        if is_japanese_or_chinese(main_title):
-            korean_title = _find_hangul(aliases) or self._readings_by_title.get(listing.title.key)
-        return TitleFields(
-            main_title=main_title,
-            subtitle=subtitle,
-            title_aliases=all_titles[len(known_titles) :][:MAX_ALIAS_COUNT],
-            korean_title=korean_title,
-            series=self._series_names.get_spelling(series) if series else None,
-            series_aliases=self._series_names.list_aliases(series) if series else (),
+    def build_fields(self, work: Work) -> Iterator[TitleFields]:
+        """Yield the fields of each of `work.listings`. A listing's own title parts come first."""
+        titles = list(dict.fromkeys(listing.title for listing in work.listings))
+        aliases = remove_duplicate_texts(
+            [*_parse_imported_aliases(work.listings), *self._default_aliases.get(work, ())]
         )
-
-
-def _complete_main_title(title: ParsedTitle, work_titles: Sequence[ParsedTitle]) -> str:
-    """Return the title proper, with the ending and the word spacing of the work's other titles."""
-    if title.is_cut:
-        longer_titles = (other for other in work_titles if other.key.startswith(title.key))
-        title = max(longer_titles, key=lambda other: len(other.key))
-    if not HANGUL_SPACE_PATTERN.search(title.main_title):
-        for other in work_titles:
-            is_same_text = other.key == title.key or (
-                other.is_cut and title.key.startswith(other.key)
+        subtitled = next((title for title in titles if title.subtitles), titles[0])
+        with_series = next((title for title in titles if title.series_names), titles[0])
+        for listing in work.listings:
+            title = listing.title
+            main_title = _add_spaces(_complete_title(title, titles), titles)
+            subtitles = _remove_title(title.subtitles or subtitled.subtitles, title.key)
+            series_names = title.series_names or with_series.series_names
+            series, series_aliases = self._series_names.find_names(series_names)
+            yield TitleFields(
+                main_title=main_title,
+                subtitle=subtitles[0] if subtitles else None,
+                title_aliases=_list_aliases(title, aliases, titles),
+                korean_title=self._find_korean_title(title, aliases),
+                series=series,
+                series_aliases=series_aliases,
             )
-            if is_same_text and " " in other.main_title:
-                return _copy_spaces(title.main_title, other.main_title)[:MAX_TEXT_LENGTH]
-    return title.main_title
+
+    def _find_korean_title(self, title: ParsedTitle, aliases: Iterable[str]) -> str | None:
+        if not is_japanese_or_chinese(title.main_title):
+            return None
+        return next(filter(contains_hangul, aliases), self._readings_by_title.get(title.key))
+
+
+def _list_aliases(
+    title: ParsedTitle, aliases: Sequence[str], work_titles: Iterable[ParsedTitle]
+) -> tuple[str, ...]:
+    """Add the work's other titles, such as 레드썬 for Red Sun, but not their misspellings."""
+    other_titles = [
+        other.main_title
+        for other in work_titles
+        if other.key != title.key
+        and not (title.is_cut or other.is_cut or are_spelling_variants(title.key, other.key))
+    ]
+    all_aliases = remove_duplicate_texts([*aliases, *other_titles]) if other_titles else aliases
+    return _remove_title(all_aliases, title.key)[:MAX_ALIAS_COUNT]
+
+
+def _remove_title(texts: Iterable[str], title_key: str) -> tuple[str, ...]:
+    return tuple(text for text in texts if normalize_text(text) != title_key)
+
+
+def _complete_title(title: ParsedTitle, work_titles: Iterable[ParsedTitle]) -> ParsedTitle:
+    """Return the longest of `work_titles` that continues `title`, if that was cut off."""
+    if not title.is_cut:
+        return title
+    continuations = (other for other in work_titles if other.key.startswith(title.key))
+    return max([title, *continuations], key=lambda other: len(other.key))
+
+
+def _add_spaces(title: ParsedTitle, work_titles: Iterable[ParsedTitle]) -> str:
+    """Return the title proper. An unspaced Korean one takes the spacing of another listing."""
+    text = title.main_title
+    if contains_hangul(text) and not HANGUL_SPACE_PATTERN.search(text):
+        for other in work_titles:
+            has_same_letters = (
+                title.key.startswith(other.key) if other.is_cut else title.key == other.key
+            )
+            if has_same_letters and other.main_title.count(" ") > text.count(" "):
+                return _copy_spaces(text, other.main_title)[:MAX_TEXT_LENGTH]
+    return text
 
 
 def _copy_spaces(text: str, spaced_text: str) -> str:
-    """Insert spaces next to the Hangul of `text` where `spaced_text` starts a word."""
-    word_offsets = set()
-    letter_count = 0
-    for word in spaced_text.split():
-        word_offsets.add(letter_count)
-        letter_count += sum(map(str.isalnum, word))
-    result = ""
-    letter_count = 0
-    for character in text:
-        if character.isalnum():
-            is_unspaced = result and not result.endswith((" ", "(", "'", '"'))
-            is_hangul_boundary = contains_hangul(result[-1:] + character)
-            if letter_count in word_offsets and is_unspaced and is_hangul_boundary:
-                result += " "
-            letter_count += 1
-        result += character
-    return result
+    """Add a space after each letter of `text` that ends a word in `spaced_text`."""
+    letters: list[str] = LETTER_PATTERN.findall(text)
+    for index, spaced_letter in enumerate(LETTER_PATTERN.findall(spaced_text)[: len(letters) - 1]):
+        is_next_to_hangul = contains_hangul(letters[index] + letters[index + 1])
+        if " " in spaced_letter and is_next_to_hangul and letters[index][-1] not in " (":
+            letters[index] += " "
+    return "".join(letters)
 
 
 def _parse_imported_aliases(listings: Iterable[Listing]) -> Iterator[str]:
@@ -113,10 +133,6 @@ def _parse_imported_aliases(listings: Iterable[Listing]) -> Iterator[str]:
     for listing in listings:
         for alias in listing.song.imported_title_aliases:
             title = parse_title(alias)
-            if not (title.main_title == alias and alias.startswith("(") and alias.endswith(")")):
+            if title.main_title != alias or not alias.startswith("("):
                 yield title.main_title
             yield from title.subtitles
-
-
-def _find_hangul(texts: Iterable[str]) -> str | None:
-    return next(filter(contains_hangul, texts), None)

@@ -11,6 +11,14 @@ from hangok.importer.text import contains_hangul
 
 LATIN_PATTERN = re.compile("[A-Za-z0-9]")
 SILENT_LETTER_PATTERN = re.compile(r"\bp(?=sy)|\bk(?=n)|(?<=m)b\b|(?<=i)s(?=land)")
+# The positions in which c, d, g, r and t have only their usual sound.
+HARD_LETTER_PATTERN = re.compile(
+    r"c(?=[aou]|[lr][aeiou])|d(?=[aeo])|g(?=[lr][aeiou])|\bg(?=[aou])|r(?=[aiou])|t(?=[aeo]|w[ei])"
+)
+ABBREVIATED_WORDS = {"mr": "mister", "dr": "doctor", "jr": "junior", "&": "n", "$": "s"}
+ABBREVIATION_PATTERN = re.compile(r"\b[mdj]r\b|[&$]")
+# A name that starts like this starts with a consonant in Hangul, even if it is spelled out.
+LEADING_CONSONANT_PATTERN = re.compile(r"[bcdgjkpqtvz]|[flmnrs][aeiou][a-z]{2}")
 
 # The classes of the initials from U+1100 and of the finals from U+11A8, where "-" is silent.
 CLASSES_BY_JAMO = {
@@ -55,6 +63,12 @@ READINGS_BY_CHARACTER = {
     "7": ["spn", "sl"],
     "8": ["t", "pl"],
     "9": ["n", "k"],
+    # `_spell_as_pronounced` capitalizes the matches of `HARD_LETTER_PATTERN`.
+    "C": ["k"],
+    "D": ["t"],
+    "G": ["k"],
+    "R": ["l"],
+    "T": ["t"],
 }
 
 
@@ -65,10 +79,14 @@ def are_transliterations(first_name: str, second_name: str) -> bool:
     latin_name, hangul_name = sorted([first_name, second_name], key=contains_hangul)
     if not LATIN_PATTERN.search(latin_name):
         return False
+    latin_text = _spell_as_pronounced(latin_name)
+    starts_with_vowel = _decompose_text(hangul_name).startswith("\u110b")
+    if starts_with_vowel and LEADING_CONSONANT_PATTERN.match(latin_text.lower()):
+        return False
     consonants = _extract_consonants(hangul_name)
     # The lengths of the prefixes of `consonants` that the characters so far can stand for.
     offsets = {0}
-    for character in SILENT_LETTER_PATTERN.sub("", _decompose_text(latin_name)):
+    for character in latin_text:
         offsets = {
             start + len(reading)
             for offset in offsets
@@ -78,6 +96,12 @@ def are_transliterations(first_name: str, second_name: str) -> bool:
             if consonants.startswith(reading, start)
         }
     return len(consonants) in offsets
+
+
+def _spell_as_pronounced(latin_name: str) -> str:
+    text = SILENT_LETTER_PATTERN.sub("", _decompose_text(latin_name))
+    text = ABBREVIATION_PATTERN.sub(lambda match: ABBREVIATED_WORDS[match[0]], text)
+    return HARD_LETTER_PATTERN.sub(lambda match: match[0].upper(), text)
 
 
 def _extract_consonants(hangul_name: str) -> str:

@@ -4,29 +4,29 @@ import re
 
 from hangok.importer.text import normalize_text
 
-# Matches a whole parenthesis that marks another arrangement, language or recording.
+# Found in a parenthesis that marks another arrangement, language or recording.
 VERSION_PATTERN = re.compile(
-    r".*(?:(?<![a-z])ver(?:sion)?\.?|[a-z]ver\.|버전|버젼)|ver[. ].*"
-    r"|.*(?:(?<![a-z])(?:remix|mix|edit|edition|remake|remaster(?:ed)?)|리믹스|리메이크)"
-    r"(?: by.*| ?\d*)"
-    r"|(?:\d{4} )?(?:mr|live|acoustic|unplugged|inst\.?|instrumental|original|disco|라이브)"
-    r"|live (?:at|from|in \w+ \d|\d).*|recorded in.*|(?:19[89]|20[0-3])\d|explicit|clean|full|new",
+    r"(?<![a-z])(?:ver|version|re-?mix)(?![a-z])|버전|버젼|리믹스|리메이크|版$"
+    r"|(?<![a-z])(?:mix|edit|edition|remake|remaster(?:ed)?)\.?$"
+    r"|^(?:mr|live|acoustic|unplugged|stripped|inst\.?|instrumental|disco|라이브)$"
+    r"|^(?:fast|slow|kor\.|eng\.)$"
+    r"|^(?:original|explicit|clean|full|new|(?:19[89]|20[0-3])\d)$"
+    r"|^(?:live (?:at|from|tour)|recorded in) |\d{4}.* (?:live|new)$",
     re.IGNORECASE,
 )
-# Matches a marker at the end of a title, outside parentheses: 소주한잔 MR, FANCY -Japanese ver.-.
+# A marker at the end of a title, outside parentheses: 소주한잔 MR, FANCY -Japanese ver.-.
 TRAILING_VERSION_PATTERN = re.compile(
-    r"\s(MR)$|(?i:\s?[-~～]([^-~～]*(?:ver\.?|version|mix))\s?[-~～]?$"
-    r"|\s((?:official )?remix|리믹스|(?:[a-z]+ |\d\w* )?ver\.?)$)"
+    r"\s(MR)$|(?i:[-~～<]([^-~～<]*(?<![a-z])(?:ver\.?|version|(?:re)?mix))\s?[-~～>]?$"
+    r"|(?<![a-z])((?:official )?remix|리믹스)$|\s((?:[a-z]+ |\d\w* )?ver\b[.\d ]*)$)"
 )
-VERSION_WORD_PATTERN = re.compile(
-    r"^ver\b\.?(?! ?\d)|(?:ver(?:sion)?\.?|버전|버젼)$", re.IGNORECASE
-)
+VERSION_WORD_PATTERN = re.compile(r"(?i)^ver\b\.?(?! ?\d)|(?:ver(?:sion)?\.?|버전|버젼)$")
 
 # The spellings of each common label, normalized and without "Ver.".
 KEYS_BY_LABEL = {
     "MR": ["mr"],
     "Live": ["live", "라이브"],
     "Remix": ["remix", "리믹스", "officialremix"],
+    "New Ver.": ["new"],
     "Remake": ["remake", "리메이크"],
     "Acoustic": ["acoustic", "어쿠스틱"],
     "Inst.": ["inst", "instrumental"],
@@ -39,7 +39,10 @@ KEYS_BY_LABEL = {
 }
 LABELS_BY_KEY = {key: label for label, keys in KEYS_BY_LABEL.items() for key in keys}
 # The ordinary release of a song, which one brand marks and another does not.
-ORIGINAL_KEYS = {"original", "origin", "album", "single", "full", "main", "radioedit", "radio"}
+ORIGINAL_KEYS = {
+    *("original", "originalmix", "album", "single", "singlemix", "studio", "full", "main"),
+    *("radio", "radioedit", "explicit", "clean", "remaster", "remastered"),
+}
 
 
 def parse_version_label(marker: str) -> str | None:

@@ -2,7 +2,7 @@
 
 import hashlib
 from base64 import b32encode
-from collections import Counter
+from collections import Counter, defaultdict
 from collections.abc import Container, Mapping, Sequence
 from itertools import count
 from typing import NamedTuple
@@ -18,6 +18,8 @@ WORK_ID_LENGTH = 7
 class WorkIds(NamedTuple):
     ids_by_work: Mapping[Work, str]
     former_ids_by_song_id: Mapping[str, tuple[str, ...]]
+    # The IDs of the removed songs that had each work's ID.
+    removed_song_ids_by_work: Mapping[Work, list[str]]
 
 
 def assign_work_ids(works: Sequence[Work], edit: CatalogEdit, previous: StoredCatalog) -> WorkIds:
@@ -46,7 +48,20 @@ def assign_work_ids(works: Sequence[Work], edit: CatalogEdit, previous: StoredCa
             ids = previous_ids.get(listing.song.id, ())
             if other_ids := tuple(other_id for other_id in ids if other_id != work_id):
                 former_ids[listing.song.id] = other_ids
-    return WorkIds(ids_by_work, former_ids)
+    return WorkIds(ids_by_work, former_ids, _group_removed_songs(ids_by_work, edit, previous))
+
+
+def _group_removed_songs(
+    ids_by_work: Mapping[Work, str], edit: CatalogEdit, previous: StoredCatalog
+) -> dict[Work, list[str]]:
+    song_ids_by_work_id = defaultdict(list)
+    for song_id in edit.imported.removed_songs:
+        song_ids_by_work_id[previous.derived_songs[song_id].work_id].append(song_id)
+    return {
+        work: song_ids_by_work_id[work_id]
+        for work, work_id in ids_by_work.items()
+        if work_id in song_ids_by_work_id
+    }
 
 
 def _collect_previous_ids(edit: CatalogEdit, previous: StoredCatalog) -> dict[str, tuple[str, ...]]:
