@@ -11,6 +11,7 @@ import {
 } from './project-files';
 
 const BUILD_SCRIPT_PATH = 'android/app/build.gradle';
+const SHRINKING_OPTIONS = ['minifyEnabled true', 'shrinkResources true'];
 const MANIFEST_PATH = join(ANDROID_SOURCE_DIRECTORY, 'AndroidManifest.xml');
 const KOTLIN_DIRECTORY = join(ANDROID_SOURCE_DIRECTORY, 'java');
 const RESOURCE_DIRECTORY = join(ANDROID_SOURCE_DIRECTORY, 'res');
@@ -51,4 +52,5 @@ export function checkAndroidProject(): void {
   checkPackageNames();
   checkManifestClasses();
   assertIncludesAll(readText(BUILD_SCRIPT_PATH), FONT_FILE_NAMES, BUILD_SCRIPT_PATH);
+  assertIncludesAll(readText(BUILD_SCRIPT_PATH), SHRINKING_OPTIONS, BUILD_SCRIPT_PATH);
 }

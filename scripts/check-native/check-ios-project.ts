@@ -14,6 +14,9 @@ import {
 import { readBuildPhasePaths, type BuildPhaseType } from './xcode-project';
 
 const INFO_PLIST_PATH = join(IOS_SOURCE_DIRECTORY, 'Info.plist');
+const PRIVACY_MANIFEST_PATH = join(IOS_SOURCE_DIRECTORY, 'PrivacyInfo.xcprivacy');
+// React Native uses the first three. AsyncStorage's SQLite calls statfs without declaring it.
+const REQUIRED_REASON_APIS = ['FileTimestamp', 'UserDefaults', 'SystemBootTime', 'DiskSpace'];
 const infoPlistSchema = z.looseObject({ UIAppFonts: z.array(z.string()) });
 const stringsFileSchema = z.record(z.string(), z.string().min(1));
 
@@ -45,6 +48,12 @@ function checkAssetCatalog(): void {
   }
 }
 
+function checkPrivacyManifest(): void {
+  const manifest = readText(PRIVACY_MANIFEST_PATH);
+  const declaredApis = findCaptures(manifest, />NSPrivacyAccessedAPICategory(\w+)</g);
+  assertIncludesAll(declaredApis, REQUIRED_REASON_APIS, PRIVACY_MANIFEST_PATH);
+}
+
 export function checkIosProject(): void {
   const infoPlist = infoPlistSchema.parse(parsePlist(readText(INFO_PLIST_PATH)));
   checkBuildPhase('PBXSourcesBuildPhase', ['.mm', '.swift']);
@@ -52,4 +61,5 @@ export function checkIosProject(): void {
   checkFonts(infoPlist.UIAppFonts);
   checkTranslations(Object.keys(infoPlist));
   checkAssetCatalog();
+  checkPrivacyManifest();
 }

@@ -8,7 +8,7 @@ const ANDROID_ERROR_CODES: Partial<Record<number, SpeechErrorCode>> = {
   2: 'network', // NETWORK
   6: 'no_speech', // SPEECH_TIMEOUT
   7: 'no_speech', // NO_MATCH
-  9: 'permission_denied', // INSUFFICIENT_PERMISSIONS
+  9: 'service_permission_denied', // INSUFFICIENT_PERMISSIONS
   12: 'unavailable', // LANGUAGE_NOT_SUPPORTED
 };
 

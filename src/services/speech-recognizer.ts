@@ -1,5 +1,11 @@
+/** `service_permission_denied`: the app has the microphone, but Android's speech service does not. */
 export type SpeechErrorCode =
-  'no_speech' | 'network' | 'unavailable' | 'permission_denied' | 'recognition_failed';
+  | 'no_speech'
+  | 'network'
+  | 'unavailable'
+  | 'permission_denied'
+  | 'service_permission_denied'
+  | 'recognition_failed';
 
 export interface SpeechListener {
   /** The microphone is recording. */

@@ -49,7 +49,7 @@ it.each([
   { platform: 'android', code: 2, expectedCode: 'network' },
   { platform: 'android', code: 7, expectedCode: 'no_speech' },
   { platform: 'android', code: 8, expectedCode: 'recognition_failed' },
-  { platform: 'android', code: 9, expectedCode: 'permission_denied' },
+  { platform: 'android', code: 9, expectedCode: 'service_permission_denied' },
   { platform: 'android', code: 12, expectedCode: 'unavailable' },
   { platform: 'ios', code: 7, expectedCode: 'recognition_failed' },
   { platform: 'ios', code: 201, expectedCode: 'unavailable' },

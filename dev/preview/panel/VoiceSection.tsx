@@ -20,7 +20,12 @@ export function VoiceSection(): ReactNode {
       <SettingControl
         label="Recognizer"
         setting={recognizerSetting}
-        optionLabels={{ available: 'Works', recognition_failed: 'Fails', unavailable: 'Missing' }}
+        optionLabels={{
+          available: 'Works',
+          recognition_failed: 'Fails',
+          unavailable: 'Missing',
+          service_permission_denied: 'Denied',
+        }}
       />
     </PanelSection>
   );

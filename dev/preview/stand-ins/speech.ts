@@ -16,7 +16,7 @@ export const microphoneSetting = createPreviewSetting<'granted' | 'denied'>(
 );
 
 export const recognizerSetting = createPreviewSetting<
-  'available' | 'unavailable' | 'recognition_failed'
+  'available' | 'unavailable' | 'service_permission_denied' | 'recognition_failed'
 >('recognizer', 'available');
 
 export const spokenPhraseSetting = createPreviewSetting<string>('spokenPhrase', '아이유 밤편지');

@@ -20,6 +20,11 @@ export const voice = {
       title: "Voice search isn't available",
       message: "Turn on Korean voice input in this phone's settings, or search by typing.",
     },
+    service_permission_denied: {
+      title: "This phone's speech service can't use the microphone",
+      message:
+        "In this phone's settings, allow the microphone for its voice input app, usually Google.",
+    },
     recognition_failed: {
       title: 'Voice search stopped',
       message: 'Another app may be using the microphone.',

@@ -23,6 +23,10 @@ export const voice: Translation<typeof english> = {
       title: '음성 검색을 쓸 수 없어요',
       message: '휴대폰 설정에서 한국어 음성 입력을 켜 주세요.',
     },
+    service_permission_denied: {
+      title: '음성 인식 서비스에 마이크 권한이 없어요',
+      message: '휴대폰 설정에서 음성 입력 앱(보통 Google)의 마이크 권한을 허용해 주세요.',
+    },
     recognition_failed: {
       title: '음성 검색이 멈췄어요',
       message: '다른 앱이 마이크를 쓰고 있는지 확인해 주세요.',

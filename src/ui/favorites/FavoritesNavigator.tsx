@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
 import { useFavorites } from '../../favorites/FavoritesProvider';
+import { STACK_OPTIONS } from '../navigation/stack-options';
 import type { FavoritesStackParamList } from './favorites-routes';
 import { FolderListScreen } from './FolderListScreen';
 import { FolderScreen } from './FolderScreen';
@@ -15,7 +16,7 @@ export function FavoritesNavigator(): ReactNode {
     return <UnreadableFavoritesScreen />;
   }
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="FolderList" component={FolderListScreen} />
       <Stack.Screen name="Folder" component={FolderScreen} />
     </Stack.Navigator>

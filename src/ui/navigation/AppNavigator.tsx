@@ -9,6 +9,7 @@ import { SongDetailScreen } from '../song/SongDetailScreen';
 import { colors } from '../theme/colors';
 import { MainTabs } from './MainTabs';
 import type { RootStackParamList } from './routes';
+import { STACK_OPTIONS } from './stack-options';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -21,7 +22,7 @@ export function AppNavigator(): ReactNode {
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false, orientation: 'portrait_up', statusBarStyle: 'light' }}
+        screenOptions={{ ...STACK_OPTIONS, orientation: 'portrait_up', statusBarStyle: 'light' }}
       >
         <Stack.Screen name="Main" component={MainTabs} />
         <Stack.Screen name="SongDetail" component={SongDetailScreen} />

@@ -16,6 +16,7 @@ const FAILURE_ICONS: Record<VoiceFailure, LucideIcon> = {
   no_speech: AudioLines,
   network: WifiOff,
   unavailable: MicOff,
+  service_permission_denied: MicOff,
   recognition_failed: CircleAlert,
 };
 

@@ -29,5 +29,6 @@ defineVoiceScene('voice-long-transcript', 7_800, {
 defineVoiceScene('voice-no-speech', 9_000, { spokenPhrase: '' });
 defineVoiceScene('voice-offline', 1_500, { network: 'offline' });
 defineVoiceScene('voice-unavailable', 1_500, { recognizer: 'unavailable' });
+defineVoiceScene('voice-service-denied', 1_500, { recognizer: 'service_permission_denied' });
 defineVoiceScene('voice-failed', 1_500, { recognizer: 'recognition_failed' });
 defineVoiceScene('voice-permission-toast', 1_500, { microphone: 'denied' });
