@@ -14,11 +14,11 @@ from dev.settings import create_dev_settings
 from dev.smtp_inbox import create_inbox_router, run_smtp_inbox
 from dev.video_platform.app import VIDEO_PLATFORM_PATH, video_platform
 from hangok.app import create_app
-from hangok.cli import MAX_WEBSOCKET_MESSAGE_BYTES
 from hangok.clock import SystemClock
 from hangok.database import create_database_engine
 from hangok.importer.pipeline import ImportContext, update_derived_fields
 from hangok.migrations.runner import apply_migrations
+from hangok.serve import MAX_WEBSOCKET_MESSAGE_BYTES
 from hangok.services import create_production_services
 from hangok.settings import Settings
 

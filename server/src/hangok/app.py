@@ -7,22 +7,30 @@ from anyio import CapacityLimiter
 from anyio.to_thread import current_default_thread_limiter
 from fastapi import FastAPI
 
+from hangok.access_log import AccessLogMiddleware
 from hangok.ads.routes import router as ads_router
 from hangok.auth.routes import router as auth_router
 from hangok.backup.routes import router as backup_router
 from hangok.backup.uploads import MAX_BACKUP_BYTES_BY_PATH
 from hangok.body_limit import BodyLimitMiddleware
-from hangok.catalog.page_cache import create_page_loader
+from hangok.catalog.page_cache import PageCache
 from hangok.catalog.routes import router as catalog_router
 from hangok.catalog.updates import CatalogUpdateNotifier
-from hangok.database import create_database_engine, create_session_factory, get_pool_size
+from hangok.database import create_request_engine, create_session_factory, get_pool_size
 from hangok.error_handlers import register_error_handlers
-from hangok.errors import BadRequestError, BodyTooLargeError, InvalidRequestError, document_errors
+from hangok.errors import (
+    BadRequestError,
+    BodyTooLargeError,
+    DatabaseUnavailableError,
+    InvalidRequestError,
+    document_errors,
+)
 from hangok.health.routes import router as health_router
 from hangok.purchase.routes import router as purchase_router
 from hangok.scheduler import create_scheduler
-from hangok.services import Services, create_production_services
+from hangok.services import Services
 from hangok.settings import Settings
+from hangok.trusted_proxies import TrustedProxyMiddleware
 from hangok.videos.routes import router as videos_router
 
 # Worker threads that remain when every pooled connection is blocked in a thread of its own.
@@ -30,7 +38,7 @@ SPARE_THREAD_COUNT = 40
 
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
-    engine = create_database_engine(settings.database_url)
+    engine = create_request_engine(settings.database_url)
     pool_size = get_pool_size(settings.database_url)
     session_factory = create_session_factory(engine)
     scheduler = create_scheduler(session_factory, services.clock)
@@ -59,25 +67,22 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.session_factory = session_factory
     app.state.pool_semaphore = asyncio.Semaphore(pool_size)
     app.state.backup_encoding_limiter = CapacityLimiter(1)
-    app.state.load_catalog_page = create_page_loader(services.clock)
+    app.state.catalog_page_cache = PageCache(session_factory)
     app.state.catalog_update_notifier = CatalogUpdateNotifier(
         session_factory, settings.max_websocket_connections
     )
 
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=MAX_BACKUP_BYTES_BY_PATH)
+    app.add_middleware(AccessLogMiddleware)
+    app.add_middleware(TrustedProxyMiddleware, trusted_networks=settings.trusted_proxies)
 
+    database_errors = document_errors(DatabaseUnavailableError)
     app.include_router(health_router)
-    app.include_router(auth_router)
-    app.include_router(backup_router)
+    app.include_router(auth_router, responses=database_errors)
+    app.include_router(backup_router, responses=database_errors)
     app.include_router(videos_router)
-    app.include_router(catalog_router)
-    app.include_router(ads_router)
+    app.include_router(catalog_router, responses=database_errors)
+    app.include_router(ads_router, responses=database_errors)
     app.include_router(purchase_router)
     return app
-
-
-def create_production_app() -> FastAPI:
-    """Build the application from the environment; uvicorn calls this once in each worker."""
-    settings = Settings()
-    return create_app(settings, create_production_services(settings))

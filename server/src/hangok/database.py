@@ -5,11 +5,12 @@ write, so a session that reads and then writes waits for the write lock instead 
 SQLITE_BUSY_SNAPSHOT.
 """
 
+import logging
 import sqlite3
 from datetime import UTC, datetime
 from typing import Any, ClassVar
 
-from sqlalchemy import DateTime, Dialect, Engine, MetaData, TypeDecorator, create_engine, event
+from sqlalchemy import DateTime, Dialect, Engine, MetaData, TypeDecorator, create_engine, event, exc
 from sqlalchemy.dialects import postgresql, sqlite
 from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 
@@ -19,6 +20,12 @@ SQLITE_BUSY_TIMEOUT_SECONDS = 300
 SQLITE_POOL_SIZE = 100
 # Per worker. PostgreSQL accepts 100 connections by default.
 POSTGRESQL_POOL_SIZE = 10
+# The `connect_timeout` parameter of the URL overrides it.
+POSTGRESQL_CONNECT_TIMEOUT_SECONDS = 2
+# A lost connection, a timeout, a deadlock or a full disk, as opposed to a wrong statement.
+AVAILABILITY_ERRORS = (exc.OperationalError, exc.TimeoutError)
+
+logger = logging.getLogger(__name__)
 
 
 class UtcDateTime(TypeDecorator[datetime]):
@@ -62,7 +69,25 @@ def create_database_engine(database_url: str) -> Engine:
     )
     if engine.dialect.name == "sqlite":
         event.listen(engine, "connect", _configure_sqlite_connection)
+    else:
+        event.listen(engine, "do_connect", _set_default_connect_timeout)
     return engine
+
+
+def create_request_engine(database_url: str) -> Engine:
+    """Like `create_database_engine`, with timeouts that an import or migration would exceed."""
+    engine = create_database_engine(database_url)
+    if engine.dialect.name == "postgresql":
+        # psycopg is an optional dependency.
+        from hangok.postgresql import add_request_timeouts
+
+        add_request_timeouts(engine)
+    return engine
+
+
+def log_database_failure(error: Exception) -> None:
+    cause = error.orig if isinstance(error, exc.DBAPIError) else error
+    logger.warning("The database is unavailable: %s", str(cause).partition("\n")[0])
 
 
 def create_session_factory(engine: Engine) -> sessionmaker[Session]:
@@ -86,6 +111,12 @@ def upsert_row(database: Session, model: type[Base], **values: object) -> None:
             index_elements=primary_key, set_={name: insert.excluded[name] for name in updated_names}
         )
     )
+
+
+def _set_default_connect_timeout(
+    _dialect: object, _record: object, _arguments: object, options: dict[str, Any]
+) -> None:
+    options.setdefault("connect_timeout", POSTGRESQL_CONNECT_TIMEOUT_SECONDS)
 
 
 def _configure_sqlite_connection(connection: sqlite3.Connection, _record: object) -> None:

@@ -10,10 +10,12 @@ from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
 from starlette.routing import Match
 
+from hangok.database import AVAILABILITY_ERRORS, log_database_failure
 from hangok.errors import (
     ApiError,
     BadRequestError,
     BodyTooLargeError,
+    DatabaseUnavailableError,
     ErrorResponse,
     InvalidRequestError,
     MethodNotAllowedError,
@@ -56,6 +58,17 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_disconnect(_request: Request, _error: ClientDisconnect) -> JSONResponse:
         message = "The client disconnected before the end of the request body"
         return _build_response(BadRequestError.status_code, BadRequestError.code, message)
+
+    async def handle_database_failure(_request: Request, error: Exception) -> JSONResponse:
+        log_database_failure(error)
+        return _build_response(
+            DatabaseUnavailableError.status_code,
+            DatabaseUnavailableError.code,
+            "The database is unavailable",
+        )
+
+    for error_type in AVAILABILITY_ERRORS:
+        app.add_exception_handler(error_type, handle_database_failure)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:

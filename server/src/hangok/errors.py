@@ -62,6 +62,10 @@ class ServiceUnavailableError(ApiError):
     code = "service_unavailable"
 
 
+class DatabaseUnavailableError(ServiceUnavailableError):
+    code = "database_unavailable"
+
+
 def describe_validation_errors(
     details: Sequence[Mapping[str, Any]], location_prefix: tuple[str, ...] = ()
 ) -> str:

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session, sessionmaker
 from hangok.auth.codes import delete_expired_codes
 from hangok.auth.sessions import delete_expired_sessions
 from hangok.clock import Clock
+from hangok.database import AVAILABILITY_ERRORS, log_database_failure
 from hangok.rate_limits.service import delete_expired_counters
 from hangok.videos.cache import delete_expired_searches
 
@@ -25,8 +26,11 @@ CLEANUP_JOBS: list[CleanupJob] = [
 
 def create_scheduler(session_factory: sessionmaker[Session], clock: Clock) -> BackgroundScheduler:
     def run_job(job: CleanupJob) -> None:
-        with session_factory.begin() as database:
-            job(database, clock.get_current_time())
+        try:
+            with session_factory.begin() as database:
+                job(database, clock.get_current_time())
+        except AVAILABILITY_ERRORS as error:
+            log_database_failure(error)
 
     scheduler = BackgroundScheduler(timezone=UTC)
     for job in CLEANUP_JOBS:

@@ -1,10 +1,11 @@
 """Configuration, read from `HANGOK_*` environment variables."""
 
+from ipaddress import ip_network
 from pathlib import Path
 from typing import Annotated, Literal, Self
 
 from pydantic import Field, SecretStr, field_validator, model_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
 
@@ -44,12 +45,14 @@ class DatabaseSettings(BaseSettings):
         return f"{DRIVER_BY_BACKEND[backend]}://{location}"
 
 
-class Settings(DatabaseSettings, PurchaseSettings):
-    jwt_secret: SecretStr
+class ServiceSettings(DatabaseSettings, PurchaseSettings):
+    """Every setting but the secret, which `hangok status` does not need."""
+
+    trusted_proxies: Annotated[list[str], NoDecode] = ["127.0.0.1", "::1"]
     # Mobile carriers put hundreds of phones behind one IPv4 address, which counts as one client.
     sign_in_hourly_limit_per_client: Annotated[int, Field(ge=1)] = 1000
-    # Per worker, and below the common limit of 1,024 open files per process.
-    max_websocket_connections: Annotated[int, Field(ge=0)] = 500
+    # Per worker.
+    max_websocket_connections: Annotated[int, Field(ge=0)] = 5000
 
     smtp_host: str | None = None
     smtp_port: Annotated[int, Field(ge=1, le=65535)] = 587
@@ -62,12 +65,20 @@ class Settings(DatabaseSettings, PurchaseSettings):
     video_provider_file: Path | None = None
     video_search_hourly_limit_per_client: Annotated[int, Field(ge=1)] = 6000
 
-    @field_validator("jwt_secret")
+    @field_validator("trusted_proxies", mode="before")
     @classmethod
-    def check_secret_length(cls, secret: SecretStr) -> SecretStr:
-        if len(secret) < MIN_JWT_SECRET_LENGTH:
-            raise ValueError(f"expected at least {MIN_JWT_SECRET_LENGTH} characters")
-        return secret
+    def parse_networks(cls, value: str | list[str]) -> list[str]:
+        if value == "none":
+            return []
+        networks = value.replace(",", " ").split() if isinstance(value, str) else value
+        for network in networks:
+            try:
+                ip_network(network)
+            except ValueError as error:
+                raise ValueError(
+                    f"expected IP addresses or networks such as 10.0.0.0/8, or none; {error}"
+                ) from error
+        return networks
 
     @model_validator(mode="after")
     def require_complete_smtp_settings(self) -> Self:
@@ -76,3 +87,14 @@ class Settings(DatabaseSettings, PurchaseSettings):
         if bool(self.smtp_username) != bool(self.smtp_password):
             raise ValueError("HANGOK_SMTP_USERNAME and HANGOK_SMTP_PASSWORD must be set together")
         return self
+
+
+class Settings(ServiceSettings):
+    jwt_secret: SecretStr
+
+    @field_validator("jwt_secret")
+    @classmethod
+    def check_secret_length(cls, secret: SecretStr) -> SecretStr:
+        if len(secret) < MIN_JWT_SECRET_LENGTH:
+            raise ValueError(f"expected at least {MIN_JWT_SECRET_LENGTH} characters")
+        return secret

@@ -4,7 +4,7 @@ from websockets.exceptions import ConnectionClosedError
 from websockets.sync.client import connect
 
 from hangok.catalog import updates
-from hangok.cli import MAX_WEBSOCKET_MESSAGE_BYTES
+from hangok.serve import MAX_WEBSOCKET_MESSAGE_BYTES
 from tests.support.import_driver import build_song_rows
 from tests.support.server_process import run_server
 
@@ -20,11 +20,9 @@ def settings(settings):
 @pytest.fixture
 def process_websocket(database_url):
     """A connection to a server in another process, after its first message."""
-    with run_server(database_url) as server:
-        url = server.client.base_url.copy_with(scheme="ws", path=PATH)
-        with connect(str(url), proxy=None) as websocket:
-            websocket.recv(RECEIVE_TIMEOUT_SECONDS)
-            yield websocket
+    with run_server(database_url) as server, connect(server.updates_url, proxy=None) as websocket:
+        websocket.recv(RECEIVE_TIMEOUT_SECONDS)
+        yield websocket
 
 
 def test_sends_the_catalog_meta_on_connection(client):
@@ -36,6 +34,25 @@ def test_announces_an_import_of_another_process(process_websocket, importer):
     importer.import_songs("TJ", build_song_rows(1))
 
     assert '"version":1' in process_websocket.recv(RECEIVE_TIMEOUT_SECONDS)
+
+
+def test_announces_an_import_to_every_connection(client, importer):
+    with client.websocket_connect(PATH) as first, client.websocket_connect(PATH) as second:
+        first.receive_json()
+        second.receive_json()
+
+        importer.import_songs("TJ", build_song_rows(1))
+
+        assert [first.receive_json()["version"], second.receive_json()["version"]] == [1, 1]
+
+
+def test_sends_the_current_version_after_a_time_without_connections(client, importer):
+    with client.websocket_connect(PATH) as websocket:
+        websocket.receive_json()
+    importer.import_songs("TJ", build_song_rows(1))
+
+    with client.websocket_connect(PATH) as websocket:
+        assert websocket.receive_json()["version"] == 1
 
 
 def test_ignores_client_messages(client, importer):

@@ -4,26 +4,32 @@ import os
 import socket
 import subprocess
 import sys
-import time
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
+from tempfile import NamedTemporaryFile
 
 import httpx
 
 from dev.ports import LOOPBACK_HOST, find_free_port
 from dev.smtp_inbox import SmtpInbox, run_smtp_inbox
+from tests.support.waiting import WAIT_TIMEOUT_SECONDS, wait_until
 
 HANGOK_EXECUTABLE = Path(sys.executable).with_name("hangok")
-STARTUP_TIMEOUT_SECONDS = 120
 
 
 @dataclass(frozen=True)
 class ServerProcess:
     process: subprocess.Popen[bytes]
+    port: int
     client: httpx.Client
     inbox: SmtpInbox
+    log_path: Path
+
+    @property
+    def updates_url(self) -> str:
+        return f"ws://{LOOPBACK_HOST}:{self.port}/catalog/updates"
 
     def sign_in(self, email: str) -> dict[str, str]:
         """Return the Authorization header of a new session."""
@@ -32,11 +38,24 @@ class ServerProcess:
         token = self.client.post("/auth/verify", json=submission).json()["token"]
         return {"Authorization": f"Bearer {token}"}
 
+    def read_log(self) -> str:
+        return self.log_path.read_text(encoding="utf-8")
+
+    def is_listening(self) -> bool:
+        with socket.socket() as probe:
+            return probe.connect_ex((LOOPBACK_HOST, self.port)) == 0
+
 
 @contextmanager
 def run_server(database_url: str, *arguments: str, **environment: str) -> Iterator[ServerProcess]:
-    with run_smtp_inbox() as inbox:
-        port = find_free_port()
+    port = find_free_port()
+    with (
+        run_smtp_inbox() as inbox,
+        NamedTemporaryFile() as log_file,
+        httpx.Client(
+            base_url=f"http://{LOOPBACK_HOST}:{port}", timeout=WAIT_TIMEOUT_SECONDS, trust_env=False
+        ) as client,
+    ):
         process = subprocess.Popen(
             [HANGOK_EXECUTABLE, "serve", "--port", str(port), *arguments],
             env={
@@ -49,25 +68,15 @@ def run_server(database_url: str, *arguments: str, **environment: str) -> Iterat
                 "HANGOK_SMTP_SENDER": "no-reply@example.com",
                 **environment,
             },
-            stdout=subprocess.DEVNULL,
+            stdout=log_file,
+            stderr=log_file,
         )
+        server = ServerProcess(process, port, client, inbox, Path(log_file.name))
         try:
-            _wait_until_listening(process, port)
-            base_url = f"http://{LOOPBACK_HOST}:{port}"
-            with httpx.Client(
-                base_url=base_url, timeout=STARTUP_TIMEOUT_SECONDS, trust_env=False
-            ) as client:
-                yield ServerProcess(process, client, inbox)
+            wait_until(lambda: process.poll() is not None or server.is_listening())
+            if process.returncode is not None:
+                raise RuntimeError(f"hangok serve exited: {server.read_log()}")
+            yield server
         finally:
             process.terminate()
             process.wait()
-
-
-def _wait_until_listening(process: subprocess.Popen[bytes], port: int) -> None:
-    deadline = time.monotonic() + STARTUP_TIMEOUT_SECONDS
-    while process.poll() is None and time.monotonic() < deadline:
-        with socket.socket() as probe:
-            if probe.connect_ex((LOOPBACK_HOST, port)) == 0:
-                return
-        time.sleep(0.1)
-    raise RuntimeError(f"Server did not listen on port={port}, returncode={process.returncode}")

@@ -7,7 +7,7 @@ from hangok.auth.schemas import CodeRequest, CodeSubmission, Credentials
 from hangok.auth.sessions import CurrentPrincipal, InvalidTokenError, issue_token, revoke_session
 from hangok.auth.users import delete_user, get_or_create_user_id
 from hangok.dependencies import CurrentTime, DatabaseDependency, SettingsDependency
-from hangok.errors import document_errors
+from hangok.errors import DatabaseUnavailableError, document_errors
 from hangok.mail import MailUnavailableError
 from hangok.rate_limits.service import RateLimitedError
 
@@ -18,7 +18,7 @@ router.include_router(deletion_form.router)
 @router.post(
     "/auth/request",
     status_code=status.HTTP_204_NO_CONTENT,
-    responses=document_errors(RateLimitedError, MailUnavailableError),
+    responses=document_errors(RateLimitedError, MailUnavailableError, DatabaseUnavailableError),
 )
 async def request_sign_in_code(
     body: CodeRequest, verifier: CodeVerifierDependency, language: RequestLanguage

@@ -21,7 +21,7 @@ PAGE_SIZE = 2000
 CURSOR_PATTERN = rf"^{BRAND_PATTERN}(\.[0-9]{{1,9}}){{4}}$"
 
 # A row of the table of `StoredSong`.
-SongRow = Row[Any]
+SongRow = Row[*tuple[Any, ...]]
 
 
 class CatalogVersionChangedError(ApiError):
@@ -37,6 +37,12 @@ class Cursor(NamedTuple):
     delta_priority: int
     version: int
     total_count: int
+
+
+class DeltaPage(NamedTuple):
+    delta_without_songs: CatalogDelta
+    # The songs of the page, in order.
+    versions_by_song_id: dict[str, int]
 
 
 def parse_cursor(text: str) -> Cursor:
@@ -55,7 +61,7 @@ def check_delta_request(version: int, since: int, cursor: Cursor | None) -> None
 
 def read_delta_page(
     database: Session, version: int, since: int, cursor: Cursor | None
-) -> CatalogDelta:
+) -> DeltaPage:
     """Read one page of the changes from version `since` to the current `version`."""
     total_count = cursor.total_count if cursor else _count_changed_songs(database, since)
     songs = _select_changed_songs(database, since, cursor, limit=PAGE_SIZE + 1)
@@ -64,13 +70,23 @@ def read_delta_page(
 
     page_songs = songs[:PAGE_SIZE]
     has_next_page = len(songs) > PAGE_SIZE
-    return CatalogDelta(
+    delta = CatalogDelta(
         version=version,
-        songs=[_convert_song(song) for song in page_songs if not song.is_removed],
+        songs=[],
         removed_song_ids=[song.id for song in page_songs if song.is_removed],
         total_count=total_count,
         next_cursor=_format_cursor(page_songs[-1], version, total_count) if has_next_page else None,
     )
+    return DeltaPage(delta, {song.id: song.version for song in page_songs if not song.is_removed})
+
+
+def read_songs(database: Session, version: int, song_ids: list[str]) -> list[Song]:
+    """Read the songs as they are at the current `version`, in any order."""
+    if not song_ids:
+        return []
+    rows = database.execute(select(StoredSong.__table__).where(StoredSong.id.in_(song_ids))).all()
+    _check_version(version, read_catalog_meta(database).version)
+    return [_convert_song(row) for row in rows]
 
 
 def _check_version(expected_version: int, current_version: int) -> None:
@@ -95,7 +111,8 @@ def _select_changed_songs(
     database: Session, since: int, cursor: Cursor | None, *, limit: int
 ) -> list[SongRow]:
     sort_key = (StoredSong.delta_priority, StoredSong.brand, StoredSong.number)
-    query = select(StoredSong.__table__).where(StoredSong.version > since)
+    columns = (StoredSong.id, StoredSong.version, StoredSong.is_removed, *sort_key)
+    query = select(*columns).where(StoredSong.version > since)
     if since == 0:
         query = query.where(~StoredSong.is_removed)
     if cursor:

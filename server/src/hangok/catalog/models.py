@@ -90,6 +90,8 @@ class ImportedChart(Base):
     brand: Mapped[str] = mapped_column(primary_key=True)
     chart: Mapped[Chart] = mapped_column(String, primary_key=True)
     ranks_by_song_id: Mapped[dict[str, int]] = mapped_column(JSON)
+    # NULL for a chart that release 1.0.0 imported.
+    import_date: Mapped[date | None]
 
 
 class ChartHistoryEntry(Base):

@@ -1,31 +1,34 @@
-"""Delta pages as gzipped JSON, encoded once per catalog version and worker process."""
+"""Delta pages as gzipped JSON, cached in each worker process.
 
+Phones ask for pages from many different versions, so the cache also keeps each song's JSON. A new
+page then costs an index scan and the compression.
+"""
+
+import asyncio
 import gzip
 import hashlib
-import threading
-from collections.abc import Callable
 from dataclasses import dataclass
 
-from cachetools import LRUCache, cached
+from cachetools import LRUCache
 from fastapi import Request, Response, status
-from sqlalchemy.orm import Session
+from fastapi.concurrency import run_in_threadpool
+from sqlalchemy.orm import Session, sessionmaker
 
-from hangok.catalog.delta import Cursor, read_delta_page
-from hangok.catalog.miss_limiter import CacheMissLimiter
-from hangok.clock import Clock
+from hangok.catalog.delta import Cursor, DeltaPage, read_delta_page, read_songs
 from hangok.gzip_response import build_gzip_response
 
-# A page of real songs is about 70 kB, so this holds a full download of 1,800,000 songs.
-MAX_CACHE_SIZE_BYTES = 64_000_000
+# A page of real songs is about 130 kB, so this holds a full download of 700,000 songs.
+MAX_PAGE_CACHE_BYTES = 48_000_000
 # The memory of a key and its bookkeeping, which dominates for an empty page.
-ENTRY_OVERHEAD_BYTES = 1000
+PAGE_OVERHEAD_BYTES = 1000
+# A song takes about 750 bytes of memory.
+MAX_CACHED_SONG_COUNT = 200_000
 
 
 @dataclass(frozen=True)
 class PageKey:
     catalog_id: str
     version: int
-    song_count: int
     since: int
     cursor: Cursor | None
 
@@ -36,27 +39,47 @@ class EncodedPage:
     etag: str
 
 
-PageLoader = Callable[[Session, PageKey, str], EncodedPage]
-
-
-def create_page_loader(clock: Clock) -> PageLoader:
-    """Return a caching loader. Concurrent requests for a missing page share one encoding."""
-    cache: LRUCache[PageKey, EncodedPage] = LRUCache(
-        MAX_CACHE_SIZE_BYTES, getsizeof=lambda page: len(page.gzipped_json) + ENTRY_OVERHEAD_BYTES
-    )
-    miss_limiter = CacheMissLimiter(clock)
-
-    @cached(cache, key=lambda _database, key, _client_address: key, condition=threading.Condition())
-    def load_page(database: Session, key: PageKey, client_address: str) -> EncodedPage:
-        miss_limiter.count_miss(client_address, version=key.version, song_count=key.song_count)
-        page = read_delta_page(database, key.version, key.since, key.cursor)
-        json_bytes = page.model_dump_json().encode()
-        # The ETag is weak because the gzip and identity encodings share it.
-        return EncodedPage(
-            gzip.compress(json_bytes), etag=f'W/"{hashlib.sha256(json_bytes).hexdigest()}"'
+class PageCache:
+    def __init__(self, session_factory: sessionmaker[Session]) -> None:
+        self._session_factory = session_factory
+        self._pages: LRUCache[PageKey, EncodedPage] = LRUCache(
+            MAX_PAGE_CACHE_BYTES, lambda page: len(page.gzipped_json) + PAGE_OVERHEAD_BYTES
         )
+        # Keyed by catalog ID, song ID and the song's version.
+        self._song_json: LRUCache[tuple[str, str, int], bytes] = LRUCache(MAX_CACHED_SONG_COUNT)
+        self._encoding_lock = asyncio.Lock()
 
-    return load_page
+    async def load_page(self, key: PageKey) -> EncodedPage:
+        """Encode one page at a time. A request that waits holds no thread and no connection."""
+        if key not in self._pages:
+            async with self._encoding_lock:
+                if key not in self._pages:
+                    self._pages[key] = await run_in_threadpool(self._encode_page, key)
+        return self._pages[key]
+
+    def _encode_page(self, key: PageKey) -> EncodedPage:
+        with self._session_factory() as database:
+            page = read_delta_page(database, key.version, key.since, key.cursor)
+            song_json = self._load_song_json(database, key, page.versions_by_song_id)
+        page_json = _build_page_json(page, song_json)
+        # The ETag is weak because the gzip and identity encodings share it.
+        etag = f'W/"{hashlib.sha256(page_json).hexdigest()}"'
+        return EncodedPage(gzip.compress(page_json, compresslevel=9), etag)
+
+    def _load_song_json(
+        self, database: Session, key: PageKey, versions_by_song_id: dict[str, int]
+    ) -> list[bytes]:
+        song_keys = {
+            song_id: (key.catalog_id, song_id, version)
+            for song_id, version in versions_by_song_id.items()
+        }
+        # `get` also marks a song as recently used, so the additions below cannot evict it.
+        missing_ids = [
+            song_id for song_id, song_key in song_keys.items() if not self._song_json.get(song_key)
+        ]
+        for song in read_songs(database, key.version, missing_ids):
+            self._song_json[song_keys[song.id]] = song.model_dump_json().encode()
+        return [self._song_json[song_key] for song_key in song_keys.values()]
 
 
 def build_page_response(request: Request, page: EncodedPage) -> Response:
@@ -64,3 +87,8 @@ def build_page_response(request: Request, page: EncodedPage) -> Response:
     if page.etag in request.headers.get("If-None-Match", ""):
         return Response(status_code=status.HTTP_304_NOT_MODIFIED, headers=headers)
     return build_gzip_response(request, page.gzipped_json, headers)
+
+
+def _build_page_json(page: DeltaPage, song_json: list[bytes]) -> bytes:
+    empty_json = page.delta_without_songs.model_dump_json().encode()
+    return empty_json.replace(b'"songs":[]', b'"songs":[%b]' % b",".join(song_json), 1)

@@ -8,13 +8,12 @@ from hangok.catalog.delta import (
     check_delta_request,
     parse_cursor,
 )
-from hangok.catalog.page_cache import PageKey, PageLoader, build_page_response
+from hangok.catalog.page_cache import PageCache, PageKey, build_page_response
 from hangok.catalog.schemas import CatalogDelta, CatalogMeta, Lyrics, SongId
-from hangok.catalog.service import read_catalog_meta, read_lyrics
+from hangok.catalog.service import fetch_catalog_meta, read_catalog_meta, read_lyrics
 from hangok.catalog.updates import CatalogUpdateNotifier
 from hangok.dependencies import ClientAddress, DatabaseDependency, SessionFactoryDependency
 from hangok.errors import NotFoundError, document_errors
-from hangok.rate_limits.service import RateLimitedError
 
 router = APIRouter(tags=["catalog"])
 
@@ -28,26 +27,23 @@ def get_catalog_meta(database: DatabaseDependency) -> CatalogMeta:
 @router.get(
     "/catalog/delta",
     response_model=CatalogDelta,
-    responses=document_errors(CatalogVersionChangedError, RateLimitedError),
+    responses=document_errors(CatalogVersionChangedError),
 )
-def get_catalog_delta(
+async def get_catalog_delta(
     request: Request,
     session_factory: SessionFactoryDependency,
-    client_address: ClientAddress,
     since: Annotated[int, Query(ge=0, description="The client's version; 0 for all songs.")] = 0,
     cursor: Annotated[
         str | None, Query(pattern=CURSOR_PATTERN, description="The previous page's nextCursor.")
     ] = None,
 ) -> Response:
     """Return one page of the songs that changed after version `since`, chart songs first."""
-    load_page: PageLoader = request.app.state.load_catalog_page
+    page_cache: PageCache = request.app.state.catalog_page_cache
     parsed_cursor = parse_cursor(cursor) if cursor else None
-    # `DatabaseDependency` would add two thread switches, which cost more than a cached page.
-    with session_factory() as database:
-        meta = read_catalog_meta(database)
-        check_delta_request(meta.version, since, parsed_cursor)
-        key = PageKey(meta.catalog_id, meta.version, meta.song_count, since, parsed_cursor)
-        page = load_page(database, key, client_address)
+    # `DatabaseDependency` would hold a connection while the request waits for the page.
+    meta = await fetch_catalog_meta(session_factory)
+    check_delta_request(meta.version, since, parsed_cursor)
+    page = await page_cache.load_page(PageKey(meta.catalog_id, meta.version, since, parsed_cursor))
     return build_page_response(request, page)
 
 

@@ -1,5 +1,6 @@
+from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, sessionmaker
 
 from hangok.catalog.models import CatalogState, StoredLyrics
 from hangok.catalog.schemas import CatalogMeta, Lyrics
@@ -9,6 +10,16 @@ from hangok.errors import NotFoundError
 def read_catalog_meta(database: Session) -> CatalogMeta:
     # Selecting the table bypasses the identity map, so a second call sees a newer import.
     return CatalogMeta.model_validate(database.execute(select(CatalogState.__table__)).one())
+
+
+async def fetch_catalog_meta(session_factory: sessionmaker[Session]) -> CatalogMeta:
+    """Like `read_catalog_meta`, in a worker thread and a session of its own."""
+
+    def read_in_session() -> CatalogMeta:
+        with session_factory() as database:
+            return read_catalog_meta(database)
+
+    return await run_in_threadpool(read_in_session)
 
 
 def read_lyrics(database: Session, song_id: str) -> Lyrics:

@@ -1,20 +1,22 @@
 """Announces catalog versions over WebSockets.
 
-Imports run in other processes, so each worker polls the database while it has a connection.
+Imports run in other processes, so each worker polls the database, once for all its connections.
 """
 
 import asyncio
 from collections import Counter
 from contextlib import suppress
 
+from anyio import create_task_group
 from fastapi import WebSocket, WebSocketDisconnect, status
-from fastapi.concurrency import run_in_threadpool
+from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.orm import Session, sessionmaker
 
-from hangok.catalog.service import read_catalog_meta
+from hangok.catalog.service import fetch_catalog_meta
+from hangok.database import log_database_failure
 
 POLL_INTERVAL_SECONDS = 0.5
-MAX_CONNECTION_COUNT_PER_CLIENT = 100
+MAX_CONNECTION_COUNT_PER_CLIENT = 1000
 
 
 class CatalogUpdateNotifier:
@@ -22,22 +24,24 @@ class CatalogUpdateNotifier:
         self._session_factory = session_factory
         self._max_connection_count = max_connection_count
         self._connection_counts: Counter[str] = Counter()
-        self._poll_lock = asyncio.Lock()
-        self._next_poll_time = 0.0
-        self._meta_json = ""
+        self._poll_task: asyncio.Task[None] | None = None
+        self._meta_changed = asyncio.Condition()
+        # None until the first successful poll for the current connections.
+        self._meta_json: str | None = None
 
     async def serve_connection(self, websocket: WebSocket, client_address: str) -> None:
         if self._is_at_capacity(client_address):
             await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
             return
-        self._connection_counts[client_address] += 1
+        self._add_connection(client_address)
         try:
             await websocket.accept()
-            with suppress(WebSocketDisconnect):
-                await self._send_updates(websocket)
+            async with create_task_group() as task_group:
+                task_group.start_soon(self._send_updates, websocket)
+                await _wait_for_disconnect(websocket)
+                task_group.cancel_scope.cancel()
         finally:
-            # Counter subtraction also deletes an address whose count reaches zero.
-            self._connection_counts -= Counter([client_address])
+            self._remove_connection(client_address)
 
     def _is_at_capacity(self, client_address: str) -> bool:
         return (
@@ -45,36 +49,50 @@ class CatalogUpdateNotifier:
             or self._connection_counts[client_address] >= MAX_CONNECTION_COUNT_PER_CLIENT
         )
 
+    def _add_connection(self, client_address: str) -> None:
+        self._connection_counts[client_address] += 1
+        if self._poll_task is None:
+            self._poll_task = asyncio.create_task(self._poll_database())
+
+    def _remove_connection(self, client_address: str) -> None:
+        self._connection_counts[client_address] -= 1
+        if self._connection_counts[client_address] == 0:
+            del self._connection_counts[client_address]
+        if self._poll_task and not self._connection_counts:
+            self._poll_task.cancel()
+            self._poll_task = self._meta_json = None
+
     async def _send_updates(self, websocket: WebSocket) -> None:
-        sent_meta_json = None
+        sent_json = None
+        with suppress(WebSocketDisconnect):
+            while True:
+                sent_json = await self._wait_for_change(sent_json)
+                await websocket.send_text(sent_json)
+
+    async def _wait_for_change(self, previous_json: str | None) -> str:
+        async with self._meta_changed:
+            while self._meta_json is None or self._meta_json == previous_json:
+                await self._meta_changed.wait()
+            return self._meta_json
+
+    async def _poll_database(self) -> None:
+        """Connections stay open during a database outage, so that phones do not all reconnect."""
         while True:
-            meta_json = await self._poll_meta_json()
-            if meta_json != sent_meta_json:
-                await websocket.send_text(meta_json)
-                sent_meta_json = meta_json
-            if await _wait_for_disconnect(websocket):
-                return
+            try:
+                meta = await fetch_catalog_meta(self._session_factory)
+                await self._publish_meta(meta.model_dump_json())
+            except SQLAlchemyError as error:
+                log_database_failure(error)
+            await asyncio.sleep(POLL_INTERVAL_SECONDS)
 
-    async def _poll_meta_json(self) -> str:
-        """Query at most once per `POLL_INTERVAL_SECONDS` for all connections together."""
-        async with self._poll_lock:
-            current_time = asyncio.get_running_loop().time()
-            if current_time >= self._next_poll_time:
-                self._meta_json = await run_in_threadpool(self._read_meta_json)
-                self._next_poll_time = current_time + POLL_INTERVAL_SECONDS
-        return self._meta_json
-
-    def _read_meta_json(self) -> str:
-        with self._session_factory() as database:
-            return read_catalog_meta(database).model_dump_json()
+    async def _publish_meta(self, meta_json: str) -> None:
+        if meta_json != self._meta_json:
+            async with self._meta_changed:
+                self._meta_json = meta_json
+                self._meta_changed.notify_all()
 
 
-async def _wait_for_disconnect(websocket: WebSocket) -> bool:
-    """Discard messages for `POLL_INTERVAL_SECONDS`, and return whether the client disconnected."""
-    try:
-        async with asyncio.timeout(POLL_INTERVAL_SECONDS):
-            while (await websocket.receive())["type"] != "websocket.disconnect":
-                pass
-    except TimeoutError:
-        return False
-    return True
+async def _wait_for_disconnect(websocket: WebSocket) -> None:
+    """Discard the client's messages until it disconnects."""
+    while (await websocket.receive())["type"] != "websocket.disconnect":
+        pass

@@ -2,6 +2,9 @@ from typing import Literal
 
 from fastapi import APIRouter, Response
 
+from hangok.catalog.service import read_catalog_meta
+from hangok.dependencies import DatabaseDependency
+from hangok.errors import DatabaseUnavailableError, document_errors
 from hangok.schemas import ApiModel
 
 router = APIRouter(tags=["health"])
@@ -15,5 +18,14 @@ class Health(ApiModel):
 @router.head("/health", include_in_schema=False)
 async def get_health(response: Response) -> Health:
     """Report that the server accepts requests. The app's reachability probe sends HEAD."""
+    response.headers["Cache-Control"] = "no-store"
+    return Health(status="ok")
+
+
+@router.get("/ready", responses=document_errors(DatabaseUnavailableError))
+@router.head("/ready", include_in_schema=False)
+def get_readiness(response: Response, database: DatabaseDependency) -> Health:
+    """Report that the database answers too. For load balancers and monitoring."""
+    read_catalog_meta(database)
     response.headers["Cache-Control"] = "no-store"
     return Health(status="ok")

@@ -51,7 +51,16 @@ def import_charts(
         charts = file_charts if remove_missing else {**imported.charts, **file_charts}
         history = _extend_history(imported.chart_history, file_charts)
         changes = count_changes(_flatten_charts(imported.charts), _flatten_charts(charts))
-        return CatalogEdit(replace(imported, charts=charts, chart_history=history), changes)
+        import_dates = {
+            key: context.current_time.date()
+            if key in file_charts
+            else imported.chart_import_dates[key]
+            for key in charts
+        }
+        edited = replace(
+            imported, charts=charts, chart_history=history, chart_import_dates=import_dates
+        )
+        return CatalogEdit(edited, changes)
 
     return run_import(context, edit_catalog)
 

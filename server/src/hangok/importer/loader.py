@@ -39,6 +39,7 @@ def load_catalog(database: Session) -> StoredCatalog:
             songs=songs,
             removed_songs=removed_songs,
             charts={(row.brand, row.chart): row.ranks_by_song_id for row in charts},
+            chart_import_dates={(row.brand, row.chart): row.import_date for row in charts},
             chart_history={(row.song_id, row.chart): row.best_rank for row in history},
             artist_aliases=frozenset((row.artist, row.alias) for row in aliases),
         ),

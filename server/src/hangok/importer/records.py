@@ -4,7 +4,7 @@ Each field of `ImportedSong` and `DerivedSong` is stored in the `StoredSong` col
 """
 
 from collections.abc import Mapping
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import date
 from typing import NamedTuple
 
@@ -65,6 +65,8 @@ class ImportedCatalog:
     chart_history: ChartHistory
     # Pairs of artist and alias, from `hangok import aliases`.
     artist_aliases: frozenset[tuple[str, str]]
+    # Has the keys of `charts`.
+    chart_import_dates: Mapping[tuple[str, Chart], date | None] = field(default_factory=dict)
 
     def find_song(self, song_id: str) -> ImportedSong | None:
         """Return the song that has the number, or that had it until its removal."""

@@ -58,7 +58,12 @@ def delete_lyrics(database: Session, song_ids: frozenset[str]) -> None:
 
 def write_charts_and_aliases(database: Session, catalog: ImportedCatalog) -> None:
     chart_rows = [
-        {"brand": brand, "chart": chart, "ranks_by_song_id": ranks}
+        {
+            "brand": brand,
+            "chart": chart,
+            "ranks_by_song_id": ranks,
+            "import_date": catalog.chart_import_dates.get((brand, chart)),
+        }
         for (brand, chart), ranks in catalog.charts.items()
     ]
     history_rows = [

@@ -11,7 +11,7 @@ from hangok.dependencies import (
     SessionFactoryDependency,
     SettingsDependency,
 )
-from hangok.errors import ServiceUnavailableError, document_errors
+from hangok.errors import DatabaseUnavailableError, ServiceUnavailableError, document_errors
 from hangok.rate_limits.service import RateLimit, RateLimitedError
 from hangok.videos.errors import (
     ProviderRefusalError,
@@ -45,6 +45,8 @@ VideoId = Annotated[str, Path(pattern=VIDEO_ID_PATTERN)]
     "",
     responses=document_errors(
         RateLimitedError,
+        ServiceUnavailableError,
+        DatabaseUnavailableError,
         ProviderUnreachableError,
         ProviderRefusalError,
         ProviderResponseError,
