@@ -47,6 +47,15 @@ def test_more_requests_than_connections_all_get_503(client, relay, start_outage)
     }
 
 
+@pytest.mark.parametrize("path", ["/account/delete", "/account/confirm-deletion"])
+def test_deletion_form_explains_the_outage(client, relay, path):
+    relay.stop_target()
+
+    response = client.post(path, data={"email": "singer@example.com", "code": "123456"})
+
+    assert "Something went wrong on our side." in response.text
+
+
 def test_health_does_not_depend_on_the_database(client, relay):
     relay.stop_target()
 

@@ -59,13 +59,9 @@ def register_error_handlers(app: FastAPI) -> None:
         message = "The client disconnected before the end of the request body"
         return _build_response(BadRequestError.status_code, BadRequestError.code, message)
 
-    async def handle_database_failure(_request: Request, error: Exception) -> JSONResponse:
+    async def handle_database_failure(request: Request, error: Exception) -> JSONResponse:
         log_database_failure(error)
-        return _build_response(
-            DatabaseUnavailableError.status_code,
-            DatabaseUnavailableError.code,
-            "The database is unavailable",
-        )
+        return await handle_api_error(request, DatabaseUnavailableError())
 
     for error_type in AVAILABILITY_ERRORS:
         app.add_exception_handler(error_type, handle_database_failure)

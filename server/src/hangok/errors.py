@@ -65,6 +65,9 @@ class ServiceUnavailableError(ApiError):
 class DatabaseUnavailableError(ServiceUnavailableError):
     code = "database_unavailable"
 
+    def __init__(self) -> None:
+        super().__init__("The database is unavailable")
+
 
 def describe_validation_errors(
     details: Sequence[Mapping[str, Any]], location_prefix: tuple[str, ...] = ()

@@ -13,8 +13,9 @@ from hangok.auth.deletion_form_text import TEXT_BY_LANGUAGE
 from hangok.auth.language import RequestLanguage
 from hangok.auth.schemas import CodeRequest, CodeSubmission
 from hangok.auth.users import delete_user
+from hangok.database import AVAILABILITY_ERRORS, log_database_failure
 from hangok.dependencies import DatabaseDependency
-from hangok.errors import ApiError, InvalidRequestError
+from hangok.errors import ApiError, DatabaseUnavailableError, InvalidRequestError
 
 PAGE_HEADERS = {
     "Cache-Control": "no-store",
@@ -75,6 +76,9 @@ async def request_deletion_code(
         return page.render_step("email", email, InvalidEmailError("email is not an address"))
     except ApiError as error:
         return page.render_step("email", email, error)
+    except AVAILABILITY_ERRORS as error:
+        log_database_failure(error)
+        return page.render_step("email", email, DatabaseUnavailableError())
     return page.render_step("code", email)
 
 
@@ -89,9 +93,14 @@ def confirm_deletion(
     try:
         submission = CodeSubmission(email=email, code=code)
         verifier.consume_code(database, submission, "delete_account")
+        delete_user(database, submission.email)
+        database.commit()
     except ValidationError:
         return page.render_step("code", email, InvalidCodeError())
     except ApiError as error:
         return page.render_step("code", email, error)
-    delete_user(database, submission.email)
+    except AVAILABILITY_ERRORS as error:
+        database.rollback()
+        log_database_failure(error)
+        return page.render_step("code", email, DatabaseUnavailableError())
     return page.render_step("deleted", submission.email)

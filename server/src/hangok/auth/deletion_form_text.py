@@ -20,6 +20,7 @@ TEXT_BY_LANGUAGE: dict[Language, dict[str, str]] = {
         "attempts_exhausted": "Too many wrong tries for this code. Request a new code.",
         "rate_limited": "Too many tries. Try again later.",
         "mail_unavailable": "We couldn't send the email. Try again.",
+        "database_unavailable": "Something went wrong on our side. Try again later.",
     },
     "ko": {
         "app_name": "한곡",
@@ -40,5 +41,6 @@ TEXT_BY_LANGUAGE: dict[Language, dict[str, str]] = {
         "attempts_exhausted": "인증번호를 여러 번 틀렸어요. 새 인증번호를 받아 주세요.",
         "rate_limited": "시도 횟수가 너무 많아요. 나중에 다시 시도해 주세요.",
         "mail_unavailable": "메일을 보내지 못했어요. 다시 시도해 주세요.",
+        "database_unavailable": "서버에 문제가 생겼어요. 나중에 다시 시도해 주세요.",
     },
 }

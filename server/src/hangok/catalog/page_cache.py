@@ -21,7 +21,7 @@ from hangok.gzip_response import build_gzip_response
 MAX_PAGE_CACHE_BYTES = 48_000_000
 # The memory of a key and its bookkeeping, which dominates for an empty page.
 PAGE_OVERHEAD_BYTES = 1000
-# A song takes about 750 bytes of memory.
+# A song takes about 1 kB of memory.
 MAX_CACHED_SONG_COUNT = 200_000
 
 
