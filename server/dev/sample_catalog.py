@@ -12,7 +12,6 @@ from hangok.catalog.models import CatalogState, StoredSong
 from hangok.catalog.service import read_catalog_meta
 from hangok.clock import SystemClock
 from hangok.database import Base
-from hangok.importer.aliases import import_aliases
 from hangok.importer.charts import import_charts
 from hangok.importer.lyrics import import_lyrics
 from hangok.importer.pipeline import ImportContext
@@ -37,7 +36,6 @@ def load_sample_catalog(engine: Engine) -> None:
     print("Loading the sample catalog")
     # The importer reports each of its steps on stderr.
     with redirect_stderr(StringIO()):
-        import_aliases(context, SAMPLE_DIRECTORY / "aliases.csv")
         import_songs(context, SAMPLE_DIRECTORY / "tj.csv", "TJ")
         import_songs(context, SAMPLE_DIRECTORY / "ky.csv", "KY")
         import_charts(context, SAMPLE_DIRECTORY / "charts.csv")
