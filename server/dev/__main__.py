@@ -12,7 +12,7 @@ from dev.ports import LOOPBACK_HOST
 from dev.sample_catalog import load_sample_catalog
 from dev.settings import create_dev_settings
 from dev.smtp_inbox import create_inbox_router, run_smtp_inbox
-from dev.video_platform.app import VIDEO_PLATFORM_PATH, video_platform
+from dev.video_platform.app import VIDEO_PLATFORM_PATH, video_platform, write_provider_file
 from hangok.app import create_app
 from hangok.clock import SystemClock
 from hangok.database import create_database_engine
@@ -47,6 +47,9 @@ def serve_dev_api(
     data_directory: Annotated[
         Path, typer.Option(file_okay=False, resolve_path=True, help="Holds the database file.")
     ] = DEFAULT_DATA_DIRECTORY,
+    video_provider_file: Annotated[
+        Path | None, typer.Option(help="Replaces the fake video platform's provider file.")
+    ] = None,
 ) -> None:
     """Run the development API."""
     data_directory.mkdir(parents=True, exist_ok=True)
@@ -54,9 +57,9 @@ def serve_dev_api(
         play_store = FakePlayStore()
         settings = create_dev_settings(
             data_directory,
-            api_port=port,
             smtp_port=inbox.port,
             google_play_public_key=play_store.base64_public_key,
+            video_provider_file=video_provider_file or write_provider_file(data_directory, port),
         )
         prepare_database(settings)
 

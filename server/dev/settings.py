@@ -4,7 +4,6 @@ from pathlib import Path
 from pydantic import SecretStr
 
 from dev.ports import LOOPBACK_HOST
-from dev.video_platform.app import write_provider_file
 from hangok.settings import Settings
 
 # Parallel end-to-end tests all connect from the loopback address.
@@ -12,7 +11,7 @@ HOURLY_LIMIT = 1_000_000
 
 
 def create_dev_settings(
-    data_directory: Path, *, api_port: int, smtp_port: int, google_play_public_key: str
+    data_directory: Path, *, smtp_port: int, google_play_public_key: str, video_provider_file: Path
 ) -> Settings:
     """Return settings whose database and mail server ignore the environment."""
     return Settings(
@@ -27,7 +26,7 @@ def create_dev_settings(
         smtp_sender="Hangok <no-reply@example.com>",
         smtp_username=None,
         smtp_password=None,
-        video_provider_file=write_provider_file(data_directory, api_port),
+        video_provider_file=video_provider_file,
         video_search_hourly_limit_per_client=HOURLY_LIMIT,
     )
 

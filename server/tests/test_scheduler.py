@@ -18,13 +18,21 @@ from tests.auth.sign_in import request_code, sign_in
     ],
 )
 def test_jobs_delete_only_expired_rows(
-    client, fake_mail_sender, fake_clock, session_factory, database, model, age, expected_row_count
+    client,
+    fake_mail_sender,
+    fake_clock,
+    services,
+    session_factory,
+    database,
+    model,
+    age,
+    expected_row_count,
 ):
     sign_in(client, fake_mail_sender)
     request_code(client, fake_mail_sender)
     fake_clock.advance_time(age)
 
-    for job in create_scheduler(session_factory, fake_clock).get_jobs():
+    for job in create_scheduler(session_factory, services).get_jobs():
         job.func(*job.args)
 
     assert database.scalar(select(func.count()).select_from(model)) == expected_row_count

@@ -41,7 +41,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     engine = create_request_engine(settings.database_url)
     pool_size = get_pool_size(settings.database_url)
     session_factory = create_session_factory(engine)
-    scheduler = create_scheduler(session_factory, services.clock)
+    scheduler = create_scheduler(session_factory, services)
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:

@@ -20,15 +20,30 @@ def provider_options():
 
 
 @pytest.fixture
-def settings(settings, tmp_path, provider_server, provider_options):
-    url = f"{provider_server.url}/api/search?key={API_KEY}&q={{query}}"
+def client_limit():
+    return 2
+
+
+@pytest.fixture
+def settings(settings, tmp_path, provider_server, provider_options, client_limit):
+    urls = {
+        "url": f"{provider_server.url}/api/search?key={API_KEY}&q={{query}}",
+        "lookup_url": f"{provider_server.url}/api/videos/{{videoId}}",
+        "embed_url": f"{provider_server.url}/embed/{{videoId}}?autoplay=1",
+    }
     provider_file = tmp_path / "provider.toml"
-    provider_file.write_text(build_provider_file(url, **provider_options))
+    provider_file.write_text(build_provider_file(**urls | provider_options))
     return settings.model_copy(
-        update={"video_provider_file": provider_file, "video_search_hourly_limit_per_client": 2}
+        update={
+            "video_provider_file": provider_file,
+            "video_search_hourly_limit_per_client": client_limit,
+        }
     )
 
 
 @pytest.fixture
 def search_videos(client):
-    return lambda query="밤편지 아이유 노래방": client.get("/videos", params={"q": query})
+    def request_videos(query="밤편지 아이유 노래방", **parameters):
+        return client.get("/videos", params={"q": query, **parameters})
+
+    return request_videos

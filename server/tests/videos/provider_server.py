@@ -9,6 +9,8 @@ API_KEY = "secret-api-key"
 
 
 class ProviderServer(ThreadingHTTPServer):
+    request_queue_size = 64
+
     def __init__(self):
         super().__init__(("127.0.0.1", 0), RequestHandler)
         self.url = f"http://127.0.0.1:{self.server_port}"
@@ -59,12 +61,20 @@ def build_provider_file(
     timeout_seconds=5,
     embed_url="https://platform.test/embed/{videoId}?autoplay=1",
     unavailable_pattern="blocked",
+    lookup_url="https://platform.test/videos/{videoId}",
+    top_level_toml="",
+    player_toml="",
 ):
+    lookup_table = f"[lookup]\nurl = '{lookup_url}'\nmapping = 'results[0]'" if lookup_url else ""
     return f"""
+        {top_level_toml}
+
+        {lookup_table}
+
         [search]
         url = '{url}'
         headers = {{ X-Api-Key = '{API_KEY}' }}
-        mapping = '{mapping}'
+        mapping = {json.dumps(mapping)}
         timeout_seconds = {timeout_seconds}
 
         [player]
@@ -72,4 +82,5 @@ def build_provider_file(
         watch_url = 'https://platform.test/watch/{{videoId}}'
         subscribe_messages = ['subscribe']
         unavailable_pattern = '{unavailable_pattern}'
+        {player_toml}
     """

@@ -40,6 +40,13 @@ def test_file_with_bom_and_crlf_loads_like_a_plain_one(load_text):
         ({"timeout_seconds": 60}, "search.timeout_seconds"),
         ({"unavailable_pattern": "(blocked"}, "not a valid regular expression"),
         ({"unavailable_pattern": "(?i)blocked"}, "not every WebView supports"),
+        ({"player_toml": "ended_pattern = '(ended'"}, "player.ended_pattern"),
+        ({"player_toml": "redirect_origins = ['https://*.test']"}, "player.redirect_origins"),
+        ({"lookup_url": "https://platform.test/videos"}, "lookup.url"),
+        ({"top_level_toml": "terms_url = 'javascript:void(0)'"}, "terms_url"),
+        ({"top_level_toml": "search_page_url = 'https://platform.test'"}, "search_page_url"),
+        ({"top_level_toml": "budget = {daily_searches = 1, timezone = 'PT'}"}, "budget.timezone"),
+        ({"top_level_toml": "budget = {daily_searches = 1, reserved_searches = 2}"}, "not exceed"),
     ],
 )
 def test_invalid_value_is_named_in_the_error(load_text, options, expected_message):

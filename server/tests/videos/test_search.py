@@ -50,13 +50,26 @@ ARRAY_SHAPE = pytest.param(
     [{"id": 42, "name": "밤편지", "owner": "반주", "images": [THUMBNAIL_URL]}],
     id="top-level array with numeric IDs",
 )
+PATH_SHAPE = pytest.param(
+    {
+        "mapping": "[].{videoId: split(uri, '/')[-1], title: name, channel: owner, "
+        "thumbnailUrl: image}"
+    },
+    [
+        {"uri": None, "name": "No path"},
+        {"uri": "/videos/42", "name": "밤편지", "owner": "반주", "image": THUMBNAIL_URL},
+    ],
+    id="IDs inside paths",
+)
 
 
 def get_field_values(response, field_name):
     return [video[field_name] for video in response.json()["videos"]]
 
 
-@pytest.mark.parametrize(("provider_options", "body"), [NESTED_SHAPE, FLAT_SHAPE, ARRAY_SHAPE])
+@pytest.mark.parametrize(
+    ("provider_options", "body"), [NESTED_SHAPE, FLAT_SHAPE, ARRAY_SHAPE, PATH_SHAPE]
+)
 def test_mapping_converts_the_response_shape(search_videos, provider_server, body):
     provider_server.set_response(body)
 
@@ -133,10 +146,16 @@ def test_html_entities_are_decoded(search_videos, provider_server, field_name):
     assert get_field_values(search_videos(), field_name) == ['Don\'t & "Do"']
 
 
-def test_long_title_is_truncated_without_splitting_an_emoji(search_videos, provider_server):
+def test_long_title_keeps_its_end(search_videos, provider_server):
+    provider_server.set_rows([build_row(title="가" * 120 + " 남자키")])
+
+    assert get_field_values(search_videos(), "title") == ["가" * 66 + "…" + "가" * 29 + " 남자키"]
+
+
+def test_long_title_is_shortened_without_splitting_an_emoji(search_videos, provider_server):
     provider_server.set_rows([build_row(title="가" + "🎤" * 60)])
 
-    assert get_field_values(search_videos(), "title") == ["가" + "🎤" * 49]
+    assert get_field_values(search_videos(), "title") == ["가" + "🎤" * 32 + "…" + "🎤" * 16]
 
 
 def test_emoji_that_the_provider_split_is_removed(search_videos, provider_server):

@@ -103,3 +103,11 @@ button[aria-pressed='false']::after {
   background: #fff;
   clip-path: polygon(0 0, 100% 50%, 0 100%);
 }
+
+a {
+  top: 6%;
+  right: 3%;
+  color: rgb(255 255 255 / 80%);
+  font-size: calc(2.2 * var(--unit));
+  text-decoration: none;
+}

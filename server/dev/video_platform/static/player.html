@@ -14,6 +14,7 @@
       <div id="lyrics"></div>
       <progress aria-label="재생 위치" value="0"></progress>
       <button aria-label="재생" aria-pressed="false"></button>
+      <a href="../terms" target="_blank">Arirang Video</a>
     </main>
   </body>
 </html>

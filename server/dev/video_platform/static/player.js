@@ -1,7 +1,7 @@
 import { buildTimeline } from './arirang.js';
 
 const FRAME_INTERVAL_MS = 40;
-const REPEAT_COUNT = 6;
+const REPEAT_COUNT = 2;
 
 const timeline = buildTimeline();
 const audioContext = new AudioContext();
@@ -13,6 +13,7 @@ const playButton = document.querySelector('button');
 let isPlaying = false;
 let previousFrameTime = performance.now();
 let currentNote;
+let subscriber;
 
 function setPlaying(nextIsPlaying) {
   isPlaying = nextIsPlaying;
@@ -47,8 +48,12 @@ function renderLyrics(position) {
 function renderFrame() {
   const frameTime = performance.now();
   if (isPlaying) {
-    progressBar.value =
-      (progressBar.value + (frameTime - previousFrameTime) / 1000) % progressBar.max;
+    progressBar.value += (frameTime - previousFrameTime) / 1000;
+  }
+  if (progressBar.position === 1) {
+    progressBar.value = 0;
+    setPlaying(false);
+    subscriber?.postMessage({ state: 'ended' }, '*');
   }
   previousFrameTime = frameTime;
 
@@ -74,7 +79,8 @@ progressBar.max = timeline.duration * REPEAT_COUNT;
 playButton.addEventListener('click', () => setPlaying(!isPlaying));
 window.addEventListener('message', ({ data, source }) => {
   if (data.command === 'subscribe') {
-    source.postMessage({ state: isPlaying ? 'playing' : 'paused' }, '*');
+    subscriber = source;
+    subscriber.postMessage({ state: isPlaying ? 'playing' : 'paused' }, '*');
   }
 });
 setPlaying(new URLSearchParams(location.search).has('autoplay'));

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from hashlib import sha256
 
-from sqlalchemy import case, delete, update
+from sqlalchemy import case, delete, select, update
 from sqlalchemy.orm import Session
 
 from hangok.database import build_upsert
@@ -74,6 +74,12 @@ def refund_quotas(database: Session, quotas: Iterable[Quota]) -> None:
             .where(RateLimitCounter.request_count > 0)
             .values(request_count=RateLimitCounter.request_count - 1)
         )
+
+
+def read_request_count(database: Session, quota: Quota) -> int:
+    """Return the count of the quota's latest window, which may have ended."""
+    query = select(RateLimitCounter.request_count).filter_by(**quota.primary_key)
+    return database.scalar(query) or 0
 
 
 def delete_expired_counters(database: Session, now: datetime) -> None:

@@ -2,7 +2,7 @@ from hangok.errors import ApiError
 
 
 class ProviderError(ApiError):
-    """A failed search. The message never quotes the request or response, which hold the API key."""
+    """A failed call. The message never quotes the request or response, which hold the API key."""
 
     status_code = 502
 
@@ -14,6 +14,10 @@ class ProviderUnreachableError(ProviderError):
 class ProviderRefusalError(ProviderError):
     code = "video_provider_refused"
 
+    def __init__(self, provider_status_code: int) -> None:
+        super().__init__(f"The video provider answered with HTTP status {provider_status_code}")
+        self.provider_status_code = provider_status_code
+
 
 class ProviderResponseError(ProviderError):
     code = "video_provider_invalid_response"
@@ -22,3 +26,21 @@ class ProviderResponseError(ProviderError):
 class ProviderTimeoutError(ProviderError):
     status_code = 504
     code = "video_provider_timeout"
+
+
+class ConcurrentRequestError(ProviderError):
+    """Another request made the call to the provider, and that call failed."""
+
+    code = "video_provider_failed"
+
+
+class BudgetError(ApiError):
+    status_code = 429
+
+
+class BudgetLowError(BudgetError):
+    code = "video_budget_low"
+
+
+class BudgetExhaustedError(BudgetError):
+    code = "video_budget_exhausted"

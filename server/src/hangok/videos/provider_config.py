@@ -2,16 +2,28 @@
 
 import re
 import tomllib
+from datetime import timedelta
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Self
 from urllib.parse import quote
+from zoneinfo import ZoneInfo
 
 import httpx
 import jmespath
-from pydantic import BaseModel, ConfigDict, Field, JsonValue, field_validator
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    ConfigDict,
+    Field,
+    HttpUrl,
+    JsonValue,
+    model_validator,
+)
 
 QUERY_PLACEHOLDER = "{query}"
 VIDEO_ID_PLACEHOLDER = "{videoId}"
+DEFAULT_MAX_AGE_DAYS = 30
+ORIGIN_PATTERN = r"^https?://[\w.:\[\]-]+$"
 
 # Groups other than (?:, (?= and (?!, the anchors \A and \Z, and possessive quantifiers.
 NON_PORTABLE_REGEX_SYNTAX = re.compile(r"(?<!\\)(\(\?[^:=!]|\\[AZ]|[*+?]\+)")
@@ -37,60 +49,97 @@ def _validate_url_template(template: str, placeholder: str) -> str:
         origin = get_origin(template)
     except httpx.InvalidURL:
         raise ValueError("is not a valid URL") from None
-    if not re.fullmatch(r"https?://[\w.:\[\]-]+", origin):
+    if not re.fullmatch(ORIGIN_PATTERN, origin):
         raise ValueError("must start with http:// or https:// and a fixed host")
     return template
 
 
+def _validate_mapping(expression: str) -> str:
+    jmespath.compile(expression)
+    return expression
+
+
+def _validate_message_pattern(pattern: str) -> str:
+    """Accept only syntax that Python shares with JavaScript, which evaluates `pattern`."""
+    try:
+        re.compile(pattern)
+    except re.error as error:
+        raise ValueError(f"is not a valid regular expression: {error}") from None
+    if match := NON_PORTABLE_REGEX_SYNTAX.search(pattern):
+        raise ValueError(f"uses {match.group()!r}, which not every WebView supports")
+    return pattern
+
+
+QueryUrl = Annotated[
+    str, AfterValidator(lambda url: _validate_url_template(url, QUERY_PLACEHOLDER))
+]
+VideoUrl = Annotated[
+    str, AfterValidator(lambda url: _validate_url_template(url, VIDEO_ID_PLACEHOLDER))
+]
+Origin = Annotated[str, Field(pattern=ORIGIN_PATTERN), AfterValidator(get_origin)]
+MappingExpression = Annotated[str, AfterValidator(_validate_mapping)]
+MessagePattern = Annotated[str, Field(min_length=1), AfterValidator(_validate_message_pattern)]
+
+
 class _ConfigModel(BaseModel):
-    # The search URL and headers can contain the API key, which must not appear in an error.
+    # The API's URLs and headers can contain the API key, which must not appear in an error.
     model_config = ConfigDict(extra="forbid", frozen=True, hide_input_in_errors=True)
 
 
-class SearchConfig(_ConfigModel):
+class EndpointConfig(_ConfigModel):
+    """One JSON endpoint of the platform's API."""
+
     url: str = Field(repr=False)
     headers: dict[HeaderName, HeaderValue] = Field(default={}, repr=False)
-    mapping: str
+    mapping: MappingExpression
     # The app abandons a request after 15 s; a stale cache entry must reach it before then.
     timeout_seconds: float = Field(default=5, gt=0, le=10)
 
-    @field_validator("url")
-    @classmethod
-    def validate_url(cls, template: str) -> str:
-        return _validate_url_template(template, QUERY_PLACEHOLDER)
 
-    @field_validator("mapping")
-    @classmethod
-    def validate_mapping(cls, expression: str) -> str:
-        jmespath.compile(expression)
-        return expression
+class SearchConfig(EndpointConfig):
+    url: QueryUrl = Field(repr=False)
 
     def build_url(self, query: str) -> str:
         return self.url.replace(QUERY_PLACEHOLDER, quote(query, safe=""))
 
 
+class LookupConfig(EndpointConfig):
+    url: VideoUrl = Field(repr=False)
+
+    def build_url(self, video_id: str) -> str:
+        return self.url.replace(VIDEO_ID_PLACEHOLDER, video_id)
+
+
+class BudgetConfig(_ConfigModel):
+    daily_searches: int = Field(ge=1)
+    reserved_searches: int | None = Field(default=None, ge=0)
+    timezone: ZoneInfo | None = None
+
+    @model_validator(mode="after")
+    def require_reserve_within_budget(self) -> Self:
+        if (self.reserved_searches or 0) > self.daily_searches:
+            raise ValueError("reserved_searches must not exceed daily_searches")
+        return self
+
+    @property
+    def max_automatic_searches(self) -> int:
+        if self.reserved_searches is None:
+            return self.daily_searches // 2
+        return self.daily_searches - self.reserved_searches
+
+
 class PlayerConfig(_ConfigModel):
-    embed_url: str
-    watch_url: str
+    embed_url: VideoUrl
+    watch_url: VideoUrl
+    redirect_origins: list[Origin] = []
     subscribe_messages: list[str | dict[str, JsonValue]] = []
-    unavailable_pattern: str | None = Field(default=None, min_length=1)
+    unavailable_pattern: MessagePattern | None = None
+    ended_pattern: MessagePattern | None = None
 
-    @field_validator("embed_url", "watch_url")
-    @classmethod
-    def validate_url(cls, template: str) -> str:
-        return _validate_url_template(template, VIDEO_ID_PLACEHOLDER)
-
-    @field_validator("unavailable_pattern")
-    @classmethod
-    def validate_pattern(cls, pattern: str) -> str:
-        """Accept only syntax that Python shares with JavaScript, which evaluates `pattern`."""
-        try:
-            re.compile(pattern)
-        except re.error as error:
-            raise ValueError(f"is not a valid regular expression: {error}") from None
-        if match := NON_PORTABLE_REGEX_SYNTAX.search(pattern):
-            raise ValueError(f"uses {match.group()!r}, which not every WebView supports")
-        return pattern
+    @property
+    def origins(self) -> list[str]:
+        """The origins from which the embedded player may load."""
+        return [get_origin(self.embed_url), *self.redirect_origins]
 
     def build_embed_url(self, video_id: str) -> str:
         return self.embed_url.replace(VIDEO_ID_PLACEHOLDER, video_id)
@@ -100,8 +149,22 @@ class PlayerConfig(_ConfigModel):
 
 
 class ProviderConfig(_ConfigModel):
+    name: str | None = Field(default=None, min_length=1, max_length=40)
+    terms_url: HttpUrl | None = None
+    search_page_url: QueryUrl | None = None
+    max_age_days: int = Field(default=DEFAULT_MAX_AGE_DAYS, ge=1, le=365)
     search: SearchConfig
+    budget: BudgetConfig | None = None
+    lookup: LookupConfig | None = None
     player: PlayerConfig
+
+    @property
+    def display_name(self) -> str:
+        return self.name or httpx.URL(self.player.watch_url).host.removeprefix("www.")
+
+    @property
+    def max_age(self) -> timedelta:
+        return timedelta(days=self.max_age_days)
 
 
 def load_provider_config(path: Path) -> ProviderConfig:

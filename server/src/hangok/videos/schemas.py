@@ -25,3 +25,20 @@ class VideoRef(ApiModel):
 
 class VideoList(ApiModel):
     videos: list[VideoRef] = Field(max_length=MAX_VIDEO_COUNT)
+
+
+class VideoPlatform(ApiModel):
+    name: str
+    terms_url: str | None
+    search_page_url: str | None = Field(
+        description="The platform's own search page. Replace {query} with the encoded text."
+    )
+    max_age_days: int = Field(description="The age at which a stored VideoRef is refreshed.")
+    supports_lookup: bool = Field(description="Whether GET /videos/{video_id}/metadata works.")
+
+
+class EmbedStatus(ApiModel):
+    is_missing: bool
+    allows_fetch: bool = Field(
+        description="False if a Cross-Origin-Resource-Policy fails a browser's no-cors fetch."
+    )
