@@ -26,6 +26,8 @@ def create_dev_settings(
         smtp_sender="Hangok <no-reply@example.com>",
         smtp_username=None,
         smtp_password=None,
+        operator_name="Hangok Development",
+        operator_contact="privacy@example.com",
         video_provider_file=video_provider_file,
         video_search_hourly_limit_per_client=HOURLY_LIMIT,
     )

@@ -26,6 +26,7 @@ from hangok.errors import (
     document_errors,
 )
 from hangok.health.routes import router as health_router
+from hangok.privacy.routes import router as privacy_router
 from hangok.purchase.routes import router as purchase_router
 from hangok.scheduler import create_scheduler
 from hangok.services import Services
@@ -85,4 +86,5 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.include_router(catalog_router, responses=database_errors)
     app.include_router(ads_router, responses=database_errors)
     app.include_router(purchase_router)
+    app.include_router(privacy_router)
     return app

@@ -3,7 +3,7 @@ from typing import Annotated
 
 import typer
 
-from hangok.ads.cli import import_ads_file
+from hangok.ads.cli import import_ads_file, print_ad_reports
 from hangok.cli_support import describe_database, exit_with_error, open_engine, refuse_newer_schema
 from hangok.clock import SystemClock
 from hangok.importer.cli import import_app, print_version
@@ -16,6 +16,7 @@ from hangok.status import print_status
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 app.command("serve")(serve_api)
 app.command("status")(print_status)
+app.command("ad-reports")(print_ad_reports)
 import_app.command("ads")(import_ads_file)
 app.add_typer(import_app, name="import")
 

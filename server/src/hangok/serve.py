@@ -67,6 +67,11 @@ def _check_configuration() -> None:
         logger.info("Database: %s", describe_database(engine))
     if settings.smtp_host is None:
         logger.warning("HANGOK_SMTP_HOST is not set, so sign-in answers 503.")
+    if not (settings.operator_name and settings.operator_contact):
+        logger.warning(
+            "HANGOK_OPERATOR_NAME or HANGOK_OPERATOR_CONTACT is not set, "
+            "and the stores require both on the privacy page."
+        )
     if video_provider is None:
         logger.warning("HANGOK_VIDEO_PROVIDER_FILE is not set, so videos answer 503.")
 

@@ -62,6 +62,10 @@ class ServiceSettings(DatabaseSettings, PurchaseSettings):
     smtp_password: SecretStr | None = None
     mail_hourly_limit: Annotated[int, Field(ge=1)] = 5000
 
+    # Shown on the privacy page.
+    operator_name: str | None = None
+    operator_contact: str | None = None
+
     video_provider_file: Path | None = None
     video_search_hourly_limit_per_client: Annotated[int, Field(ge=1)] = 6000
 

@@ -52,6 +52,8 @@ def _describe_services(settings: ServiceSettings) -> list[StatusRow]:
         ("Videos", str(settings.video_provider_file) if has_video_provider else NOT_CONFIGURED),
         ("App Store", "configured" if settings.app_store_apple_id else NOT_CONFIGURED),
         ("Google Play", "configured" if settings.google_play_public_key else NOT_CONFIGURED),
+        ("Operator name", settings.operator_name or NOT_CONFIGURED),
+        ("Operator contact", settings.operator_contact or NOT_CONFIGURED),
         ("Trusted proxies", ", ".join(settings.trusted_proxies) or "none"),
     ]
 

@@ -75,3 +75,9 @@ def test_lookup_without_a_title_returns_502(client, provider_server):
 @pytest.mark.parametrize("provider_options", [{"lookup_url": None}])
 def test_lookup_returns_503_without_a_lookup_table(client):
     assert client.get(METADATA_PATH).status_code == 503
+
+
+@pytest.mark.parametrize("provider_options", [{"top_level_toml": DESCRIPTION_TOML}])
+@pytest.mark.parametrize("language", ["en", "ko"])
+def test_privacy_page_links_to_the_terms_of_the_platform(client, language):
+    assert 'href="https://platform.test/terms"' in client.get(f"/privacy?language={language}").text

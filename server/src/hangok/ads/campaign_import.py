@@ -8,7 +8,7 @@ from pydantic import BaseModel, BeforeValidator, Field, ValidationInfo, field_va
 from sqlalchemy import delete, insert, select
 
 from hangok.ads.models import StoredCampaign
-from hangok.ads.schemas import Placement
+from hangok.ads.schemas import MAX_CAMPAIGN_ID_LENGTH, Placement
 from hangok.importer.cells import (
     DateCell,
     parse_https_url,
@@ -33,7 +33,9 @@ def parse_optional_keyword(cell: object) -> str | None:
 
 
 class CampaignRow(BaseModel):
-    id: Annotated[str, Field(min_length=1, max_length=50), BeforeValidator(parse_text)]
+    id: Annotated[
+        str, Field(min_length=1, max_length=MAX_CAMPAIGN_ID_LENGTH), BeforeValidator(parse_text)
+    ]
     headline: Annotated[str, Field(min_length=1, max_length=40), BeforeValidator(parse_text)]
     link_url: Annotated[str, BeforeValidator(parse_https_url)]
     body: Annotated[str | None, Field(max_length=120), BeforeValidator(parse_optional_text)] = None

@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -19,3 +19,18 @@ class StoredCampaign(Base):
     placement: Mapped[str | None]
     start_date: Mapped[date | None]
     end_date: Mapped[date | None]
+
+
+class AdReportCount(Base):
+    """The reports of one ad for one reason. It outlives the campaign and names no user."""
+
+    __tablename__ = "ad_report_counts"
+
+    # Empty for the app's own ad-removal promotion.
+    campaign_id: Mapped[str] = mapped_column(primary_key=True)
+    reason: Mapped[str] = mapped_column(primary_key=True)
+    # An import can change or delete the campaign, so these are its values at the last report.
+    headline: Mapped[str]
+    link_url: Mapped[str]
+    report_count: Mapped[int]
+    last_reported_at: Mapped[datetime]
