@@ -19,6 +19,7 @@ import { SearchProvider } from './search/SearchProvider';
 import type { Services } from './services/services';
 import { ServicesContext, useServices } from './services/ServicesContext';
 import { SettingsProvider } from './settings/SettingsProvider';
+import type { StorageErrorCode } from './storage/edit-error';
 import { InterstitialAd } from './ui/ads/InterstitialAd';
 import { ModalQueueProvider } from './ui/components/ModalQueueProvider';
 import { showToast } from './ui/components/show-toast';
@@ -71,8 +72,11 @@ function DomainProviders({ children }: { children: ReactNode }): ReactNode {
   const { networkMonitor } = useServices();
   const [queryClient] = useState(() => createQueryClient(networkMonitor));
 
-  function showSaveError(): void {
-    showToast({ message: t('common.saveFailed'), icon: TriangleAlert });
+  function showSaveError(errorCode: StorageErrorCode): void {
+    showToast({
+      message: t(errorCode === 'storage_newer' ? 'common.updateToSave' : 'common.saveFailed'),
+      icon: TriangleAlert,
+    });
   }
 
   return (

@@ -7,8 +7,7 @@ import type { BackupBlob, BackupMeta } from '../api/generated/types.gen';
 import { readResponse } from '../api/read-response';
 import type { EditResult, FavoritesState } from '../favorites/favorites-store';
 import type { SettingsState } from '../settings/settings-store';
-
-const BACKUP_VERSION = 1;
+import { BACKUP_VERSION, convertFromBackup, convertToBackup } from './backup-format';
 
 /** Repeat the call with `backup` once the user agrees. */
 interface ConfirmationRequired {
@@ -62,38 +61,34 @@ export function createBackupClient({
   }
 
   async function uploadBackup(confirmedBackup?: BackupMeta): Promise<BackupResult> {
-    const { folders, favorites } = favoritesStore.getState().collection;
-    if (favorites.length === 0) {
+    const { collection } = favoritesStore.getState();
+    const favoriteCount = collection.favorites.length;
+    if (favoriteCount === 0) {
       return { status: 'no_favorites' };
     }
     const backup = await fetchBackupMeta();
     if (
       backup &&
       backup.createdAt !== confirmedBackup?.createdAt &&
-      !isSafeToOverwrite(backup, favorites.length)
+      !isSafeToOverwrite(backup, favoriteCount)
     ) {
       return { status: 'confirmation_required', backup };
     }
     const { createdAt } = await sendAuthorized(options =>
-      readResponse(
-        putBackup({ ...options, body: { version: BACKUP_VERSION, folders, favorites } }),
-      ),
+      readResponse(putBackup({ ...options, body: convertToBackup(collection) })),
     );
     await updateSettings({ lastBackupAt: createdAt });
     return { status: 'uploaded', createdAt };
   }
 
-  async function replaceFavorites({
-    folders,
-    favorites,
-    createdAt,
-  }: BackupBlob): Promise<EditResult> {
+  async function replaceFavorites(blob: BackupBlob): Promise<EditResult> {
+    const collection = convertFromBackup(blob);
     const previousBackupAt = settingsStore.getState().lastBackupAt;
-    const result = await favoritesStore.getState().replaceCollection({ folders, favorites });
+    const result = await favoritesStore.getState().applyEdit(() => collection);
     if (result.status === 'failed') {
       return result;
     }
-    await updateSettings({ lastBackupAt: createdAt });
+    await updateSettings({ lastBackupAt: blob.createdAt });
     return {
       status: 'saved',
       undo: async () => {

@@ -1,14 +1,16 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import type { Favorite, VideoRef, Folder } from '../api/generated/types.gen';
-import type { SongSummary } from '../songs/song';
 import { useSongLookup } from '../catalog/use-songs';
+import { logError } from '../logging/logger';
 import { createStoreContext } from '../services/create-store-context';
 import { useServices } from '../services/ServicesContext';
-import { groupFavorites, sortFolders } from './collection';
-import { findFavorite } from './favorite-lookup';
+import type { VideoRef } from '../services/video-search';
+import type { SongSummary } from '../songs/song';
+import { type Favorite, type Folder, groupFavorites, sortFolders } from './collection';
+import { findFavorite, indexFavoritesBySongId } from './favorite-lookup';
 import { type FavoritesState, createFavoritesStore } from './favorites-store';
+import { restoreRecoveryCopies } from './restore-recovery-copies';
 import { refreshSnapshots } from './song-snapshot';
 
 const NO_VIDEOS: VideoRef[] = [];
@@ -26,8 +28,14 @@ export function FavoritesProvider({ children }: { children: ReactNode }): ReactN
   const findSong = useSongLookup()?.findSong ?? null;
 
   useEffect(() => {
-    store.getState().loadFavorites();
+    store.getState().loadCollection();
   }, [store]);
+
+  useEffect(() => {
+    if (loadStatus === 'loaded') {
+      restoreRecoveryCopies(keyValueStorage, store.getState().applyEdit).catch(logError);
+    }
+  }, [store, keyValueStorage, loadStatus]);
 
   // A load, a restore and an undo can bring in outdated snapshots, and each replaces `folders`.
   // Depending on `favorites` would repeat a failed write after every rollback.
@@ -45,7 +53,7 @@ export function FavoritesProvider({ children }: { children: ReactNode }): ReactN
 }
 
 function selectFavorite(state: FavoritesState, song: SongSummary): Favorite | undefined {
-  const candidates = state.favoritesBySongId.get(song.id);
+  const candidates = indexFavoritesBySongId(state.collection.favorites).get(song.id);
   return candidates && findFavorite(candidates, song);
 }
 

@@ -1,10 +1,41 @@
-import type { Favorite, Folder } from '../api/generated/types.gen';
+import { z } from 'zod';
+
+import { videoRefSchema } from '../services/video-search';
+import { savedSongSchema } from '../songs/saved-song';
 
 export const MAX_FOLDER_COUNT = 50;
 export const MAX_FAVORITE_COUNT = 2000;
 export const MAX_SAVED_VIDEO_COUNT = 5;
 export const MAX_KEY_OFFSET = 6;
 export const MAX_MEMO_LENGTH = 100;
+
+const sortOrderSchema = z.int().min(0);
+const timestampSchema = z.iso.datetime({ offset: true });
+
+// These two schemas define stored records. A change needs a migration in favorites-format.ts.
+export const folderSchema = z.object({
+  id: z.guid(),
+  name: z.string().min(1),
+  sortOrder: sortOrderSchema,
+  isDefault: z.boolean(),
+  createdAt: timestampSchema,
+});
+
+export const favoriteSchema = z.object({
+  id: z.guid(),
+  ...savedSongSchema.shape,
+  folderIds: z.array(z.string()).min(1),
+  /** The position within each folder, by folder ID. */
+  folderSortOrders: z.record(z.string(), sortOrderSchema),
+  savedVideos: z.array(videoRefSchema),
+  sortOrder: sortOrderSchema,
+  addedAt: timestampSchema,
+  keyOffset: z.int().min(-MAX_KEY_OFFSET).max(MAX_KEY_OFFSET),
+  memo: z.string(),
+});
+
+export type Folder = z.infer<typeof folderSchema>;
+export type Favorite = z.infer<typeof favoriteSchema>;
 
 /** Immutable. Operations keep the object identity of every record that they do not change. */
 export interface FavoritesCollection {
@@ -19,8 +50,6 @@ export const UNSORTED_FOLDER: Folder = {
   isDefault: true,
   createdAt: '1970-01-01T00:00:00Z',
 };
-
-export const EMPTY_COLLECTION: FavoritesCollection = { folders: [UNSORTED_FOLDER], favorites: [] };
 
 /** A restored backup may identify its default folder by an ID other than `UNSORTED_FOLDER.id`. */
 export function getDefaultFolderId(folders: Folder[]): string {

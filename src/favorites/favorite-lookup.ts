@@ -1,16 +1,20 @@
-import type { Favorite, SongSnapshot } from '../api/generated/types.gen';
+import type { SongSnapshot, SavedSong } from '../songs/saved-song';
 import type { SongSummary } from '../songs/song';
 import { hasSameTitleOrArtist } from '../songs/song-identity';
-import { groupFavorites } from './collection';
+import { type Favorite, groupFavorites } from './collection';
 
-export type SavedSong = Pick<Favorite, 'songId' | 'songSnapshot'>;
+// Every song row reads the index, so it is built once for each immutable list of favorites.
+const indexesByList = new WeakMap<Favorite[], Map<string, Favorite[]>>();
+
+function listSongIds({ songId, songSnapshot }: SavedSong): string[] {
+  return [songId, ...songSnapshot.equivalentSongs.map(equivalentSong => equivalentSong.songId)];
+}
 
 /** Lists each favorite under its own song ID and under those of its equivalent songs. */
 export function indexFavoritesBySongId(favorites: Favorite[]): Map<string, Favorite[]> {
-  return groupFavorites(favorites, ({ songId, songSnapshot }) => [
-    songId,
-    ...songSnapshot.equivalentSongs.map(equivalentSong => equivalentSong.songId),
-  ]);
+  const index = indexesByList.get(favorites) ?? groupFavorites(favorites, listSongIds);
+  indexesByList.set(favorites, index);
+  return index;
 }
 
 /** Returns the favorite saved for `song` itself, or else the one saved on another brand. */

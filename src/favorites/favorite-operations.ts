@@ -1,7 +1,8 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import type { Favorite, VideoRef } from '../api/generated/types.gen';
+import type { VideoRef } from '../services/video-search';
 import {
+  type Favorite,
   type FavoritesCollection,
   getSortOrderInFolder,
   listFolderFavorites,

@@ -1,21 +1,14 @@
+import { EditError, type StorageErrorCode } from '../storage/edit-error';
+
 export type FavoritesErrorCode =
+  | StorageErrorCode
   | 'limit_reached'
   | 'name_empty'
   | 'name_too_long'
   | 'name_duplicate'
-  | 'default_folder_immutable'
-  | 'storage_unreadable'
-  | 'write_failed';
+  | 'default_folder_immutable';
 
-export class FavoritesError extends Error {
-  readonly code: FavoritesErrorCode;
-
-  constructor(code: FavoritesErrorCode, message: string) {
-    super(message);
-    this.name = 'FavoritesError';
-    this.code = code;
-  }
-}
+export class FavoritesError extends EditError<FavoritesErrorCode> {}
 
 export function assertWithinLimit(parameterName: string, value: number, limit: number): void {
   if (value > limit) {

@@ -1,5 +1,9 @@
-import type { Favorite } from '../api/generated/types.gen';
-import { type FavoritesCollection, getDefaultFolderId, getSortOrderInFolder } from './collection';
+import {
+  type Favorite,
+  type FavoritesCollection,
+  getDefaultFolderId,
+  getSortOrderInFolder,
+} from './collection';
 import { getNextSortOrder } from './sort-order';
 
 /** Returns the sort order that puts a song at the end of `folderId`. */

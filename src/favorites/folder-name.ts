@@ -1,12 +1,13 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
-import { zFolder } from '../api/generated/zod.gen';
 import { favorites as englishMessages } from '../i18n/en/favorites';
 import { favorites as koreanMessages } from '../i18n/ko/favorites';
 import { FavoritesError, type FavoritesErrorCode } from './favorites-error';
 
 /** Counted in grapheme clusters. */
 export const MAX_FOLDER_NAME_LENGTH = 30;
+/** The server's limit for a backup. One grapheme cluster can hold any number of code points. */
+const MAX_FOLDER_NAME_CODE_POINT_COUNT = 400;
 
 /** The default folder is displayed under one of these names, depending on the device language. */
 const RESERVED_NAMES = [englishMessages.unsorted, koreanMessages.unsorted];
@@ -25,6 +26,10 @@ function getComparisonKey(name: string): string {
   return normalizeFolderName(visibleName).toLowerCase().toUpperCase();
 }
 
+export function isSameFolderName(first: string, second: string): boolean {
+  return getComparisonKey(first) === getComparisonKey(second);
+}
+
 export function findFolderNameError(
   input: string,
   otherFolders: { name: string }[],
@@ -34,9 +39,8 @@ export function findFolderNameError(
   if (comparisonKey === '') {
     return 'name_empty';
   }
-  // One grapheme cluster can hold any number of code points, which the schema limits.
   if (
-    !zFolder.shape.name.safeParse(name).success ||
+    Array.from(name).length > MAX_FOLDER_NAME_CODE_POINT_COUNT ||
     countGraphemes(name) > MAX_FOLDER_NAME_LENGTH
   ) {
     return 'name_too_long';

@@ -1,5 +1,5 @@
-import type { Folder } from '../api/generated/types.gen';
 import {
+  type Folder,
   type FavoritesCollection,
   getDefaultFolderId,
   MAX_FOLDER_COUNT,

@@ -1,6 +1,6 @@
-import type { Favorite, VideoRef } from '../api/generated/types.gen';
+import type { VideoRef } from '../services/video-search';
 import type { SongSummary } from '../songs/song';
-import { type FavoritesCollection, MAX_FAVORITE_COUNT } from './collection';
+import { type Favorite, type FavoritesCollection, MAX_FAVORITE_COUNT } from './collection';
 import { findFavorite } from './favorite-lookup';
 import { saveVideo, updateFolderIds } from './favorite-operations';
 import { assertWithinLimit } from './favorites-error';

@@ -1,4 +1,4 @@
-import type { Favorite } from '../api/generated/types.gen';
+import type { Favorite } from './collection';
 
 /** Returns `previous` again only if `favorites` holds no other song. */
 export function pickRandomFavorite(

@@ -1,5 +1,6 @@
-import type { Favorite } from '../api/generated/types.gen';
+import { indexById, revertFields, revertRecords, type Versions } from '../storage/revert-records';
 import {
+  type Favorite,
   type FavoritesCollection,
   getSortOrderInFolder,
   MAX_FAVORITE_COUNT,
@@ -8,13 +9,6 @@ import {
 import { assertWithinLimit } from './favorites-error';
 import { assignFolders, repairFolderReferences } from './folder-membership';
 import { assertUniqueFolderNames } from './folder-name';
-
-/** A value before an edit, directly after it, and after any later edits. */
-interface Versions<T> {
-  before: T;
-  after: T;
-  current: T;
-}
 
 /**
  * Reverts the edit from `before` to `after` by a three-way merge that keeps later edits. Throws
@@ -39,40 +33,6 @@ export function revertEdit({
   assertWithinLimit('favoriteCount', favorites.length, MAX_FAVORITE_COUNT);
   assertUniqueFolderNames(folders);
   return repairFolderReferences({ folders, favorites });
-}
-
-/** Removes the records that the edit added, restores those it deleted, and merges the others. */
-function revertRecords<T extends { id: string }>(
-  versions: Versions<T[]>,
-  revertRecord: (recordVersions: Versions<T>) => T,
-): T[] {
-  const beforeById = indexById(versions.before);
-  const afterById = indexById(versions.after);
-  const currentById = indexById(versions.current);
-
-  const remainingRecords = versions.current.flatMap(current => {
-    const before = beforeById.get(current.id);
-    const after = afterById.get(current.id);
-    if (!after || after === before) {
-      return [current];
-    }
-    return before ? [revertRecord({ before, after, current })] : [];
-  });
-  const deletedRecords = versions.before.filter(
-    ({ id }) => !afterById.has(id) && !currentById.has(id),
-  );
-  return [...remainingRecords, ...deletedRecords];
-}
-
-/** Restores each field that no later edit changed. */
-function revertFields<T extends object>({ before, after, current }: Versions<T>): T {
-  const revertedRecord = { ...current };
-  for (const field in current) {
-    if (current[field] === after[field]) {
-      revertedRecord[field] = before[field];
-    }
-  }
-  return revertedRecord;
 }
 
 /** A removed song that a later edit starred again keeps only its newer favorite. */
@@ -105,8 +65,4 @@ function revertFavorite(versions: Versions<Favorite>): Favorite {
     folderIds.length > 0 ? folderIds : current.folderIds,
     folderId => getSortOrderInFolder(before, folderId),
   );
-}
-
-function indexById<T extends { id: string }>(records: T[]): Map<string, T> {
-  return new Map(records.map(record => [record.id, record]));
 }

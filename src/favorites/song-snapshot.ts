@@ -1,7 +1,7 @@
-import type { Favorite, SongSnapshot } from '../api/generated/types.gen';
+import type { SongSnapshot, SavedSong } from '../songs/saved-song';
 import type { SongSummary } from '../songs/song';
-import type { FavoritesCollection } from './collection';
-import { isFavoriteOfSong, type SavedSong } from './favorite-lookup';
+import type { Favorite, FavoritesCollection } from './collection';
+import { indexFavoritesBySongId, isFavoriteOfSong } from './favorite-lookup';
 
 /** Looks a song up in a complete catalog. */
 export type FindSong = (songId: string) => SongSummary | undefined;
@@ -22,13 +22,16 @@ export function createSongSnapshot(song: SongSnapshot): SongSnapshot {
   };
 }
 
-/** Of several favorites with one song ID, the last one added is the song that has the number. */
-export function indexSnapshotsBySongId(
-  favoritesBySongId: ReadonlyMap<string, readonly Favorite[]>,
-): Map<string, SongSnapshot> {
+/**
+ * Maps the song IDs of `favorites`, on every brand, to their snapshots. Two favorites share an ID
+ * after a brand gave the number to another song; the one with the later `addedAt` is that song.
+ */
+export function indexSnapshotsBySongId(favorites: Favorite[]): Map<string, SongSnapshot> {
   const snapshots = new Map<string, SongSnapshot>();
-  favoritesBySongId.forEach((favorites, songId) => {
-    const newest = favorites.reduce((left, right) => (right.addedAt > left.addedAt ? right : left));
+  indexFavoritesBySongId(favorites).forEach((candidates, songId) => {
+    const newest = candidates.reduce((left, right) =>
+      right.addedAt > left.addedAt ? right : left,
+    );
     snapshots.set(songId, newest.songSnapshot);
   });
   return snapshots;

@@ -12,7 +12,9 @@ export function FavoriteLyricsPinner(): null {
   const services = useServices();
   const [pinLyrics] = useState(() => createLyricsPinner(services));
   const areFavoritesLoaded = useFavorites(state => state.loadStatus === 'loaded');
-  const songs = useFavorites(useShallow(state => indexSnapshotsBySongId(state.favoritesBySongId)));
+  const songs = useFavorites(
+    useShallow(state => indexSnapshotsBySongId(state.collection.favorites)),
+  );
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
   const canDownload = isOnline && isForeground;

@@ -4,6 +4,7 @@ import type { KeyValueStorage } from '../services/key-value-storage';
 import { DAY_MS, isExpired, removeExpiredDocuments } from '../storage/cache-expiry';
 import { CACHE_KEY_PREFIX } from '../storage/cache-keys';
 import { parseDocument, writeDocument, type DocumentFormat } from '../storage/stored-document';
+import { updateUserDocument } from '../storage/user-document';
 
 const LYRICS_TTL_MS = 30 * DAY_MS;
 const CACHED_KEY_PREFIX = `${CACHE_KEY_PREFIX}lyrics/`;
@@ -23,6 +24,7 @@ export type StoredLyrics = z.infer<typeof storedLyricsSchema>;
 const LYRICS_FORMAT: DocumentFormat<StoredLyrics> = {
   schemaVersion: 1,
   schema: storedLyricsSchema,
+  migrations: {},
 };
 
 interface LyricsEntry extends StoredLyrics {
@@ -67,10 +69,12 @@ export async function readLyricsEntry(
 export function writeLyricsEntry(
   storage: KeyValueStorage,
   songId: string,
-  { isPinned, ...stored }: LyricsEntry,
+  { isPinned, ...storedLyrics }: LyricsEntry,
 ): Promise<void> {
-  const keyPrefix = isPinned ? PINNED_KEY_PREFIX : CACHED_KEY_PREFIX;
-  return writeDocument(storage, keyPrefix + songId, LYRICS_FORMAT, stored);
+  // Pinned lyrics can be the only copy, once their song has left the catalog.
+  return isPinned
+    ? updateUserDocument(storage, PINNED_KEY_PREFIX + songId, LYRICS_FORMAT, () => storedLyrics)
+    : writeDocument(storage, CACHED_KEY_PREFIX + songId, LYRICS_FORMAT, storedLyrics);
 }
 
 /** Pins the cached lyrics of `songIds`. Other pinned lyrics return to the cache, where Undo finds them. */
@@ -78,12 +82,13 @@ export async function updatePins(
   storage: KeyValueStorage,
   songIds: ReadonlySet<string>,
 ): Promise<void> {
+  const pinnedSongIds = new Set(await listSongIds(storage, PINNED_KEY_PREFIX));
   for (const songId of await listSongIds(storage, CACHED_KEY_PREFIX)) {
-    if (songIds.has(songId)) {
+    if (songIds.has(songId) && !pinnedSongIds.has(songId)) {
       await moveValue(storage, CACHED_KEY_PREFIX + songId, PINNED_KEY_PREFIX + songId);
     }
   }
-  for (const songId of await listSongIds(storage, PINNED_KEY_PREFIX)) {
+  for (const songId of pinnedSongIds) {
     if (!songIds.has(songId)) {
       await moveValue(storage, PINNED_KEY_PREFIX + songId, CACHED_KEY_PREFIX + songId);
     }

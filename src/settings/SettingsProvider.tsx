@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand';
 
 import { createStoreContext } from '../services/create-store-context';
 import { useServices } from '../services/ServicesContext';
+import type { StorageErrorCode } from '../storage/edit-error';
 import { addRecentSearch } from './recent-searches';
 import { type SettingsState, loadSettingsStore } from './settings-store';
 
@@ -11,7 +12,7 @@ export const useSettingsStore = settingsContext.useStore;
 export const useSettings = settingsContext.useSelector;
 
 interface SettingsProviderProps {
-  onSaveError: () => void;
+  onSaveError: (errorCode: StorageErrorCode) => void;
   children: ReactNode;
 }
 
@@ -22,7 +23,7 @@ export function SettingsProvider({ onSaveError, children }: SettingsProviderProp
   const reportSaveError = useEffectEvent(onSaveError);
 
   useEffect(() => {
-    loadSettingsStore(keyValueStorage, () => reportSaveError()).then(setStore);
+    loadSettingsStore(keyValueStorage, errorCode => reportSaveError(errorCode)).then(setStore);
   }, [keyValueStorage]);
 
   return store && <settingsContext.Context value={store}>{children}</settingsContext.Context>;

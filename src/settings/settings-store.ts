@@ -2,7 +2,9 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { logError } from '../logging/logger';
 import type { KeyValueStorage } from '../services/key-value-storage';
-import { readDocument, writeDocument } from '../storage/stored-document';
+import { getErrorCode, type StorageErrorCode } from '../storage/edit-error';
+import { readDocument } from '../storage/stored-document';
+import { updateUserDocument } from '../storage/user-document';
 import { createTaskQueue } from '../storage/task-queue';
 import { DEFAULT_SETTINGS, SETTINGS_FORMAT, SETTINGS_KEY, type Settings } from './settings';
 
@@ -17,14 +19,18 @@ async function readSettings(storage: KeyValueStorage): Promise<Settings> {
 }
 
 /** Merges into the stored settings, so that defaults used after a failed read never replace them. */
-async function writeChanges(storage: KeyValueStorage, changes: Partial<Settings>): Promise<void> {
-  const settings = { ...(await readSettings(storage)), ...changes };
-  await writeDocument(storage, SETTINGS_KEY, SETTINGS_FORMAT, settings);
+function writeChanges(storage: KeyValueStorage, changes: Partial<Settings>): Promise<void> {
+  return updateUserDocument(
+    storage,
+    SETTINGS_KEY,
+    SETTINGS_FORMAT,
+    (settings = DEFAULT_SETTINGS) => ({ ...settings, ...changes }),
+  );
 }
 
 export async function loadSettingsStore(
   storage: KeyValueStorage,
-  onSaveError: () => void,
+  onSaveError: (errorCode: StorageErrorCode) => void,
 ): Promise<StoreApi<SettingsState>> {
   const enqueueWrite = createTaskQueue();
   const initialSettings = await readSettings(storage).catch((error: unknown) => {
@@ -42,7 +48,7 @@ export async function loadSettingsStore(
         await enqueueWrite(() => writeChanges(storage, changesSinceLaunch));
       } catch (error) {
         logError(error);
-        onSaveError();
+        onSaveError(getErrorCode(error));
       }
     },
   }));

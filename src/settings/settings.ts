@@ -20,5 +20,6 @@ export const SETTINGS_KEY = 'settings';
 export const SETTINGS_FORMAT: DocumentFormat<Settings> = {
   schemaVersion: 1,
   schema: settingsSchema,
+  migrations: {},
 };
 export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});

@@ -3,17 +3,43 @@ import { z } from 'zod';
 import type { KeyValueStorage } from '../services/key-value-storage';
 
 export interface DocumentFormat<Value> {
+  /** The version that the app writes. */
   schemaVersion: number;
   schema: z.ZodType<Value>;
+  /**
+   * `migrations[n]` converts a value of version n to version n + 1. Migrations run on each read and
+   * write nothing, so a kill cannot interrupt one. The next write stores `schemaVersion`.
+   */
+  migrations?: Record<number, (olderValue: never) => unknown>;
 }
 
 type ParsedDocument<Value> =
-  { status: 'valid'; value: Value } | { status: 'missing' } | { status: 'invalid'; error: unknown };
+  | { status: 'valid'; value: Value }
+  | { status: 'missing' }
+  /** A later release wrote it. */
+  | { status: 'newer' }
+  | { status: 'invalid'; error: unknown };
 
-const envelopeSchema = z.object({ schemaVersion: z.number(), value: z.unknown() });
+const envelopeSchema = z.object({ schemaVersion: z.int(), value: z.unknown() });
 
 export function serializeDocument<Value>(format: DocumentFormat<Value>, value: Value): string {
   return JSON.stringify({ schemaVersion: format.schemaVersion, value });
+}
+
+/** Migrates `value` from `schemaVersion` and validates the result. Throws if either step fails. */
+export function parseValue<Value>(
+  format: DocumentFormat<Value>,
+  schemaVersion: number,
+  value: unknown,
+): Value {
+  if (schemaVersion === format.schemaVersion) {
+    return format.schema.parse(value);
+  }
+  const migrateValue = format.migrations?.[schemaVersion];
+  if (!migrateValue) {
+    throw new Error(`No migration exists from schemaVersion=${schemaVersion}`);
+  }
+  return parseValue(format, schemaVersion + 1, migrateValue(value as never));
 }
 
 export function parseDocument<Value>(
@@ -25,10 +51,9 @@ export function parseDocument<Value>(
   }
   try {
     const { schemaVersion, value } = envelopeSchema.parse(JSON.parse(text));
-    if (schemaVersion !== format.schemaVersion) {
-      throw new Error(`Expected schemaVersion=${format.schemaVersion}, found ${schemaVersion}`);
-    }
-    return { status: 'valid', value: format.schema.parse(value) };
+    return schemaVersion > format.schemaVersion
+      ? { status: 'newer' }
+      : { status: 'valid', value: parseValue(format, schemaVersion, value) };
   } catch (error) {
     return { status: 'invalid', error };
   }
@@ -42,6 +67,7 @@ export async function readDocument<Value>(
   return parseDocument(format, await storage.getItem(key));
 }
 
+/** Replaces whatever `key` holds. The user's own data uses `updateUserDocument` instead. */
 export function writeDocument<Value>(
   storage: KeyValueStorage,
   key: string,

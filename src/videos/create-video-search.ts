@@ -1,7 +1,7 @@
 import type { ApiClient } from '../api/api-client';
 import { searchVideos } from '../api/generated/sdk.gen';
 import { readResponse } from '../api/read-response';
-import type { VideoSearch } from '../services/video-search';
+import { videoRefSchema, type VideoRef, type VideoSearch } from '../services/video-search';
 
 export function createVideoSearch(apiClient: ApiClient): VideoSearch {
   return {
@@ -9,7 +9,7 @@ export function createVideoSearch(apiClient: ApiClient): VideoSearch {
       const { videos } = await readResponse(
         searchVideos({ client: apiClient, query: { q: query } }),
       );
-      return videos;
+      return videos.map(video => videoRefSchema.parse(video satisfies VideoRef));
     },
   };
 }

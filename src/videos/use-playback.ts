@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { VideoRef } from '../api/generated/types.gen';
 import { useIsForeground } from '../services/device-status';
 import type { PlayerStatus } from '../services/video-player';
+import type { VideoRef } from '../services/video-search';
 import { useVideos } from './VideosProvider';
 
 const LOAD_TIMEOUT_MS = 15_000;

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
-import type { VideoRef } from '../api/generated/types.gen';
 import { useSavedVideos } from '../favorites/FavoritesProvider';
 import { useIsOnline } from '../services/device-status';
 import { useServices } from '../services/ServicesContext';
+import type { VideoRef } from '../services/video-search';
 import { loadSongVideos } from './video-cache';
 import { mergeVideos, type VideoSource } from './video-list';
 import { buildSongQuery, searchVideosByText } from './video-queries';

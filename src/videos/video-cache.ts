@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
-import type { VideoRef } from '../api/generated/types.gen';
-import { zVideoRef } from '../api/generated/zod.gen';
-import type { SongSummary } from '../songs/song';
 import { logError } from '../logging/logger';
 import type { KeyValueStorage } from '../services/key-value-storage';
 import type { Services } from '../services/services';
+import { type VideoRef, videoRefSchema } from '../services/video-search';
+import type { SongSummary } from '../songs/song';
 import { DAY_MS, isExpired, removeExpiredDocuments } from '../storage/cache-expiry';
 import { CACHE_KEY_PREFIX } from '../storage/cache-keys';
 import { readDocument, writeDocument, type DocumentFormat } from '../storage/stored-document';
@@ -18,7 +17,7 @@ const videoCacheSchema = z.object({
   songId: z.string(),
   /** Differs from the song's current query once its number is given to another song. */
   query: z.string(),
-  videos: z.array(zVideoRef),
+  videos: z.array(videoRefSchema),
   fetchedAt: z.iso.datetime(),
 });
 

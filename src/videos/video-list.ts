@@ -1,4 +1,4 @@
-import type { VideoRef } from '../api/generated/types.gen';
+import type { VideoRef } from '../services/video-search';
 import type { SongSummary } from '../songs/song';
 
 const MAX_VIDEO_COUNT = 10;

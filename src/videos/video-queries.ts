@@ -1,6 +1,5 @@
-import type { VideoRef } from '../api/generated/types.gen';
+import type { VideoRef, VideoSearch } from '../services/video-search';
 import type { SongSummary } from '../songs/song';
-import type { VideoSearch } from '../services/video-search';
 
 const KARAOKE_KEYWORD = '노래방';
 // GET /videos accepts 300 code points, including the keyword.

@@ -15,6 +15,6 @@ export async function createBackupFixture(collection: FavoritesCollection) {
   await fixture.signIn();
   await writeCollection(fixture.services.keyValueStorage, collection);
   const favoritesStore = createFavoritesStore(fixture.services.keyValueStorage);
-  await favoritesStore.getState().loadFavorites();
+  await favoritesStore.getState().loadCollection();
   return { ...fixture, favoritesStore, ...createBackupClient({ ...fixture, favoritesStore }) };
 }

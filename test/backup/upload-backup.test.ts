@@ -27,7 +27,7 @@ it('requires confirmation for a smaller backup from another phone', async () => 
 it('requires confirmation for its own backup that has more favorites', async () => {
   const { favoritesStore, uploadBackup } = await createBackupFixture(buildCollectionOfSize(2));
   await uploadBackup();
-  await favoritesStore.getState().replaceCollection(buildCollectionOfSize(1));
+  await favoritesStore.getState().applyEdit(() => buildCollectionOfSize(1));
 
   expect(await uploadBackup()).toMatchObject({ status: 'confirmation_required' });
 });

@@ -1,4 +1,5 @@
-import type { VideoList, VideoRef } from '../../src/api/generated/types.gen';
+import type { VideoList } from '../../src/api/generated/types.gen';
+import type { VideoRef } from '../../src/services/video-search';
 import { createJsonResponse, type FakeApi } from './fake-api';
 
 /** Answers every video search with `videos`. */

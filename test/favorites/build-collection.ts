@@ -1,9 +1,13 @@
 import { createHash } from 'node:crypto';
 
-import type { Favorite, Folder } from '../../src/api/generated/types.gen';
-import type { SongSummary } from '../../src/songs/song';
-import { type FavoritesCollection, UNSORTED_FOLDER } from '../../src/favorites/collection';
+import {
+  type Favorite,
+  type Folder,
+  type FavoritesCollection,
+  UNSORTED_FOLDER,
+} from '../../src/favorites/collection';
 import { createSongSnapshot } from '../../src/favorites/song-snapshot';
+import type { SongSummary } from '../../src/songs/song';
 import { buildSong } from '../support/build-song';
 
 const CREATED_AT = '2026-01-01T00:00:00Z';

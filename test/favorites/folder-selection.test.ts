@@ -1,4 +1,4 @@
-import { EMPTY_COLLECTION, UNSORTED_FOLDER } from '../../src/favorites/collection';
+import { UNSORTED_FOLDER } from '../../src/favorites/collection';
 import { applyFolderSelection, type FolderSelection } from '../../src/favorites/folder-selection';
 import { buildSong } from '../support/build-song';
 import { buildVideo } from '../videos/build-videos';
@@ -38,7 +38,7 @@ describe('applyFolderSelection', () => {
   it('creates a new folder with the song in it', () => {
     const selection = buildSelection({ folderIds: [DUETS.id], newFolders: [DUETS] });
 
-    expect(listTitles(applyFolderSelection(EMPTY_COLLECTION, selection), DUETS)).toEqual([
+    expect(listTitles(applyFolderSelection(buildCollection(), selection), DUETS)).toEqual([
       '사랑했지만',
     ]);
   });
@@ -87,7 +87,7 @@ describe('applyFolderSelection', () => {
   it('saves a pending video with the new favorite', () => {
     const video = buildVideo('a');
 
-    const collection = applyFolderSelection(EMPTY_COLLECTION, buildSelection({ video }));
+    const collection = applyFolderSelection(buildCollection(), buildSelection({ video }));
 
     expect(collection.favorites).toMatchObject([{ savedVideos: [video] }]);
   });

@@ -1,10 +1,6 @@
 import fc from 'fast-check';
 
-import {
-  compareFavorites,
-  EMPTY_COLLECTION,
-  type FavoritesCollection,
-} from '../../src/favorites/collection';
+import { compareFavorites, type FavoritesCollection } from '../../src/favorites/collection';
 import {
   type FolderEntry,
   moveToFolder,
@@ -14,6 +10,7 @@ import {
   setMemo,
   shiftKeyOffset,
 } from '../../src/favorites/favorite-operations';
+import { FAVORITES_FORMAT } from '../../src/favorites/favorites-format';
 import { createFavoritesStore, type EditResult } from '../../src/favorites/favorites-store';
 import {
   createFolder,
@@ -22,8 +19,8 @@ import {
   reorderFolder,
 } from '../../src/favorites/folder-operations';
 import { applyFolderSelection } from '../../src/favorites/folder-selection';
-import { loadCollection } from '../../src/favorites/load-collection';
 import type { RecordIdentity } from '../../src/favorites/record-identity';
+import { openCollection } from '../../src/storage/open-collection';
 import { createFakeKeyValueStorage } from '../fakes/fake-key-value-storage';
 import { buildSong } from '../support/build-song';
 import { buildVideo, buildVideos } from '../videos/build-videos';
@@ -93,7 +90,7 @@ const stepArbitrary = fc.record({
 });
 const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 30, size: 'max' });
 const collectionArbitrary = fc.constantFrom(
-  EMPTY_COLLECTION,
+  buildCollection(),
   SAMPLE_COLLECTION,
   buildCollection({
     folders: buildFolders(48),
@@ -149,7 +146,7 @@ describe('random edit sequences', () => {
       async (initial, steps) => {
         const storage = createFakeKeyValueStorage(serializeCollection(initial));
         const { getState } = createFavoritesStore(storage);
-        await getState().loadFavorites();
+        await getState().loadCollection();
         const undoFunctions: (() => Promise<EditResult>)[] = [];
 
         for (const [stepIndex, step] of steps.entries()) {
@@ -164,8 +161,8 @@ describe('random edit sequences', () => {
           expectInvariants(getState().collection);
         }
 
-        const { collection, hasRecoveryNotice } = await loadCollection(storage);
-        expect(hasRecoveryNotice).toBe(false);
+        const { collection, hasDamageNotice } = await openCollection(storage, FAVORITES_FORMAT);
+        expect(hasDamageNotice).toBe(false);
         expect(sortRecords(collection)).toEqual(sortRecords(getState().collection));
       },
     );
@@ -181,7 +178,7 @@ describe('random edit sequences', () => {
         const { getState } = createFavoritesStore(
           createFakeKeyValueStorage(serializeCollection(initial)),
         );
-        await getState().loadFavorites();
+        await getState().loadCollection();
         const results = await Promise.all(
           steps.map((step, stepIndex) =>
             getState().applyEdit(current => applyStep(current, step, stepIndex)),

@@ -1,5 +1,6 @@
-import type { Favorite, Folder } from '../../src/api/generated/types.gen';
 import {
+  type Favorite,
+  type Folder,
   type FavoritesCollection,
   listFolderFavorites,
   sortFolders,

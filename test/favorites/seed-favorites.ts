@@ -1,9 +1,11 @@
-import { EMPTY_COLLECTION, type FavoritesCollection } from '../../src/favorites/collection';
-import { listChangedKeys, serializeKeys } from '../../src/favorites/favorites-storage';
+import type { FavoritesCollection } from '../../src/favorites/collection';
+import { FAVORITES_FORMAT } from '../../src/favorites/favorites-format';
 import type { KeyValueStorage } from '../../src/services/key-value-storage';
+import { serializeAllDocuments } from '../../src/storage/collection-format';
+import { openCollection } from '../../src/storage/open-collection';
 
 export function serializeCollection(collection: FavoritesCollection): Record<string, string> {
-  return serializeKeys(collection, listChangedKeys(EMPTY_COLLECTION, collection));
+  return serializeAllDocuments(FAVORITES_FORMAT, collection);
 }
 
 /** Stores `collection` in a `storage` that holds no favorites. */
@@ -12,4 +14,8 @@ export function writeCollection(
   collection: FavoritesCollection,
 ): Promise<void> {
   return storage.setMany(serializeCollection(collection));
+}
+
+export async function readCollection(storage: KeyValueStorage): Promise<FavoritesCollection> {
+  return (await openCollection(storage, FAVORITES_FORMAT)).collection;
 }

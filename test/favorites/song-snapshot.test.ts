@@ -16,7 +16,7 @@ describe('indexSnapshotsBySongId', () => {
       buildFavorite({ song: REASSIGNED_SONG, addedAt: '2026-06-01T00:00:00.000Z' }),
     ];
 
-    const snapshots = indexSnapshotsBySongId(new Map([[LINKED_TJ_SONG.id, favorites]]));
+    const snapshots = indexSnapshotsBySongId(favorites);
 
     expect(snapshots.get(LINKED_TJ_SONG.id)?.title).toBe('응급실');
   });

@@ -43,6 +43,26 @@ describe('pinned lyrics', () => {
     expect(await loadLyricsOffline(fixture)).toBe('아리랑');
   });
 
+  it('from a later release are not overwritten', async () => {
+    const fixture = createLyricsFixture({ 'tj-1': '아리랑' });
+    const newerText = '{"schemaVersion":99,"value":{}}';
+    await fixture.keyValueStorage.setItem('pinned-lyrics/tj-1', newerText);
+    await loadLyrics(fixture, ARIRANG);
+
+    await createLyricsPinner(fixture)(buildSongs(['tj-1']), ONLINE);
+
+    expect(await fixture.keyValueStorage.getItem('pinned-lyrics/tj-1')).toBe(newerText);
+  });
+
+  it('that are damaged are downloaded again', async () => {
+    const fixture = createLyricsFixture({ 'tj-1': '아리랑' });
+    await fixture.keyValueStorage.setItem('pinned-lyrics/tj-1', '{');
+
+    await createLyricsPinner(fixture)(buildSongs(['tj-1']), ONLINE);
+
+    expect(await loadLyricsOffline(fixture)).toBe('아리랑');
+  });
+
   it('receive a correction after 30 days', async () => {
     const fixture = await createPinnedFixture();
     fixture.lyricsBySongId['tj-1'] = '아라리요';

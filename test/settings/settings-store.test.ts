@@ -1,4 +1,5 @@
 import { loadSettingsStore } from '../../src/settings/settings-store';
+import { readDamagedData } from '../../src/storage/damaged-data';
 import { createFakeKeyValueStorage } from '../fakes/fake-key-value-storage';
 
 it('keeps the valid fields beside an invalid one', async () => {
@@ -32,4 +33,25 @@ it('keeps the stored settings when the read at launch failed', async () => {
 
   const reloadedStore = await loadSettingsStore(storage, jest.fn());
   expect(reloadedStore.getState()).toMatchObject({ textScale: 'L', selectedBrand: 'KY' });
+});
+
+it('keeps a copy of damaged settings when it replaces them', async () => {
+  const storage = createFakeKeyValueStorage({ settings: '{"schemaVersion":1,"val' });
+  const store = await loadSettingsStore(storage, jest.fn());
+
+  await store.getState().updateSettings({ textScale: 'L' });
+
+  expect(await readDamagedData(storage)).toEqual([
+    expect.stringContaining('{"schemaVersion":1,"val'),
+  ]);
+});
+
+it('does not overwrite the settings of a later release', async () => {
+  const settings = JSON.stringify({ schemaVersion: 99, value: { textScale: 'XL' } });
+  const storage = createFakeKeyValueStorage({ settings });
+  const store = await loadSettingsStore(storage, jest.fn());
+
+  await store.getState().updateSettings({ textScale: 'L' });
+
+  expect(Object.fromEntries(storage.values)).toEqual({ settings });
 });

@@ -1,9 +1,7 @@
 import type { FavoritesCollection } from '../../src/favorites/collection';
-import { loadCollection } from '../../src/favorites/load-collection';
+import { readCollection } from '../favorites/seed-favorites';
 import type { TestEnvironment } from './create-test-environment';
 
-export async function readStoredCollection({
-  services,
-}: TestEnvironment): Promise<FavoritesCollection> {
-  return (await loadCollection(services.keyValueStorage)).collection;
+export function readStoredCollection({ services }: TestEnvironment): Promise<FavoritesCollection> {
+  return readCollection(services.keyValueStorage);
 }

@@ -1,4 +1,4 @@
-import type { VideoRef } from '../../src/api/generated/types.gen';
+import type { VideoRef } from '../../src/services/video-search';
 
 export function buildVideo(videoId: string): VideoRef {
   return {

@@ -9,6 +9,7 @@ export const common = {
   loading: 'Loading',
   limitReached: 'Limit reached',
   saveFailed: "Couldn't save. Check this phone's free space.",
+  updateToSave: "Couldn't save. Update Hangok to the latest version.",
   shareFailed: "Couldn't open sharing",
   songCount_one: '{{count, number}} song',
   songCount_other: '{{count, number}} songs',

@@ -8,9 +8,10 @@ export const favorites = {
   browseCharts: 'Browse charts',
   unreadableTitle: "Couldn't open your favorites",
   unreadableMessage: "Nothing was changed. Check this phone's free space and retry.",
-  recoveryTitle: "Some favorites couldn't be read",
-  recoveryMessage:
-    'The damaged data was kept on this phone. If you have a backup, restore it in Settings.',
+  newerTitle: 'Update Hangok to open your favorites',
+  newerMessage: 'A newer version of Hangok saved them. They are still on this phone, unchanged.',
+  damageTitle: "Some favorites couldn't be read",
+  damageMessage: 'In Settings you can restore a backup or share the damaged data.',
   notInCatalog: 'no longer in catalog',
   notInCatalogDetail: 'This is the number you saved. It may no longer play this song.',
   noBrandNumber: 'No {{brand}} number',

@@ -12,6 +12,18 @@ export const settings = {
     done: 'Cache cleared',
     failed: "Couldn't clear the cache",
   },
+  damagedData: {
+    title: 'Damaged data',
+    detail: "Saved data that Hangok couldn't read",
+    message:
+      "Hangok kept a copy of what it couldn't read. Share it as text to look for your songs and memos, or to send it with a support request. It can include your searches and email address.",
+    share: 'Share as text',
+    sharePart: 'Share part {{partNumber}} of {{partCount}}',
+    delete: 'Delete damaged data',
+    deleteTitle: 'Delete the damaged data?',
+    deleteMessage: "This can't be undone. Your favorites and settings stay.",
+    deleteFailed: "Couldn't delete the damaged data",
+  },
   privacy: {
     heading: 'Privacy',
     title: 'How your data is used',

@@ -15,6 +15,18 @@ export const settings: Translation<typeof english> = {
     done: '캐시를 삭제했어요',
     failed: '캐시를 삭제하지 못했어요',
   },
+  damagedData: {
+    title: '손상된 데이터',
+    detail: '한곡이 읽지 못한 저장 데이터',
+    message:
+      '읽지 못한 내용을 따로 보관해 뒀어요. 텍스트로 공유해서 노래와 메모를 찾아보거나 문의할 때 보낼 수 있어요. 검색어와 이메일 주소가 들어 있을 수 있어요.',
+    share: '텍스트로 공유',
+    sharePart: '나눠서 공유 ({{partNumber}}/{{partCount}})',
+    delete: '손상된 데이터 삭제',
+    deleteTitle: '손상된 데이터를 삭제할까요?',
+    deleteMessage: '삭제하면 되돌릴 수 없어요. 즐겨찾기와 설정은 그대로 남아요.',
+    deleteFailed: '손상된 데이터를 삭제하지 못했어요',
+  },
   privacy: {
     heading: '개인정보',
     title: '개인정보 이용 안내',

@@ -11,8 +11,8 @@ import { UnreadableFavoritesScreen } from './UnreadableFavoritesScreen';
 const Stack = createNativeStackNavigator<FavoritesStackParamList>();
 
 export function FavoritesNavigator(): ReactNode {
-  const hasLoadFailed = useFavorites(state => state.loadStatus === 'failed');
-  if (hasLoadFailed) {
+  const isLoaded = useFavorites(state => state.loadStatus === 'loaded');
+  if (!isLoaded) {
     return <UnreadableFavoritesScreen />;
   }
   return (

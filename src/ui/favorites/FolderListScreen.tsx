@@ -14,13 +14,13 @@ import { EmptyStateContent } from '../components/EmptyState';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { SectionLabel } from '../components/SectionLabel';
+import { DamageNotice } from './DamageNotice';
 import type { FavoritesScreenProps } from './favorites-routes';
 import { FolderMenu } from './FolderMenu';
 import { FolderMenuButton } from './FolderMenuButton';
 import { FolderNameSheet } from './FolderNameSheet';
 import { FolderRow } from './FolderRow';
 import { formatFolderName } from './format-text';
-import { RecoveryNotice } from './RecoveryNotice';
 import { ReorderableList } from './ReorderableList';
 import { useBrowseChartsAction } from './use-browse-charts-action';
 import { useCollectionEdit } from './use-collection-edit';
@@ -85,7 +85,7 @@ export function FolderListScreen({ navigation }: FavoritesScreenProps<'FolderLis
         onReorder={moveFolder}
         header={
           <>
-            <RecoveryNotice />
+            <DamageNotice />
             {favoriteCount > 0 && <SectionLabel text={totals.join(' · ')} />}
           </>
         }

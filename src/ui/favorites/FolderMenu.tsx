@@ -5,9 +5,8 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Favorite, Folder } from '../../api/generated/types.gen';
 import { useBrands } from '../../catalog/use-brands';
-import { listFolderFavorites } from '../../favorites/collection';
+import { type Favorite, type Folder, listFolderFavorites } from '../../favorites/collection';
 import type { FolderSummary } from '../../favorites/FavoritesProvider';
 import { deleteFolder } from '../../favorites/folder-operations';
 import { pickRandomFavorite } from '../../favorites/pick-random-favorite';

@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Folder } from '../../api/generated/types.gen';
-import type { FavoritesCollection } from '../../favorites/collection';
+import type { Folder, FavoritesCollection } from '../../favorites/collection';
 import { useFavorites } from '../../favorites/FavoritesProvider';
 import { findFolderNameError, type FolderNameErrorCode } from '../../favorites/folder-name';
 import { createFolder, renameFolder } from '../../favorites/folder-operations';

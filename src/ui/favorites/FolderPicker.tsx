@@ -2,11 +2,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { VideoRef } from '../../api/generated/types.gen';
-import type { SongSummary } from '../../songs/song';
 import { useFavorites, useFavorite } from '../../favorites/FavoritesProvider';
 import { applyFolderSelection } from '../../favorites/folder-selection';
 import { generateRecordIdentity } from '../../favorites/record-identity';
+import type { VideoRef } from '../../services/video-search';
+import type { SongSummary } from '../../songs/song';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { IconButton } from '../components/IconButton';

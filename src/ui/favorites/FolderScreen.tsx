@@ -2,8 +2,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Favorite } from '../../api/generated/types.gen';
-import { listFolderFavorites } from '../../favorites/collection';
+import { type Favorite, listFolderFavorites } from '../../favorites/collection';
 import { useFavorites, type FolderSummary } from '../../favorites/FavoritesProvider';
 import { BrandSwitch } from '../components/BrandSwitch';
 import { CapsuleHeader } from '../components/CapsuleHeader';

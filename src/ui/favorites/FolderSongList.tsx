@@ -5,7 +5,7 @@ import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Favorite } from '../../api/generated/types.gen';
+import type { Favorite } from '../../favorites/collection';
 import { removeFromFolder, reorderFavorite } from '../../favorites/favorite-operations';
 import { AppText } from '../components/AppText';
 import { BrandSwitch } from '../components/BrandSwitch';

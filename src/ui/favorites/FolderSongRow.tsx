@@ -3,7 +3,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Favorite } from '../../api/generated/types.gen';
+import type { Favorite } from '../../favorites/collection';
 import { AppText } from '../components/AppText';
 import { SongRow } from '../components/SongRow';
 import { SwipeableCard, type OpenCardRef } from './SwipeableCard';

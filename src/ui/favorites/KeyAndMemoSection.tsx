@@ -3,11 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { Favorite } from '../../api/generated/types.gen';
-import type { SongSummary } from '../../songs/song';
-import { MAX_MEMO_LENGTH } from '../../favorites/collection';
+import { type Favorite, MAX_MEMO_LENGTH } from '../../favorites/collection';
 import { setMemo, shiftKeyOffset } from '../../favorites/favorite-operations';
 import { useFavorite } from '../../favorites/FavoritesProvider';
+import type { SongSummary } from '../../songs/song';
 import { Card } from '../components/Card';
 import { Section } from '../components/Section';
 import { TextField } from '../components/TextField';

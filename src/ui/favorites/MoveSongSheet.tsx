@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Favorite, Folder } from '../../api/generated/types.gen';
+import type { Favorite, Folder } from '../../favorites/collection';
 import { moveToFolder } from '../../favorites/favorite-operations';
 import { useFolderSummaries } from '../../favorites/FavoritesProvider';
 import { AppText } from '../components/AppText';

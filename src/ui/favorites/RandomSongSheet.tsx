@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Favorite } from '../../api/generated/types.gen';
+import type { Favorite } from '../../favorites/collection';
 import { AppText } from '../components/AppText';
 import { Artwork } from '../components/Artwork';
 import { Button } from '../components/Button';

@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,16 +10,25 @@ import { Screen } from '../components/Screen';
 
 export function UnreadableFavoritesScreen(): ReactNode {
   const { t } = useTranslation();
-  const loadFavorites = useFavorites(state => state.loadFavorites);
+  const loadCollection = useFavorites(state => state.loadCollection);
+  const isNewer = useFavorites(state => state.loadStatus === 'newer');
   return (
     <Screen>
       <CapsuleHeader title={t('common.tabs.Favorites')} />
-      <EmptyState
-        icon={CircleAlert}
-        title={t('favorites.unreadableTitle')}
-        message={t('favorites.unreadableMessage')}
-        action={{ label: t('common.retry'), onPress: loadFavorites }}
-      />
+      {isNewer ? (
+        <EmptyState
+          icon={CircleArrowUp}
+          title={t('favorites.newerTitle')}
+          message={t('favorites.newerMessage')}
+        />
+      ) : (
+        <EmptyState
+          icon={CircleAlert}
+          title={t('favorites.unreadableTitle')}
+          message={t('favorites.unreadableMessage')}
+          action={{ label: t('common.retry'), onPress: loadCollection }}
+        />
+      )}
     </Screen>
   );
 }

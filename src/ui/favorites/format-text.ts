@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import type { Folder, SongSnapshot } from '../../api/generated/types.gen';
+import type { Folder } from '../../favorites/collection';
+import type { SongSnapshot } from '../../songs/saved-song';
 
 export function formatFolderName(t: TFunction, folder: Folder): string {
   return folder.isDefault ? t('favorites.unsorted') : folder.name;

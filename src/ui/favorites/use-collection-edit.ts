@@ -17,6 +17,7 @@ const ERROR_MESSAGE_KEYS = {
   name_duplicate: 'favorites.nameDuplicate',
   default_folder_immutable: 'favorites.unsortedIsFixed',
   storage_unreadable: 'favorites.unreadableTitle',
+  storage_newer: 'common.updateToSave',
   write_failed: 'common.saveFailed',
 } as const satisfies Record<FavoritesErrorCode, string>;
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import type { Favorite } from '../../api/generated/types.gen';
-import type { SongSummary } from '../../songs/song';
 import { useBrands } from '../../catalog/use-brands';
 import { useSongLookup } from '../../catalog/use-songs';
+import type { Favorite } from '../../favorites/collection';
 import { getSongForBrand, isRemovedFromCatalog } from '../../favorites/song-snapshot';
 import { useSettings } from '../../settings/SettingsProvider';
+import type { SongSummary } from '../../songs/song';
 import { useBrandName } from '../components/use-brand-name';
 import type { ColorName } from '../theme/colors';
 import { formatKeyOffset } from './format-text';

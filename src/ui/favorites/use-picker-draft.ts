@@ -1,7 +1,11 @@
 import { useState } from 'react';
 
-import type { Favorite, Folder } from '../../api/generated/types.gen';
-import { getDefaultFolderId, MAX_FOLDER_COUNT } from '../../favorites/collection';
+import {
+  type Favorite,
+  type Folder,
+  getDefaultFolderId,
+  MAX_FOLDER_COUNT,
+} from '../../favorites/collection';
 import type { FavoritesErrorCode } from '../../favorites/favorites-error';
 import { findFolderNameError, normalizeFolderName } from '../../favorites/folder-name';
 import type { NewFolder } from '../../favorites/folder-operations';

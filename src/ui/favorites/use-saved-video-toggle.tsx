@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
-import type { VideoRef } from '../../api/generated/types.gen';
-import type { SongSummary } from '../../songs/song';
 import { hasSavedVideo, removeSavedVideo, saveVideo } from '../../favorites/favorite-operations';
 import { useFavorite } from '../../favorites/FavoritesProvider';
+import type { VideoRef } from '../../services/video-search';
+import type { SongSummary } from '../../songs/song';
 import { FolderPicker } from './FolderPicker';
 import { useCollectionEdit } from './use-collection-edit';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import type { EquivalentSong } from '../../api/generated/types.gen';
-import type { SongSummary } from '../../songs/song';
 import { useSongLookup } from '../../catalog/use-songs';
 import { isRemovedFromCatalog } from '../../favorites/song-snapshot';
+import type { EquivalentSong } from '../../songs/saved-song';
+import type { SongSummary } from '../../songs/song';
 import { useBrandName } from '../components/use-brand-name';
 import { useShareText } from '../components/use-share-text';
 import { formatSongName } from './format-text';

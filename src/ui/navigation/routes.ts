@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { VideoRef } from '../../api/generated/types.gen';
+import type { VideoRef } from '../../services/video-search';
 import type { VideoSource } from '../../videos/video-list';
 
 export type MainTabParamList = {

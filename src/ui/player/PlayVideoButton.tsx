@@ -5,7 +5,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { VideoRef } from '../../api/generated/types.gen';
+import type { VideoRef } from '../../services/video-search';
 import type { SongSummary } from '../../songs/song';
 import { useVideoList } from '../../videos/use-video-list';
 import { findPlayableVideo } from '../../videos/video-list';

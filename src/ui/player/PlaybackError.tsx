@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 
-import type { VideoRef } from '../../api/generated/types.gen';
 import { useServices } from '../../services/ServicesContext';
+import type { VideoRef } from '../../services/video-search';
 import type { Playback } from '../../videos/use-playback';
 import { findPlayableVideo } from '../../videos/video-list';
 import { buildWatchPageUrl } from '../../videos/video-urls';

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { VideoRef } from '../../api/generated/types.gen';
 import { useServices } from '../../services/ServicesContext';
+import type { VideoRef } from '../../services/video-search';
 import type { Playback } from '../../videos/use-playback';
 import { buildPlayerPageUrl } from '../../videos/video-urls';
 import { colors } from '../theme/colors';

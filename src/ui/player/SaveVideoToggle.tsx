@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { VideoRef } from '../../api/generated/types.gen';
-import type { SongSummary } from '../../songs/song';
 import { useSavedVideos } from '../../favorites/FavoritesProvider';
+import type { VideoRef } from '../../services/video-search';
+import type { SongSummary } from '../../songs/song';
 import { Button } from '../components/Button';
 import { IconButton } from '../components/IconButton';
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { VideoRef } from '../../api/generated/types.gen';
+import type { VideoRef } from '../../services/video-search';
 import type { SongSummary } from '../../songs/song';
 import type { VideoList } from '../../videos/use-video-list';
 import { Notice } from '../components/Notice';

@@ -3,7 +3,7 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
-import type { VideoRef } from '../../api/generated/types.gen';
+import type { VideoRef } from '../../services/video-search';
 import { Gradient } from '../components/Gradient';
 import { colors } from '../theme/colors';
 import { getArtworkGradient } from '../theme/get-artwork-gradient';

@@ -4,13 +4,14 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useClearCache } from './use-clear-cache';
 import { logError } from '../../logging/logger';
 import { RowCard } from '../components/Card';
 import { CardRow } from '../components/CardRow';
 import { ConfirmSheet } from '../components/ConfirmSheet';
 import { Section } from '../components/Section';
 import { showToast } from '../components/show-toast';
+import { DamagedDataCard } from './DamagedDataCard';
+import { useClearCache } from './use-clear-cache';
 
 export function StorageSection(): ReactNode {
   const { t } = useTranslation();
@@ -38,6 +39,7 @@ export function StorageSection(): ReactNode {
           onPress={() => setIsConfirming(true)}
         />
       </RowCard>
+      <DamagedDataCard />
       <ConfirmSheet
         isVisible={isConfirming}
         title={t('settings.clearCache.title')}

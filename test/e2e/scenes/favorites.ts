@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { FOLDERS_KEY } from '../../../src/favorites/favorites-storage';
+import { FOLDERS_KEY } from '../../../src/favorites/favorites-format';
 import { buildCollection, buildFolders } from '../../favorites/build-collection';
 import { serializeCollection } from '../../favorites/seed-favorites';
 import { getRow, startDrag, swipeLeft } from '../favorites/gestures';
@@ -56,10 +56,12 @@ const saveDuetsFolder: ShowScene = async ({ page, t }) => {
 
 defineTabScene('favorites');
 defineTabScene('favorites-empty', undefined, {});
-defineTabScene('favorites-recovered', undefined, {
+defineTabScene('favorites-damaged', undefined, {
   ...SAMPLE_FAVORITES_ENTRIES,
   [FOLDERS_KEY]: '{',
 });
+
+defineTabScene('favorites-newer', undefined, { [FOLDERS_KEY]: '{"schemaVersion":99,"value":[]}' });
 
 defineScene('favorites-unreadable', async ({ app, page }) => {
   await page.addInitScript(unreadableKey => {
@@ -71,7 +73,7 @@ defineScene('favorites-unreadable', async ({ app, page }) => {
       return get.call(this, key);
     };
   }, FOLDERS_KEY);
-  await app.open();
+  await app.open({ storageEntries: SAMPLE_FAVORITES_ENTRIES });
   await app.openTab('Favorites');
 });
 

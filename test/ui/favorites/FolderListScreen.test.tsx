@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { EMPTY_COLLECTION } from '../../../src/favorites/collection';
-import { FOLDERS_KEY } from '../../../src/favorites/favorites-storage';
+import { FOLDERS_KEY } from '../../../src/favorites/favorites-format';
 import { buildCollection, buildFolders } from '../../favorites/build-collection';
 import { openTab, pressButton, renderApp, restartApp, typeText } from '../../support/render-app';
 import {
@@ -40,7 +39,7 @@ describe('the folder list', () => {
   });
 
   it('opens Charts from the empty state', async () => {
-    await renderFavoritesTab({ collection: EMPTY_COLLECTION });
+    await renderFavoritesTab({ collection: buildCollection() });
 
     await pressButton('Browse charts');
 
@@ -112,18 +111,34 @@ describe('the folder list', () => {
 });
 
 describe('unreadable favorites', () => {
-  it('reports invalid data until the notice is closed', async () => {
+  async function renderWithFoldersText(text: string) {
     const environment = await createFavoritesEnvironment();
-    await environment.services.keyValueStorage.setItem(FOLDERS_KEY, '{');
+    await environment.services.keyValueStorage.setItem(FOLDERS_KEY, text);
     await renderApp(environment);
     await openTab('Favorites');
+    return environment;
+  }
+
+  it('reports damaged data', async () => {
+    await renderWithFoldersText('{');
+
     expect(screen.getByText("Some favorites couldn't be read")).toBeOnTheScreen();
+  });
+
+  it('does not repeat a closed notice after a restart', async () => {
+    const environment = await renderWithFoldersText('{');
 
     await pressButton('Close');
     await restartApp(environment);
     await openTab('Favorites');
 
     expect(screen.queryByText("Some favorites couldn't be read")).toBeNull();
+  });
+
+  it('asks for an update when a later release saved them', async () => {
+    await renderWithFoldersText('{"schemaVersion":99,"value":[]}');
+
+    expect(screen.getByText('Update Hangok to open your favorites')).toBeOnTheScreen();
   });
 
   it('offers Retry after a failed read', async () => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import type { Favorite } from '../../../src/api/generated/types.gen';
+import type { Favorite } from '../../../src/favorites/collection';
 import { KeyAndMemoSection } from '../../../src/ui/favorites/KeyAndMemoSection';
 import { buildCollection, buildFavorite } from '../../favorites/build-collection';
 import { buildSong } from '../../support/build-song';

@@ -3,7 +3,6 @@ import { Profiler } from 'react';
 
 import { FavoriteButton } from '../../../src/ui/favorites/FavoriteButton';
 import { CatalogSongRow } from '../../../src/ui/song/CatalogSongRow';
-import { EMPTY_COLLECTION } from '../../../src/favorites/collection';
 import { buildCollection } from '../../favorites/build-collection';
 import {
   BALLAD_SONG,
@@ -96,7 +95,7 @@ describe('row stars', () => {
           <CatalogSongRow song={BALLAD_SONG} />
         </Profiler>
       </>,
-      await createFavoritesEnvironment({ collection: EMPTY_COLLECTION }),
+      await createFavoritesEnvironment({ collection: buildCollection() }),
     );
     await pressButton('Add to favorites');
     onUnrelatedRowRender.mockClear();

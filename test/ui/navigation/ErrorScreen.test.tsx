@@ -24,9 +24,9 @@ it('replaces a screen that throws', async () => {
 
 it('replaces the app when a provider throws', async () => {
   const environment = createTestEnvironment();
-  environment.services.billingClient.subscribe = () => {
+  environment.services.billingClient.subscribe.mockImplementation(() => {
     throw new Error('The billing module is missing');
-  };
+  });
 
   await renderWithProviders(null, environment);
 

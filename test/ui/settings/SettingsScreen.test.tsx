@@ -46,6 +46,15 @@ describe('text size', () => {
 
     expect(screen.getByText("Couldn't save. Check this phone's free space.")).toBeOnTheScreen();
   });
+
+  it('asks for an update when a later release saved the settings', async () => {
+    const { services } = await renderSettings();
+    await services.keyValueStorage.setItem('settings', '{"schemaVersion":99,"value":{}}');
+
+    await pressControl('radio', 'Large');
+
+    expect(screen.getByText(/Update Hangok/)).toBeOnTheScreen();
+  });
 });
 
 it('explains how data is used', async () => {

@@ -7,21 +7,21 @@ import { useFavorites } from '../../favorites/FavoritesProvider';
 import { Notice } from '../components/Notice';
 import { ROW_GAP } from '../theme/metrics';
 
-/** Reports that invalid stored favorites were moved to recovery keys, until the user closes it. */
-export function RecoveryNotice(): ReactNode {
+/** Reports that some stored records were damaged, until the user closes it. */
+export function DamageNotice(): ReactNode {
   const { t } = useTranslation();
-  const hasRecoveryNotice = useFavorites(state => state.hasRecoveryNotice);
-  const dismissRecoveryNotice = useFavorites(state => state.dismissRecoveryNotice);
-  if (!hasRecoveryNotice) {
+  const hasDamageNotice = useFavorites(state => state.hasDamageNotice);
+  const dismissDamageNotice = useFavorites(state => state.dismissDamageNotice);
+  if (!hasDamageNotice) {
     return null;
   }
   return (
     <Notice
       variant="strip"
       icon={TriangleAlert}
-      message={t('favorites.recoveryTitle')}
-      detail={t('favorites.recoveryMessage')}
-      action={{ label: t('common.close'), onPress: dismissRecoveryNotice }}
+      message={t('favorites.damageTitle')}
+      detail={t('favorites.damageMessage')}
+      action={{ label: t('common.close'), onPress: dismissDamageNotice }}
       style={styles.notice}
     />
   );

@@ -1,0 +1,38 @@
+// The only conversions between the app's types and the API's. `satisfies` fails to compile when one
+// side gains a required field, and `parse` removes the fields that the other side does not know.
+
+import type {
+  BackupBlob,
+  Favorite as ApiFavorite,
+  Folder as ApiFolder,
+  PutBackupData,
+} from '../api/generated/types.gen';
+import { zFavorite, zFolder } from '../api/generated/zod.gen';
+import {
+  favoriteSchema,
+  folderSchema,
+  type Favorite,
+  type FavoritesCollection,
+  type Folder,
+} from '../favorites/collection';
+import { repairFolderReferences } from '../favorites/folder-membership';
+
+export const BACKUP_VERSION = 1;
+
+export function convertToBackup({
+  folders,
+  favorites,
+}: FavoritesCollection): PutBackupData['body'] {
+  return {
+    version: BACKUP_VERSION,
+    folders: folders.map(folder => zFolder.parse(folder satisfies ApiFolder)),
+    favorites: favorites.map(favorite => zFavorite.parse(favorite satisfies ApiFavorite)),
+  };
+}
+
+export function convertFromBackup({ folders, favorites }: BackupBlob): FavoritesCollection {
+  return repairFolderReferences({
+    folders: folders.map(folder => folderSchema.parse(folder satisfies Folder)),
+    favorites: favorites.map(favorite => favoriteSchema.parse(favorite satisfies Favorite)),
+  });
+}
