@@ -14,7 +14,7 @@ const SAMPLE_CAMPAIGN_TEXTS = {
 };
 
 function createFakeAdProvider(loadAd: (language: AdLanguage) => Promise<Ad>): AdProvider {
-  return { loadBanner: loadAd, loadInterstitial: loadAd };
+  return { loadBanner: loadAd, loadInterstitial: loadAd, reportAd: async () => {} };
 }
 
 export const placeholderAdProvider = createFakeAdProvider(async () => ({

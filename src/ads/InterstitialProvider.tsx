@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { createStoreContext } from '../services/create-store-context';
@@ -31,10 +31,12 @@ export function InterstitialProvider({ children }: { children: ReactNode }): Rea
   return <interstitialContext.Context value={store}>{children}</interstitialContext.Context>;
 }
 
-/** Returns the function that counts a play. A due interstitial shows when the caller unmounts. */
-export function useVideoPlayAds(): () => void {
+/** Counts the plays of the Player that calls it. A due interstitial shows when that unmounts. */
+export function useVideoPlayAds(): { recordPlay: () => void; revokePlay: () => void } {
   const areAdsEnabled = useAreAdsEnabled();
-  const { enterPlayer, leavePlayer, recordVideoPlay } = useInterstitial(state => state);
+  const { enterPlayer, leavePlayer, recordVideoPlay, revokeVideoPlay } = useInterstitial(
+    state => state,
+  );
 
   useEffect(() => {
     enterPlayer();
@@ -43,9 +45,8 @@ export function useVideoPlayAds(): () => void {
     };
   }, [enterPlayer, leavePlayer]);
 
-  return useCallback(() => {
-    if (areAdsEnabled) {
-      recordVideoPlay();
-    }
-  }, [areAdsEnabled, recordVideoPlay]);
+  return {
+    recordPlay: () => areAdsEnabled && recordVideoPlay(),
+    revokePlay: () => areAdsEnabled && revokeVideoPlay(),
+  };
 }

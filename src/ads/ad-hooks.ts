@@ -1,11 +1,18 @@
-import { useQuery } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+} from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import type { AdLanguage, Ad } from '../services/ad-provider';
+import { logError } from '../logging/logger';
+import type { Ad, AdLanguage, AdReportReason } from '../services/ad-provider';
 import { useIsForeground, useIsOnline } from '../services/device-status';
 import { useServices } from '../services/ServicesContext';
 import { useSettings } from '../settings/SettingsProvider';
 
+const BANNER_QUERY_KEY = 'bannerAd';
 const BANNER_STALE_TIME_MS = 5 * 60_000;
 
 export function useAdLanguage(): AdLanguage {
@@ -25,10 +32,23 @@ export function useBannerAd(): Ad | undefined {
   const areAdsEnabled = useAreAdsEnabled();
   const isForeground = useIsForeground();
   const { data: ad, isSuccess } = useQuery({
-    queryKey: ['bannerAd', language],
+    queryKey: [BANNER_QUERY_KEY, language],
     queryFn: () => adProvider.loadBanner(language),
     enabled: areAdsEnabled && isForeground,
     staleTime: BANNER_STALE_TIME_MS,
   });
   return areAdsEnabled && isSuccess ? ad : undefined;
+}
+
+/** Reports `ad` and then replaces the banner, which may show the same campaign. */
+export function useAdReport(ad: Ad): UseMutationResult<void, Error, AdReportReason> {
+  const { adProvider } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: reason => adProvider.reportAd(ad, reason),
+    onSuccess: () => {
+      queryClient.invalidateQueries({ queryKey: [BANNER_QUERY_KEY] });
+    },
+    onError: error => logError(error),
+  });
 }

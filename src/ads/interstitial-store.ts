@@ -14,6 +14,8 @@ export interface InterstitialState {
   isVisible: boolean;
   enterPlayer: () => void;
   recordVideoPlay: () => Promise<void>;
+  /** Takes back the last play, whose video the platform then blocked. */
+  revokeVideoPlay: () => Promise<void>;
   /** Shows a due ad if it has already loaded, so that it never appears with a delay. */
   leavePlayer: () => Promise<void>;
   hideInterstitial: () => void;
@@ -32,14 +34,14 @@ export function createInterstitialStore({
   let preloadedAd: Ad | null = null;
   let isPlayerOpen = false;
 
-  async function incrementPlayCount(): Promise<number> {
-    const playCount = (await readPlayCount(storage)) + 1;
+  async function addToPlayCount(difference: number): Promise<number> {
+    const playCount = Math.max((await readPlayCount(storage)) + difference, 0);
     await writePlayCount(storage, playCount);
     return playCount;
   }
 
   async function recordVideoPlay(): Promise<void> {
-    const playCount = await enqueueWrite(incrementPlayCount);
+    const playCount = await enqueueWrite(() => addToPlayCount(1));
     if (playCount >= PLAY_COUNT_PER_INTERSTITIAL) {
       preloadedAd = await loadAd();
     }
@@ -64,6 +66,9 @@ export function createInterstitialStore({
       set({ isVisible: false });
     },
     recordVideoPlay: () => recordVideoPlay().catch(logError),
+    revokeVideoPlay: async () => {
+      await enqueueWrite(() => addToPlayCount(-1)).catch(logError);
+    },
     leavePlayer: () => {
       isPlayerOpen = false;
       return enqueueWrite(showDueAd).catch(logError);

@@ -14,12 +14,13 @@ const purchaseContext = createStoreContext<PurchaseStoreState>('purchase');
 export const usePurchase = purchaseContext.useSelector;
 
 export function PurchaseProvider({ children }: { children: ReactNode }): ReactNode {
-  const { apiClient, billingClient } = useServices();
+  const { apiClient, billingClient, keyValueStorage } = useServices();
   const settingsStore = useSettingsStore();
   const [store] = useState(() =>
     createPurchaseStore({
       apiClient,
       billingClient,
+      keyValueStorage,
       getAdsRemoved: () => settingsStore.getState().adsRemoved,
       setAdsRemoved: adsRemoved => settingsStore.getState().updateSettings({ adsRemoved }),
     }),

@@ -3,10 +3,13 @@ import { getPurchaseAvailability, verifyPurchase } from '../api/generated/sdk.ge
 import { readResponse } from '../api/read-response';
 import { logError } from '../logging/logger';
 import type { BillingClient, PurchaseState, StorePurchase } from '../services/billing-client';
+import type { KeyValueStorage } from '../services/key-value-storage';
+import { isAwaitingApproval, recordApprovalRequest } from './pending-purchase';
 
 export interface PurchaseDependencies {
   apiClient: ApiClient;
   billingClient: BillingClient;
+  keyValueStorage: KeyValueStorage;
   getAdsRemoved: () => boolean;
   setAdsRemoved: (adsRemoved: boolean) => Promise<void>;
 }
@@ -15,7 +18,14 @@ export interface PurchaseDependencies {
 export type PurchaseStatus =
   'not_purchased' | 'pending' | 'unverified' | 'unacknowledged' | 'purchased' | 'refunded';
 
-export type PurchaseOutcome = PurchaseStatus | 'cancelled' | 'unavailable' | 'failed';
+/** The outcomes that leave the status as it was. */
+const INCOMPLETE_OUTCOMES = ['cancelled', 'unavailable', 'store_failed', 'server_failed'] as const;
+
+export type PurchaseOutcome = PurchaseStatus | (typeof INCOMPLETE_OUTCOMES)[number];
+
+export function isPurchaseStatus(outcome: PurchaseOutcome): outcome is PurchaseStatus {
+  return !INCOMPLETE_OUTCOMES.some(incompleteOutcome => incompleteOutcome === outcome);
+}
 
 async function verifyReceipt(
   apiClient: ApiClient,
@@ -46,14 +56,14 @@ async function acknowledgePurchase(
 
 /** Makes `adsRemoved` match the store's `state`. Only a verified receipt sets it to true. */
 async function applyPurchaseState(
-  { apiClient, billingClient, getAdsRemoved, setAdsRemoved }: PurchaseDependencies,
+  { apiClient, billingClient, keyValueStorage, getAdsRemoved, setAdsRemoved }: PurchaseDependencies,
   state: PurchaseState,
 ): Promise<PurchaseStatus> {
   if (state.status !== 'purchased') {
     if (getAdsRemoved()) {
       await setAdsRemoved(false);
     }
-    return state.status;
+    return (await isAwaitingApproval(keyValueStorage)) ? 'pending' : state.status;
   }
   const { purchase } = state;
   if (!getAdsRemoved()) {
@@ -91,16 +101,21 @@ async function isPurchaseAvailable({
   return stores.includes(billingClient.store) && price !== null;
 }
 
-/** Opens the payment sheet, unless the product is owned or the server could not verify it. */
+/** Opens the payment sheet, unless the product is owned or pending, or the server could not verify it. */
 export async function startPurchase(dependencies: PurchaseDependencies): Promise<PurchaseOutcome> {
-  const { billingClient } = dependencies;
-  if (await billingClient.isEntitled()) {
-    return synchronizePurchase(dependencies);
+  const { billingClient, keyValueStorage } = dependencies;
+  const isEntitled = await billingClient.isEntitled();
+  const status = await synchronizePurchase(dependencies);
+  if (isEntitled || status === 'pending') {
+    return status;
   }
   if (!(await isPurchaseAvailable(dependencies))) {
     return 'unavailable';
   }
   const result = await billingClient.purchase();
+  if (result.status === 'pending' && billingClient.store === 'app_store') {
+    await recordApprovalRequest(keyValueStorage).catch(logError);
+  }
   switch (result.status) {
     case 'cancelled':
       return 'cancelled';

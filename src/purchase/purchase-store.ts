@@ -1,8 +1,10 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { ApiError } from '../api/api-error';
 import { logError } from '../logging/logger';
 import { createTaskQueue } from '../storage/task-queue';
 import {
+  isPurchaseStatus,
   restorePurchase,
   startPurchase,
   synchronizePurchase,
@@ -33,9 +35,9 @@ export function createPurchaseStore(
     async function runOperation(operation: typeof startPurchase): Promise<PurchaseOutcome> {
       const outcome = await enqueueOperation(() => operation(dependencies)).catch(error => {
         logError(error);
-        return 'failed' as const;
+        return error instanceof ApiError ? ('server_failed' as const) : ('store_failed' as const);
       });
-      if (outcome !== 'cancelled' && outcome !== 'unavailable' && outcome !== 'failed') {
+      if (isPurchaseStatus(outcome)) {
         set({ status: outcome });
       }
       return outcome;

@@ -39,6 +39,16 @@ it('shows the interstitial after every fifth play', async () => {
   expect(playNumbersWithAd).toEqual([5, 10]);
 });
 
+it('shows nothing when the fifth play is revoked', async () => {
+  const store = createStore();
+  await playVideos(store, 5);
+
+  await store.getState().revokeVideoPlay();
+  await store.getState().leavePlayer();
+
+  expect(store.getState().isVisible).toBe(false);
+});
+
 it('shows nothing while the Player is open', async () => {
   const store = createStore();
 

@@ -1,15 +1,21 @@
 import { createPurchaseStore } from '../../src/purchase/purchase-store';
+import { DAY_MS } from '../../src/storage/cache-expiry';
 import { createErrorResponse, createFakeApi } from '../fakes/fake-api';
 import { createFakeBillingClient, STORE_PURCHASE } from '../fakes/fake-billing-client';
+import { createFakeKeyValueStorage } from '../fakes/fake-key-value-storage';
 import { addFakePurchaseRoutes, failVerification } from '../fakes/fake-purchase-routes';
 
-function createStore(settings = { adsRemoved: false }) {
+function createStore(
+  settings = { adsRemoved: false },
+  keyValueStorage = createFakeKeyValueStorage(),
+) {
   const api = createFakeApi();
   addFakePurchaseRoutes(api);
   const billingClient = createFakeBillingClient();
   const { runAction, refreshStatus } = createPurchaseStore({
     apiClient: api.client,
     billingClient,
+    keyValueStorage,
     getAdsRemoved: () => settings.adsRemoved,
     setAdsRemoved: async adsRemoved => {
       settings.adsRemoved = adsRemoved;
@@ -49,6 +55,15 @@ describe('the payment sheet', () => {
   it('stays closed when the product is owned', async () => {
     const { billingClient, runAction } = createStore();
     billingClient.setStatus('purchased');
+
+    await runAction('purchase');
+
+    expect(billingClient.purchase).not.toHaveBeenCalled();
+  });
+
+  it('stays closed while the store lists a pending payment', async () => {
+    const { billingClient, runAction } = createStore();
+    billingClient.setStatus('pending');
 
     await runAction('purchase');
 
@@ -143,5 +158,37 @@ describe('a refresh', () => {
     await refreshStatus();
 
     expect(api.requests.filter(({ path }) => path === '/purchase/verify')).toHaveLength(1);
+  });
+});
+
+describe('a request for approval, which the App Store does not list', () => {
+  afterEach(() => {
+    jest.useRealTimers();
+  });
+
+  it.each([
+    ['prevents another purchase after a restart', DAY_MS - 1, 'pending'],
+    ['expires after a day', DAY_MS, 'purchased'],
+  ])('%s', async (_name, elapsedMs, expectedOutcome) => {
+    jest.useFakeTimers();
+    const storage = createFakeKeyValueStorage();
+    const { billingClient, settings, runAction } = createStore(undefined, storage);
+    billingClient.purchase.mockResolvedValue({ status: 'pending' });
+    await runAction('purchase');
+
+    jest.advanceTimersByTime(elapsedMs);
+
+    expect(await createStore(settings, storage).runAction('purchase')).toBe(expectedOutcome);
+  });
+
+  it('removes the ads once it is approved', async () => {
+    const { billingClient, settings, runAction, refreshStatus } = createStore();
+    billingClient.purchase.mockResolvedValue({ status: 'pending' });
+    await runAction('purchase');
+
+    billingClient.setStatus('purchased');
+    await refreshStatus();
+
+    expect(settings.adsRemoved).toBe(true);
   });
 });

@@ -2,10 +2,21 @@ export const ads = {
   badge: 'AD',
   closeAd: 'Close ad',
   learnMore: 'Learn more',
-  linkFailed: "Couldn't open the link",
   promotion: {
     headline: 'Sing without ads, for good',
     body: 'One purchase removes every banner and full-screen ad. No subscription.',
+  },
+  report: {
+    title: 'Report this ad',
+    reasons: {
+      inappropriate: 'Offensive or inappropriate',
+      age_inappropriate: 'Not suitable for my age',
+      misleading: 'Misleading or a scam',
+      other: 'Something else',
+    },
+    targeting: "Ads are chosen by the app's language only. A report says nothing about you.",
+    sent: 'Ad reported. Thank you.',
+    failed: "Couldn't send your report. Try again.",
   },
   sectionTitle: 'Ads',
   removeAds: 'Remove ads',
@@ -22,7 +33,8 @@ export const ads = {
     notPurchased: 'No purchase to restore',
     refunded: 'This purchase was refunded',
     unavailable: "Ad removal isn't available right now",
-    failed: "Couldn't reach the store",
+    storeFailed: "Couldn't reach the store",
+    serverFailed: "Couldn't reach Hangok's server. You weren't charged.",
     offline: 'Purchases need a connection',
   },
 };

@@ -11,6 +11,7 @@ export const common = {
   saveFailed: "Couldn't save. Check this phone's free space.",
   updateToSave: "Couldn't save. Update Hangok to the latest version.",
   shareFailed: "Couldn't open sharing",
+  linkFailed: "Couldn't open the link",
   songCount_one: '{{count, number}} song',
   songCount_other: '{{count, number}} songs',
   todayAt: 'today, {{time}}',

@@ -27,6 +27,7 @@ export const settings = {
   privacy: {
     heading: 'Privacy',
     title: 'How your data is used',
+    policy: 'Privacy policy',
     summary: 'Hangok has no analytics and no ad tracking.',
     search: { title: 'Song searches', detail: 'They stay on this phone.' },
     backup: {

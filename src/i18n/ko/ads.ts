@@ -5,10 +5,21 @@ export const ads: Translation<typeof english> = {
   badge: '광고',
   closeAd: '광고 닫기',
   learnMore: '자세히 보기',
-  linkFailed: '링크를 열지 못했어요',
   promotion: {
     headline: '광고 없이 노래만 즐겨요',
     body: '한 번만 결제하면 배너와 전면 광고가 모두 사라져요. 구독이 아니에요.',
+  },
+  report: {
+    title: '광고 신고',
+    reasons: {
+      inappropriate: '불쾌하거나 부적절해요',
+      age_inappropriate: '내 연령에 맞지 않아요',
+      misleading: '허위이거나 사기 같아요',
+      other: '다른 문제가 있어요',
+    },
+    targeting: '광고는 앱의 언어만 보고 골라요. 신고에 내 정보는 담기지 않아요.',
+    sent: '광고를 신고했어요. 고마워요.',
+    failed: '신고를 보내지 못했어요. 다시 시도해 주세요.',
   },
   sectionTitle: '광고',
   removeAds: '광고 제거',
@@ -25,7 +36,8 @@ export const ads: Translation<typeof english> = {
     notPurchased: '복원할 구매 내역이 없어요',
     refunded: '이미 환불된 구매예요',
     unavailable: '지금은 광고 제거를 구매할 수 없어요',
-    failed: '스토어에 연결하지 못했어요',
+    storeFailed: '스토어에 연결하지 못했어요',
+    serverFailed: '한곡 서버에 연결하지 못했어요. 결제는 되지 않았어요.',
     offline: '인터넷에 연결한 뒤 다시 시도해 주세요',
   },
 };

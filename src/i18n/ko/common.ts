@@ -14,6 +14,7 @@ export const common: Translation<typeof english> = {
   saveFailed: '저장하지 못했어요. 저장 공간을 확인해 주세요.',
   updateToSave: '저장하지 못했어요. 한곡을 최신 버전으로 업데이트해 주세요.',
   shareFailed: '공유 화면을 열지 못했어요',
+  linkFailed: '링크를 열지 못했어요',
   songCount_other: '{{count, number}}곡',
   todayAt: '오늘 {{time}}',
   tabs: {

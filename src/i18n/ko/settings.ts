@@ -30,6 +30,7 @@ export const settings: Translation<typeof english> = {
   privacy: {
     heading: '개인정보',
     title: '개인정보 이용 안내',
+    policy: '개인정보 처리방침',
     summary: '한곡은 이용 기록을 분석하거나 광고 추적을 하지 않아요.',
     search: { title: '노래 검색', detail: '검색어는 이 휴대폰에만 남아요.' },
     backup: {

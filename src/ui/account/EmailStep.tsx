@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { parseEmail } from '../../account/sign-in-input';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
+import { TextButton } from '../components/TextButton';
 import { TextField } from '../components/TextField';
+import { usePrivacyPolicyAction } from '../settings/use-privacy-policy-action';
 import { useSignInRequest } from './use-sign-in-request';
 
 interface EmailStepProps {
@@ -23,6 +25,7 @@ export function EmailStep({
   const { t } = useTranslation();
   const [initialText] = useState(text);
   const { isPending, failure, setFailure, runRequest } = useSignInRequest();
+  const privacyPolicy = usePrivacyPolicyAction();
 
   function changeText(nextText: string): void {
     setFailure(undefined);
@@ -63,6 +66,7 @@ export function EmailStep({
         isBusy={isPending}
         onPress={submitEmail}
       />
+      <TextButton {...privacyPolicy} />
     </>
   );
 }

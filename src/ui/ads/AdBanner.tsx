@@ -1,66 +1,95 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import Flag from 'lucide-react-native/icons/flag';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useBannerAd } from '../../ads/ad-hooks';
 import { usePurchase } from '../../purchase/PurchaseProvider';
 import type { Ad } from '../../services/ad-provider';
 import { AppText } from '../components/AppText';
+import { Sheet } from '../components/Sheet';
 import { Touchable } from '../components/Touchable';
 import { useIsKeyboardVisible } from '../components/use-is-keyboard-visible';
 import { colors } from '../theme/colors';
 import { SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { surfaces } from '../theme/surfaces';
-import { useEffectiveWidth } from '../theme/TextScaleProvider';
 import { AdBadge } from './AdBadge';
+import { AdReportForm } from './AdReportForm';
 import { useAdContent } from './use-ad-content';
 
-const MIN_WIDTH_FOR_ACTION_LABEL = 340;
+// The banner does not scroll and is never cut, so its text must leave room for the songs.
+const MAX_FONT_SIZE_MULTIPLIER = 1.3;
 
 /** Occupies no space while there is no ad or the keyboard is open. */
 export function AdBanner(): ReactNode {
   const ad = useBannerAd();
   const isKeyboardVisible = useIsKeyboardVisible();
-  return ad && !isKeyboardVisible ? <BannerButton ad={ad} /> : null;
+  return ad && !isKeyboardVisible ? (
+    <View testID="ad-banner" style={[surfaces.row, styles.banner]}>
+      <AdButton ad={ad} />
+      <ReportButton ad={ad} />
+    </View>
+  ) : null;
 }
 
-function BannerButton({ ad }: { ad: Ad }): ReactNode {
+function AdButton({ ad }: { ad: Ad }): ReactNode {
   const { t } = useTranslation();
   const { headline, action } = useAdContent(ad);
   const isPurchasing = usePurchase(state => state.activeAction === 'purchase');
   return (
     <Touchable
-      testID="ad-banner"
       role={ad.kind === 'campaign' ? 'link' : 'button'}
       aria-label={`${t('ads.badge')}, ${headline}, ${action.label}`}
       aria-busy={isPurchasing}
       disabled={isPurchasing}
       onPress={() => action.onPress()}
-      style={[surfaces.row, styles.banner]}
+      style={styles.adButton}
     >
       <AdBadge />
-      <AppText variant="caption" numberOfLines={2} style={styles.headline}>
-        {headline}
-      </AppText>
-      {isPurchasing ? (
-        <ActivityIndicator aria-hidden color={colors.primary} />
-      ) : (
-        <ActionLabel label={action.label} />
-      )}
+      <View style={styles.text}>
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+          style={styles.line}
+        >
+          {headline}
+        </AppText>
+        <AppText
+          variant="button"
+          color="primary"
+          maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+          style={styles.line}
+        >
+          {action.label}
+        </AppText>
+      </View>
+      {isPurchasing && <ActivityIndicator aria-hidden color={colors.primary} />}
     </Touchable>
   );
 }
 
-function ActionLabel({ label }: { label: string }): ReactNode {
-  const isNarrow = useEffectiveWidth() < MIN_WIDTH_FOR_ACTION_LABEL;
-  if (isNarrow) {
-    return <ChevronRight size={20} color={colors.primary} />;
-  }
+function ReportButton({ ad }: { ad: Ad }): ReactNode {
+  const { t } = useTranslation();
+  const { headline } = useAdContent(ad);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
-    <AppText variant="button" color="primary">
-      {label}
-    </AppText>
+    <>
+      <Touchable
+        aria-label={t('ads.report.title')}
+        onPress={() => setIsSheetVisible(true)}
+        style={styles.reportButton}
+      >
+        <Flag size={16} color={colors.textSecondary} />
+      </Touchable>
+      <Sheet
+        isVisible={isSheetVisible}
+        title={t('ads.report.title')}
+        subtitle={headline}
+        onClose={() => setIsSheetVisible(false)}
+      >
+        <AdReportForm ad={ad} onReported={() => setIsSheetVisible(false)} />
+      </Sheet>
+    </>
   );
 }
 
@@ -68,12 +97,26 @@ const styles = StyleSheet.create({
   banner: {
     minHeight: 50,
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
     marginHorizontal: SCREEN_MARGIN,
     marginBottom: spacing.sm,
-    paddingHorizontal: spacing.md,
+  },
+  adButton: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
     paddingVertical: spacing.xs,
   },
-  headline: { flex: 1 },
+  // The action label moves under a headline that leaves it no room.
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  line: { flexShrink: 1 },
+  reportButton: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -50,12 +50,7 @@ function InterstitialModal({ ad, isVisible, onClose }: InterstitialModalProps): 
   return (
     <QueuedModal isVisible={isVisible} onClose={onClose} onDismissed={runAcceptedAction}>
       <FadingView isVisible={isVisible}>
-        <InterstitialContent
-          content={content}
-          isPromotion={ad.kind === 'remove_ads_promotion'}
-          onAccept={acceptAd}
-          onClose={onClose}
-        />
+        <InterstitialContent ad={ad} content={content} onAccept={acceptAd} onClose={onClose} />
       </FadingView>
     </QueuedModal>
   );

@@ -1,44 +1,52 @@
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { Ad } from '../../services/ad-provider';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
+import { TextButton } from '../components/TextButton';
 import { colors } from '../theme/colors';
 import { getArtworkGradient } from '../theme/get-artwork-gradient';
 import { radii, SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { surfaces } from '../theme/surfaces';
 import { AdArtwork } from './AdArtwork';
 import { AdBadge } from './AdBadge';
+import { AdReportForm } from './AdReportForm';
 import type { AdContent } from './use-ad-content';
 
 const PROMOTION_GRADIENT = [colors.primary, colors.backgroundGradientStart] as const;
 
 interface InterstitialContentProps {
+  ad: Ad;
   content: AdContent;
-  isPromotion: boolean;
   onAccept: () => void;
   onClose: () => void;
 }
 
+/** The report form replaces the ad, because a sheet cannot open over this modal. */
 export function InterstitialContent({
-  content: { headline, body, imageUrl, action },
-  isPromotion,
+  ad,
+  content,
   onAccept,
   onClose,
 }: InterstitialContentProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const [isReporting, setIsReporting] = useState(false);
   return (
     <Screen>
       <View style={styles.header}>
         <AdBadge />
+        {!isReporting && (
+          <TextButton label={t('ads.report.title')} onPress={() => setIsReporting(true)} />
+        )}
         <IconButton
           icon={X}
           label={t('ads.closeAd')}
@@ -46,26 +54,49 @@ export function InterstitialContent({
           style={[surfaces.translucent, styles.closeButton]}
         />
       </View>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <AdArtwork
-          icon={isPromotion ? MicVocal : Megaphone}
-          gradient={isPromotion ? PROMOTION_GRADIENT : getArtworkGradient(headline)}
-          imageUrl={imageUrl}
-        />
-        <AppText role="heading" variant="heading" isCentered style={styles.headline}>
-          {headline}
-        </AppText>
-        {body ? (
-          <AppText color="textSecondary" isCentered>
-            {body}
+      {isReporting ? (
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.form}>
+          <AppText role="heading" variant="heading" isCentered>
+            {t('ads.report.title')}
           </AppText>
-        ) : null}
-      </ScrollView>
+          <AdReportForm ad={ad} onReported={onClose} />
+        </ScrollView>
+      ) : (
+        <AdMessage content={content} isPromotion={ad.kind === 'remove_ads_promotion'} />
+      )}
       <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
-        <Button label={action.label} onPress={onAccept} />
+        {!isReporting && <Button label={content.action.label} onPress={onAccept} />}
         <Button label={t('common.close')} variant="secondary" onPress={onClose} />
       </View>
     </Screen>
+  );
+}
+
+interface AdMessageProps {
+  content: AdContent;
+  isPromotion: boolean;
+}
+
+function AdMessage({
+  content: { headline, body, imageUrl },
+  isPromotion,
+}: AdMessageProps): ReactNode {
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <AdArtwork
+        icon={isPromotion ? MicVocal : Megaphone}
+        gradient={isPromotion ? PROMOTION_GRADIENT : getArtworkGradient(headline)}
+        imageUrl={imageUrl}
+      />
+      <AppText role="heading" variant="heading" isCentered style={styles.headline}>
+        {headline}
+      </AppText>
+      {body ? (
+        <AppText color="textSecondary" isCentered>
+          {body}
+        </AppText>
+      ) : null}
+    </ScrollView>
   );
 }
 
@@ -73,11 +104,11 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: spacing.sm,
     paddingLeft: spacing.xxl,
     paddingRight: SCREEN_MARGIN,
   },
-  closeButton: { borderRadius: radii.capsule },
+  closeButton: { marginLeft: 'auto', borderRadius: radii.capsule },
   content: {
     flexGrow: 1,
     alignItems: 'center',
@@ -86,6 +117,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxxl,
     paddingVertical: spacing.lg,
   },
+  form: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, padding: SCREEN_MARGIN },
   headline: { marginTop: spacing.xl },
   footer: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN },
 });

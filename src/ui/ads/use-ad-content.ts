@@ -1,11 +1,8 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
-import { logError } from '../../logging/logger';
 import type { Ad } from '../../services/ad-provider';
 import type { LabeledAction } from '../components/labeled-action';
-import { showToast } from '../components/show-toast';
+import { useOpenLink } from '../components/use-open-link';
 import { usePurchaseAction } from '../purchase/use-purchase-action';
 
 export interface AdContent {
@@ -18,15 +15,7 @@ export interface AdContent {
 export function useAdContent(ad: Ad): AdContent {
   const { t } = useTranslation();
   const purchaseAdRemoval = usePurchaseAction('purchase');
-
-  async function openLink(url: string): Promise<void> {
-    try {
-      await Linking.openURL(url);
-    } catch (error) {
-      logError(error);
-      showToast({ message: t('ads.linkFailed'), icon: TriangleAlert });
-    }
-  }
+  const openLink = useOpenLink();
 
   if (ad.kind === 'remove_ads_promotion') {
     return {

@@ -17,8 +17,8 @@ import { useFullScreen } from './use-full-screen';
 export function PlayerScreen({ navigation, route }: RootScreenProps<'Player'>): ReactNode {
   const { source, video: initialVideo } = route.params;
   const { song, query } = source;
-  const recordVideoPlay = useVideoPlayAds();
-  const playback = usePlayback(initialVideo, recordVideoPlay);
+  const { recordPlay } = useVideoPlayAds();
+  const playback = usePlayback(initialVideo, recordPlay);
   const videoList = useVideoList(source);
   const { isFullScreen, enterFullScreen, exitFullScreen } = useFullScreen();
 

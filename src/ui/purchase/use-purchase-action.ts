@@ -33,9 +33,12 @@ export function usePurchaseAction(action: PurchaseAction): () => Promise<void> {
       case 'refunded':
       case 'unavailable':
         return { message: t(`ads.toasts.${outcome}`), icon: Info };
-      case 'failed':
+      case 'store_failed':
+      case 'server_failed':
         return {
-          message: t('ads.toasts.failed'),
+          message: t(
+            outcome === 'store_failed' ? 'ads.toasts.storeFailed' : 'ads.toasts.serverFailed',
+          ),
           icon: TriangleAlert,
           action: { label: t('common.tryAgain'), onPress: runActionWithToast },
         };

@@ -1,4 +1,6 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import FileText from 'lucide-react-native/icons/file-text';
 import Mic from 'lucide-react-native/icons/mic';
 import Play from 'lucide-react-native/icons/play';
 import Receipt from 'lucide-react-native/icons/receipt-text';
@@ -11,6 +13,8 @@ import { RowCard } from '../components/Card';
 import { CardRow } from '../components/CardRow';
 import { Section } from '../components/Section';
 import { Sheet } from '../components/Sheet';
+import { colors } from '../theme/colors';
+import { usePrivacyPolicyAction } from './use-privacy-policy-action';
 
 const TOPICS = [
   { name: 'search', icon: Search },
@@ -23,6 +27,7 @@ const TOPICS = [
 export function PrivacySection(): ReactNode {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const privacyPolicy = usePrivacyPolicyAction();
   return (
     <Section title={t('settings.privacy.heading')}>
       <RowCard>
@@ -31,6 +36,14 @@ export function PrivacySection(): ReactNode {
           title={t('settings.privacy.title')}
           onPress={() => setIsSheetVisible(true)}
         />
+        <CardRow
+          icon={FileText}
+          title={privacyPolicy.label}
+          showsChevron={false}
+          onPress={privacyPolicy.onPress}
+        >
+          <ExternalLink size={18} color={colors.textSecondary} />
+        </CardRow>
       </RowCard>
       <Sheet
         isVisible={isSheetVisible}

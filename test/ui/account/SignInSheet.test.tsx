@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { requestSignInCode } from '../../../src/api/generated/sdk.gen';
 import { readResponse } from '../../../src/api/read-response';
@@ -26,6 +27,14 @@ async function openCodeStep(): Promise<TestEnvironment> {
 }
 
 describe('email step', () => {
+  it('links to the privacy policy', async () => {
+    await openEmailStep();
+
+    await pressButton('Privacy policy');
+
+    expect(Linking.openURL).toHaveBeenLastCalledWith('http://api.test/privacy?language=en');
+  });
+
   it('explains an invalid address', async () => {
     await openEmailStep();
 

@@ -18,10 +18,11 @@ import {
 const PROMOTION_LABEL = 'AD, Sing without ads, for good, Remove ads';
 const CAMPAIGN_LABEL = 'AD, Wireless microphones, Learn more';
 
-async function renderCampaignBanner(): Promise<void> {
+async function renderCampaignBanner() {
   const environment = createTestEnvironment();
-  addFakeAdRoutes(environment.api, [MICROPHONE_CAMPAIGN]);
+  const reports = addFakeAdRoutes(environment.api, [MICROPHONE_CAMPAIGN]);
   await renderWithProviders(<AdBanner />, environment);
+  return { api: environment.api, reports };
 }
 
 it.each(['Charts', 'Search'])('shows on the %s tab', async tabName => {
@@ -92,4 +93,37 @@ it('is not loaded at the launch after a purchase', async () => {
   await restartApp(environment);
 
   expect(loadBanner).not.toHaveBeenCalled();
+});
+
+describe('a report', () => {
+  async function reportAd(): Promise<void> {
+    await pressButton('Report this ad');
+    await pressButton('Misleading or a scam');
+  }
+
+  it('sends the campaign and the reason', async () => {
+    const { reports } = await renderCampaignBanner();
+
+    await reportAd();
+
+    expect(reports).toEqual([{ campaignId: 'microphone', reason: 'misleading' }]);
+  });
+
+  it.each([204, 404])('replaces the campaign after status %d', async status => {
+    const { api } = await renderCampaignBanner();
+    api.addRoute('POST', '/ads/reports', () => new Response(null, { status }));
+
+    await reportAd();
+
+    expect(screen.getByRole('button', { name: PROMOTION_LABEL })).toBeOnTheScreen();
+  });
+
+  it('says when it was not sent', async () => {
+    const { api } = await renderCampaignBanner();
+    api.setReachable(false);
+
+    await reportAd();
+
+    expect(screen.getByText("Couldn't send your report. Try again.")).toBeOnTheScreen();
+  });
 });

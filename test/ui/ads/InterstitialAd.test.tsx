@@ -10,10 +10,10 @@ import { changeConnection, pressButton, renderWithProviders } from '../../suppor
 const HEADLINE = 'Sing without ads, for good';
 
 function MinimalPlayer({ onBack }: { onBack: () => void }): ReactNode {
-  const recordVideoPlay = useVideoPlayAds();
+  const { recordPlay } = useVideoPlayAds();
   return (
     <>
-      <Button label="Play" onPress={recordVideoPlay} />
+      <Button label="Play" onPress={recordPlay} />
       <Button label="Back" onPress={onBack} />
     </>
   );
@@ -90,4 +90,14 @@ it('does not show once ads are removed', async () => {
   await pressButton('Back');
 
   expect(screen.queryByText(HEADLINE)).toBeNull();
+});
+
+it('closes once it is reported', async () => {
+  await playFiveVideos();
+  await pressButton('Back');
+
+  await pressButton('Report this ad');
+  await pressButton('Something else');
+
+  expect(screen.queryByRole('button', { name: 'Close ad' })).toBeNull();
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { PurchaseSection } from '../../../src/ui/purchase/PurchaseSection';
+import { createErrorResponse } from '../../fakes/fake-api';
 import { STORE_PURCHASE } from '../../fakes/fake-billing-client';
 import { addFakePurchaseRoutes, failVerification } from '../../fakes/fake-purchase-routes';
 import type { TestEnvironment } from '../../support/create-test-environment';
@@ -65,6 +66,15 @@ describe('Remove ads', () => {
     await pressButton('Try again');
 
     expect(screen.getByText('Ads removed')).toBeOnTheScreen();
+  });
+
+  it('names our server when that is what failed', async () => {
+    const { api } = await renderSection();
+    api.addRoute('GET', '/purchase/availability', () => createErrorResponse(500, 'internal_error'));
+
+    await pressButton(/Remove ads/);
+
+    expect(screen.getByText(/Couldn't reach Hangok's server/)).toBeOnTheScreen();
   });
 
   it('shows a pending payment', async () => {
