@@ -34,7 +34,8 @@ from hangok.settings import Settings
 from hangok.trusted_proxies import TrustedProxyMiddleware
 from hangok.videos.routes import router as videos_router
 
-# Worker threads that remain when every pooled connection is blocked in a thread of its own.
+# The thread pool has this many threads more than the connection pool has connections, so that
+# requests still run while every connection waits for a database lock.
 SPARE_THREAD_COUNT = 40
 
 

@@ -50,18 +50,20 @@ class TestWrongCodes:
 
         assert verify_code(client, request_code(client, fake_mail_sender)).status_code == 429
 
-    def test_guesses_return_after_a_day(self, client, guess_codes, fake_clock):
+    def test_limit_resets_after_a_day(self, client, guess_codes, fake_clock):
         guess_codes(client, [""] * 3)
         fake_clock.advance_time(timedelta(days=1))
 
         assert guess_codes(client, [""]) == [401] * 5
 
-    def test_sign_ins_use_no_guesses(self, client, fake_mail_sender, guess_codes):
+    def test_sign_in_does_not_count_as_a_guess(self, client, fake_mail_sender, guess_codes):
         sign_in(client, fake_mail_sender)
 
         assert guess_codes(client, [""] * 3) == [401] * 15
 
-    def test_sign_ins_return_no_guesses(self, client, create_client, fake_mail_sender, guess_codes):
+    def test_sign_in_does_not_reset_the_limit(
+        self, client, create_client, fake_mail_sender, guess_codes
+    ):
         guess_codes(create_client(1), [""] * 3)
 
         sign_in(client, fake_mail_sender)

@@ -24,7 +24,7 @@ export const account = {
     invalidEmail: 'Enter an email like name@example.com.',
     incompleteCode: 'Enter all 6 digits.',
     invalidCode: 'That code is wrong or has expired.',
-    attemptsExhausted: 'Too many wrong tries for this code. Request a new code.',
+    attemptsExhausted: 'Too many wrong tries. Request a new code.',
     rateLimitedMinutes_one: 'Too many tries. Try again in {{count}} minute.',
     rateLimitedMinutes_other: 'Too many tries. Try again in {{count}} minutes.',
     rateLimitedHours_one: 'Too many tries. Try again in {{count}} hour.',

@@ -17,7 +17,7 @@ TEXT_BY_LANGUAGE: dict[Language, dict[str, str]] = {
         "deleted_message": "We no longer keep an account or a backup for {email}.",
         "invalid_email": "Enter an email like name@example.com.",
         "invalid_code": "That code is wrong or has expired.",
-        "attempts_exhausted": "Too many wrong tries for this code. Request a new code.",
+        "attempts_exhausted": "Too many wrong tries. Request a new code.",
         "rate_limited": "Too many tries. Try again later.",
         "mail_unavailable": "We couldn't send the email. Try again.",
         "database_unavailable": "Something went wrong on our side. Try again later.",

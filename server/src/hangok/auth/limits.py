@@ -1,7 +1,7 @@
 """The limits on code requests and wrong codes.
 
-The narrow limits refuse one requester before it has used the limit of the whole email address, so
-that the address's owner can still sign in. `MAX_DAILY_FAILURE_COUNT` bounds all guessing.
+One client reaches its own limit for an email address before the limit of all clients together, so
+the address's owner can still sign in. A requester is a client address with one `request_id`.
 """
 
 from datetime import timedelta
@@ -11,7 +11,6 @@ from hangok.rate_limits.service import Quota, RateLimit
 from hangok.settings import Settings
 
 MAX_ATTEMPTS_PER_CODE = 5
-MAX_DAILY_FAILURE_COUNT = 100
 
 REQUEST_WINDOW = timedelta(minutes=15)
 REQUESTS_PER_EMAIL_AND_CLIENT = RateLimit("code_requests_per_email_and_client", 5, REQUEST_WINDOW)
@@ -20,7 +19,7 @@ REQUESTS_PER_EMAIL = RateLimit("code_requests_per_email", 10, REQUEST_WINDOW)
 FAILURE_WINDOW = timedelta(days=1)
 FAILURES_PER_REQUESTER = RateLimit("code_failures_per_requester", 15, FAILURE_WINDOW)
 FAILURES_PER_EMAIL_AND_CLIENT = RateLimit("code_failures_per_email_and_client", 30, FAILURE_WINDOW)
-FAILURES_PER_EMAIL = RateLimit("code_failures_per_email", MAX_DAILY_FAILURE_COUNT, FAILURE_WINDOW)
+FAILURES_PER_EMAIL = RateLimit("code_failures_per_email", 100, FAILURE_WINDOW)
 
 MAIL_BUDGET_NAME = "mail_budget"
 

@@ -56,7 +56,7 @@ def authenticate_request(
     if authorization is None:
         raise InvalidTokenError
     session_id = _decode_session_id(authorization.credentials, settings.jwt_secret)
-    # A short session of its own, so that a slow upload holds no database connection.
+    # `DatabaseDependency` would hold its connection for the whole of a slow upload.
     with session_factory() as database:
         user = database.scalar(
             select(User)

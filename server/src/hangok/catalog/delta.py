@@ -20,7 +20,7 @@ from hangok.errors import ApiError
 PAGE_SIZE = 2000
 CURSOR_PATTERN = rf"^{BRAND_PATTERN}(\.[0-9]{{1,9}}){{4}}$"
 
-# A row of the table of `StoredSong`.
+# All or some columns of a `StoredSong`.
 SongRow = Row[*tuple[Any, ...]]
 
 
