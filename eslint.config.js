@@ -1,30 +1,62 @@
+const assert = require('node:assert');
+const { readdirSync } = require('node:fs');
+
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 const importPlugin = require('eslint-plugin-import');
 
 const SOURCE_EXTENSIONS = ['.ts', '.tsx'];
-const FOUNDATION_DIRECTORIES = ['api', 'i18n', 'logging', 'services', 'storage'];
+
+// The directories of src/, from the top layer down. A directory imports only from itself and from
+// lower layers, types included. Every directory must be listed.
+const LAYERS = [
+  ['ui', 'platform'],
+  ['ads', 'backup', 'list-import', 'lyrics', 'purchase', 'videos', 'voice'],
+  ['account', 'favorites', 'history', 'queue'],
+  ['search'],
+  ['catalog'],
+  ['settings', 'songs'],
+  ['i18n', 'storage'],
+  ['services'],
+  ['api'],
+  ['logging'],
+];
+
+const unlistedDirectories = readdirSync(`${__dirname}/src`, { withFileTypes: true })
+  .filter(entry => entry.isDirectory() && !LAYERS.flat().includes(entry.name))
+  .map(entry => entry.name);
+assert.deepEqual(unlistedDirectories, [], `Add src/${unlistedDirectories[0]} to LAYERS`);
+
+const LAYER_ZONES = LAYERS.flatMap((directories, layerIndex) =>
+  directories.map(directory => ({
+    target: `./src/${directory}`,
+    from: './src',
+    except: [directory, ...LAYERS.slice(layerIndex + 1).flat()].map(name => `./${name}`),
+    message: `src/${directory} imports only from lower layers; see LAYERS in eslint.config.js.`,
+  })),
+);
 
 const IMPORT_ZONES = [
+  ...LAYER_ZONES,
   {
     target: './src',
     from: ['./bench', './dev', './scripts', './test'],
     message: 'The release must build without development code.',
   },
   {
-    target: ['./src/!(platform)/**', './src/App.tsx'],
+    target: './src/App.tsx',
     from: './src/platform',
     message: 'Only an entry point imports src/platform. Use an interface in src/services.',
   },
   {
-    target: './src/!(platform|ui)/**',
-    from: './src/ui',
-    message: 'A domain must not depend on src/ui.',
-  },
-  {
-    target: FOUNDATION_DIRECTORIES.map(directory => `./src/${directory}`),
-    from: './src',
-    except: FOUNDATION_DIRECTORIES.map(directory => `./${directory}`),
-    message: `${FOUNDATION_DIRECTORIES.join(', ')} must not depend on a domain.`,
+    target: [
+      './src/favorites',
+      './src/history',
+      './src/queue',
+      './src/settings',
+      './src/songs/saved-song.ts',
+    ],
+    from: './src/api',
+    message: "The user's data has its own types, so that an API change cannot invalidate it.",
   },
 ];
 

@@ -8,7 +8,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { InterstitialProvider } from './ads/InterstitialProvider';
-import { createQueryClient } from './api/create-query-client';
 import { CatalogProvider } from './catalog/CatalogProvider';
 import { FavoritesProvider } from './favorites/FavoritesProvider';
 import { createI18n } from './i18n/create-i18n';
@@ -16,6 +15,7 @@ import { logError } from './logging/logger';
 import { FavoriteLyricsPinner } from './lyrics/FavoriteLyricsPinner';
 import { PurchaseProvider } from './purchase/PurchaseProvider';
 import { SearchProvider } from './search/SearchProvider';
+import { createQueryClient } from './services/create-query-client';
 import type { Services } from './services/services';
 import { ServicesContext, useServices } from './services/ServicesContext';
 import { SettingsProvider } from './settings/SettingsProvider';

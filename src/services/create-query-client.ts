@@ -1,7 +1,7 @@
 import { onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { logError } from '../logging/logger';
-import type { NetworkMonitor } from '../services/network-monitor';
+import type { NetworkMonitor } from './network-monitor';
 
 /**
  * A query waits while `networkMonitor` is offline, and a failed or stale one runs again when the
