@@ -7,7 +7,7 @@ import { createWorkletsPlugin } from './worklets-plugin.mts';
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 // React Native libraries publish JSX in `.js` files.
 const MODULE_TYPES = { '.js': 'jsx' } as const;
-const GLOBALS = { global: 'globalThis', __DEV__: 'true' };
+const GLOBAL_DEFINITIONS = { global: 'globalThis', __DEV__: 'true' };
 
 const port = Number(process.env.HANGOK_PREVIEW_PORT ?? defaultPorts.preview);
 const apiUrl = process.env.HANGOK_PREVIEW_API_URL ?? `http://127.0.0.1:${defaultPorts.api}`;
@@ -15,7 +15,7 @@ const apiUrl = process.env.HANGOK_PREVIEW_API_URL ?? `http://127.0.0.1:${default
 export default defineConfig({
   plugins: [react(), createWorkletsPlugin()],
   clearScreen: false,
-  define: GLOBALS,
+  define: GLOBAL_DEFINITIONS,
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions: EXTENSIONS,
@@ -25,7 +25,7 @@ export default defineConfig({
       plugins: [createWorkletsPlugin()],
       moduleTypes: MODULE_TYPES,
       resolve: { extensions: EXTENSIONS },
-      transform: { define: GLOBALS },
+      transform: { define: GLOBAL_DEFINITIONS },
     },
   },
   // End-to-end tests load a build, because each test would otherwise request every module.

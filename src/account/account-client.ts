@@ -39,7 +39,7 @@ interface AccountDependencies {
   settingsStore: StoreApi<SettingsState>;
 }
 
-/** The user is signed in while `userId` is set. `userEmail` alone marks an expired session. */
+/** Signed in: the settings have `userId`. Session expired: `userId` is null but `userEmail` is set. */
 export function createAccountClient({
   apiClient: client,
   tokenStore,

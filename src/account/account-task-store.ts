@@ -5,8 +5,8 @@ import { SignInRequiredError } from './account-client';
 
 export interface AccountTask {
   name: 'backup' | 'restore' | 'deletion';
-  /** Runs again from its start after a sign-in, which can be to another account. */
-  execute: () => Promise<void>;
+  /** Is called again if it throws `SignInRequiredError` and the user signs in, to any account. */
+  runOperation: () => Promise<void>;
   onError: (error: unknown) => void;
 }
 
@@ -40,7 +40,7 @@ export function createAccountTaskStore(): StoreApi<AccountTaskState> {
       }
       set({ runningTaskName: task.name });
       try {
-        await task.execute();
+        await task.runOperation();
       } catch (error) {
         if (error instanceof SignInRequiredError) {
           suspendedTask = task;

@@ -21,7 +21,7 @@ export function InterstitialProvider({ children }: { children: ReactNode }): Rea
   const { isVisible, hideInterstitial } = useStore(store);
   const areAdsEnabled = useAreAdsEnabled();
 
-  // An ad that is due while offline must not appear when the connection returns.
+  // Clears `isVisible` while offline, or the ad would open on any screen once the connection returns.
   useEffect(() => {
     if (isVisible && !areAdsEnabled) {
       hideInterstitial();

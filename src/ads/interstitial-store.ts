@@ -16,7 +16,7 @@ export interface InterstitialState {
   recordVideoPlay: () => Promise<void>;
   /** Takes back the last play, whose video the platform then blocked. */
   revokeVideoPlay: () => Promise<void>;
-  /** Shows a due ad if it has already loaded, so that it never appears with a delay. */
+  /** Shows an ad after `PLAY_COUNT_PER_INTERSTITIAL` plays, unless the ad is still loading. */
   leavePlayer: () => Promise<void>;
   hideInterstitial: () => void;
 }

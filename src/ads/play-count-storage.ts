@@ -11,8 +11,8 @@ export const PLAY_COUNT_FORMAT: DocumentFormat<number> = {
 
 /** Returns the number of video plays since the last interstitial. */
 export async function readPlayCount(storage: KeyValueStorage): Promise<number> {
-  const stored = await readDocument(storage, PLAY_COUNT_KEY, PLAY_COUNT_FORMAT);
-  return stored.status === 'valid' ? stored.value : 0;
+  const document = await readDocument(storage, PLAY_COUNT_KEY, PLAY_COUNT_FORMAT);
+  return document.status === 'valid' ? document.value : 0;
 }
 
 export function writePlayCount(storage: KeyValueStorage, playCount: number): Promise<void> {

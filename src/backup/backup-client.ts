@@ -9,7 +9,7 @@ import type { EditResult, FavoritesState } from '../favorites/favorites-store';
 import type { SettingsState } from '../settings/settings-store';
 import { BACKUP_VERSION, convertFromBackup, convertToBackup } from './backup-format';
 
-/** Repeat the call with `backup` once the user agrees. */
+/** Once the user confirms, the caller repeats its call with `backup` as `confirmedBackup`. */
 interface ConfirmationRequired {
   status: 'confirmation_required';
   backup: BackupMeta;
@@ -21,7 +21,7 @@ type BackupResult =
 type RestoreResult =
   ConfirmationRequired | EditResult | { status: 'not_found' } | { status: 'newer_version' };
 
-/** A confirmation applies to one backup. If the cloud copy changed since, another is required. */
+/** If the server's backup is no longer `confirmedBackup`, a method asks for confirmation again. */
 export interface BackupClient {
   uploadBackup(confirmedBackup?: BackupMeta): Promise<BackupResult>;
   restoreBackup(confirmedBackup?: BackupMeta): Promise<RestoreResult>;

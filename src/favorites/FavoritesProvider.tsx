@@ -37,8 +37,9 @@ export function FavoritesProvider({ children }: { children: ReactNode }): ReactN
     }
   }, [store, keyValueStorage, loadStatus]);
 
-  // A load, a restore and an undo can bring in outdated snapshots, and each replaces `folders`.
-  // Depending on `favorites` would repeat a failed write after every rollback.
+  // A load, a restore and an undo can add outdated snapshots. Each also replaces `folders`, so
+  // that dependency runs the refresh. `favorites` cannot be the dependency: a failed write rolls
+  // it back, which would run the refresh and fail again without end.
   useEffect(() => {
     if (findSong) {
       store.getState().applyEdit(collection => refreshSnapshots(collection, findSong));

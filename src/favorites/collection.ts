@@ -69,6 +69,7 @@ export function compareFavorites(first: Favorite, second: Favorite): number {
   return first.sortOrder - second.sortOrder || (first.id < second.id ? -1 : 1);
 }
 
+/** A backup may omit an entry of `folderSortOrders`, which then defaults to `sortOrder`. */
 export function getSortOrderInFolder(favorite: Favorite, folderId: string): number {
   return favorite.folderSortOrders[folderId] ?? favorite.sortOrder;
 }

@@ -23,7 +23,7 @@ export function findFavorite(favorites: Favorite[], song: SongSummary): Favorite
   return matches.find(favorite => favorite.songId === song.id) ?? matches[0];
 }
 
-/** An equal song ID is not sufficient, because a brand can give a number to another song. */
+/** Compares the names too: a brand can give the number in `favorite.songId` to another song. */
 export function isFavoriteOfSong(favorite: SavedSong, song: SongSummary): boolean {
   const { songId, songSnapshot } = favorite;
   if (songId === song.id) {

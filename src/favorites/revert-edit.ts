@@ -35,7 +35,7 @@ export function revertEdit({
   return repairFolderReferences({ folders, favorites });
 }
 
-/** A removed song that a later edit starred again keeps only its newer favorite. */
+/** Does not restore a removed favorite whose `songId` a later edit added again, to avoid a duplicate. */
 function revertFavorites(versions: Versions<Favorite[]>): Favorite[] {
   const afterById = indexById(versions.after);
   const currentById = indexById(versions.current);

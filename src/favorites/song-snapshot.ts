@@ -29,10 +29,10 @@ export function createSongSnapshot(song: SongSnapshot): SongSnapshot {
 export function indexSnapshotsBySongId(favorites: Favorite[]): Map<string, SongSnapshot> {
   const snapshots = new Map<string, SongSnapshot>();
   indexFavoritesBySongId(favorites).forEach((candidates, songId) => {
-    const newest = candidates.reduce((left, right) =>
+    const latestFavorite = candidates.reduce((left, right) =>
       right.addedAt > left.addedAt ? right : left,
     );
-    snapshots.set(songId, newest.songSnapshot);
+    snapshots.set(songId, latestFavorite.songSnapshot);
   });
   return snapshots;
 }

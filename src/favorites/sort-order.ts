@@ -19,7 +19,7 @@ export function computeSortOrdersAfterMove(
   const sortOrdersById = new Map<string, number>();
   let sortOrder = -1;
   reorderedRecords.forEach((record, index) => {
-    // Undo can leave equal values, which the increment separates.
+    // Undo can give two records the same `sortOrder`; `sortOrder + 1` keeps the results distinct.
     sortOrder = Math.max(sortedRecords[index]?.sortOrder ?? 0, sortOrder + 1);
     sortOrdersById.set(record.id, sortOrder);
   });

@@ -11,7 +11,7 @@ interface DateFormatter {
 
 const MONTH_AND_DAY = { month: 'short', day: 'numeric' } as const;
 const FULL_DATE = { ...MONTH_AND_DAY, year: 'numeric' } as const;
-const TIME = { hour: 'numeric', minute: '2-digit' } as const;
+const HOUR_AND_MINUTE = { hour: 'numeric', minute: '2-digit' } as const;
 
 export function useDateFormatter(): DateFormatter {
   const { t, i18n } = useTranslation();
@@ -27,7 +27,7 @@ export function useDateFormatter(): DateFormatter {
     formatMonthAndDay: timestamp => formatTimestamp(timestamp, MONTH_AND_DAY),
     formatDateAndTime: timestamp =>
       new Date(timestamp).toDateString() === new Date().toDateString()
-        ? t('common.todayAt', { time: formatTimestamp(timestamp, TIME) })
-        : formatTimestamp(timestamp, { ...FULL_DATE, ...TIME }),
+        ? t('common.todayAt', { time: formatTimestamp(timestamp, HOUR_AND_MINUTE) })
+        : formatTimestamp(timestamp, { ...FULL_DATE, ...HOUR_AND_MINUTE }),
   };
 }

@@ -44,9 +44,12 @@ function hasSongChanged({ fetchedAt }: StoredLyrics, { updatedAt }: LyricsSong):
   return updatedAt !== undefined && Date.parse(updatedAt) > Date.parse(fetchedAt);
 }
 
-/** Names alone are not sufficient: lyrics can be pinned under another brand's spelling of them. */
-function isNumberReassigned(stored: StoredLyrics, song: LyricsSong): boolean {
-  return hasSongChanged(stored, song) && !hasSameTitleOrArtist(stored.song, song);
+/**
+ * Requires that `song` changed after the download. Different names alone prove nothing, because
+ * the entry of a linked song stores the favorite's spelling, such as `IU` where `song` has `아이유`.
+ */
+function isNumberReassigned(storedEntry: StoredLyrics, song: LyricsSong): boolean {
+  return hasSongChanged(storedEntry, song) && !hasSameTitleOrArtist(storedEntry.song, song);
 }
 
 /**
@@ -57,23 +60,23 @@ export async function loadLyrics(
   { apiClient, keyValueStorage }: LyricsDependencies,
   song: LyricsSong,
 ): Promise<string | null> {
-  const stored = await readLyricsEntry(keyValueStorage, song.id);
+  const storedEntry = await readLyricsEntry(keyValueStorage, song.id);
   const isUsable =
-    stored !== null &&
-    (stored.isPinned || !areLyricsExpired(stored)) &&
-    !isNumberReassigned(stored, song);
-  // Importing lyrics does not change the song, so a stored `null` is always revalidated.
-  if (isUsable && stored.lyrics !== null && !hasSongChanged(stored, song)) {
-    return stored.lyrics;
+    storedEntry !== null &&
+    (storedEntry.isPinned || !areLyricsExpired(storedEntry)) &&
+    !isNumberReassigned(storedEntry, song);
+  // An import of lyrics does not change `song.updatedAt`, so `lyrics: null` is requested again.
+  if (isUsable && storedEntry.lyrics !== null && !hasSongChanged(storedEntry, song)) {
+    return storedEntry.lyrics;
   }
   try {
-    const fetched = await fetchLyrics(apiClient, song);
-    const isPinned = stored?.isPinned ?? false;
-    await writeLyricsEntry(keyValueStorage, song.id, { ...fetched, isPinned }).catch(logError);
-    return fetched.lyrics;
+    const fetchedEntry = await fetchLyrics(apiClient, song);
+    const isPinned = storedEntry?.isPinned ?? false;
+    await writeLyricsEntry(keyValueStorage, song.id, { ...fetchedEntry, isPinned }).catch(logError);
+    return fetchedEntry.lyrics;
   } catch (error) {
     if (isUsable) {
-      return stored.lyrics;
+      return storedEntry.lyrics;
     }
     throw error;
   }

@@ -10,7 +10,7 @@ import {
   writeLyricsEntry,
 } from './lyrics-storage';
 
-// A restored backup can need 2,000 requests.
+// Limits the load on the server, since a restored backup can need 2,000 requests.
 const REQUEST_INTERVAL_MS = 250;
 
 interface PinOptions {
@@ -33,12 +33,12 @@ export function createLyricsPinner({
   keyValueStorage: storage,
 }: LyricsDependencies): PinLyrics {
   const enqueueTask = createTaskQueue();
-  // Songs whose pinned lyrics were found current since launch, so that starring reads one value.
-  let verifiedSongIds = new Set<string>();
+  // Songs whose pinned lyrics were checked since launch. A later call reads only the other songs.
+  let currentSongIds = new Set<string>();
   let hasRemovedExpiredLyrics = false;
 
   async function updateStorage(songIds: readonly string[]): Promise<void> {
-    verifiedSongIds = new Set(songIds.filter(songId => verifiedSongIds.has(songId)));
+    currentSongIds = new Set(songIds.filter(songId => currentSongIds.has(songId)));
     await updatePins(storage, new Set(songIds));
     if (!hasRemovedExpiredLyrics) {
       hasRemovedExpiredLyrics = true;
@@ -48,22 +48,23 @@ export function createLyricsPinner({
 
   async function downloadLyrics(songs: SongsById, signal: AbortSignal): Promise<void> {
     let isFirstRequest = true;
-    for (const [songId, song] of [...songs].filter(([id]) => !verifiedSongIds.has(id))) {
+    for (const [songId, song] of [...songs].filter(([id]) => !currentSongIds.has(id))) {
       if (signal.aborted) {
         return;
       }
-      const stored = await readLyricsEntry(storage, songId);
-      if (!stored?.isPinned || areLyricsExpired(stored)) {
+      const storedEntry = await readLyricsEntry(storage, songId);
+      if (!storedEntry?.isPinned || areLyricsExpired(storedEntry)) {
         if (!isFirstRequest) {
           await waitForDelay(REQUEST_INTERVAL_MS);
         }
         isFirstRequest = false;
-        const fetched = await fetchLyrics(apiClient, { ...song, id: songId }, signal);
+        const fetchedEntry = await fetchLyrics(apiClient, { ...song, id: songId }, signal);
         // A favorite keeps its lyrics after the song leaves the catalog.
-        const entry = fetched.lyrics === null && stored?.lyrics ? stored : fetched;
+        const entry =
+          fetchedEntry.lyrics === null && storedEntry?.lyrics ? storedEntry : fetchedEntry;
         await writeLyricsEntry(storage, songId, { ...entry, isPinned: true });
       }
-      verifiedSongIds.add(songId);
+      currentSongIds.add(songId);
     }
   }
 

@@ -15,7 +15,7 @@ const storedLyricsSchema = z.object({
   /** `null` records that the server has no lyrics for the song. */
   lyrics: z.string().nullable(),
   fetchedAt: z.iso.datetime(),
-  /** The song that had the ID at `fetchedAt`. */
+  /** The names of the song at `fetchedAt`, to detect that its number now has another song. */
   song: z.object({ title: z.string(), artist: z.string() }),
 });
 
@@ -60,9 +60,9 @@ export async function readLyricsEntry(
   const cachedKey = CACHED_KEY_PREFIX + songId;
   // One read of both keys cannot miss a value that is being moved between them.
   const values = await storage.getMany([pinnedKey, cachedKey]);
-  const stored = parseDocument(LYRICS_FORMAT, values[pinnedKey] ?? values[cachedKey]);
-  return stored.status === 'valid'
-    ? { ...stored.value, isPinned: Boolean(values[pinnedKey]) }
+  const document = parseDocument(LYRICS_FORMAT, values[pinnedKey] ?? values[cachedKey]);
+  return document.status === 'valid'
+    ? { ...document.value, isPinned: Boolean(values[pinnedKey]) }
     : null;
 }
 
@@ -77,7 +77,10 @@ export function writeLyricsEntry(
     : writeDocument(storage, CACHED_KEY_PREFIX + songId, LYRICS_FORMAT, storedLyrics);
 }
 
-/** Pins the cached lyrics of `songIds`. Other pinned lyrics return to the cache, where Undo finds them. */
+/**
+ * Pins the cached lyrics of `songIds` and moves all other pinned lyrics to the cache. They are not
+ * deleted, so that undoing the removal of a favorite pins them again without a download.
+ */
 export async function updatePins(
   storage: KeyValueStorage,
   songIds: ReadonlySet<string>,

@@ -9,16 +9,16 @@ import { mapSpeechErrorCode } from './speech-error-codes';
 
 export function createSpeechRecognizer(): SpeechRecognizer {
   let sessionCount = 0;
-  let activeSessionId: number | null = null;
+  let openSessionId: number | null = null;
 
   function start(locale: string, listener: SpeechListener): SpeechSession {
     sessionCount += 1;
     const sessionId = sessionCount;
-    activeSessionId = sessionId;
+    openSessionId = sessionId;
 
     // Events of a closed session can still be queued when the next session starts.
     function getListener(eventSessionId: number): SpeechListener | null {
-      return eventSessionId === sessionId && sessionId === activeSessionId ? listener : null;
+      return eventSessionId === sessionId && sessionId === openSessionId ? listener : null;
     }
 
     const subscriptions = [
@@ -49,8 +49,8 @@ export function createSpeechRecognizer(): SpeechRecognizer {
     return {
       close() {
         subscriptions.forEach(subscription => subscription.remove());
-        if (activeSessionId === sessionId) {
-          activeSessionId = null;
+        if (openSessionId === sessionId) {
+          openSessionId = null;
           NativeSpeech.stopRecognition();
         }
       },

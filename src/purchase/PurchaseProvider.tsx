@@ -27,7 +27,7 @@ export function PurchaseProvider({ children }: { children: ReactNode }): ReactNo
   );
   const { status, refreshStatus } = useStore(store);
   const isForeground = useIsForeground();
-  // Offline, the store answers from a cache that can lack the purchase, which looks like a refund.
+  // Offline, the app store answers from a cache that can lack the purchase, as it does after a refund.
   const canRefresh = useIsOnline() && isForeground;
   const needsRetry = status === 'unverified' || status === 'unacknowledged';
 

@@ -19,8 +19,8 @@ export type PurchaseAction = keyof typeof OPERATIONS_BY_ACTION;
 
 export interface PurchaseStoreState {
   status: PurchaseStatus;
-  activeAction: PurchaseAction | null;
-  /** Resolves to `cancelled` if another action is active. */
+  runningAction: PurchaseAction | null;
+  /** Resolves to `cancelled` if another action is running. */
   runAction: (action: PurchaseAction) => Promise<PurchaseOutcome>;
   refreshStatus: () => Promise<PurchaseOutcome>;
 }
@@ -28,7 +28,7 @@ export interface PurchaseStoreState {
 export function createPurchaseStore(
   dependencies: PurchaseDependencies,
 ): StoreApi<PurchaseStoreState> {
-  // A store query that started before a payment must not be applied after it.
+  // Runs operations in order. A slow `not_purchased` answer could otherwise undo a later payment.
   const enqueueOperation = createTaskQueue();
 
   return createStore<PurchaseStoreState>((set, get) => {
@@ -45,14 +45,14 @@ export function createPurchaseStore(
 
     return {
       status: 'not_purchased',
-      activeAction: null,
+      runningAction: null,
       runAction: async action => {
-        if (get().activeAction !== null) {
+        if (get().runningAction !== null) {
           return 'cancelled';
         }
-        set({ activeAction: action });
+        set({ runningAction: action });
         const outcome = await runOperation(OPERATIONS_BY_ACTION[action]);
-        set({ activeAction: null });
+        set({ runningAction: null });
         return outcome;
       },
       refreshStatus: () => runOperation(synchronizePurchase),

@@ -14,8 +14,8 @@ export interface SettingsState extends Settings {
 }
 
 async function readSettings(storage: KeyValueStorage): Promise<Settings> {
-  const stored = await readDocument(storage, SETTINGS_KEY, SETTINGS_FORMAT);
-  return stored.status === 'valid' ? stored.value : DEFAULT_SETTINGS;
+  const document = await readDocument(storage, SETTINGS_KEY, SETTINGS_FORMAT);
+  return document.status === 'valid' ? document.value : DEFAULT_SETTINGS;
 }
 
 /** Merges into the stored settings, so that defaults used after a failed read never replace them. */

@@ -21,8 +21,8 @@ export async function removeExpiredDocuments(
 ): Promise<void> {
   const keys = (await storage.getAllKeys()).filter(key => key.startsWith(keyPrefix));
   for (const key of keys) {
-    const stored = await readDocument(storage, key, format);
-    if (stored.status !== 'valid' || isExpired(stored.value.fetchedAt, ttlMs)) {
+    const document = await readDocument(storage, key, format);
+    if (document.status !== 'valid' || isExpired(document.value.fetchedAt, ttlMs)) {
       await storage.removeItem(key);
     }
   }

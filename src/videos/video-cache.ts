@@ -33,13 +33,13 @@ export async function loadSongVideos(
 ): Promise<VideoRef[]> {
   const key = VIDEO_CACHE_KEY_PREFIX + song.id;
   const query = buildSongQuery(song);
-  const stored = await readDocument(keyValueStorage, key, VIDEO_CACHE_FORMAT).catch(logError);
+  const document = await readDocument(keyValueStorage, key, VIDEO_CACHE_FORMAT).catch(logError);
   if (
-    stored?.status === 'valid' &&
-    stored.value.query === query &&
-    !isExpired(stored.value.fetchedAt, VIDEO_CACHE_TTL_MS)
+    document?.status === 'valid' &&
+    document.value.query === query &&
+    !isExpired(document.value.fetchedAt, VIDEO_CACHE_TTL_MS)
   ) {
-    return stored.value.videos;
+    return document.value.videos;
   }
   const videos = await searchSongVideos(videoSearch, song);
   if (videos.length > 0) {

@@ -23,7 +23,7 @@ export interface VideosState {
   setVideoBlocked(videoId: string, isBlocked: boolean): Promise<void>;
 }
 
-/** The actions never reject: a lost mark only means that the video is tried again. */
+/** The actions log storage errors and never reject: without its entry, a video is tried again. */
 export function createVideosStore(storage: KeyValueStorage): StoreApi<VideosState> {
   const enqueueTask = createTaskQueue();
 

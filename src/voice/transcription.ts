@@ -15,9 +15,9 @@ interface TranscriptionListener {
 
 export interface Transcription {
   /** Ends with the transcript recognized so far. */
-  finish: () => void;
+  acceptTranscript: () => void;
   /** Ends without a result. */
-  cancel: () => void;
+  cancelTranscription: () => void;
 }
 
 /** Transcribes one utterance. The microphone is released before `onSuccess` or `onFailure`. */
@@ -26,15 +26,15 @@ export function startTranscription(
   listener: TranscriptionListener,
 ): Transcription {
   let transcript = '';
-  let silenceTimer = setTimeout(finish, FIRST_TRANSCRIPT_TIMEOUT_MS);
-  const durationTimer = setTimeout(finish, MAX_DURATION_MS);
+  let silenceTimer = setTimeout(acceptTranscript, FIRST_TRANSCRIPT_TIMEOUT_MS);
+  const durationTimer = setTimeout(acceptTranscript, MAX_DURATION_MS);
 
   const session = speechRecognizer.start(SPEECH_LOCALE, {
     onStart: () => listener.onProgress(transcript),
     onPartialTranscript: updateTranscript,
     onFinalTranscript(finalTranscript) {
       updateTranscript(finalTranscript);
-      finish();
+      acceptTranscript();
     },
     onError: reportResult,
   });
@@ -47,12 +47,12 @@ export function startTranscription(
     }
     transcript = nextTranscript;
     clearTimeout(silenceTimer);
-    silenceTimer = setTimeout(finish, SILENCE_TIMEOUT_MS);
+    silenceTimer = setTimeout(acceptTranscript, SILENCE_TIMEOUT_MS);
     listener.onProgress(transcript);
   }
 
   function reportResult(errorCodeIfEmpty: SpeechErrorCode): void {
-    cancel();
+    cancelTranscription();
     if (transcript === '') {
       listener.onFailure(errorCodeIfEmpty);
     } else {
@@ -60,15 +60,15 @@ export function startTranscription(
     }
   }
 
-  function finish(): void {
+  function acceptTranscript(): void {
     reportResult('no_speech');
   }
 
-  function cancel(): void {
+  function cancelTranscription(): void {
     clearTimeout(silenceTimer);
     clearTimeout(durationTimer);
     session.close();
   }
 
-  return { finish, cancel };
+  return { acceptTranscript, cancelTranscription };
 }

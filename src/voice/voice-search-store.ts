@@ -25,7 +25,7 @@ export interface VoiceSearchState {
   startSearch: (callbacks: VoiceSearchCallbacks) => Promise<void>;
   retrySearch: () => void;
   /** Accepts the current transcript without waiting for silence. */
-  finishSearch: () => void;
+  acceptTranscript: () => void;
   cancelSearch: () => void;
   handleAppBackground: () => void;
 }
@@ -106,10 +106,10 @@ export function createVoiceSearchStore({
         }
       },
 
-      finishSearch: () => transcription?.finish(),
+      acceptTranscript: () => transcription?.acceptTranscript(),
 
       cancelSearch() {
-        transcription?.cancel();
+        transcription?.cancelTranscription();
         endSearch({ status: 'idle' });
       },
 

@@ -19,8 +19,8 @@ async function playVideos(store: InterstitialStore, playCount: number): Promise<
   }
 }
 
-/** Returns whether the interstitial shows after the visit. */
-async function visitPlayer(store: InterstitialStore, playCount: number): Promise<boolean> {
+/** Opens the Player, plays `playCount` videos and leaves. Returns whether the interstitial shows. */
+async function runPlayerSession(store: InterstitialStore, playCount: number): Promise<boolean> {
   await playVideos(store, playCount);
   await store.getState().leavePlayer();
   return store.getState().isVisible;
@@ -31,7 +31,7 @@ it('shows the interstitial after every fifth play', async () => {
   const playNumbersWithAd = [];
 
   for (let playNumber = 1; playNumber <= 12; playNumber++) {
-    if (await visitPlayer(store, 1)) {
+    if (await runPlayerSession(store, 1)) {
       playNumbersWithAd.push(playNumber);
     }
   }
@@ -61,39 +61,39 @@ it('shows nothing when the Player reopens before the interstitial appears', asyn
   const store = createStore();
   await playVideos(store, 5);
 
-  const departure = store.getState().leavePlayer();
+  const pendingLeave = store.getState().leavePlayer();
   store.getState().enterPlayer();
-  await departure;
+  await pendingLeave;
 
   expect(store.getState().isVisible).toBe(false);
 });
 
 it('does not carry surplus plays over to the next interstitial', async () => {
   const store = createStore();
-  await visitPlayer(store, 9);
+  await runPlayerSession(store, 9);
 
-  expect(await visitPlayer(store, 4)).toBe(false);
+  expect(await runPlayerSession(store, 4)).toBe(false);
 });
 
 it('counts plays across a restart', async () => {
   const storage = createFakeKeyValueStorage();
-  await visitPlayer(createStore({ storage }), 4);
+  await runPlayerSession(createStore({ storage }), 4);
 
-  expect(await visitPlayer(createStore({ storage }), 1)).toBe(true);
+  expect(await runPlayerSession(createStore({ storage }), 1)).toBe(true);
 });
 
 it('does not repeat the interstitial after a restart', async () => {
   const storage = createFakeKeyValueStorage();
-  await visitPlayer(createStore({ storage }), 5);
+  await runPlayerSession(createStore({ storage }), 5);
 
-  expect(await visitPlayer(createStore({ storage }), 1)).toBe(false);
+  expect(await runPlayerSession(createStore({ storage }), 1)).toBe(false);
 });
 
 it('postpones an ad that failed to load until after the next play', async () => {
   const loadAd = jest.fn(loadPromotion).mockRejectedValueOnce(new Error('status=500'));
   const store = createStore({ loadAd });
 
-  const visibilities = [await visitPlayer(store, 5), await visitPlayer(store, 1)];
+  const visibilities = [await runPlayerSession(store, 5), await runPlayerSession(store, 1)];
 
   expect(visibilities).toEqual([false, true]);
 });

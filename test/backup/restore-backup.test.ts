@@ -6,13 +6,13 @@ import { buildCollectionOfSize, createBackupFixture } from './create-backup-fixt
 
 const LOCAL_COLLECTION = buildCollectionOfSize(3);
 const DUETS = buildFolder({ name: 'Duets', sortOrder: 2 });
-const PARTY = buildFolder({ name: '회식 필승곡', sortOrder: 1 });
+const PARTY_FOLDER = buildFolder({ name: '회식 필승곡', sortOrder: 1 });
 const CLOUD_COLLECTION = buildCollection({
-  folders: [DUETS, PARTY],
+  folders: [DUETS, PARTY_FOLDER],
   favorites: [
     buildFavorite({
-      folderIds: [DUETS.id, PARTY.id],
-      folderSortOrders: { [DUETS.id]: 4, [PARTY.id]: 7 },
+      folderIds: [DUETS.id, PARTY_FOLDER.id],
+      folderSortOrders: { [DUETS.id]: 4, [PARTY_FOLDER.id]: 7 },
       savedVideos: [
         {
           videoId: 'video-1',

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 
 import { getVideoRows, waitForPlaybackPosition } from './video-locators';
 
-export const VERIFY_ROUTE = '**/api/purchase/verify';
+export const RECEIPT_VERIFICATION_ROUTE = '**/api/purchase/verify';
 
 export function getPromotionBanner(page: Page, t: TFunction): Locator {
   return page.getByRole('button', { name: t('ads.promotion.headline') });

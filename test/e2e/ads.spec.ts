@@ -1,4 +1,4 @@
-import { getPromotionBanner, playVideoAndGoBack, VERIFY_ROUTE } from './ad-actions';
+import { getPromotionBanner, playVideoAndGoBack, RECEIPT_VERIFICATION_ROUTE } from './ad-actions';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 12: the purchase removes the banners, also after a restart', async ({
@@ -18,7 +18,7 @@ test('acceptance 12: the purchase removes the banners, also after a restart', as
   await expect(page.getByTestId('ad-banner')).toHaveCount(0);
 
   // With verification blocked, only the stored state can keep the banners away.
-  await page.route(VERIFY_ROUTE, route => route.abort());
+  await page.route(RECEIPT_VERIFICATION_ROUTE, route => route.abort());
   await app.restart();
   await app.searchSongs('밤편지');
   await expect(app.getSongRows('밤편지').first()).toBeVisible();
@@ -26,7 +26,7 @@ test('acceptance 12: the purchase removes the banners, also after a restart', as
 });
 
 test('a receipt that the server rejects leaves the banner', async ({ app, page, t }) => {
-  await page.route(VERIFY_ROUTE, route =>
+  await page.route(RECEIPT_VERIFICATION_ROUTE, route =>
     route.continue({ postData: { ...route.request().postDataJSON(), signature: 'AAAA' } }),
   );
   await app.open();

@@ -1,7 +1,7 @@
 // Each user's main job, with a dropped connection, double taps and a restart between the steps.
 import { AccountDriver } from './account/account-driver';
 import { FAVORITES_ENTRIES } from './account/favorites-entries';
-import { VERIFY_ROUTE } from './ad-actions';
+import { RECEIPT_VERIFICATION_ROUTE } from './ad-actions';
 import { expect, test } from './support/fixtures';
 import { waitForPlaybackPosition } from './video-locators';
 
@@ -74,13 +74,13 @@ test('a low-vision user keeps Large text', async ({ app, page }) => {
 });
 
 test('a supporter loses the ads although the first verification failed', async ({ app, page }) => {
-  await page.route(VERIFY_ROUTE, route => route.abort());
+  await page.route(RECEIPT_VERIFICATION_ROUTE, route => route.abort());
   await app.open();
   await app.openTab('Settings');
   await page.getByRole('button', { name: 'Remove ads' }).dblclick();
   await page.getByText('Confirming your purchase').waitFor();
 
-  await page.unroute(VERIFY_ROUTE);
+  await page.unroute(RECEIPT_VERIFICATION_ROUTE);
   await app.restart();
   await app.openTab('Settings');
 

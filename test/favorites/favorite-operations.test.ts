@@ -37,7 +37,7 @@ describe('removeFromFolder', () => {
 });
 
 describe('moveToFolder', () => {
-  it('moves the song to the end of the target folder', () => {
+  it('removes the song from the source folder', () => {
     const collection = moveToFolder(
       SAMPLE_COLLECTION,
       buildEntry(LINKED_FAVORITE, BALLADS),
@@ -45,6 +45,15 @@ describe('moveToFolder', () => {
     );
 
     expect(listTitles(collection, BALLADS)).toEqual(['잔소리', '좋니']);
+  });
+
+  it('appends the song to the target folder', () => {
+    const collection = moveToFolder(
+      SAMPLE_COLLECTION,
+      buildEntry(LINKED_FAVORITE, BALLADS),
+      DUETS.id,
+    );
+
     expect(listTitles(collection, DUETS)).toEqual(['잔소리', '밤편지']);
   });
 

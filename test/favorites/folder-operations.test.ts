@@ -59,9 +59,13 @@ describe('renameFolder', () => {
 
 describe('deleteFolder', () => {
   it('appends the songs that only it held to Unsorted, in its order', () => {
-    const reordered = reorderFavorite(SAMPLE_COLLECTION, buildEntry(BALLAD_FAVORITE, BALLADS), 0);
+    const reorderedCollection = reorderFavorite(
+      SAMPLE_COLLECTION,
+      buildEntry(BALLAD_FAVORITE, BALLADS),
+      0,
+    );
 
-    const collection = deleteFolder(reordered, BALLADS.id);
+    const collection = deleteFolder(reorderedCollection, BALLADS.id);
 
     expect(listTitles(collection, UNSORTED_FOLDER)).toEqual(['체념', '좋니', '밤편지']);
   });

@@ -89,10 +89,13 @@ describe('revertEdit', () => {
 
   it('moves a song starred after a restore to Unsorted when its folder is reverted', () => {
     const restoredFolder = buildFolder({ name: 'Rock' });
-    const restored = buildCollection({ folders: [restoredFolder], favorites: buildFavorites(2) });
+    const restoredCollection = buildCollection({
+      folders: [restoredFolder],
+      favorites: buildFavorites(2),
+    });
     const laterFavorite = buildFavorite({ folderIds: [restoredFolder.id] });
 
-    const collection = revertAfter(restored, current => ({
+    const collection = revertAfter(restoredCollection, current => ({
       ...current,
       favorites: [...current.favorites, laterFavorite],
     }));

@@ -123,7 +123,7 @@ it('reports no result after cancel', () => {
   const { recognizer, listener, transcription } = setUpTranscription();
   recognizer.emitPartialTranscript('밤편지');
 
-  transcription.cancel();
+  transcription.cancelTranscription();
   jest.runAllTimers();
 
   expect(listener.onSuccess).not.toHaveBeenCalled();

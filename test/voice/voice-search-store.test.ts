@@ -132,8 +132,8 @@ it('delivers one transcript when finish is pressed twice', async () => {
   await startSearch();
   speechRecognizer.emitPartialTranscript('밤편지');
 
-  store.getState().finishSearch();
-  store.getState().finishSearch();
+  store.getState().acceptTranscript();
+  store.getState().acceptTranscript();
 
   expect(onTranscript.mock.calls).toEqual([['밤편지']]);
 });

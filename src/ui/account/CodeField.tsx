@@ -27,7 +27,7 @@ export function CodeField({ code, isInvalid, onChangeCode }: CodeFieldProps): Re
             key={index}
             style={[
               styles.box,
-              isFocused && index === code.length && styles.activeBox,
+              isFocused && index === code.length && styles.focusedBox,
               isInvalid && styles.invalidBox,
             ]}
           >
@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outlineStrong,
     backgroundColor: colors.background,
   },
-  activeBox: { borderColor: colors.primary, backgroundColor: colors.primaryContainerSubtle },
+  focusedBox: { borderColor: colors.primary, backgroundColor: colors.primaryContainerSubtle },
   invalidBox: { borderColor: colors.error },
   // iOS delivers no touches to a view whose opacity is 0.01 or less.
   input: { opacity: 0.02, color: colors.transparent },

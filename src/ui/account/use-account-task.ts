@@ -8,8 +8,8 @@ import { describeFailureCause } from './error-messages';
 
 interface AccountTaskRunner {
   isRunning: boolean;
-  /** Asks for sign-in if `execute` requires it, and offers "Try again" if it fails. */
-  startTask: (execute: AccountTask['execute']) => void;
+  /** Asks for sign-in if `runOperation` requires it, and offers "Try again" if it fails. */
+  startTask: (runOperation: AccountTask['runOperation']) => void;
 }
 
 export function useAccountTask(name: AccountTask['name']): AccountTaskRunner {
@@ -17,15 +17,15 @@ export function useAccountTask(name: AccountTask['name']): AccountTaskRunner {
   const runTask = useAccountTasks(state => state.runTask);
   const isRunning = useAccountTasks(state => state.runningTaskName === name);
 
-  function startTask(execute: AccountTask['execute']): void {
+  function startTask(runOperation: AccountTask['runOperation']): void {
     runTask({
       name,
-      execute,
+      runOperation,
       onError: error =>
         showToast({
           icon: TriangleAlert,
           message: t(`account.${name}.failed`, { cause: describeFailureCause(t, error) }),
-          action: { label: t('common.tryAgain'), onPress: () => startTask(execute) },
+          action: { label: t('common.tryAgain'), onPress: () => startTask(runOperation) },
         }),
     });
   }

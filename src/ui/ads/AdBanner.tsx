@@ -35,7 +35,7 @@ export function AdBanner(): ReactNode {
 function AdButton({ ad }: { ad: Ad }): ReactNode {
   const { t } = useTranslation();
   const { headline, action } = useAdContent(ad);
-  const isPurchasing = usePurchase(state => state.activeAction === 'purchase');
+  const isPurchasing = usePurchase(state => state.runningAction === 'purchase');
   return (
     <Touchable
       role={ad.kind === 'campaign' ? 'link' : 'button'}

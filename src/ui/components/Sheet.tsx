@@ -10,7 +10,7 @@ type SheetProps = SheetPanelProps & Pick<QueuedModalProps, 'onDismissed'>;
 
 /** A bottom sheet. Its children are mounted only while it is open, so their state starts fresh. */
 export function Sheet({ onDismissed, ...panelProps }: SheetProps): ReactNode {
-  // iOS does not present the modal of a detached screen, which would block the queue unseen.
+  // iOS does not present the modal of an unfocused screen, yet it would block every other modal.
   const isVisible = useIsFocused() && panelProps.isVisible;
   return (
     <QueuedModal isVisible={isVisible} onClose={panelProps.onClose} onDismissed={onDismissed}>

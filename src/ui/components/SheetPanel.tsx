@@ -12,7 +12,7 @@ import { Gradient } from './Gradient';
 import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 import { useSheetMotion } from './use-sheet-motion';
 
-// The second tap of a double tap on the control that opens a sheet hits the scrim.
+// The scrim ignores taps for this long, or a double tap would open the sheet and close it again.
 const DOUBLE_TAP_TIMEOUT_MS = 350;
 
 export interface SheetPanelProps {
@@ -26,7 +26,7 @@ export interface SheetPanelProps {
   children?: ReactNode;
 }
 
-/** Keeps its last children while `isFrozen`, so a closing sheet survives its owner's reset state. */
+/** Renders its previous `children` while `isFrozen`, so a sheet keeps its content as it closes. */
 const Freezable = memo(
   ({ children }: { isFrozen: boolean; children: ReactNode }) => children,
   (_previousProps, nextProps) => nextProps.isFrozen,

@@ -6,7 +6,7 @@ import { getTextStyle, type TextVariant } from '../theme/typography';
 import { AppText, type AppTextProps } from './AppText';
 import { HighlightedText } from './HighlightedText';
 
-// The second alternative is a title that its listing cut off inside the parenthesis.
+// The closing parenthesis is optional, because song lists truncate titles: `Title(Drama O`.
 const PARENTHESIZED_SUFFIX = /[(（](.*[)）]\s*|[^)）]*|.*[(（][^)）]*)$/;
 
 interface SongTitleProps extends Pick<AppTextProps, 'role'> {

@@ -14,7 +14,7 @@ import { ANIMATION_DURATION_MS } from '../theme/metrics';
 
 const CLOSE_DISTANCE = 80;
 const CLOSE_VELOCITY = 800;
-const TIMING = { duration: ANIMATION_DURATION_MS, easing: Easing.out(Easing.cubic) };
+const TIMING_CONFIG = { duration: ANIMATION_DURATION_MS, easing: Easing.out(Easing.cubic) };
 
 interface SheetMotion {
   dragGesture: PanGesture;
@@ -30,7 +30,7 @@ export function useSheetMotion(isVisible: boolean, onClose: () => void): SheetMo
   const dragDistance = useSharedValue(0);
 
   useEffect(() => {
-    openFraction.set(withTiming(isVisible ? 1 : 0, TIMING));
+    openFraction.set(withTiming(isVisible ? 1 : 0, TIMING_CONFIG));
   }, [isVisible, openFraction]);
 
   const dragGesture = usePanGesture({

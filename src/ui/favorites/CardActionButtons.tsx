@@ -20,7 +20,7 @@ interface CardActionButtonsProps {
   isRevealed: boolean;
 }
 
-/** The actions follow the card's trailing edge, because they would show through it from behind. */
+/** The buttons move with the card's trailing edge. The card is translucent, so it cannot hide them. */
 export function CardActionButtons({
   actions,
   translation,

@@ -19,7 +19,7 @@ import { useCollectionEdit } from './use-collection-edit';
 import { useShareSongs } from './use-share-songs';
 
 interface FolderMenuProps {
-  /** The menu is open while it is set. */
+  /** Undefined while the menu is closed. */
   folder: FolderSummary | undefined;
   onClose: () => void;
 }

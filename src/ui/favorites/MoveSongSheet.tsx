@@ -16,7 +16,7 @@ import { formatFolderName, formatSongName } from './format-text';
 import { useCollectionEdit } from './use-collection-edit';
 
 interface MoveSongSheetProps {
-  /** The sheet is open while it is set. */
+  /** Undefined while the sheet is closed. */
   favorite: Favorite | undefined;
   sourceFolderId: string;
   onClose: () => void;

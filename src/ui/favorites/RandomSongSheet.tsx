@@ -24,7 +24,7 @@ interface RandomSongProps {
 }
 
 type RandomSongSheetProps = Omit<RandomSongProps, 'favorite'> & {
-  /** The sheet is open while it is set. */
+  /** Undefined while the sheet is closed. */
   favorite: Favorite | undefined;
 };
 

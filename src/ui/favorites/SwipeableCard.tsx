@@ -6,7 +6,7 @@ import type { MenuItem } from '../components/MenuSheet';
 import { MIN_TARGET_SIZE } from '../theme/metrics';
 import { CardActionButtons } from './CardActionButtons';
 
-// A touch on the drag handle starts a drag, which would never end if the swipe cancelled it.
+// The swipe excludes the drag handle: a drag whose touch the swipe cancels gets no end event.
 const HIT_SLOP = { right: -MIN_TARGET_SIZE };
 
 /** Shared by the cards of one list, so that opening a card closes the previous one. */

@@ -32,7 +32,7 @@ export function PlayerDetails({
   const { toggleSavedVideo, folderPicker } = useSavedVideoToggle(song);
   const otherVideos = videoList.videos.filter(({ videoId }) => videoId !== video.videoId);
   return (
-    // The key scrolls back to the title when another video starts.
+    // A new `key` remounts the scroll view, so it returns to the top when another video starts.
     <ScreenScrollView key={video.videoId}>
       <View style={styles.titles}>
         <AppText role="heading" variant="title">

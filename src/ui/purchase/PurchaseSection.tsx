@@ -17,7 +17,7 @@ import { usePurchaseAction } from './use-purchase-action';
 export function PurchaseSection(): ReactNode {
   const { t } = useTranslation();
   const adsRemoved = useSettings(settings => settings.adsRemoved);
-  const isRestoring = usePurchase(state => state.activeAction === 'restore');
+  const isRestoring = usePurchase(state => state.runningAction === 'restore');
   const restorePurchase = usePurchaseAction('restore');
   return (
     <Section title={t('ads.sectionTitle')}>
@@ -44,7 +44,7 @@ function RemoveAdsRow(): ReactNode {
   const { t } = useTranslation();
   const price = usePrice();
   const status = usePurchase(state => state.status);
-  const isPurchasing = usePurchase(state => state.activeAction === 'purchase');
+  const isPurchasing = usePurchase(state => state.runningAction === 'purchase');
   const purchaseAdRemoval = usePurchaseAction('purchase');
   const isIncomplete = status === 'pending' || status === 'unverified';
   return (

@@ -19,7 +19,7 @@ const HEADER_TITLE_OFFSET = 52;
 
 interface SongDetailProps {
   song: SongSummary & Partial<Song>;
-  /** Every value but `catalog` is a favorite that the cached catalog does not contain. */
+  /** Unless it is `catalog`, `song` comes from a favorite's snapshot. */
   source: 'catalog' | 'snapshot' | 'removed' | 'reassigned';
 }
 

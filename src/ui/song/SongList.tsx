@@ -5,7 +5,7 @@ import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { FadingEdges } from '../components/FadingEdges';
 import { useScrollContentStyle } from '../components/use-scroll-content-style';
 
-const DISABLED = { disabled: true };
+const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface SongListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -31,7 +31,7 @@ export function SongList<Item>({ contentKey, ...listProps }: SongListProps<Item>
         indicatorStyle="white"
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={DISABLED}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         contentContainerStyle={contentStyle}
         {...listProps}
       />

@@ -9,14 +9,14 @@ import { VoiceFailureView } from './VoiceFailureView';
 
 interface ListeningSheetProps {
   phase: VoicePhase;
-  onFinish: () => void;
+  onAccept: () => void;
   onRetry: () => void;
   onClose: () => void;
 }
 
 export function ListeningSheet({
   phase,
-  onFinish,
+  onAccept,
   onRetry,
   onClose,
 }: ListeningSheetProps): ReactNode {
@@ -38,7 +38,7 @@ export function ListeningSheet({
         <ListeningView
           isRecording={phase.status === 'listening'}
           transcript={phase.status === 'listening' ? phase.transcript : ''}
-          onFinish={onFinish}
+          onAccept={onAccept}
         />
       )}
     </Sheet>

@@ -17,13 +17,13 @@ const MAX_DISPLAY_TRANSCRIPT_LENGTH = 14;
 interface ListeningViewProps {
   isRecording: boolean;
   transcript: string;
-  onFinish: () => void;
+  onAccept: () => void;
 }
 
 export function ListeningView({
   isRecording,
   transcript,
-  onFinish,
+  onAccept,
 }: ListeningViewProps): ReactNode {
   const { t } = useTranslation();
   const hasTranscript = transcript !== '';
@@ -49,7 +49,7 @@ export function ListeningView({
         <Touchable
           aria-label={t('voice.searchNow')}
           disabled={!hasTranscript}
-          onPress={onFinish}
+          onPress={onAccept}
           style={styles.button}
         >
           <Mic size={36} color={colors.onPrimary} />

@@ -20,7 +20,7 @@ interface VoiceSearchButtonProps {
 export function VoiceSearchButton({ onTranscript }: VoiceSearchButtonProps): ReactNode {
   const { t } = useTranslation();
   const { microphonePermission } = useServices();
-  const { phase, startSearch, retrySearch, finishSearch, cancelSearch } = useVoiceSearch();
+  const { phase, startSearch, retrySearch, acceptTranscript, cancelSearch } = useVoiceSearch();
 
   function showPermissionToast(): void {
     showToast({
@@ -44,7 +44,7 @@ export function VoiceSearchButton({ onTranscript }: VoiceSearchButtonProps): Rea
       />
       <ListeningSheet
         phase={phase}
-        onFinish={finishSearch}
+        onAccept={acceptTranscript}
         onRetry={retrySearch}
         onClose={cancelSearch}
       />

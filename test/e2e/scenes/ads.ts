@@ -1,6 +1,6 @@
 import { PLAY_COUNT_FORMAT, PLAY_COUNT_KEY } from '../../../src/ads/play-count-storage';
 import { serializeDocument } from '../../../src/storage/stored-document';
-import { playVideoAndGoBack, VERIFY_ROUTE } from '../ad-actions';
+import { playVideoAndGoBack, RECEIPT_VERIFICATION_ROUTE } from '../ad-actions';
 import { defineScene, type SceneContext } from '../support/define-scene';
 
 async function pressSettingsRow({ app, page }: SceneContext, title: string): Promise<void> {
@@ -37,7 +37,7 @@ for (const paymentResult of ['purchased', 'pending', 'failed']) {
 }
 
 defineScene('purchase-unverified', async scene => {
-  await scene.page.route(VERIFY_ROUTE, route => route.abort());
+  await scene.page.route(RECEIPT_VERIFICATION_ROUTE, route => route.abort());
   await scene.app.open();
   await pressSettingsRow(scene, scene.t('ads.removeAds'));
 });
@@ -66,7 +66,9 @@ defineScene('purchase-nothing-to-restore', async scene => {
 });
 
 defineScene('purchase-refunded', async scene => {
-  await scene.page.route(VERIFY_ROUTE, route => route.fulfill({ json: { status: 'refunded' } }));
+  await scene.page.route(RECEIPT_VERIFICATION_ROUTE, route =>
+    route.fulfill({ json: { status: 'refunded' } }),
+  );
   await scene.app.open({ previewSettings: { ownership: 'purchased' } });
   await pressSettingsRow(scene, scene.t('ads.restorePurchase'));
 });

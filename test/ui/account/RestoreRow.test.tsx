@@ -32,11 +32,21 @@ it('shows "No backup found" without a backup', async () => {
   expect(screen.getByText('No backup found')).toBeOnTheScreen();
 });
 
-it("confirms with the backup's counts and date beside the counts on this phone", async () => {
+it("confirms with the backup's counts", async () => {
   await startRestore();
 
   expect(screen.getByText(CONFIRMATION_TITLE)).toBeOnTheScreen();
+});
+
+it("shows the backup's date", async () => {
+  await startRestore();
+
   expect(screen.getByText('Backed up today, 9:12 PM')).toBeOnTheScreen();
+});
+
+it('shows the counts on this phone', async () => {
+  await startRestore();
+
   expect(screen.getByTestId('phone-summary')).toHaveTextContent(/On this phone.*5 songs.*1 folder/);
 });
 

@@ -99,7 +99,7 @@ describe('Save', () => {
     expect(getCheckedLabels()).toEqual(['Rock, 1 song']);
   });
 
-  it('treats a double tap as one save', async () => {
+  it('creates one folder on a double tap', async () => {
     const environment = await openPicker();
     await typeText('New folder', 'Rock');
 
@@ -112,6 +112,15 @@ describe('Save', () => {
       'Duets',
       'Rock',
     ]);
+  });
+
+  it('reports no duplicate name on a double tap', async () => {
+    await openPicker();
+    await typeText('New folder', 'Rock');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await pressButton('Save');
+
     expect(screen.queryByText(/already have/)).toBeNull();
   });
 
@@ -162,7 +171,7 @@ describe('Save', () => {
     expect(screen.getByText('Limit reached')).toBeOnTheScreen();
   });
 
-  it('reports a failed write and keeps the selection', async () => {
+  it('reports a failed write', async () => {
     const environment = await openPicker();
     await typeText('New folder', 'Rock');
     environment.services.keyValueStorage.failWrites();
@@ -170,13 +179,22 @@ describe('Save', () => {
     await pressButton('Save');
 
     expect(screen.getByText(/Couldn't save/)).toBeOnTheScreen();
+  });
+
+  it('keeps the selection after a failed write', async () => {
+    const environment = await openPicker();
+    await typeText('New folder', 'Rock');
+    environment.services.keyValueStorage.failWrites();
+
+    await pressButton('Save');
+
     expect(getCheckedLabels()).toEqual(['Rock, 0 songs']);
   });
 });
 
 describe('closing without Save', () => {
-  it('discards an added folder and the selection', async () => {
-    const environment = await openPicker();
+  it('discards the selection', async () => {
+    await openPicker();
     await typeText('New folder', 'Rock');
     await pressButton('Add folder');
 
@@ -184,6 +202,16 @@ describe('closing without Save', () => {
     await pressButton('Add to favorites');
 
     expect(getCheckedLabels()).toEqual(['Unsorted, 1 song']);
+  });
+
+  it('does not store an added folder', async () => {
+    const environment = await openPicker();
+    await typeText('New folder', 'Rock');
+    await pressButton('Add folder');
+
+    await pressButton('Close');
+    await pressButton('Add to favorites');
+
     expect(await readStoredCollection(environment)).toEqual(SAMPLE_COLLECTION);
   });
 });

@@ -49,13 +49,21 @@ describe('the song list', () => {
     expect(getSongTitles()).toEqual(['잔소리', '좋니']);
   });
 
-  it('keeps the song and says so when its removal cannot be written', async () => {
+  it('reports a removal that cannot be written', async () => {
     const environment = await renderFolder('Ballads');
     environment.services.keyValueStorage.failWrites();
 
     await performAccessibilityAction(/^밤편지,/, 'remove');
 
     expect(screen.getByText(/Couldn't save/)).toBeOnTheScreen();
+  });
+
+  it('keeps the song whose removal cannot be written', async () => {
+    const environment = await renderFolder('Ballads');
+    environment.services.keyValueStorage.failWrites();
+
+    await performAccessibilityAction(/^밤편지,/, 'remove');
+
     expect(getSongTitles()).toEqual(['밤편지', '잔소리', '좋니']);
   });
 

@@ -17,8 +17,11 @@ beforeEach(async () => {
   await selectVideo('b');
 });
 
-it('plays the selected video and lists the others', () => {
+it('plays the selected video', () => {
   expect(getPlayingVideoId()).toBe('b');
+});
+
+it('lists the other videos', () => {
   expect(getListedVideoIds()).toBe('ac');
 });
 
@@ -46,9 +49,11 @@ it('unmounts the video on Back', async () => {
   expect(screen.queryByTestId('video-player', { includeHiddenElements: true })).toBeNull();
 });
 
-it('shows a loading indicator until the player is ready', async () => {
+it('shows a loading indicator at first', () => {
   expect(screen.getByLabelText('Loading video')).toBeOnTheScreen();
+});
 
+it('hides the loading indicator once the player is ready', async () => {
   await reportPlayerStatus('ready');
 
   expect(screen.queryByLabelText('Loading video')).toBeNull();

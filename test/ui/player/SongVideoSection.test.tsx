@@ -17,7 +17,7 @@ import {
 } from './video-screens';
 
 describe('video list', () => {
-  it("lists the results of the song's query", async () => {
+  it('searches for the title, the artist and 노래방', async () => {
     const { api } = await openSongDetail();
 
     expect(api.requests).toContainEqual({
@@ -25,6 +25,11 @@ describe('video list', () => {
       path: '/videos',
       query: { q: '밤편지 아이유 노래방' },
     });
+  });
+
+  it('lists the results', async () => {
+    await openSongDetail();
+
     expect(getListedVideoIds()).toBe('abc');
   });
 
@@ -34,11 +39,18 @@ describe('video list', () => {
     expect(screen.getByText('No videos found')).toBeOnTheScreen();
   });
 
-  it('replaces the skeleton with the connection notice after 15 s', async () => {
+  it('shows a skeleton during the search', async () => {
     const environment = createVideoEnvironment();
     addFakeVideoRoutes(environment.api, new Promise(() => {}));
     await openSongDetail(environment);
+
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  it('shows the connection notice after 15 s without a response', async () => {
+    const environment = createVideoEnvironment();
+    addFakeVideoRoutes(environment.api, new Promise(() => {}));
+    await openSongDetail(environment);
 
     await advanceTime(15_000);
 

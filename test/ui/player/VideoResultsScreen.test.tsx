@@ -25,7 +25,7 @@ async function searchVideosInstead(videoIds: string): Promise<TestEnvironment> {
   return environment;
 }
 
-it('lists the videos for the typed query', async () => {
+it('searches for the typed query and 노래방', async () => {
   const { api } = await searchVideosInstead('ab');
 
   expect(api.requests).toContainEqual({
@@ -33,6 +33,11 @@ it('lists the videos for the typed query', async () => {
     path: '/videos',
     query: { q: '우주 고양이 탱고 노래방' },
   });
+});
+
+it('lists the results', async () => {
+  await searchVideosInstead('ab');
+
   expect(getListedVideoIds()).toBe('ab');
 });
 

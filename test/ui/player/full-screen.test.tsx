@@ -40,19 +40,27 @@ beforeEach(async () => {
   await reportPlayerStatus('ready');
 });
 
-it('lets only the Player rotate', async () => {
+it('lets the Player rotate', () => {
   expect(getNativeScreenProps().screenOrientation).toBe('default');
+});
 
+it('locks the screen below the Player to portrait', async () => {
   await pressButton('Back');
 
   expect(getNativeScreenProps().screenOrientation).toBe('portrait_up');
 });
 
-it('follows the rotation into and out of full screen', async () => {
+it('enters full screen in landscape', async () => {
   await resizeWindow(LANDSCAPE);
+
   expect(isFullScreen()).toBe(true);
+});
+
+it('leaves full screen in portrait', async () => {
+  await resizeWindow(LANDSCAPE);
 
   await resizeWindow(PORTRAIT);
+
   expect(isFullScreen()).toBe(false);
 });
 
@@ -75,13 +83,21 @@ it('keeps the same video player mounted across a rotation', async () => {
   expect(screen.getByTestId('video-player')).toBe(player);
 });
 
-it('locks portrait for 4 s after leaving full screen', async () => {
+it('locks portrait after leaving full screen', async () => {
   await resizeWindow(LANDSCAPE);
 
   await pressButton('Exit full screen');
+
   expect(getNativeScreenProps().screenOrientation).toBe('portrait_up');
+});
+
+it('allows rotation again 4 s after leaving full screen', async () => {
+  await resizeWindow(LANDSCAPE);
+
+  await pressButton('Exit full screen');
 
   await advanceTime(4_000);
+
   expect(getNativeScreenProps().screenOrientation).toBe('default');
 });
 

@@ -73,7 +73,7 @@ describe('listening sheet', () => {
     expect(screen.getByText('아이유 밤')).toBeOnTheScreen();
   });
 
-  it('closes with the transcript after 2 s of silence', async () => {
+  it('reports the transcript after 2 s of silence', async () => {
     const { speechRecognizer, onTranscript } = await pressMicButton();
     act(() => speechRecognizer.emitPartialTranscript('밤편지'));
 
@@ -81,6 +81,15 @@ describe('listening sheet', () => {
     await waitUntilIdle();
 
     expect(onTranscript).toHaveBeenCalledWith('밤편지');
+  });
+
+  it('closes after 2 s of silence', async () => {
+    const { speechRecognizer } = await pressMicButton();
+    act(() => speechRecognizer.emitPartialTranscript('밤편지'));
+
+    await advanceTime(2_000);
+    await waitUntilIdle();
+
     expect(screen.queryByTestId('sheet')).not.toBeOnTheScreen();
   });
 

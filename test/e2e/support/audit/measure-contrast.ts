@@ -63,6 +63,6 @@ export async function measureContrast({
     const backgroundLuminances = readLuminances(backgroundContext, bounds);
     return readLuminances(screenContext, bounds)
       .map((luminance, index) => getContrastRatio(luminance, backgroundLuminances[index]!))
-      .reduce((highest, ratio) => Math.max(highest, ratio));
+      .reduce((maxRatio, ratio) => Math.max(maxRatio, ratio));
   });
 }
