@@ -1,7 +1,9 @@
 import { composeText, normalizeText } from '../songs/normalize';
 import { findAbbreviationMatches } from './matchers/abbreviation';
 import { findCompletionMatches, findDirectMatches, findTermMatches } from './matchers/direct';
+import { findEdgeNames } from './matchers/fragment-candidates';
 import { findFragmentMatches } from './matchers/fragments';
+import { findNamePairMatches } from './matchers/name-pairs';
 import {
   findHomophoneMatches,
   findSameSoundMatches,
@@ -11,7 +13,13 @@ import { findTypoMatches } from './matchers/typo';
 import { createPattern } from './pattern';
 import { switchKeyboardLayout } from './query/keyboard-layout';
 import { removeSpokenWords } from './query/spoken-words';
-import { findLikeliestMatch, rankMatches, type Match, type SearchContext } from './ranking';
+import {
+  findLikeliestMatch,
+  isPlausible,
+  rankMatches,
+  type Match,
+  type SearchContext,
+} from './ranking';
 import { NAME_FIELDS } from './song-names';
 import { spellNumbers } from './spell-numbers';
 
@@ -23,8 +31,8 @@ const WHITESPACE = /\s+/g;
 const TRAILING_CHEONJIIN_DOTS = /[\u318d\u11a2]+$/;
 /** More matches than this fill the screen, so weaker ones would not be seen. */
 const SCREEN_MATCH_COUNT = 10;
-/** A text this short can be part of some name by coincidence. */
-const MAX_COINCIDENT_LENGTH = 4;
+/** With more matches than this, the last syllable is taken as finished. */
+const MAX_COMPLETED_MATCH_COUNT = 60;
 const SPELLED_NUMBER_COST = 1;
 /** An inferred match is dropped if it is this much less likely than the best one. */
 const MAX_COST_DIFFERENCE = 3.5;
@@ -45,67 +53,104 @@ function findNameMatches(context: SearchContext, text: string): Match[] {
     findSameSoundMatches(context, text),
     spelledNumberMatches,
   );
-  return matches.length < context.limit.maxRowCount
+  return matches.length < MAX_COMPLETED_MATCH_COUNT
     ? matches.concat(findCompletionMatches(context, text))
     : matches;
 }
 
-function findCandidateMatches(context: SearchContext, text: string): Match[] {
-  if (text.length > MAX_INFERRED_QUERY_LENGTH) {
-    return [];
+function findSpellingMatches(context: SearchContext, text: string): Match[] {
+  const edgeNames = findEdgeNames(context.index, text);
+  const pairMatches = findNamePairMatches(context.index, edgeNames);
+  return pairMatches.length > 0 ? pairMatches : findFragmentMatches(context, text, edgeNames);
+}
+
+/** Finds the songs that `text` may mean although no name contains it. */
+function findInferredMatches(context: SearchContext, text: string): Match[] {
+  const matches = findSpellingMatches(context, text);
+  for (const spelling of spellNumbers(text)) {
+    if (!matches.some(match => match.isWhole)) {
+      matches.push(...findSpellingMatches(context, spelling));
+    }
   }
-  const fragmentMatches = [text]
-    .concat(spellNumbers(text))
-    .flatMap(spelling => findFragmentMatches(context, spelling));
-  return fragmentMatches.some(match => match.isWhole)
-    ? fragmentMatches.filter(match => !match.isApproximate)
-    : fragmentMatches.concat(
+  return matches.some(match => match.isWhole)
+    ? matches.filter(match => !match.isApproximate)
+    : matches.concat(
         findSimilarSoundMatches(context, text),
         findTypoMatches(context, text),
         findAbbreviationMatches(context, text),
       );
 }
 
-/** Finds the songs that any of `texts` may mean, without those that explain it much worse than the best. */
-function findInferredMatches(context: SearchContext, texts: readonly string[]): Match[] {
-  const matches = texts.flatMap(text => findCandidateMatches(context, text));
-  const maxCost = (findLikeliestMatch(matches)?.cost ?? 0) + MAX_COST_DIFFERENCE;
-  return matches.filter(match => match.cost <= maxCost);
+/** Keeps the plausible matches that do not explain the query much worse than the likeliest does. */
+function selectLikelyMatches(matches: readonly Match[]): Match[] {
+  const plausibleMatches = matches.filter(isPlausible);
+  const maxCost = (findLikeliestMatch(plausibleMatches)?.cost ?? 0) + MAX_COST_DIFFERENCE;
+  return plausibleMatches.filter(match => match.cost <= maxCost);
+}
+
+/** Finds the songs that `text` names in full, as an artist with a title or in another spelling. */
+function findWholeMatches(context: SearchContext, text: string): Match[] {
+  return findNamePairMatches(context.index, findEdgeNames(context.index, text)).concat(
+    findHomophoneMatches(context, text),
+  );
+}
+
+/** A few songs that only contain `text`, or only sound like it, may do so by coincidence. */
+function addOtherMeanings(context: SearchContext, text: string, matches: Match[]): Match[] {
+  if (
+    matches.length >= SCREEN_MATCH_COUNT ||
+    matches.some(match => match.isWhole && match.cost === 0)
+  ) {
+    return matches;
+  }
+  const isSoundOnly = matches.every(match => match.cost > 0);
+  const otherMatches = findWholeMatches(context, text).concat(
+    findAbbreviationMatches(context, text),
+    isSoundOnly ? findTypoMatches(context, text).filter(match => match.isWhole) : [],
+  );
+  return matches.concat(selectLikelyMatches(otherMatches));
+}
+
+function findSwitchedLayoutMatches(context: SearchContext, typedText: string): Match[] {
+  const text = normalizeText(switchKeyboardLayout(typedText));
+  const matches =
+    text === ''
+      ? []
+      : findDirectMatches(context, text).concat(findCompletionMatches(context, text));
+  return matches.map(match => ({ ...match, isApproximate: true }));
 }
 
 function findTextMatches(context: SearchContext, typedText: string): Match[] {
-  const texts = removeSpokenWords(normalizeText(typedText));
-  for (const [textIndex, text] of texts.entries()) {
-    const matches = findNameMatches(context, text);
-    if (matches.length > 0) {
-      const mayBeCoincidence =
-        matches.length < SCREEN_MATCH_COUNT &&
-        matches.every(
-          match => match.cost > 0 || (!match.isWhole && text.length <= MAX_COINCIDENT_LENGTH),
-        );
-      return mayBeCoincidence
-        ? matches.concat(
-            findInferredMatches(context, [text]).filter(
-              match => match.isWhole || !match.isApproximate,
-            ),
-          )
-        : matches;
-    }
-    // The word that is removed next may be the end of a title that is misspelled or follows its artist.
-    if (textIndex < texts.length - 1 && text.length <= MAX_INFERRED_QUERY_LENGTH) {
-      const wholeMatches = findFragmentMatches(context, text)
-        .filter(match => match.isWhole)
-        .concat(findHomophoneMatches(context, text));
-      if (wholeMatches.length > 0) {
-        return wholeMatches;
-      }
-    }
+  const fullText = normalizeText(typedText);
+  if (fullText === '') {
+    return [];
   }
-  const switchedText = normalizeText(switchKeyboardLayout(typedText));
-  const switchedMatches = switchedText === '' ? [] : findNameMatches(context, switchedText);
-  return switchedMatches.length > 0
-    ? switchedMatches.map(match => ({ ...match, isApproximate: true }))
-    : findInferredMatches(context, Array.from(new Set([texts[0] ?? '', ...texts.slice(-1)])));
+  const fullTextMatches = findNameMatches(context, fullText);
+  if (fullText.length > MAX_INFERRED_QUERY_LENGTH) {
+    return fullTextMatches;
+  }
+  if (fullTextMatches.length > 0) {
+    return addOtherMeanings(context, fullText, fullTextMatches);
+  }
+  let shortestText = fullText;
+  for (const text of removeSpokenWords(fullText)) {
+    // The word that is removed may be the end of a title that is misspelled or follows its artist.
+    const wholeMatches = findWholeMatches(context, shortestText);
+    const matches = wholeMatches.length > 0 ? wholeMatches : findNameMatches(context, text);
+    if (matches.length > 0) {
+      return matches;
+    }
+    shortestText = text;
+  }
+  const switchedMatches = findSwitchedLayoutMatches(context, typedText);
+  if (switchedMatches.length > 0) {
+    return switchedMatches;
+  }
+  const matches = findInferredMatches(context, shortestText);
+  const isExplained = shortestText === fullText || matches.some(match => !match.isApproximate);
+  return selectLikelyMatches(
+    isExplained ? matches : matches.concat(findInferredMatches(context, fullText)),
+  );
 }
 
 /** Returns the rows that match `query`, best first. Whitespace has no effect. See docs/search.md. */

@@ -43,6 +43,7 @@ export interface SearchContext {
 const ROW_OFFSET = 50;
 /** A guess about a famous song should not displace a closer one about another song. */
 const INFERRED_COST_FACTOR = 1.7;
+const MAX_GUESS_UNLIKELINESS = 20;
 const OWN_SONG_DISCOUNT = 3;
 /** Exceeds every `getUnlikeliness`. */
 const CLASS_SIZE = 100;
@@ -58,6 +59,11 @@ export function scanField(
 
 export function getUnlikeliness({ row, cost, tier }: Match): number {
   return Math.log2(row + ROW_OFFSET) + cost * (tier === Tier.inferred ? INFERRED_COST_FACTOR : 1);
+}
+
+/** In a large catalog any text is somewhat like some song, so a weak guess must be a well-known one. */
+export function isPlausible({ row, cost, isApproximate }: Match): boolean {
+  return !isApproximate || Math.log2(row + ROW_OFFSET) + cost <= MAX_GUESS_UNLIKELINESS;
 }
 
 export function findLikeliestMatch(matches: readonly Match[]): Match | undefined {

@@ -16,17 +16,21 @@ export function listPerformerNames(performer: Performer): string[] {
   );
 }
 
+function listTitleNames(song: SearchableSong): string[] {
+  const names = [getMainTitle(song)].concat(
+    song.koreanTitle ?? [],
+    song.subtitle ?? [],
+    song.titleAliases ?? [],
+    song.titleReadings ?? [],
+  );
+  return names.concat(...names.map(spellNumbers));
+}
+
 /** Returns the names by which people call the title, artist or series of `song`, best first. */
 export function listNames(song: SearchableSong, field: NameField): string[] {
   switch (field) {
     case 'title':
-      return [getMainTitle(song)].concat(
-        song.koreanTitle ?? [],
-        song.subtitle ?? [],
-        song.titleAliases ?? [],
-        song.titleReadings ?? [],
-        spellNumbers(getMainTitle(song)),
-      );
+      return listTitleNames(song);
     case 'artist':
       return song.performers?.length
         ? song.performers.flatMap(listPerformerNames).concat(song.artistAliases ?? [])

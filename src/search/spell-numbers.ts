@@ -2,6 +2,8 @@ import { numberToHangul, susa } from 'es-hangul';
 
 const SPELLABLE = /[\d&%]/;
 const INTEGER = /\d+/g;
+const THREE_DIGITS = /\d\D*\d\D*\d/;
+const DIGIT_NAMES = '공일이삼사오육칠팔구';
 const MAX_SINO_KOREAN_DIGIT_COUNT = 8;
 const MAX_NATIVE_NUMBER = 99;
 
@@ -18,7 +20,7 @@ function spellNative(digits: string, offset: number, text: string): string {
     : spellSinoKorean(digits);
 }
 
-/** Returns the ways to read the digits and symbols of `text` aloud: 소주 1잔 is 소주 일잔 or 소주 한잔. */
+/** Returns the ways to read the digits and symbols of `text` aloud: 소주 1잔 is 소주 일잔 or 소주 한잔, and 119 also 일일구. */
 export function spellNumbers(text: string): string[] {
   if (!SPELLABLE.test(text)) {
     return [];
@@ -29,5 +31,8 @@ export function spellNumbers(text: string): string[] {
     textWithWords.replace(INTEGER, spellSinoKorean),
     textWithWords.replace(INTEGER, spellNative),
   ]);
+  if (THREE_DIGITS.test(text)) {
+    spellings.add(textWithWords.replace(/\d/g, digit => DIGIT_NAMES.charAt(Number(digit))));
+  }
   return Array.from(spellings).filter(spelling => spelling !== text);
 }

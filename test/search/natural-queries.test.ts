@@ -43,6 +43,8 @@ const SONGS: Partial<Song>[] = [
   { title: '걱정 말아요 그대', ...buildCredit(['이적']) },
   { title: '첫눈처럼 너에게 가겠다', series: '도깨비', ...buildCredit(['에일리']) },
   { title: '紅蓮華', series: '鬼滅の刃', seriesAliases: ['귀멸의 칼날'], ...buildCredit(['LiSA']) },
+  { title: '비밀번호 486', ...buildCredit(['윤하']) },
+  { title: '거리에서', ...buildCredit(['성시경']) },
   { title: '밤편지', ...buildCredit(['아이유']) },
 ];
 
@@ -63,6 +65,7 @@ describe.each<[string, Record<string, string>]>([
       'gangnam style': '강남스타일',
       bogoshipda: '보고 싶다',
       'park hyo shin': '야생화',
+      'sung si kyung': '거리에서',
       'yoru ni kakeru': '夜に駆ける',
       よるにかける: '夜に駆ける',
       'kim bum soo bogo sipda': '보고 싶다',
@@ -88,6 +91,7 @@ describe.each<[string, Record<string, string>]>([
       '소주 1잔': '소주 한 잔',
       십점만점에십점: '10점 만점에 10점',
       'more and more twice': 'MORE & MORE',
+      '비밀번호 사팔육': '비밀번호 486',
       '임창정 소주 1잔': '소주 한 잔',
     },
   ],
@@ -98,6 +102,7 @@ describe.each<[string, Record<string, string>]>([
       '윤종신이 부른 좋니': '좋니',
       '1102번': '안동역에서',
       '아이유의 밤편지 번호 좀 알려 주세요': '밤편지',
+      '아 그 뭐더라 윤종신 좋니 그거 쪼까 찾아줘잉': '좋니',
       '박효신 노래': '야생화',
       '나를 찾아줘': '나를 찾아줘',
       '오래된 노래 틀어줘': '오래된 노래',
@@ -140,6 +145,18 @@ it('ranks a whole name that sounds like the query before longer literal matches'
   ];
 
   expect(searchTitles(songs, '크립')).toEqual(['Creep', '크립토나이트']);
+});
+
+it('adds a long foreign title whose reading differs in one vowel to the literal matches', () => {
+  const songs = [{ title: '세뇨리따' }, { title: 'Senorita', titleReadings: ['세노리타'] }];
+
+  expect(searchTitles(songs, '세뇨리따')).toEqual(['세뇨리따', 'Senorita']);
+});
+
+it('reads an English title by its reading and not by its letters', () => {
+  const songs = [{ title: '플라이' }, { title: 'Pray', titleReadings: ['프레이'] }];
+
+  expect(searchTitles(songs, '플라이')).toEqual(['플라이']);
 });
 
 it('does not take one Korean word for another that sounds like it', () => {

@@ -1,14 +1,12 @@
 import type { Steps } from '../../services/time-slice';
 import { normalizeText } from '../../songs/normalize';
-import { listNames, type NameField, type SearchableSong } from '../song-names';
+import { listNames, NAME_FIELDS, type NameField, type SearchableSong } from '../song-names';
 import { getConsonants, getSoundKey } from '../sound-key';
 import { buildColumn, joinNames, ROWS_PER_BLOCK } from './column';
 import { appendPart, buildDictionary } from './dictionary';
 import { encodeInteger } from './integers';
 import type { SearchIndex } from './search-index';
-import { encodeSoundEntry } from './sound-entries';
-
-const HANGUL_NAME = /^[가-힣]+$/;
+import { encodeSoundEntry, listEntryFlags } from './sound-entries';
 
 /** The normalized names of one field of a song. */
 interface FieldNames {
@@ -91,30 +89,29 @@ function* visitRows(
 
 function* buildSounds(rows: readonly Row[]): Steps<SearchIndex['sounds']> {
   const entriesByConsonants = new Map<string, string[]>();
-  const visitedTexts = new Set<string>();
-  const visitedEntries = new Set<string>();
+  const visitedFields = new Set<FieldNames>();
+  const visitedNames = new Set<string>();
 
-  function addNames(field: NameField, { text, names }: FieldNames): void {
-    if (visitedTexts.has(field + text)) {
+  function addNames(field: NameField, row: Row, rowIndex: number): void {
+    const { names } = row[field];
+    if (visitedFields.has(row[field])) {
       return;
     }
-    visitedTexts.add(field + text);
-    const isForeign = !HANGUL_NAME.test(names[0] ?? '');
-    names.forEach(name => {
-      const soundKey = getSoundKey(name);
-      const entry = encodeSoundEntry({ soundKey, field, isForeign, name });
-      if (soundKey !== '' && !visitedEntries.has(entry)) {
-        visitedEntries.add(entry);
+    visitedFields.add(row[field]);
+    listEntryFlags(field, names).forEach((flags, nameIndex) => {
+      const name = names[nameIndex] ?? '';
+      const soundKey = visitedNames.has(flags + name) ? '' : getSoundKey(name);
+      if (soundKey !== '') {
+        visitedNames.add(flags + name);
+        const entry = encodeSoundEntry(soundKey, flags, rowIndex, nameIndex);
         appendPart(entriesByConsonants, getConsonants(soundKey), entry);
       }
     });
   }
 
-  yield* visitRows(rows, row => {
-    addNames('title', row.title);
-    addNames('artist', row.artist);
-    addNames('series', row.series);
-  });
+  yield* visitRows(rows, (row, rowIndex) =>
+    NAME_FIELDS.forEach(field => addNames(field, row, rowIndex)),
+  );
   return yield* buildDictionary(entriesByConsonants);
 }
 
@@ -160,7 +157,8 @@ export function* buildIndex<Song extends SearchableSong>(
   return {
     rankedRowCount,
     columns: {
-      number: yield* buildColumn(rows.map(row => joinNames([row.number]))),
+      // A number has no initials, so its copy of them is not kept.
+      number: { ...(yield* buildColumn(rows.map(row => joinNames([row.number])))), initials: [] },
       title: yield* buildColumn(rows.map(row => row.title.text)),
       artist: yield* buildColumn(rows.map(row => row.artist.text)),
       series: yield* buildColumn(rows.map(row => row.series.text)),

@@ -1,13 +1,7 @@
 import { isConsonantCode } from '../hangul';
 import { isMatchAt, type Pattern } from '../pattern';
-import {
-  FIRST_BLOCK_CODE,
-  getRowAt,
-  listGrams,
-  NAME_SEPARATOR,
-  ROWS_PER_BLOCK,
-  type Column,
-} from './column';
+import { getRowAt, NAME_SEPARATOR, ROWS_PER_BLOCK, type Column } from './column';
+import { iterateBlocks } from './gram-index';
 
 const NAME_SEPARATOR_CODE = NAME_SEPARATOR.charCodeAt(0);
 
@@ -24,6 +18,8 @@ export interface Occurrence {
 
 export interface ScanLimit {
   maxRowCount: number;
+  /** Rows from this one on are not scanned. It is rounded up to a whole block. */
+  endRow?: number;
   /** Rows that are returned even after `maxRowCount` is reached, by block index. */
   exemptRows?: ReadonlyMap<number, ReadonlySet<number>>;
 }
@@ -35,21 +31,6 @@ export function groupRowsByBlock(rows: Iterable<number>): Map<number, Set<number
     rowsByBlock.set(blockIndex, (rowsByBlock.get(blockIndex) ?? new Set<number>()).add(row));
   }
   return rowsByBlock;
-}
-
-/** Returns the blocks of the rarest gram that a match must have, or `undefined` if it need have none. */
-function findCandidateBlocks(column: Column, pattern: Pattern, anchor: Anchor): string | undefined {
-  const start = anchor === 'substring' ? '' : NAME_SEPARATOR;
-  const end = anchor === 'whole' ? NAME_SEPARATOR : '';
-  const { blocksByGram } = column;
-  let rarestBlocks: string | undefined;
-  listGrams(start + pattern.literalPrefix, start + pattern.initials + end).forEach(gram => {
-    const blocks = blocksByGram[gram % blocksByGram.length] ?? '';
-    if (rarestBlocks === undefined || blocks.length < rarestBlocks.length) {
-      rarestBlocks = blocks;
-    }
-  });
-  return rarestBlocks;
 }
 
 function getAnchorAt(text: string, offset: number, length: number): Anchor {
@@ -64,24 +45,30 @@ export function scanColumn(
   column: Column,
   pattern: Pattern,
   anchor: Anchor,
-  { maxRowCount, exemptRows }: ScanLimit,
+  { maxRowCount, endRow = Infinity, exemptRows }: ScanLimit,
 ): Occurrence[] {
   const { literalPrefix, text: patternText } = pattern;
   // One syllable occurs about as rarely as two initials.
   const usesInitials = literalPrefix.length * 2 < patternText.length;
-  const needle = usesInitials ? pattern.initials : literalPrefix;
+  const searchedText = usesInitials ? pattern.initials : literalPrefix;
+  const start = anchor === 'substring' ? '' : NAME_SEPARATOR;
+  const end = anchor === 'whole' ? NAME_SEPARATOR : '';
+  const needle = start + searchedText + (searchedText.length === patternText.length ? end : '');
   const isNeedleSufficient = usesInitials
     ? Array.from(patternText).every(character => isConsonantCode(character.charCodeAt(0)))
-    : needle === patternText;
+    : literalPrefix === patternText;
   const haystacks = usesInitials ? column.initials : column.texts;
-  const blocks = findCandidateBlocks(column, pattern, anchor);
-  const blockCount = blocks?.length ?? haystacks.length;
+  const getNextBlock = iterateBlocks(
+    column.blocksByGram,
+    Math.min(column.texts.length, Math.ceil(endRow / ROWS_PER_BLOCK)),
+    start + literalPrefix,
+    start + pattern.initials + end,
+  );
   const occurrences: Occurrence[] = [];
   let rowCount = 0;
   let previousRow = -1;
 
-  for (let index = 0; index < blockCount; index++) {
-    const blockIndex = blocks === undefined ? index : blocks.charCodeAt(index) - FIRST_BLOCK_CODE;
+  for (let blockIndex = getNextBlock(); blockIndex !== -1; blockIndex = getNextBlock()) {
     if (rowCount >= maxRowCount && !exemptRows?.has(blockIndex)) {
       if (!exemptRows?.size) {
         break;
@@ -89,10 +76,11 @@ export function scanColumn(
       continue;
     }
     const haystack = haystacks[blockIndex] ?? '';
-    let offset = -1;
-    while ((offset = haystack.indexOf(needle, offset + 1)) !== -1) {
+    let needleOffset = -1;
+    while ((needleOffset = haystack.indexOf(needle, needleOffset + 1)) !== -1) {
+      const offset = needleOffset + start.length;
       const foundAnchor = getAnchorAt(haystack, offset, patternText.length);
-      if (foundAnchor !== anchor && foundAnchor !== 'whole' && anchor !== 'substring') {
+      if (anchor === 'whole' && foundAnchor !== 'whole') {
         continue;
       }
       const text = column.texts[blockIndex] ?? '';

@@ -5,8 +5,7 @@ import { Tier, type Match, type SearchContext } from '../ranking';
 
 const ABBREVIATION = /^[가-힣]{2,6}$/;
 /** People abbreviate only well-known names. */
-const MAX_ROW = 4_000;
-const CANDIDATE_LIMIT = { maxRowCount: 150 };
+const CANDIDATE_LIMIT = { maxRowCount: Infinity, endRow: 4_096 };
 const MAX_SKIPPED_SYLLABLE_COUNT = 4;
 /** Divided by the length, because a short abbreviation fits many names by coincidence. */
 const ABBREVIATION_COST = 12;
@@ -28,7 +27,6 @@ export function findAbbreviationMatches({ index }: SearchContext, text: string):
   const firstSyllable = createPattern(text.charAt(0));
   return (['title', 'artist', 'series'] as const).flatMap(field =>
     scanColumn(index.columns[field], firstSyllable, 'prefix', CANDIDATE_LIMIT)
-      .filter(({ row }) => row < MAX_ROW)
       .map(({ row, text: names, offset }) => ({
         row,
         name: names.slice(offset, names.indexOf(NAME_SEPARATOR, offset)),

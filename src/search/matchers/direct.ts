@@ -47,7 +47,11 @@ export function findTermMatches(
 /** One scan finds all anchors, unless it stops at the limit before it reaches the better ones. */
 function findFieldMatches(context: SearchContext, term: Term): Match[] {
   let matches: Match[] = [];
-  for (const anchor of ['substring', 'prefix', 'whole'] as const) {
+  const ranksPrefixes = TIERS[term.field].prefix !== Tier.substring;
+  const anchors: Anchor[] = ranksPrefixes
+    ? ['substring', 'prefix', 'whole']
+    : ['substring', 'whole'];
+  for (const anchor of anchors) {
     const anchorMatches = findTermMatches(context, term, anchor);
     matches = matches.concat(anchorMatches);
     if (anchorMatches.length < context.limit.maxRowCount) {
@@ -60,9 +64,20 @@ function findFieldMatches(context: SearchContext, term: Term): Match[] {
 /** Finds the songs whose number, title, artist or series contains the normalized `text`. */
 export function findDirectMatches(context: SearchContext, text: string): Match[] {
   const pattern = createPattern(text);
-  const fields: SearchField[] = ['title', 'artist', 'series'];
-  return (DIGITS_ONLY.test(text) ? fields.concat('number') : fields).flatMap(field =>
-    findFieldMatches(context, { field, pattern }),
+  const titleMatches = findFieldMatches(context, { field: 'title', pattern });
+  const titleTierRows = new Set(
+    titleMatches.filter(({ tier }) => tier === Tier.title).map(({ row }) => row),
+  );
+  const otherFields: SearchField[] = DIGITS_ONLY.test(text)
+    ? ['number', 'artist', 'series']
+    : ['artist', 'series'];
+  // Once titles fill the list, only a whole number, artist or series can still be shown.
+  return titleMatches.concat(
+    ...otherFields.map(field =>
+      titleTierRows.size >= context.limit.maxRowCount
+        ? findTermMatches(context, { field, pattern }, 'whole')
+        : findFieldMatches(context, { field, pattern }),
+    ),
   );
 }
 

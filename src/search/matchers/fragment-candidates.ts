@@ -1,17 +1,18 @@
-import { scanColumn, type ScanLimit } from '../index/scan';
+import { LAST_ASCII_CODE } from '../hangul';
+import { scanColumn } from '../index/scan';
 import type { SearchIndex } from '../index/search-index';
 import { createPattern } from '../pattern';
 import { NAME_FIELDS, type NameField } from '../song-names';
 import { listSameSounds, listSimilarSounds } from './sound';
 
 const CONSONANT = /[ㄱ-ㅎ]/;
-const LAST_ASCII_CODE = 0x7f;
 const MIN_NAME_WEIGHT = 2;
 const PROBE_WEIGHT = 4;
 const SAME_SOUND_COST = 0.5;
 const NAME_LIMIT = { maxRowCount: 800 };
 const PROBE_LIMIT = { maxRowCount: 100 };
-const MAX_CANDIDATE_COUNT = 120;
+const MIN_VOTE_FRACTION = 0.3;
+const MAX_CANDIDATE_COUNT = 50;
 
 /** A part of the query that stands for `text` in a name. */
 export interface Fragment {
@@ -21,6 +22,8 @@ export interface Fragment {
   text: string;
   cost: number;
 }
+
+export type EdgeNames = Record<'leading' | 'trailing', Fragment[]>;
 
 /** A syllable or an ideograph says about as much as two Latin letters. */
 export function getWeight(text: string): number {
@@ -62,34 +65,51 @@ function findNamesAt(index: SearchIndex, query: string, start: number, end: numb
 function findNamesBeside(index: SearchIndex, query: string, fragment: Fragment): Fragment[] {
   const [start, end] = fragment.start === 0 ? [fragment.end, query.length] : [0, fragment.start];
   return listSimilarSounds(index, query.slice(start, end))
-    .filter(({ field }) => field !== fragment.field)
-    .map(({ field, name, cost }) => ({ start, end, field, text: name, cost }));
+    .filter(({ entry }) => entry.field !== fragment.field)
+    .map(({ entry, cost }) => ({ start, end, field: entry.field, text: entry.name, cost }));
 }
 
-/** Returns the whole names with which `query` starts or ends. */
-export function findNameFragments(index: SearchIndex, query: string): Fragment[] {
-  let leading: Fragment[] = [];
-  let trailing: Fragment[] = [];
+/** Returns the whole names with which `query` starts or ends, the longest first. */
+export function findEdgeNames(index: SearchIndex, query: string): EdgeNames {
+  const leading: Fragment[] = [];
+  const trailing: Fragment[] = [];
   for (let length = query.length - 1; length > 0; length--) {
-    leading = leading.concat(findNamesAt(index, query, 0, length));
-    trailing = trailing.concat(findNamesAt(index, query, query.length - length, query.length));
+    leading.push(...findNamesAt(index, query, 0, length));
+    trailing.push(...findNamesAt(index, query, query.length - length, query.length));
   }
+  return { leading, trailing };
+}
+
+/** Returns `edgeNames`, and the names that sound like what remains beside the longest of them. */
+export function findNameFragments(
+  index: SearchIndex,
+  query: string,
+  { leading, trailing }: EdgeNames,
+): Fragment[] {
   const longestNames = [leading, trailing].flatMap(fragments =>
     ['artist', 'title'].flatMap(name => fragments.find(({ field }) => field === name) ?? []),
   );
   return leading.concat(
     trailing,
-    longestNames.flatMap(fragment => findNamesBeside(index, query, fragment)),
+    longestNames
+      .filter(({ start, end }) => getWeight(query.slice(start, end)) >= PROBE_WEIGHT)
+      .flatMap(fragment => findNamesBeside(index, query, fragment)),
+  );
+}
+
+export function listNameRows(index: SearchIndex, { field, text }: Fragment): number[] {
+  return scanColumn(index.columns[field], createPattern(text), 'whole', NAME_LIMIT).map(
+    ({ row }) => row,
   );
 }
 
 /** Returns the shortest parts of `query` with `PROBE_WEIGHT`, which overlap by half. */
-function listProbes(query: string): { start: number; end: number }[] {
+function listProbes(query: string): string[] {
   const probes = [];
   let start = 0;
   for (let end = 1; end <= query.length; end++) {
     if (getWeight(query.slice(start, end)) >= PROBE_WEIGHT) {
-      probes.push({ start, end });
+      probes.push(query.slice(start, end));
       start += Math.ceil((end - start) / 2);
     }
   }
@@ -104,25 +124,28 @@ export function findCandidateRows(
 ): number[] {
   const votesByRow = new Map<number, number>();
 
-  function addVotes(field: NameField, text: string, voteCount: number, limit: ScanLimit): void {
-    const anchor = limit === NAME_LIMIT ? 'whole' : 'substring';
-    let previousRow = -1;
-    scanColumn(index.columns[field], createPattern(text), anchor, limit).forEach(({ row }) => {
-      if (row !== previousRow) {
-        votesByRow.set(row, (votesByRow.get(row) ?? 0) + voteCount);
-      }
-      previousRow = row;
-    });
+  function addVotes(rows: readonly number[], voteCount: number): void {
+    new Set(rows).forEach(row => votesByRow.set(row, (votesByRow.get(row) ?? 0) + voteCount));
   }
 
-  names.forEach(({ field, text, start, end }) =>
-    addVotes(field, text, getWeight(query.slice(start, end)), NAME_LIMIT),
+  names.forEach(name =>
+    addVotes(listNameRows(index, name), getWeight(query.slice(name.start, name.end))),
   );
   listProbes(query)
-    .map(({ start, end }) => query.slice(start, end))
     .filter(probe => !CONSONANT.test(probe))
-    .forEach(probe => NAME_FIELDS.forEach(field => addVotes(field, probe, 2, PROBE_LIMIT)));
+    .map(createPattern)
+    .forEach(pattern =>
+      NAME_FIELDS.forEach(field => {
+        const occurrences = scanColumn(index.columns[field], pattern, 'substring', PROBE_LIMIT);
+        addVotes(
+          occurrences.map(({ row }) => row),
+          PROBE_WEIGHT / 2,
+        );
+      }),
+    );
+  const minVoteCount = Math.max(0, ...votesByRow.values()) * MIN_VOTE_FRACTION;
   return Array.from(votesByRow)
+    .filter(entry => entry[1] >= minVoteCount)
     .sort((left, right) => right[1] - left[1] || left[0] - right[0])
     .slice(0, MAX_CANDIDATE_COUNT)
     .map(entry => entry[0]);

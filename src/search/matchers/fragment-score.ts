@@ -10,6 +10,8 @@ const MAX_EXACT_FRAGMENT_COST = 1;
 
 const MIN_QUERY_COVERAGE = 0.55;
 const MIN_TITLE_COVERAGE = 0.5;
+const MIN_IDENTIFYING_WEIGHT = 8;
+const IDENTIFIED_QUERY_COVERAGE = 0.85;
 
 const INEXACT_COST = 1.5;
 const FRAGMENT_COST = 0.5;
@@ -50,8 +52,21 @@ function isRepeated(
   return (
     name.indexOf(text) === name.lastIndexOf(text) &&
     earlierFragments.some(
-      other => other.name === name && (other.text.includes(text) || text.includes(other.text)),
+      other =>
+        isSignificant(other) &&
+        other.name === name &&
+        (other.text.includes(text) || text.includes(other.text)),
     )
+  );
+}
+
+function hasTitleAndArtist(query: string, fragments: readonly RowFragment[]): boolean {
+  const wholeNames = fragments.filter(({ text, name }) => text === name);
+  return (
+    wholeNames.some(({ field }) => field === 'title') &&
+    wholeNames.some(({ field }) => field === 'artist') &&
+    sumValues(wholeNames, ({ start, end }) => getWeight(query.slice(start, end))) >=
+      MIN_IDENTIFYING_WEIGHT
   );
 }
 
@@ -82,8 +97,12 @@ export function scoreFragments(
     fragment =>
       isSignificant(fragment) || (fragment.field === 'title' && titleName?.includes(fragment.text)),
   );
-  const queryCoverage =
+  const matchedFraction =
     sumValues(fragments, ({ start, end }) => getWeight(query.slice(start, end))) / getWeight(query);
+  // A title with its artist identifies a song, whatever else a spoken sentence says.
+  const queryCoverage = hasTitleAndArtist(query, fragments)
+    ? Math.max(matchedFraction, IDENTIFIED_QUERY_COVERAGE)
+    : matchedFraction;
   if (queryCoverage < MIN_QUERY_COVERAGE) {
     return undefined;
   }

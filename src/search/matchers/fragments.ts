@@ -8,6 +8,7 @@ import {
   findCandidateRows,
   findNameFragments,
   getWeight,
+  type EdgeNames,
   type Fragment,
 } from './fragment-candidates';
 import { scoreFragments, type RowFragment } from './fragment-score';
@@ -24,11 +25,11 @@ interface Query {
   getEndPatterns(start: number): Pattern[];
 }
 
-function createQuery(index: SearchIndex, text: string): Query {
+function createQuery(index: SearchIndex, text: string, edgeNames: EdgeNames): Query {
   const endPatterns: Pattern[][] = [];
   return {
     text,
-    names: findNameFragments(index, text),
+    names: findNameFragments(index, text, edgeNames),
     getEndPatterns: start =>
       (endPatterns[start] ??= [createPattern(text.slice(start))].concat(
         createCompletionPatterns(text.slice(start)),
@@ -158,11 +159,15 @@ function coverQuery(index: SearchIndex, query: Query, row: number): RowFragment[
  * Finds the songs whose names supply the parts of the normalized `text`, in any order: an artist
  * with a title, words in another order, or a title that is remembered in part.
  */
-export function findFragmentMatches({ index }: SearchContext, text: string): Match[] {
+export function findFragmentMatches(
+  { index }: SearchContext,
+  text: string,
+  edgeNames: EdgeNames,
+): Match[] {
   if (getWeight(text) < MIN_QUERY_WEIGHT) {
     return [];
   }
-  const query = createQuery(index, text);
+  const query = createQuery(index, text, edgeNames);
   return findCandidateRows(index, text, query.names).flatMap(row => {
     const score = scoreFragments(text, coverQuery(index, query, row));
     if (score === undefined) {

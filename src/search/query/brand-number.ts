@@ -7,6 +7,7 @@ const BRANDS_BY_KOREAN_NAME: Record<string, string> = {
   금영: 'KY',
   케이와이: 'KY',
 };
+const DIGIT = /\d/;
 const BRAND_AND_NUMBER = /^(\D+?)(?:노래방|미디어)?(?:번호)?0*(\d{1,9})$/;
 
 /** Returns the brand of `brands` and the number that `query` consists of, as `TJ 11491` or `금영 9431번` does. */
@@ -14,7 +15,8 @@ export function parseBrandNumber(
   query: string,
   brands: readonly string[],
 ): { brand: string; number: string } | undefined {
-  for (const text of removeSpokenWords(normalizeText(query))) {
+  const fullText = normalizeText(query);
+  for (const text of DIGIT.test(fullText) ? [fullText, ...removeSpokenWords(fullText)] : []) {
     const [, name = '', number = ''] = BRAND_AND_NUMBER.exec(text) ?? [];
     const brand = brands.find(candidate =>
       [name.toUpperCase(), BRANDS_BY_KOREAN_NAME[name]].includes(candidate),
