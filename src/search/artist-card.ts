@@ -4,13 +4,16 @@ import { getRowSong, type BrandIndex } from './brand-index';
 import { encodeInitials } from './hangul';
 import { getOriginalRow, listPerformerRows } from './index/search-index';
 import { isMatchAt, type Pattern } from './pattern';
-import { findLikeliestMatch, getUnlikeliness, type Match } from './ranking';
+import { findLikeliestMatch, getUnlikeliness, Tier, type Match } from './ranking';
 import { listPerformerNames } from './song-names';
 
 const CARD_SONG_COUNT = 3;
 const MAX_INSPECTED_SONG_COUNT = 20;
 /** An artist has many songs, so the best of them need not be as well known as a song of that title. */
 const ARTIST_ADVANTAGE = 1;
+
+/** Fewer initials fit too many artists to name one. */
+const MIN_INITIALS_LENGTH = 3;
 
 export interface ArtistCard {
   performer: Performer;
@@ -21,8 +24,12 @@ export interface ArtistCard {
   songs: Match[];
 }
 
-function isArtistName({ isWhole, terms }: Match): boolean {
-  return isWhole && terms.length === 1 && terms[0]?.field === 'artist';
+function isArtistName({ isWhole, terms: [term, otherTerm] }: Match): boolean {
+  if (!isWhole || term?.field !== 'artist' || otherTerm) {
+    return false;
+  }
+  const { text, literalPrefix } = term.pattern;
+  return literalPrefix === text || text.length >= MIN_INITIALS_LENGTH;
 }
 
 /** Returns the match of the artist that the query names, unless it is likelier to name a song. */
@@ -34,7 +41,7 @@ function findArtistMatch(matches: readonly Match[]): Match | undefined {
   const isTitleLikelier = matches.some(
     match =>
       match.isWhole &&
-      !isArtistName(match) &&
+      match.tier === Tier.title &&
       (match.cost < artistMatch.cost ||
         getUnlikeliness(match) < getUnlikeliness(artistMatch) - ARTIST_ADVANTAGE),
   );

@@ -159,6 +159,19 @@ it('reads an English title by its reading and not by its letters', () => {
   expect(searchTitles(songs, '플라이')).toEqual(['플라이']);
 });
 
+it('ranks a whole artist with a whole title before a credit that contains the same initials', () => {
+  const songs = [
+    {
+      title: '크리스마스니까',
+      popularity: 900,
+      ...buildCredit(['성시경'], ['박효신'], ['이석훈']),
+    },
+    { title: '야생화', ...buildCredit(['박효신']) },
+  ];
+
+  expect(searchTitles(songs, 'ㅂㅎㅅ ㅇㅅㅎ')).toEqual(['야생화', '크리스마스니까']);
+});
+
 it('does not take one Korean word for another that sounds like it', () => {
   expect(searchTitles([{ title: '불' }, { title: '풀' }], '불')).toEqual(['불']);
 });
@@ -230,6 +243,10 @@ describe('the artist card', () => {
       'Guest',
       'IDOL',
     ]);
+  });
+
+  it('is absent for one initial', () => {
+    expect(searchSongs(buildSearch([buildCredit(['숀'])]), 'ㅅ').artistCard).toBeUndefined();
   });
 
   it('is absent for the start of a name', () => {

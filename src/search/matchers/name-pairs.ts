@@ -19,7 +19,14 @@ function findPairMatches(index: SearchIndex, source: Fragment, title: Fragment):
     .map(row => {
       const isWhole = titleRows.has(row);
       const cost = source.cost + title.cost + (isWhole ? 0 : LONGER_TITLE_COST);
-      return { row, tier: Tier.inferred, isWhole, cost, isApproximate: false, terms };
+      return {
+        row,
+        tier: isWhole ? Tier.artist : Tier.inferred,
+        isWhole,
+        cost,
+        isApproximate: false,
+        terms,
+      };
     });
 }
 
