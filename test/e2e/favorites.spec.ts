@@ -7,6 +7,7 @@ import {
   dragToRow,
   getRow,
   moveTouch,
+  openRowMenu,
   startDrag,
   swipeLeft,
 } from './favorites/gestures';
@@ -178,7 +179,7 @@ test.describe('an open folder', () => {
   });
 
   test('a long press opens the song menu', async ({ app, page }) => {
-    await getRow(page, '체념').click({ delay: 800 });
+    await openRowMenu(getRow(page, '체념'));
 
     await getButton(page, 'Move to top').click();
 

@@ -52,6 +52,15 @@ export async function dragToRow(handle: Locator, targetRow: Locator): Promise<vo
   await releaseTouch();
 }
 
+/** Holds `row` until its menu opens. A fixed duration can end before the timer of a busy page. */
+export async function openRowMenu(row: Locator): Promise<void> {
+  const page = row.page();
+  await row.hover();
+  await page.mouse.down();
+  await page.getByTestId('sheet').waitFor();
+  await page.mouse.up();
+}
+
 export async function dragMouse(locator: Locator, offset: { x: number; y: number }): Promise<void> {
   const { mouse } = locator.page();
   const { x, y } = await getCenter(locator);

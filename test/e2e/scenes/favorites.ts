@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { FOLDERS_KEY } from '../../../src/favorites/favorites-format';
 import { buildCollection, buildFolders } from '../../favorites/build-collection';
 import { serializeCollection } from '../../favorites/seed-favorites';
-import { getRow, startDrag, swipeLeft } from '../favorites/gestures';
+import { getRow, openRowMenu, startDrag, swipeLeft } from '../favorites/gestures';
 import { SAMPLE_FAVORITES_ENTRIES } from '../favorites/sample-favorites';
 import { defineScene } from '../support/define-scene';
 import { test } from '../support/fixtures';
@@ -105,7 +105,7 @@ defineFolderScene('folder-other-brand', ({ page }) =>
   page.getByRole('radio', { checked: false }).click(),
 );
 defineFolderScene('folder-row-swiped', ({ page }) => swipeLeft(getRow(page, '좋니')));
-defineFolderScene('folder-song-menu', ({ page }) => getRow(page, '좋니').click({ delay: 800 }));
+defineFolderScene('folder-song-menu', ({ page }) => openRowMenu(getRow(page, '좋니')));
 
 defineFolderScene('folder-row-dragged', async ({ page, t }) => {
   await startDrag(page.getByLabel(t('favorites.reorder', { name: '밤편지' })), 100);
