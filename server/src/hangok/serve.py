@@ -8,9 +8,12 @@ from typing import Annotated
 
 import typer
 import uvicorn
+from sqlalchemy.orm import Session
 
+from hangok.catalog.service import has_underived_songs
 from hangok.cli_support import (
     describe_database,
+    exit_with_error,
     load_settings,
     load_video_provider,
     open_migrated_engine,
@@ -62,7 +65,9 @@ def _check_configuration() -> None:
     """Exit if the server cannot run, and log which features are not configured."""
     settings = load_settings(Settings)
     video_provider = load_video_provider(settings)
-    with open_migrated_engine() as engine:
+    with open_migrated_engine() as engine, Session(engine) as database:
+        if has_underived_songs(database):
+            exit_with_error("The catalog is not fully upgraded. Run `hangok migrate`.")
         dictConfig(build_log_config())
         logger.info("Database: %s", describe_database(engine))
     if settings.smtp_host is None:

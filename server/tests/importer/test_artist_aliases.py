@@ -44,17 +44,22 @@ def test_alias_applies_to_songs_on_which_the_artist_is_a_guest(importer):
     assert load_aliases(importer, "지코(Feat.IU)") == {"아이유"}
 
 
-def test_alias_of_a_duet_is_learned_name_by_name(importer):
+@pytest.mark.parametrize(("credit", "expected_aliases"), [("IU", {"아이유"}), ("성시경", set())])
+def test_alias_of_a_duet_is_learned_name_by_name(importer, credit, expected_aliases):
     import_artists(importer, "TJ", ("성시경,IU", "성시경,아이유"), "IU", "성시경")
 
-    assert load_aliases(importer, "IU") == {"아이유"}
-    assert load_aliases(importer, "성시경") == set()
+    assert load_aliases(importer, credit) == expected_aliases
 
 
-def test_alias_of_a_whole_credit_does_not_apply_to_its_members(importer):
+def test_alias_applies_to_a_name_that_contains_a_separator(importer):
     import_artists(importer, "TJ", ("Simon & Garfunkel", "사이먼앤가펑클"), "Simon")
 
     assert load_aliases(importer, "Simon & Garfunkel") == {"사이먼앤가펑클"}
+
+
+def test_alias_of_a_whole_credit_does_not_apply_to_its_parts(importer):
+    import_artists(importer, "TJ", ("Simon & Garfunkel", "사이먼앤가펑클"), "Simon")
+
     assert load_aliases(importer, "Simon") == set()
 
 
@@ -98,20 +103,45 @@ def test_member_does_not_get_the_groups_alias(importer):
     assert load_aliases(importer, "첸(EXO)") == set()
 
 
-def test_group_in_the_alias_column_does_not_connect_its_members(importer):
+@pytest.mark.parametrize(("credit", "expected_aliases"), [("첸", {"EXO"}), ("EXO", set())])
+def test_group_in_the_alias_column_does_not_connect_its_members(importer, credit, expected_aliases):
     import_artists(importer, "TJ", ("백현", "EXO"), ("첸", "EXO"), "EXO")
 
-    assert load_aliases(importer, "첸") == {"EXO"}
-    assert load_aliases(importer, "EXO") == set()
+    assert load_aliases(importer, credit) == expected_aliases
 
 
-def test_alias_file_applies_in_both_directions(importer):
-    import_artists(importer, "TJ", "방탄소년단", "Coldplay,BTS", ("防弾少年団", "방탄소년단"))
+@pytest.mark.parametrize(
+    ("credit", "expected_aliases"), [("방탄소년단", {"BTS"}), ("Coldplay,BTS", {"방탄소년단"})]
+)
+def test_alias_file_applies_in_both_directions(importer, credit, expected_aliases):
+    import_artists(importer, "TJ", "방탄소년단", "Coldplay,BTS")
 
     importer.import_aliases([("BTS", "방탄소년단")])
 
-    assert "BTS" in load_aliases(importer, "방탄소년단")
-    assert "방탄소년단" in load_aliases(importer, "Coldplay,BTS")
+    assert load_aliases(importer, credit) == expected_aliases
+
+
+@pytest.mark.parametrize(
+    ("credit", "other_credits"),
+    [
+        ("지아", ["지아[OST]"]),
+        ("임재현(Prod. By 2soo)", ["2soo(By 진원)"]),
+        ("SS501", ["SS501(형준)", "허영생(SS501)"]),
+        ("김민석", ["김민석(Baby Bounce)", *["김민석"] * 5]),
+    ],
+)
+def test_does_not_take_a_remark_for_an_alias(importer, credit, other_credits):
+    import_artists(importer, "KY", credit, *other_credits)
+
+    assert load_aliases(importer, credit) == set()
+
+
+def test_does_not_show_a_misspelled_name_as_an_alias(importer):
+    importer.import_songs("TJ", [(1, "밤이 깊었네", "크라잉넛"), (2, "말 달리자", "크라잉넛")])
+
+    importer.import_songs("KY", [(1, "말 달리자", "클라잉넛")])
+
+    assert load_aliases(importer, "크라잉넛") == set()
 
 
 def test_alias_file_applies_to_songs_imported_later(importer):

@@ -3,6 +3,7 @@ from datetime import date, timedelta
 import pytest
 
 from hangok.importer.errors import ImportRefusedError
+from hangok.importer.songs import MAX_MONTHLY_ADDITION_COUNT
 from tests.support.import_driver import build_song_rows
 
 
@@ -101,6 +102,38 @@ def test_new_dates_an_undated_song_by_the_import_that_added_it(importer):
     importer.import_songs("TJ", [(500, "밤양갱", "비비")])
 
     assert load_ranks(importer, "TJ", "new") == {1: 500, 2: 1}
+
+
+def test_catch_up_import_does_not_fill_new(importer):
+    importer.import_songs("TJ", build_song_rows(101 + MAX_MONTHLY_ADDITION_COUNT + 1))
+
+    assert load_ranks(importer, "TJ", "new") == {}
+
+
+def test_new_dates_an_added_song_by_its_linked_song(importer):
+    import_release_dates(importer, [1, 50])
+
+    importer.import_songs("KY", [(500, "Song 50", "Song artist")])
+
+    assert load_ranks(importer, "KY", "new") == {1: 1, 2: 500}
+
+
+def test_new_ignores_a_date_long_after_all_others(importer):
+    rows = [(*row, "2022-09-01") for row in build_song_rows(110)]
+    rows.append((6148, "女の意地", "西田佐知子", "2023-10-13"))
+
+    importer.import_songs("DAM", rows, "number,title,artist,release_date")
+
+    assert 6148 not in load_ranks(importer, "DAM", "new").values()
+
+
+def test_new_has_a_song_that_was_added_long_after_all_others(importer):
+    header = "number,title,artist,release_date"
+    importer.import_songs("DAM", [(*row, "2022-09-01") for row in build_song_rows(110)], header)
+
+    importer.import_songs("DAM", [(500, "밤양갱", "비비", "2024-02-13")], header)
+
+    assert load_ranks(importer, "DAM", "new")[1] == 500
 
 
 def test_chart_file_overrides_new_by_date(importer):

@@ -70,6 +70,7 @@ def test_reads_encoding(tmp_path, encoding):
         pytest.param(CLEAN_TEXT.replace("48879", '"48,879"'), id="thousands separator"),
         pytest.param(CLEAN_TEXT.replace("1102", "01102"), id="leading zero"),
         pytest.param(CLEAN_TEXT.replace("아이유", "\xa0아이유\u200b"), id="invisible characters"),
+        pytest.param(CLEAN_TEXT.replace("아이유", "아이유\ufe0f"), id="variation selector"),
         pytest.param(unicodedata.normalize("NFD", "곡번호,제목,가수,발매일\n" + BODY), id="NFD"),
         pytest.param(
             "가수,발매일,곡번호,제목\n아이유,2017-03-24,48879,밤편지\n김광석,,1102,사랑했지만",
@@ -102,6 +103,12 @@ def test_title_survives_any_delimiter_and_encoding(tmp_path_factory, title, deli
     file_path = write_text(tmp_path_factory.mktemp("table"), buffer.getvalue(), encoding)
 
     assert read_rows(file_path) == [(1, title, "", None)]
+
+
+def test_reads_an_escaped_apostrophe(tmp_path):
+    [(_, _, artist, _)] = read_rows(write_text(tmp_path, HEADER + "1,Returns,Poppin&#39Party,"))
+
+    assert artist == "Poppin'Party"
 
 
 def test_reads_workbook_with_a_cover_sheet_and_a_title_row(tmp_path):

@@ -77,6 +77,8 @@ def read_delta_page(
         total_count=total_count,
         next_cursor=_format_cursor(page_songs[-1], version, total_count) if has_next_page else None,
     )
+    # An artist's songs repeat the same performers, so a page compresses better in this order.
+    page_songs.sort(key=lambda song: (song.delta_priority, song.artist))
     return DeltaPage(delta, {song.id: song.version for song in page_songs if not song.is_removed})
 
 
@@ -111,7 +113,7 @@ def _select_changed_songs(
     database: Session, since: int, cursor: Cursor | None, *, limit: int
 ) -> list[SongRow]:
     sort_key = (StoredSong.delta_priority, StoredSong.brand, StoredSong.number)
-    columns = (StoredSong.id, StoredSong.version, StoredSong.is_removed, *sort_key)
+    columns = (StoredSong.id, StoredSong.version, StoredSong.is_removed, StoredSong.artist, *sort_key)
     query = select(*columns).where(StoredSong.version > since)
     if since == 0:
         query = query.where(~StoredSong.is_removed)

@@ -1,4 +1,4 @@
-"""Delta pages as gzipped JSON, cached in each worker process.
+"""Delta pages as compressed JSON, cached in each worker process.
 
 Phones ask for pages from many different versions, so the cache also keeps each song's JSON. A new
 page then costs an index scan and the compression.
@@ -9,6 +9,7 @@ import gzip
 import hashlib
 from dataclasses import dataclass
 
+import brotli
 from cachetools import LRUCache
 from fastapi import Request, Response, status
 from fastapi.concurrency import run_in_threadpool
@@ -17,12 +18,14 @@ from sqlalchemy.orm import Session, sessionmaker
 from hangok.catalog.delta import Cursor, DeltaPage, read_delta_page, read_songs
 from hangok.gzip_response import build_gzip_response
 
-# A page of real songs is about 130 kB, so this holds a full download of 700,000 songs.
+# A page of real songs is about 120 kB, so this holds 400,000 songs in both encodings.
 MAX_PAGE_CACHE_BYTES = 48_000_000
 # The memory of a key and its bookkeeping, which dominates for an empty page.
 PAGE_OVERHEAD_BYTES = 1000
 # A song takes about 1 kB of memory.
 MAX_CACHED_SONG_COUNT = 200_000
+# The highest quality that is as fast as gzip.
+BROTLI_QUALITY = 9
 
 
 @dataclass(frozen=True)
@@ -31,11 +34,14 @@ class PageKey:
     version: int
     since: int
     cursor: Cursor | None
+    is_brotli: bool
 
 
 @dataclass(frozen=True)
 class EncodedPage:
-    gzipped_json: bytes
+    compressed_json: bytes
+    # Otherwise the encoding is gzip.
+    is_brotli: bool
     etag: str
 
 
@@ -43,7 +49,7 @@ class PageCache:
     def __init__(self, session_factory: sessionmaker[Session]) -> None:
         self._session_factory = session_factory
         self._pages: LRUCache[PageKey, EncodedPage] = LRUCache(
-            MAX_PAGE_CACHE_BYTES, lambda page: len(page.gzipped_json) + PAGE_OVERHEAD_BYTES
+            MAX_PAGE_CACHE_BYTES, lambda page: len(page.compressed_json) + PAGE_OVERHEAD_BYTES
         )
         # Keyed by catalog ID, song ID and the song's version.
         self._song_json: LRUCache[tuple[str, str, int], bytes] = LRUCache(MAX_CACHED_SONG_COUNT)
@@ -62,9 +68,13 @@ class PageCache:
             page = read_delta_page(database, key.version, key.since, key.cursor)
             song_json = self._load_song_json(database, key, page.versions_by_song_id)
         page_json = _build_page_json(page, song_json)
-        # The ETag is weak because the gzip and identity encodings share it.
+        # The ETag is weak because all encodings share it.
         etag = f'W/"{hashlib.sha256(page_json).hexdigest()}"'
-        return EncodedPage(gzip.compress(page_json, compresslevel=9), etag)
+        if key.is_brotli:
+            compressed_json = brotli.compress(page_json, quality=BROTLI_QUALITY)
+        else:
+            compressed_json = gzip.compress(page_json, compresslevel=9)
+        return EncodedPage(compressed_json, key.is_brotli, etag)
 
     def _load_song_json(
         self, database: Session, key: PageKey, versions_by_song_id: dict[str, int]
@@ -86,7 +96,10 @@ def build_page_response(request: Request, page: EncodedPage) -> Response:
     headers = {"ETag": page.etag, "Cache-Control": "no-cache"}
     if page.etag in request.headers.get("If-None-Match", ""):
         return Response(status_code=status.HTTP_304_NOT_MODIFIED, headers=headers)
-    return build_gzip_response(request, page.gzipped_json, headers)
+    if page.is_brotli:
+        headers |= {"Content-Encoding": "br", "Vary": "Accept-Encoding"}
+        return Response(page.compressed_json, headers=headers, media_type="application/json")
+    return build_gzip_response(request, page.compressed_json, headers)
 
 
 def _build_page_json(page: DeltaPage, song_json: list[bytes]) -> bytes:

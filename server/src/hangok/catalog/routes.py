@@ -43,8 +43,9 @@ async def get_catalog_delta(
     # `DatabaseDependency` would hold a connection while the request waits for the page.
     meta = await fetch_catalog_meta(session_factory)
     check_delta_request(meta.version, since, parsed_cursor)
-    page = await page_cache.load_page(PageKey(meta.catalog_id, meta.version, since, parsed_cursor))
-    return build_page_response(request, page)
+    is_brotli = "br" in request.headers.get("Accept-Encoding", "")
+    key = PageKey(meta.catalog_id, meta.version, since, parsed_cursor, is_brotli)
+    return build_page_response(request, await page_cache.load_page(key))
 
 
 @router.get("/lyrics/{songId}", responses=document_errors(NotFoundError))

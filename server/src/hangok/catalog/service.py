@@ -2,7 +2,7 @@ from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import select
 from sqlalchemy.orm import Session, sessionmaker
 
-from hangok.catalog.models import CatalogState, StoredLyrics
+from hangok.catalog.models import CatalogState, StoredLyrics, StoredSong
 from hangok.catalog.schemas import CatalogMeta, Lyrics
 from hangok.errors import NotFoundError
 
@@ -20,6 +20,12 @@ async def fetch_catalog_meta(session_factory: sessionmaker[Session]) -> CatalogM
             return read_catalog_meta(database)
 
     return await run_in_threadpool(read_in_session)
+
+
+def has_underived_songs(database: Session) -> bool:
+    """Return whether `hangok migrate` was interrupted between the schema and the derivation."""
+    query = select(StoredSong.id).filter_by(work_id="", is_removed=False).limit(1)
+    return database.scalar(query) is not None
 
 
 def read_lyrics(database: Session, song_id: str) -> Lyrics:

@@ -56,13 +56,12 @@ def _has_same_artist(stored_song: ImportedSong, derived: DerivedSong, song: Impo
     if stored_song.artist == song.artist or not stored_song.artist or not song.artist:
         return True
     stored_names, names = _list_singers(stored_song.artist), _list_singers(song.artist)
-    for performer in derived.performers:
-        if not performer.is_guest:
-            stored_names += [performer.name, *performer.aliases]
+    singers = (performer for performer in derived.performers if not performer.is_guest)
+    known_names = [name for singer in singers for name in (singer.name, *singer.aliases)]
     # A list keeps a former name in parentheses, as in 산유라(봉순). Two equal qualifiers prove
     # nothing: 백현(EXO) is not 첸(EXO).
     return (
-        _share_name(stored_names, names)
+        _share_name([*stored_names, *known_names], names)
         or _share_name(stored_names, _list_qualifiers(song.artist))
         or _share_name(_list_qualifiers(stored_song.artist), names)
     )

@@ -12,7 +12,7 @@ from hangok.importer.derivation.name_pairs import (
     Source,
     are_similar_names,
 )
-from hangok.importer.text import are_spelling_variants, contains_hangul
+from hangok.importer.text import are_spelling_variants, contains_hangul, is_japanese_or_chinese
 
 # Two names that each have this many titles on several brands, and share none, are two artists.
 MIN_CONFIRMED_TITLE_COUNT = 2
@@ -75,4 +75,4 @@ def has_competitor(key: str, group_keys: list[str]) -> bool:
 def _get_script(key: str) -> str:
     if contains_hangul(key):
         return "Hangul"
-    return "Latin" if key.isascii() else "other"
+    return "Japanese or Chinese" if is_japanese_or_chinese(key) else "alphabetic"

@@ -116,7 +116,7 @@ def _classify_text(
     has_other_members = len(index.qualified_keys[key]) > 1
     if are_transliterations(mention.name, text) and not has_other_members:
         return LabelKind.DISTINCTION if has_competitor(key, own_keys) else LabelKind.NONE
-    if any(map(index.is_credited, groups.list_members(key))):
+    if index.is_credited(key) or len(groups.list_members(key)) > 1:
         return LabelKind.GROUP
     return LabelKind.DISTINCTION if text in mention.tags else LabelKind.UNKNOWN
 
