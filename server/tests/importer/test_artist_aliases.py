@@ -63,6 +63,23 @@ def test_alias_of_a_whole_credit_does_not_apply_to_its_parts(importer):
     assert load_aliases(importer, "Simon") == set()
 
 
+def test_one_alias_for_several_leads_applies_only_to_their_song(importer):
+    import_artists(importer, "TJ", ("이수현,이찬혁", "악뮤"), "이수현")
+
+    assert (load_aliases(importer, "이수현,이찬혁"), load_aliases(importer, "이수현")) == (
+        {"악뮤"},
+        set(),
+    )
+
+
+def test_alias_file_can_name_a_credit_with_commas_as_one_artist(importer):
+    import_artists(importer, "TJ", "Crosby,Stills,Nash")
+
+    importer.import_aliases([("Crosby,Stills,Nash", "CSN")])
+
+    assert load_aliases(importer, "Crosby,Stills,Nash") == {"CSN"}
+
+
 def test_learns_parenthesized_alias_from_another_brand(importer):
     import_artists(importer, "TJ", "IU")
 

@@ -60,6 +60,7 @@ def test_links_two_spellings_of_one_song(importer, tj_song, ky_song):
         (("사랑해또행복해", "김종환"), ("사랑해 또 행복해 2", "김종환")),
         (("한 사람을...", "안성훈"), ("한 사람을 잃고서", "안성훈")),
         (("Step", "쥬얼리"), ("Step", "카라")),
+        (("말하자면", "진보"), ("말하자면", "진보라")),
     ],
 )
 def test_does_not_link_different_recordings(importer, tj_song, ky_song):

@@ -113,7 +113,13 @@ def _select_changed_songs(
     database: Session, since: int, cursor: Cursor | None, *, limit: int
 ) -> list[SongRow]:
     sort_key = (StoredSong.delta_priority, StoredSong.brand, StoredSong.number)
-    columns = (StoredSong.id, StoredSong.version, StoredSong.is_removed, StoredSong.artist, *sort_key)
+    columns = (
+        StoredSong.id,
+        StoredSong.version,
+        StoredSong.is_removed,
+        StoredSong.artist,
+        *sort_key,
+    )
     query = select(*columns).where(StoredSong.version > since)
     if since == 0:
         query = query.where(~StoredSong.is_removed)

@@ -32,6 +32,7 @@ UNENCLOSED_GUEST_PATTERN = re.compile(
 )
 # Parentheses that are part of a name: (여자)아이들, (G)I-DLE, f(x).
 NAME_PARENTHESES_PATTERN = re.compile(r"(?<![^,(&. ])\((\w+)\)(?=\w)|(?<=\b[fF])\(([xX])\)")
+# While a credit is parsed, ⟮ and ⟯ replace those, so that they are not taken for qualifiers.
 RESTORED_PARENTHESES = str.maketrans("⟮⟯", "()")
 # "And others": 유희열 외 13명, 엄정화외 다수.
 OTHERS_PATTERN = re.compile(
@@ -142,7 +143,7 @@ def _is_member_list(name: str, segment: str) -> bool:
 
 
 def _add_qualifier(mention: Mention, segment: str, *, is_tag: bool) -> Mention:
-    # Of i-dle(아이들) in 미연(i-dle(아이들)), the first name suffices.
+    # A qualifier can have one of its own, as in 미연(i-dle(아이들)). Only the outer one is kept.
     text = split_parentheses(segment)[0].strip() or segment
     text = NAME_PREFIX_PATTERN.sub("", text).translate(RESTORED_PARENTHESES)
     if is_tag:

@@ -72,10 +72,11 @@ def parse_listings(catalog: ImportedCatalog, default_data: DefaultData) -> list[
 
 
 def _collect_stated_keys(catalog: ImportedCatalog, default_data: DefaultData) -> set[str]:
-    # An alias file may list a duet, as in `성시경,IU` with `성시경,아이유`.
-    names = [
-        name for pair in catalog.artist_aliases for name in pair if len(parse_credit(name)) == 1
-    ]
+    names: list[str] = []
+    for pair in catalog.artist_aliases:
+        # `A,B` with the alias `C,D` is a duet, but with the alias `C` it is one artist.
+        if any(len(parse_credit(text)) == 1 for text in pair):
+            names += pair
     for name, aliases in default_data.artist_aliases:
         names += [name, *aliases]
     return set(map(normalize_name, names))

@@ -7,7 +7,13 @@ from itertools import combinations, product
 from typing import NamedTuple
 
 from hangok.importer.defaults import DefaultData
-from hangok.importer.derivation.credits import Mention, Role, normalize_name, parse_credit
+from hangok.importer.derivation.credits import (
+    Mention,
+    Role,
+    normalize_name,
+    parse_credit,
+    split_compound_name,
+)
 from hangok.importer.derivation.listings import Listing
 from hangok.importer.derivation.name_index import NameIndex
 from hangok.importer.derivation.transliteration import are_transliterations
@@ -73,8 +79,10 @@ def collect_name_pairs(
 
 def _collect_file_pairs(catalog: ImportedCatalog) -> Iterator[NamePair]:
     for artist, alias in sorted(catalog.artist_aliases):
-        for name, other_name in _align_names(parse_credit(artist), artist, alias):
-            yield NamePair(Source.ALIAS_FILE, name, other_name)
+        mentions = parse_credit(artist)
+        is_aligned = len(mentions) == len(parse_credit(alias))
+        pairs = _align_names(mentions, alias) if is_aligned else [(artist, alias)]
+        yield from (NamePair(Source.ALIAS_FILE, *pair) for pair in pairs)
 
 
 def _collect_default_pairs(catalog: ImportedCatalog, data: DefaultData) -> Iterator[NamePair]:
@@ -93,22 +101,22 @@ def _collect_default_pairs(catalog: ImportedCatalog, data: DefaultData) -> Itera
 def _collect_column_pairs(listings: Iterable[Listing]) -> Iterator[NamePair]:
     for listing in listings:
         for alias in listing.song.imported_artist_aliases:
-            for name, other_name in _align_names(listing.mentions, listing.song.artist, alias):
+            for name, other_name in _align_names(listing.mentions, alias):
                 yield NamePair(Source.ALIAS_COLUMN, name, other_name)
 
 
-def _align_names(mentions: Sequence[Mention], credit: str, alias: str) -> Iterator[tuple[str, str]]:
-    """Pair the names that differ between `credit` and `alias`: `성시경,IU` and `성시경,아이유`."""
+def _align_names(mentions: Sequence[Mention], alias: str) -> Iterator[tuple[str, str]]:
+    """Pair the names that differ between a credit and its alias: `싸이,IU` and `싸이,아이유`."""
     alias_mentions = parse_credit(alias)
     keys = {mention.key for mention in mentions}
     for role in (Role.LEAD, Role.GUEST):
         names = [mention.name for mention in mentions if mention.role is role]
-        others = [mention for mention in alias_mentions if mention.role is role]
+        others = [mention.name for mention in alias_mentions if mention.role is role]
+        if len(others) < len(names):
+            others = [part for other in others for part in split_compound_name(other)]
         if len(names) == len(others):
             pairs = zip(names, others, strict=True)
-            yield from ((name, other.name) for name, other in pairs if other.key not in keys)
-        elif role is Role.LEAD and len(others) == 1 and len(parse_credit(credit)) == 1:
-            yield credit, alias
+            yield from (pair for pair in pairs if normalize_name(pair[1]) not in keys)
 
 
 def _infer_pairs_from_qualifiers(index: NameIndex, stated_keys: set[str]) -> Iterator[NamePair]:
@@ -176,14 +184,14 @@ def _is_misspelling(key_pair: tuple[str, str], index: NameIndex) -> bool:
 def _share_most_titles(key_pair: tuple[str, str], title_count: int, index: NameIndex) -> bool:
     if title_count < MIN_SHARED_TITLE_COUNT:
         return False
-    first_key, second_key = key_pair
-    # A duo's name and its two members' names also share all titles, but so do those members.
-    is_alone = all(
+    # If one brand credits a duo by its name and another by its members, each member shares all
+    # titles with the duo. Such a member never sings alone.
+    have_solo_songs = all(
         any(len(listing.mentions) == 1 for listing in index.listings_by_key[key])
-        for key in (first_key, second_key)
+        for key in key_pair
     )
     max_title_count = max(len(index.list_titles(key)) for key in key_pair)
-    return is_alone and title_count >= MIN_SHARED_TITLE_SHARE * max_title_count
+    return have_solo_songs and title_count >= MIN_SHARED_TITLE_SHARE * max_title_count
 
 
 def are_similar_names(first_name: str, second_name: str) -> bool:

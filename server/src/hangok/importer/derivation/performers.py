@@ -6,7 +6,13 @@ from hangok.catalog.models import PerformerRecord
 from hangok.catalog.schemas import MAX_ALIAS_COUNT
 from hangok.importer.derivation.artist_names import Artist
 from hangok.importer.derivation.artists import ArtistsByListing
-from hangok.importer.derivation.credits import Mention, Role, is_incomplete_credit, normalize_name
+from hangok.importer.derivation.credits import (
+    Mention,
+    Role,
+    is_incomplete_credit,
+    normalize_name,
+    split_compound_name,
+)
 from hangok.importer.derivation.listings import Listing
 from hangok.importer.derivation.works import Work
 
@@ -27,7 +33,21 @@ class PerformerBuilder:
         credit = (source.mentions, self._artists[source])
         if credit not in self._fields_by_credit:
             self._fields_by_credit[credit] = _build_fields(*credit)
-        return self._fields_by_credit[credit]
+        fields = self._fields_by_credit[credit]
+        if credit_aliases := _list_credit_aliases(listing):
+            aliases = (*fields.artist_aliases, *credit_aliases)[:MAX_ALIAS_COUNT]
+            return fields._replace(artist_aliases=aliases)
+        return fields
+
+
+def _list_credit_aliases(listing: Listing) -> list[str]:
+    """Return the imported aliases that give one name to several leads, and so belong to none."""
+    return [
+        alias
+        for alias in listing.song.imported_artist_aliases
+        if len(split_compound_name(alias)) == 1
+        and sum(mention.role is Role.LEAD for mention in listing.mentions) > 1
+    ]
 
 
 def _find_complete_credit(listing: Listing, work: Work) -> Listing:

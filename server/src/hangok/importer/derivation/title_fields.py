@@ -43,6 +43,8 @@ class TitleFieldBuilder:
         for title, artist, aliases in default_data.title_aliases:
             for work in work_finder.find_works(title, artist):
                 self._default_aliases[work] += aliases
+        # The default data spells titles as released, and so confirms that 밤편지 has no space.
+        self._confirmed_titles = {song.title for song in default_data.known_songs}
         # A reading depends only on the title, so it also serves covers.
         self._readings_by_title: dict[str, str] = {}
         for listing in listings:
@@ -60,10 +62,14 @@ class TitleFieldBuilder:
         with_series = next((title for title in titles if title.series_names), titles[0])
         for listing in work.listings:
             title = listing.title
-            main_title = _add_spaces(_complete_title(title, titles), titles)
-            subtitles = _remove_title(title.subtitles or subtitled.subtitles, title.key)
+            main_title = title.main_title
+            if main_title not in self._confirmed_titles:
+                main_title = _add_spaces(_complete_title(title, titles), titles)
             series_names = title.series_names or with_series.series_names
             series, series_aliases = self._series_names.find_names(series_names)
+            subtitles = _remove_title(title.subtitles or subtitled.subtitles, title.key)
+            if series:
+                subtitles = _remove_title(subtitles, normalize_text(series))
             yield TitleFields(
                 main_title=main_title,
                 subtitle=subtitles[0] if subtitles else None,

@@ -177,8 +177,10 @@ def _are_namesakes(first: Artist, second: Artist) -> bool:
 
 def _refers_to(credited_text: str, name: str) -> bool:
     credited_key, key = normalize_name(credited_text), normalize_name(name)
+    # A family name precedes a given name, but one more final syllable makes another name: 진보라.
+    is_extended = contains_name(credited_key, key) and credited_key[:-1] != key
     return (
-        contains_name(credited_key, key)
+        is_extended
         or are_spelling_variants(credited_key, key)
         or all(map(GENRE_CREDIT_PATTERN.fullmatch, (credited_key, key)))
     )
