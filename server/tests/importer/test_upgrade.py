@@ -70,6 +70,15 @@ def test_clears_the_date_of_a_catch_up_import(run_command, importer, engine):
     assert importer.load_song("ky-100000").added_date is None
 
 
+def test_cleans_text_as_an_import_does(run_command, importer, engine):
+    with engine.begin() as connection:
+        connection.execute(text("UPDATE songs SET artist = 'We&#39ve\ufe0f' WHERE id = 'ky-525'"))
+
+    run_command("migrate")
+
+    assert importer.load_song("ky-525").artist == "We've"
+
+
 def test_serve_refuses_a_catalog_whose_upgrade_was_interrupted(run_command, engine):
     apply_migrations(engine)
 

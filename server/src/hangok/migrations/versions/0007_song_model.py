@@ -29,7 +29,10 @@ MAX_MONTHLY_ADDITION_COUNT = 600
 
 songs = sa.table(
     "songs",
-    *map(sa.column, ["brand", "added_date", "title_aliases", "imported_title_aliases"]),
+    *map(
+        sa.column,
+        ["brand", "title", "artist", "added_date", "title_aliases", "imported_title_aliases"],
+    ),
 )
 imported_charts = sa.table(
     "imported_charts", sa.column("chart"), sa.column("ranks_by_song_id", sa.JSON)
@@ -43,8 +46,18 @@ def upgrade() -> None:
         op.add_column("songs", sa.Column(name, sa.String))
     op.add_column("songs", sa.Column("popularity", sa.Integer, nullable=False, server_default="0"))
     op.execute(songs.update().values(imported_title_aliases=songs.c.title_aliases))
+    clean_imported_text()
     clear_added_dates_of_catch_up_imports()
     create_chart_history()
+
+
+def clean_imported_text() -> None:
+    """Store what an import now would, so that importing the same file again changes nothing."""
+    for column in (songs.c.title, songs.c.artist):
+        for old_text, new_text in [("&#39;", "'"), ("&#39", "'"), ("\ufe0f", "")]:
+            cleaned_text = sa.func.trim(sa.func.replace(column, old_text, new_text))
+            is_affected = sa.and_(cleaned_text != column, cleaned_text != "")
+            op.execute(songs.update().where(is_affected).values({column: cleaned_text}))
 
 
 def clear_added_dates_of_catch_up_imports() -> None:
