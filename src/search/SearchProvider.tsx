@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
 import { useCatalogStore } from '../catalog/CatalogProvider';
 import { useBrands } from '../catalog/use-brands';
+import { useCatalogStatus } from '../catalog/use-catalog-status';
 import { createStoreContext } from '../services/create-store-context';
 import { useServices } from '../services/ServicesContext';
 import { useSettingsStore } from '../settings/SettingsProvider';
@@ -55,6 +56,15 @@ export function useBrandIndex(brand: string | null): BrandIndex | null {
       }));
   }, [store, brand]);
   return indexContext.useSelector(state => state.indexesByBrand.get(brand ?? '') ?? null);
+}
+
+/** Returns whether the index of `brand` lacks songs. It does until it is rebuilt after the last page. */
+export function useIsIndexIncomplete(brand: string | null): boolean {
+  const { availability } = useCatalogStatus();
+  const isBuiltFromPart = indexContext.useSelector(
+    state => state.indexesByBrand.get(brand ?? '')?.fingerprint === null,
+  );
+  return availability === 'missing' || availability === 'partial' || isBuiltFromPart;
 }
 
 /** Returns the selected brand's search, or `null` as `useBrandIndex` does. Memoize `ownSongIds`. */

@@ -1,15 +1,20 @@
+import { distance } from 'fastest-levenshtein';
+
 import { normalizeCodePoint, normalizeText } from '../songs/normalize';
 import { getMainTitle } from '../songs/song';
 import { encodeInitials } from './hangul';
 import { isMatchAt, type Pattern } from './pattern';
-import type { Term } from './ranking';
+import type { Match, Term } from './ranking';
 import { listNames, type NameField, type SearchableSong } from './song-names';
-import type { TextRange } from './text-range';
+import { getConsonants, getSoundKey } from './sound-key';
 
-export interface MatchedName {
-  field: NameField;
-  text: string;
-  ranges: TextRange[];
+const HANGUL_SYLLABLE = /[가-힣]/;
+const MAX_DIFFERENT_CONSONANT_FRACTION = 0.5;
+
+/** UTF-16 offsets into a displayed string; `end` is exclusive. */
+export interface TextRange {
+  start: number;
+  end: number;
 }
 
 /** Returns the normalized `text`, and for each of its code units the range that produced it. */
@@ -53,17 +58,58 @@ export function findRanges(text: string, terms: readonly Term[], field: NameFiel
     );
 }
 
-/** Returns the alias, reading or series that matched where the title and the artist show no match. */
+/** Like `findRanges`. A title as listed contains its series, so a term of the title can match it too. */
+export function findSeriesRanges(
+  text: string,
+  song: SearchableSong,
+  terms: readonly Term[],
+): TextRange[] {
+  const seriesRanges = findRanges(text, terms, 'series');
+  const isTitleMatched = findRanges(getMainTitle(song), terms, 'title').length > 0;
+  return seriesRanges.length > 0 || isTitleMatched
+    ? seriesRanges
+    : findRanges(text, terms, 'title');
+}
+
+/** Returns the alias or reading in `field` that matched, if none of `displayedTexts` shows the match. */
 export function findMatchedName(
   song: SearchableSong,
   terms: readonly Term[],
-): MatchedName | undefined {
-  const displayedTexts = { title: getMainTitle(song), artist: song.artist, series: '' };
-  return (['title', 'series', 'artist'] as const)
-    .filter(field => terms.some(term => term.field === field))
-    .filter(field => findRanges(displayedTexts[field], terms, field).length === 0)
-    .flatMap(field =>
-      listNames(song, field).map(text => ({ field, text, ranges: findRanges(text, terms, field) })),
-    )
-    .find(({ ranges }) => ranges.length > 0);
+  field: NameField,
+  displayedTexts: readonly (string | undefined)[],
+): string | undefined {
+  const hiddenTerms = terms.filter(
+    term =>
+      term.field === field &&
+      !displayedTexts.some(text => text && findPatternRange(text, term.pattern)),
+  );
+  if (hiddenTerms.length === 0) {
+    return undefined;
+  }
+  return listNames(song, field).find(name => findRanges(name, hiddenTerms, field).length > 0);
+}
+
+function haveSimilarSounds(firstName: string, secondName: string): boolean {
+  const first = getConsonants(getSoundKey(firstName));
+  const second = getConsonants(getSoundKey(secondName));
+  const length = Math.max(first.length, second.length);
+  return length > 0 && distance(first, second) <= length * MAX_DIFFERENT_CONSONANT_FRACTION;
+}
+
+/** Returns whether `query` spells the title's sound in another script, as 하입보이 and `bomnal` do. */
+export function isSoundMatch(song: SearchableSong, match: Match, query: string): boolean {
+  const [term, ...otherTerms] = match.terms;
+  if (!match.isWhole || term?.field !== 'title' || otherTerms.length > 0) {
+    return false;
+  }
+  const title = normalizeText(getMainTitle(song));
+  const isSameScript =
+    normalizeText(query).includes(title) ||
+    (HANGUL_SYLLABLE.test(query) && HANGUL_SYLLABLE.test(title));
+  // The term may also be a translation or an abbreviation, which sounds different.
+  const spellings = [title].concat(song.koreanTitle ?? [], song.titleReadings ?? []);
+  return (
+    !isSameScript &&
+    spellings.some(spelling => haveSimilarSounds(normalizeText(spelling), term.pattern.text))
+  );
 }

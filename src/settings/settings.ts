@@ -7,6 +7,7 @@ const settingsSchema = z.object({
   textScale: z.enum(['S', 'M', 'L']).catch('M'),
   selectedBrand: z.string().nullable().catch(null),
   recentSearches: z.array(z.string()).catch([]),
+  voiceLocale: z.enum(['ko-KR', 'en-US']).catch('ko-KR'),
   adsRemoved: z.boolean().catch(false),
   userId: z.string().nullable().catch(null),
   userEmail: z.string().nullable().catch(null),
@@ -15,6 +16,7 @@ const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 export type TextScale = Settings['textScale'];
+export type VoiceLocale = Settings['voiceLocale'];
 
 export const SETTINGS_KEY = 'settings';
 export const SETTINGS_FORMAT: DocumentFormat<Settings> = {

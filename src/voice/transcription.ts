@@ -1,6 +1,5 @@
 import type { SpeechErrorCode, SpeechRecognizer } from '../services/speech-recognizer';
 
-const SPEECH_LOCALE = 'ko-KR';
 const FIRST_TRANSCRIPT_TIMEOUT_MS = 8_000;
 const SILENCE_TIMEOUT_MS = 2_000;
 /** Music in a karaoke room can keep changing the transcript, so that silence never occurs. */
@@ -23,13 +22,14 @@ export interface Transcription {
 /** Transcribes one utterance. The microphone is released before `onSuccess` or `onFailure`. */
 export function startTranscription(
   speechRecognizer: SpeechRecognizer,
+  locale: string,
   listener: TranscriptionListener,
 ): Transcription {
   let transcript = '';
   let silenceTimer = setTimeout(acceptTranscript, FIRST_TRANSCRIPT_TIMEOUT_MS);
   const durationTimer = setTimeout(acceptTranscript, MAX_DURATION_MS);
 
-  const session = speechRecognizer.start(SPEECH_LOCALE, {
+  const session = speechRecognizer.start(locale, {
     onStart: () => listener.onProgress(transcript),
     onPartialTranscript: updateTranscript,
     onFinalTranscript(finalTranscript) {

@@ -24,6 +24,8 @@ export interface VoiceSearchState {
   /** Requests the microphone permission, then listens. Has no effect unless `idle`. */
   startSearch: (callbacks: VoiceSearchCallbacks) => Promise<void>;
   retrySearch: () => void;
+  /** Discards the current attempt or failure and listens again, as a change of language requires. */
+  restartSearch: () => void;
   /** Accepts the current transcript without waiting for silence. */
   acceptTranscript: () => void;
   cancelSearch: () => void;
@@ -32,11 +34,11 @@ export interface VoiceSearchState {
 
 type Dependencies = Pick<Services, 'microphonePermission' | 'networkMonitor' | 'speechRecognizer'>;
 
-export function createVoiceSearchStore({
-  microphonePermission,
-  networkMonitor,
-  speechRecognizer,
-}: Dependencies): StoreApi<VoiceSearchState> {
+/** `getLocale` returns the BCP 47 tag of the language to recognize, and is called for each attempt. */
+export function createVoiceSearchStore(
+  { microphonePermission, networkMonitor, speechRecognizer }: Dependencies,
+  getLocale: () => string,
+): StoreApi<VoiceSearchState> {
   let callbacks: VoiceSearchCallbacks | null = null;
   let transcription: Transcription | null = null;
 
@@ -59,7 +61,7 @@ export function createVoiceSearchStore({
 
     function startListening(): void {
       set({ phase: { status: 'starting' } });
-      transcription = startTranscription(speechRecognizer, {
+      transcription = startTranscription(speechRecognizer, getLocale(), {
         onProgress: transcript => set({ phase: { status: 'listening', transcript } }),
         onSuccess(transcript) {
           endSearch({ status: 'idle' });
@@ -102,6 +104,13 @@ export function createVoiceSearchStore({
 
       retrySearch() {
         if (get().phase.status === 'failed') {
+          startListening();
+        }
+      },
+
+      restartSearch() {
+        if (transcription !== null || get().phase.status === 'failed') {
+          transcription?.cancelTranscription();
           startListening();
         }
       },

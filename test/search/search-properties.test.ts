@@ -127,7 +127,7 @@ it('throws for no title and no query', () => {
     for (const query of [title, text + title]) {
       expect(() =>
         findMatches(search, query).map(({ row, terms }) =>
-          findMatchedName(getRowSong(search, row), terms),
+          findMatchedName(getRowSong(search, row), terms, 'title', [title]),
         ),
       ).not.toThrow();
     }

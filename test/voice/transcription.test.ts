@@ -6,10 +6,10 @@ jest.useFakeTimers();
 function setUpTranscription() {
   const recognizer = createFakeSpeechRecognizer();
   const listener = { onProgress: jest.fn(), onSuccess: jest.fn(), onFailure: jest.fn() };
-  return { recognizer, listener, transcription: startTranscription(recognizer, listener) };
+  return { recognizer, listener, transcription: startTranscription(recognizer, 'ko-KR', listener) };
 }
 
-it('recognizes Korean', () => {
+it('recognizes the given locale', () => {
   const { recognizer } = setUpTranscription();
 
   expect(recognizer.getLocale()).toBe('ko-KR');

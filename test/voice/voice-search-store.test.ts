@@ -12,7 +12,7 @@ function setUpStore() {
     speechRecognizer: createFakeSpeechRecognizer(),
   };
   const callbacks = { onTranscript: jest.fn(), onPermissionDenied: jest.fn() };
-  const store = createVoiceSearchStore(services);
+  const store = createVoiceSearchStore(services, () => 'ko-KR');
   return {
     ...services,
     ...callbacks,

@@ -7,6 +7,9 @@ export const catalog = {
   offline: 'Offline – updated {{date}}',
   downloading: 'Downloading song lists',
   downloadPaused: 'Download paused',
+  incomplete: 'Download incomplete – some songs may be missing',
+  songCountSoFar_one: '{{count, number}} song so far',
+  songCountSoFar_other: '{{count, number}} songs so far',
   noCache: {
     title: 'Connect once to download song lists',
     message: 'After that, charts and search work without a connection.',
@@ -14,6 +17,10 @@ export const catalog = {
   serverError: {
     title: "Song lists aren't available right now",
     message: 'The problem is on our side. The app keeps trying.',
+  },
+  unreachable: {
+    title: "Couldn't download the song lists",
+    message: "The server isn't answering. The app keeps trying.",
   },
   unreadable: {
     title: "Couldn't open the song lists",
@@ -33,13 +40,17 @@ export const catalog = {
     released: 'Released {{date}}',
     machineNumber: 'Machine number · {{brand}}',
     allSongsBy: 'All songs by {{artist}}',
+    series: '{{series}} OST',
+    otherVersions: 'Other versions',
     missingTitle: "This song isn't in the catalog",
     missingMessage: 'It may have been removed from the machine.',
   },
+  artist: { noSongs: 'No songs by this artist' },
   lyrics: {
     heading: 'Lyrics',
     unavailable: 'Lyrics unavailable',
     needsConnection: 'Connect to look for them.',
+    loadFailed: "They couldn't be loaded.",
     showAll: 'Show all',
     showLess: 'Show less',
   },

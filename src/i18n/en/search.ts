@@ -8,11 +8,16 @@ export const search = {
   firstResults: 'First {{count}} songs',
   similarResults: 'Similar results',
   offlineResults: 'offline results',
-  incomplete: 'Download incomplete – some songs may be missing',
+  soundsLike: 'Sounds like {{query}}',
+  moreSongs: 'More songs',
+  moreVersions_one: '{{count, number}} more version',
+  moreVersions_other: '{{count, number}} more versions',
+  otherBrand: 'Found on {{otherBrand}}, but not on {{brand}}',
+  truncated: 'More songs match. Add a word to narrow the list.',
+  searchVideos: 'Search videos instead',
   noResults: {
     title: 'No songs found',
     message: 'Try the initials, or fewer words.',
-    action: 'Search videos instead',
   },
   hints: {
     heading: 'Ways to search',

@@ -6,6 +6,7 @@ export const voice = {
   listening: 'Listening',
   speakNow: 'Speak now',
   hint: 'Say a title or an artist',
+  language: 'Spoken language',
   searchNow: 'Search now',
   failures: {
     no_speech: {
@@ -18,7 +19,8 @@ export const voice = {
     },
     unavailable: {
       title: "Voice search isn't available",
-      message: "Turn on Korean voice input in this phone's settings, or search by typing.",
+      message:
+        "Turn on voice input for this language in the phone's settings, or search by typing.",
     },
     service_permission_denied: {
       title: "This phone's speech service can't use the microphone",

@@ -11,11 +11,15 @@ export const search: Translation<typeof english> = {
   firstResults: '상위 {{count}}곡만 표시',
   similarResults: '비슷한 검색 결과',
   offlineResults: '오프라인 결과',
-  incomplete: '목록을 다 받지 못해 빠진 곡이 있을 수 있어요',
+  soundsLike: '‘{{query}}’ 발음으로 찾은 곡',
+  moreSongs: '다른 곡',
+  moreVersions_other: '다른 버전 {{count, number}}개',
+  otherBrand: '{{brand}}에서는 못 찾았고, {{otherBrand}}에 있어요',
+  truncated: '맞는 곡이 더 있어요. 검색어를 더 입력해 보세요.',
+  searchVideos: '영상으로 찾아보기',
   noResults: {
     title: '검색 결과가 없어요',
     message: '초성이나 더 짧은 단어로 찾아보세요.',
-    action: '영상으로 찾아보기',
   },
   hints: {
     heading: '이렇게 찾아보세요',

@@ -9,6 +9,7 @@ export const voice: Translation<typeof english> = {
   listening: '듣고 있어요',
   speakNow: '지금 말해 주세요',
   hint: '노래 제목이나 가수를 말해 보세요',
+  language: '말할 언어',
   searchNow: '바로 검색',
   failures: {
     no_speech: {
@@ -21,7 +22,7 @@ export const voice: Translation<typeof english> = {
     },
     unavailable: {
       title: '음성 검색을 쓸 수 없어요',
-      message: '휴대폰 설정에서 한국어 음성 입력을 켜 주세요.',
+      message: '휴대폰 설정에서 이 언어의 음성 입력을 켜 주세요.',
     },
     service_permission_denied: {
       title: '음성 인식 서비스에 마이크 권한이 없어요',

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
+import { useCatalogStatus } from '../../catalog/use-catalog-status';
 import type { ChartTag, Song } from '../../songs/song';
 import { EmptyState } from '../components/EmptyState';
 import { SongList } from '../song/SongList';
@@ -20,6 +21,7 @@ export function ChartList({ chartTag, songs }: ChartListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isRefreshing, startRefresh } = useManualRefresh();
+  const isComplete = useCatalogStatus().availability === 'complete';
   const refreshControl = (
     <RefreshControl
       refreshing={isRefreshing}
@@ -36,7 +38,7 @@ export function ChartList({ chartTag, songs }: ChartListProps): ReactNode {
       <EmptyState
         icon={ListMusic}
         title={t('catalog.emptyChart.title')}
-        message={t('catalog.emptyChart.message')}
+        message={isComplete ? t('catalog.emptyChart.message') : t('catalog.incomplete')}
         action={{
           label: t('catalog.searchSongs'),
           onPress: () => navigation.navigate('Main', { screen: 'Search' }),

@@ -1,3 +1,4 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import ServerOff from 'lucide-react-native/icons/server-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -13,6 +14,7 @@ const ICONS = {
   unreadable: HardDrive,
   storageFull: HardDrive,
   serverError: ServerOff,
+  unreachable: CloudOff,
   noCache: WifiOff,
 };
 
@@ -25,7 +27,10 @@ function useMissingCause(): keyof typeof ICONS {
   if (isUnreadable) {
     return 'unreadable';
   }
-  return failure === 'server' && isOnline ? 'serverError' : 'noCache';
+  if (!isOnline) {
+    return 'noCache';
+  }
+  return failure === 'server' ? 'serverError' : 'unreachable';
 }
 
 export function MissingCatalogState(): ReactNode {

@@ -1,12 +1,15 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { interpolateColor } from 'react-native-reanimated';
 
 import { colors } from '../theme/colors';
 import { BACKGROUND_GRADIENT_HEIGHT, spacing } from '../theme/metrics';
 import { Gradient } from './Gradient';
+import { toastPlacementStore, type VerticalBounds } from './toast-placement';
 
-export const FADE_HEIGHT = spacing.md;
+export const TOP_FADE_HEIGHT = spacing.md;
+export const BOTTOM_FADE_HEIGHT = spacing.xxl;
 
 function getBackgroundColor(windowY: number): string {
   return interpolateColor(
@@ -19,31 +22,49 @@ function getBackgroundColor(windowY: number): string {
   );
 }
 
+/** Confines toasts to `bodyBounds` whenever the screen is focused. */
+function useToastArea(bodyBounds: VerticalBounds | undefined): void {
+  // `useFocusEffect` throws on the error screen, which is outside the navigator.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => {
+    function updateArea(): void {
+      if (bodyBounds && (navigation?.isFocused() ?? true)) {
+        toastPlacementStore.setState({ bodyBounds });
+      }
+    }
+    updateArea();
+    return navigation?.addListener('focus', updateArea);
+  }, [navigation, bodyBounds]);
+}
+
 /** Fills the free height of a `Screen` and fades the list in it into the background at both ends. */
 export function FadingEdges({ children }: { children: ReactNode }): ReactNode {
   const containerRef = useRef<View>(null);
-  const [edgeColors, setEdgeColors] = useState<{ top: string; bottom: string }>();
+  const [bounds, setBounds] = useState<VerticalBounds>();
+  useToastArea(bounds);
 
-  function updateEdgeColors(): void {
+  function measureBounds(): void {
     containerRef.current?.measure((_x, _y, _width, height, _pageX, pageY) => {
-      setEdgeColors({ top: getBackgroundColor(pageY), bottom: getBackgroundColor(pageY + height) });
+      setBounds({ top: pageY, bottom: pageY + height });
     });
   }
 
+  const topColor = bounds && getBackgroundColor(bounds.top);
+  const bottomColor = bounds && getBackgroundColor(bounds.bottom);
   return (
-    <View ref={containerRef} onLayout={updateEdgeColors} style={styles.container}>
+    <View ref={containerRef} onLayout={measureBounds} style={styles.container}>
       {children}
-      {edgeColors && (
+      {topColor && bottomColor && (
         <>
           <Gradient
-            startColor={edgeColors.top}
-            endColor={edgeColors.top}
+            startColor={topColor}
+            endColor={topColor}
             endOpacity={0}
             style={[styles.edge, styles.topEdge]}
           />
           <Gradient
-            startColor={edgeColors.bottom}
-            endColor={edgeColors.bottom}
+            startColor={bottomColor}
+            endColor={bottomColor}
             startOpacity={0}
             style={[styles.edge, styles.bottomEdge]}
           />
@@ -55,7 +76,7 @@ export function FadingEdges({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
-  edge: { position: 'absolute', left: 0, right: 0, height: FADE_HEIGHT },
-  topEdge: { top: 0 },
-  bottomEdge: { bottom: 0 },
+  edge: { position: 'absolute', left: 0, right: 0 },
+  topEdge: { top: 0, height: TOP_FADE_HEIGHT },
+  bottomEdge: { bottom: 0, height: BOTTOM_FADE_HEIGHT },
 });

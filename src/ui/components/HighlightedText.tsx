@@ -1,7 +1,11 @@
 import { Fragment, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 
-import type { TextRange } from '../../search/text-range';
+import type { TextRange } from '../../search/highlights';
 import { AppText, type AppTextProps } from './AppText';
+
+const HANGUL_SYLLABLES = /[가-힣]/g;
+const WORD_JOINER = '\u2060';
 
 interface HighlightedTextProps extends Omit<AppTextProps, 'children'> {
   text: string;
@@ -14,17 +18,25 @@ export function HighlightedText({
   ranges = [],
   ...textProps
 }: HighlightedTextProps): ReactNode {
+  // Android breaks a line after any Hangul syllable, and has no `lineBreakStrategyIOS`.
+  const needsWordJoiners = Platform.OS === 'android' && text.includes(' ');
+
+  function sliceText(start: number, end?: number): string {
+    const slice = text.slice(start, end);
+    return needsWordJoiners ? slice.replace(HANGUL_SYLLABLES, `$&${WORD_JOINER}`) : slice;
+  }
+
   return (
-    <AppText {...textProps}>
+    <AppText aria-label={needsWordJoiners ? text : undefined} {...textProps}>
       {ranges.map(({ start, end }, index) => (
         <Fragment key={start}>
-          {text.slice(ranges[index - 1]?.end ?? 0, start)}
+          {sliceText(ranges[index - 1]?.end ?? 0, start)}
           <AppText variant={textProps.variant} color="primary" testID="highlight">
-            {text.slice(start, end)}
+            {sliceText(start, end)}
           </AppText>
         </Fragment>
       ))}
-      {text.slice(ranges[ranges.length - 1]?.end ?? 0)}
+      {sliceText(ranges[ranges.length - 1]?.end ?? 0)}
     </AppText>
   );
 }

@@ -1,8 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
+import { MAX_CONTENT_WIDTH } from '../theme/metrics';
+import { useTextScale } from '../theme/TextScaleProvider';
+import { getFontSize, getTextStyle } from '../theme/typography';
 import { AppText } from './AppText';
+
+/** The advance of a tabular digit of Pretendard ExtraBold, rounded up, in units of the font size. */
+const DIGIT_WIDTH_EM = 0.68;
+/** The margins and paddings on both sides of a card's content in a sheet, the narrowest container. */
+const CONTAINER_INSET = 76;
+const MAX_SYSTEM_FONT_SCALES = { number: 2, numberLarge: 1 };
 
 interface MachineNumberProps {
   number: string;
@@ -10,20 +19,24 @@ interface MachineNumberProps {
   color?: ColorName;
 }
 
-/** Never shrinks or truncates: the text beside it wraps instead. */
+/** Never wraps or truncates: the text beside it wraps, and a number wider than a card gets smaller. */
 export function MachineNumber({
   number,
   isLarge = false,
   color = 'primary',
 }: MachineNumberProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const variant = isLarge ? 'numberLarge' : 'number';
+  const maxFontScale = MAX_SYSTEM_FONT_SCALES[variant];
+  const digitWidth = DIGIT_WIDTH_EM * getFontSize(variant) * Math.min(fontScale, maxFontScale);
+  const maxWidth = Math.min(width, MAX_CONTENT_WIDTH) - CONTAINER_INSET;
+  const textScale = Math.min(useTextScale(), maxWidth / (number.length * digitWidth));
   return (
     <AppText
       testID="machine-number"
-      variant={isLarge ? 'numberLarge' : 'number'}
       color={color}
-      // At Large text, five digits of numberLarge already fill a 320 pt screen.
-      maxFontSizeMultiplier={isLarge ? 1 : 2}
-      style={styles.number}
+      maxFontSizeMultiplier={maxFontScale}
+      style={[getTextStyle(variant, textScale), styles.number]}
     >
       {number}
     </AppText>

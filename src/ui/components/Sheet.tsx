@@ -17,7 +17,7 @@ export function Sheet({ onDismissed, ...panelProps }: SheetProps): ReactNode {
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView>
         <SheetPanel {...panelProps} isVisible={isVisible} />
-        {isVisible && <ToastHost />}
+        {isVisible && <ToastHost isInSheet />}
       </GestureHandlerRootView>
     </QueuedModal>
   );

@@ -3,41 +3,47 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { SongSummary } from '../../songs/song';
-import type { TextRange } from '../../search/text-range';
+import type { Term } from '../../search/ranking';
+import { getMainTitle } from '../../songs/song';
+import { formatArtist, getDistinctSubtitle, type DisplayedSong } from '../../songs/song-display';
 import { colors } from '../theme/colors';
 import { ROW_HEIGHT, spacing } from '../theme/metrics';
 import { surfaces } from '../theme/surfaces';
 import { useEffectiveWidth, useTextScale } from '../theme/TextScaleProvider';
 import { AppText } from './AppText';
-import { Artwork } from './Artwork';
+import { Artwork, useShowsArtwork } from './Artwork';
 import { BrandedNumber } from './BrandedNumber';
-import { HighlightedText } from './HighlightedText';
 import { MachineNumber } from './MachineNumber';
+import { SongCaption } from './SongCaption';
 import { SongTitle } from './SongTitle';
 import { Touchable, type TouchableProps } from './Touchable';
 import { useBrandName } from './use-brand-name';
 
-const MIN_WIDTH_FOR_ARTWORK = 295;
 const MIN_WIDTH_FOR_NUMBER_COLUMN = 220;
-const VERTICAL_PADDING = 11;
-const CAPTION = { variant: 'caption', color: 'textSecondary' } as const;
+/** A card grows less than its text, so that about six fit on a phone at Large text. */
+const SCALED_CARD_HEIGHT = 62;
 
-interface SongRowProps extends Pick<
+export interface SongRowProps extends Pick<
   TouchableProps,
   'accessibilityActions' | 'onAccessibilityAction' | 'onLongPress' | 'style'
 > {
-  song: Pick<SongSummary, 'title' | 'artist' | 'brand' | 'number' | 'artworkUrl'>;
+  song: DisplayedSong;
+  /**
+   * `compact` and `version` are rows of a `RowCard`, without artwork. `version` shows the song's
+   * version label, if it has one, instead of its title.
+   */
+  variant?: 'card' | 'compact' | 'version';
   /** Without it the row is not interactive. */
   onPress?: () => void;
   isFavorite?: boolean;
+  /** False where the surrounding card names the artist. It also hides the series. */
+  showsArtist?: boolean;
   /** Labels the number with its brand. */
   showsBrand?: boolean;
-  titleRanges?: readonly TextRange[];
-  artistRanges?: readonly TextRange[];
+  /** What a query matched. The row highlights it, and adds the alias or reading that matched. */
+  terms?: readonly Term[];
   /** Follows the artist on the same line. */
   detail?: string;
-  detailRanges?: readonly TextRange[];
   /** The text of `children` for screen readers. */
   accessibilityDetail?: string;
   leading?: ReactNode;
@@ -47,15 +53,16 @@ interface SongRowProps extends Pick<
   children?: ReactNode;
 }
 
+/** The row of a song in every list and card of the app. */
 export function SongRow({
   song,
+  variant = 'card',
   onPress,
   isFavorite = false,
+  showsArtist = true,
   showsBrand = false,
-  titleRanges,
-  artistRanges,
+  terms = [],
   detail,
-  detailRanges,
   accessibilityDetail,
   leading,
   trailing,
@@ -65,21 +72,26 @@ export function SongRow({
 }: SongRowProps): ReactNode {
   const { t } = useTranslation();
   const brandName = useBrandName()(song.brand);
-  const effectiveWidth = useEffectiveWidth();
-  const paddingVertical = VERTICAL_PADDING * useTextScale();
-  const hasNumberColumn = effectiveWidth >= MIN_WIDTH_FOR_NUMBER_COLUMN;
-  const artist = song.artist || t('catalog.unknownArtist');
+  const isCard = variant === 'card';
+  const showsArtwork = useShowsArtwork() && isCard;
+  const cardHeight = Math.max(ROW_HEIGHT, SCALED_CARD_HEIGHT * useTextScale());
+  const hasNumberColumn = useEffectiveWidth() >= MIN_WIDTH_FOR_NUMBER_COLUMN;
   const labelParts = [
-    song.title,
-    artist,
+    getMainTitle(song),
+    song.versionLabel,
+    getDistinctSubtitle(song),
+    song.series && t('catalog.song.series', { series: song.series }),
+    formatArtist(song) || t('catalog.unknownArtist'),
     `${brandName} ${song.number}`,
     isFavorite && t('catalog.favorite'),
     detail,
     accessibilityDetail,
   ];
+  const hasCaption = showsArtist || detail !== undefined;
+  const star = isFavorite && <Star size={13} color={colors.primary} fill={colors.primary} />;
 
   return (
-    <View style={[surfaces.row, styles.row, style]}>
+    <View style={[styles.row, isCard && [surfaces.row, { minHeight: cardHeight }], style]}>
       <Touchable
         testID="song-row"
         role={onPress ? 'button' : 'img'}
@@ -87,28 +99,38 @@ export function SongRow({
         disabled={!onPress}
         onPress={onPress}
         {...touchableProps}
-        style={[styles.content, { paddingVertical }, !trailing && styles.contentWithoutTrailing]}
+        style={[
+          styles.content,
+          isCard && { paddingLeft: showsArtwork || leading ? spacing.md : spacing.lg },
+          isCard && !trailing && styles.cardContentWithoutTrailing,
+        ]}
       >
         {leading}
-        {effectiveWidth >= MIN_WIDTH_FOR_ARTWORK && <Artwork song={song} />}
-        <View style={[styles.columns, hasNumberColumn && styles.horizontalColumns]}>
-          <View style={hasNumberColumn && styles.textColumn}>
-            <SongTitle
-              title={song.title}
-              ranges={titleRanges}
-              variant="title"
-              suffixVariant="caption"
-            />
-            <View style={styles.artistLine}>
-              {isFavorite && <Star size={13} color={colors.primary} fill={colors.primary} />}
-              <AppText {...CAPTION} style={styles.artist}>
-                <HighlightedText {...CAPTION} text={artist} ranges={artistRanges} />
-                {detail ? ' · ' : null}
-                {detail ? (
-                  <HighlightedText {...CAPTION} text={detail} ranges={detailRanges} />
-                ) : null}
-              </AppText>
+        {showsArtwork && <Artwork song={song} />}
+        <View style={[styles.flexible, hasNumberColumn && styles.horizontalColumns]}>
+          <View style={hasNumberColumn && styles.flexible}>
+            <View style={styles.line}>
+              {!hasCaption && star}
+              <View style={styles.flexible}>
+                {variant === 'version' && song.versionLabel ? (
+                  <AppText variant="title">{song.versionLabel}</AppText>
+                ) : (
+                  <SongTitle song={song} terms={terms} />
+                )}
+              </View>
             </View>
+            {hasCaption && (
+              <View style={[styles.line, styles.captionLine]}>
+                {star}
+                {showsArtist ? (
+                  <SongCaption song={song} terms={terms} detail={detail} />
+                ) : (
+                  <AppText variant="caption" color="textSecondary">
+                    {detail}
+                  </AppText>
+                )}
+              </View>
+            )}
             {children}
           </View>
           {showsBrand ? (
@@ -124,18 +146,17 @@ export function SongRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: ROW_HEIGHT, flexDirection: 'row' },
+  row: { minHeight: 48, flexDirection: 'row' },
   content: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingLeft: spacing.md,
+    paddingVertical: spacing.sm,
   },
-  contentWithoutTrailing: { paddingRight: spacing.lg },
-  columns: { flex: 1 },
+  cardContentWithoutTrailing: { paddingRight: spacing.lg },
+  flexible: { flex: 1, minWidth: 0 },
   horizontalColumns: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  textColumn: { flex: 1 },
-  artistLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: 1 },
-  artist: { flex: 1, minWidth: 0 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  captionLine: { marginTop: 1 },
 });

@@ -1,49 +1,80 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { sliceRanges, type TextRange } from '../../search/text-range';
-import { useTextScale } from '../theme/TextScaleProvider';
-import { getTextStyle, type TextVariant } from '../theme/typography';
-import { AppText, type AppTextProps } from './AppText';
+import { findMatchedName, findRanges } from '../../search/highlights';
+import type { Term } from '../../search/ranking';
+import { getMainTitle } from '../../songs/song';
+import { getDistinctSubtitle, getTitleReading, type DisplayedSong } from '../../songs/song-display';
+import { colors } from '../theme/colors';
+import { radii } from '../theme/metrics';
+import type { TextVariant } from '../theme/typography';
+import { AppText } from './AppText';
 import { HighlightedText } from './HighlightedText';
 
-// The closing parenthesis is optional, because song lists truncate titles: `Title(Drama O`.
-const PARENTHESIZED_SUFFIX = /[(（](.*[)）]\s*|[^)）]*|.*[(（][^)）]*)$/;
-
-interface SongTitleProps extends Pick<AppTextProps, 'role'> {
-  title: string;
-  ranges?: readonly TextRange[];
-  variant: TextVariant;
-  suffixVariant: TextVariant;
+interface SongTitleProps {
+  song: DisplayedSong;
+  variant?: TextVariant;
+  /** A heading shows each annotation whole; a row limits each to one line. */
+  isHeading?: boolean;
+  /** What a query matched, to highlight. */
+  terms?: readonly Term[];
 }
 
-/** Sets a parenthesized suffix such as `(…OST)` smaller, since it is often longer than the name. */
+/** The title proper, then in smaller type its version label, reading and subtitle. */
 export function SongTitle({
-  title,
-  ranges = [],
-  role,
-  variant,
-  suffixVariant,
+  song,
+  variant = 'title',
+  isHeading = false,
+  terms = [],
 }: SongTitleProps): ReactNode {
-  // Android applies a nested line height to the whole line, which would clip the name.
-  const { lineHeight } = getTextStyle(variant, useTextScale());
-  const suffixIndex = title.search(PARENTHESIZED_SUFFIX);
-  if (suffixIndex <= 0) {
-    return <HighlightedText role={role} variant={variant} text={title} ranges={ranges} />;
+  const { i18n } = useTranslation();
+  const title = getMainTitle(song);
+  const subtitle = getDistinctSubtitle(song);
+  const reading = getTitleReading(song, i18n.language);
+  const matchedTitle = findMatchedName(song, terms, 'title', [title, subtitle, reading]);
+
+  function renderAnnotation(text: string | undefined): ReactNode {
+    return text ? (
+      <HighlightedText
+        variant={isHeading ? 'body' : 'caption'}
+        color="textSecondary"
+        numberOfLines={isHeading ? undefined : 1}
+        text={text}
+        ranges={findRanges(text, terms, 'title')}
+        style={styles.part}
+      />
+    ) : null;
   }
 
   return (
-    <AppText role={role} variant={variant}>
+    <View style={styles.parts}>
       <HighlightedText
+        role={isHeading ? 'heading' : undefined}
         variant={variant}
-        text={`${title.slice(0, suffixIndex).trimEnd()} `}
-        ranges={sliceRanges(ranges, 0, suffixIndex)}
+        text={title}
+        ranges={findRanges(title, terms, 'title')}
+        style={styles.part}
       />
-      <HighlightedText
-        variant={suffixVariant}
-        text={title.slice(suffixIndex)}
-        ranges={sliceRanges(ranges, suffixIndex, title.length)}
-        style={{ lineHeight }}
-      />
-    </AppText>
+      {song.versionLabel ? (
+        <View style={[styles.part, styles.badge]}>
+          <AppText variant="badge">{song.versionLabel}</AppText>
+        </View>
+      ) : null}
+      {renderAnnotation(matchedTitle ?? reading)}
+      {renderAnnotation(subtitle && `(${subtitle})`)}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // A part that does not fit beside the previous one moves to the next line whole.
+  parts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  part: { maxWidth: '100%' },
+  badge: {
+    alignSelf: 'center',
+    paddingHorizontal: 6,
+    borderRadius: radii.badge,
+    backgroundColor: colors.outlineStrong,
+  },
+});

@@ -14,7 +14,7 @@ interface ToastCardProps extends ToastContent {
   onDismiss: () => void;
 }
 
-/** A press dismisses the toast, because it covers the header's controls. */
+/** A press dismisses the toast, because it covers part of a list. */
 export function ToastCard({ icon: Icon, message, action, onDismiss }: ToastCardProps): ReactNode {
   const isOneRow = useEffectiveWidth() >= MIN_WIDTH_FOR_ONE_ROW;
   return (

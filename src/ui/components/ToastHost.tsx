@@ -1,10 +1,16 @@
 import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useStore } from 'zustand';
 
 import { spacing } from '../theme/metrics';
 import { transferVisibleToast, type ToastContent } from './show-toast';
+import { getToastEdge, toastPlacementStore } from './toast-placement';
 import { ToastCard } from './ToastCard';
+
+/** Holds a toast of two lines and an action at Large text, where the body is lower than that. */
+const MIN_AREA_HEIGHT = 140;
 
 function renderToast({ isVisible, hide, props }: ToastConfigParams<ToastContent>): ReactNode {
   // The library keeps a hidden toast mounted off screen, where a screen reader would reach it.
@@ -13,9 +19,35 @@ function renderToast({ isVisible, hide, props }: ToastConfigParams<ToastContent>
 
 const TOAST_CONFIG: ToastConfig = { message: renderToast };
 
-/** Displays toasts. A modal covers the root host, so each sheet mounts its own. */
-export function ToastHost(): ReactNode {
+/**
+ * Displays toasts inside the focused screen's body. A modal covers the root host, so each sheet
+ * mounts its own, which displays them over the scrim at the top of the window.
+ */
+export function ToastHost({ isInSheet = false }: { isInSheet?: boolean }): ReactNode {
   const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const bodyBounds = useStore(toastPlacementStore, state => (isInSheet ? null : state.bodyBounds));
+  const edge = useStore(toastPlacementStore, state => (isInSheet ? 'top' : getToastEdge(state)));
   useEffect(() => transferVisibleToast, []);
-  return <Toast type="message" config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+
+  const safeBottom = windowHeight - insets.bottom;
+  const top = Math.min(bodyBounds?.top ?? insets.top, safeBottom - MIN_AREA_HEIGHT);
+  const bottom = Math.min(bodyBounds?.bottom ?? safeBottom, safeBottom);
+  return (
+    <View style={[styles.area, { top, height: Math.max(bottom - top, MIN_AREA_HEIGHT) }]}>
+      <Toast
+        type="message"
+        config={TOAST_CONFIG}
+        position={edge}
+        topOffset={spacing.sm}
+        bottomOffset={spacing.sm}
+        // The body already ends above the keyboard.
+        avoidKeyboard={false}
+      />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  area: { position: 'absolute', left: 0, right: 0, overflow: 'hidden', pointerEvents: 'box-none' },
+});

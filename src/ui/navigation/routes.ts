@@ -15,8 +15,8 @@ export type RootStackParamList = {
   Main: NavigatorScreenParams<MainTabParamList> | undefined;
   /** `favoriteId` selects that favorite's snapshot if the catalog no longer has its song. */
   SongDetail: { songId: string; favoriteId?: string };
-  /** Lists all songs by the artist of `songId`. */
-  Artist: { songId: string };
+  /** Lists the songs of `brand` that credit the performer. */
+  Artist: { performerId: string; brand: string };
   /** Carries the whole `video`, which keeps playing if it leaves the list of `source`. */
   Player: { source: VideoSource; video: VideoRef };
   VideoResults: { query: string };

@@ -1,11 +1,14 @@
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { IconButton } from '../components/IconButton';
 import { TextField } from '../components/TextField';
+import type { MainTabParamList } from '../navigation/routes';
 import { colors } from '../theme/colors';
 import { radii, spacing } from '../theme/metrics';
 import { useEffectiveWidth } from '../theme/TextScaleProvider';
@@ -20,9 +23,21 @@ interface SearchFieldProps {
 
 export function SearchField({ initialText, onChangeText, onSubmit }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation<BottomTabNavigationProp<MainTabParamList>>();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState(initialText);
   const isWide = useEffectiveWidth() >= MIN_WIDTH_FOR_LONG_PLACEHOLDER;
+
+  // The event precedes the navigation, so the screen is focused only if its tab was already selected.
+  useEffect(
+    () =>
+      navigation.addListener('tabPress', () => {
+        if (navigation.isFocused()) {
+          inputRef.current?.focus();
+        }
+      }),
+    [navigation],
+  );
 
   function changeText(nextText: string): void {
     setText(nextText);

@@ -1,86 +1,33 @@
-import { useNavigation } from '@react-navigation/native';
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
 
-import { useCatalogStatus } from '../../catalog/use-catalog-status';
-import { getRowSong } from '../../search/brand-index';
-import type { BrandSearch } from '../../search/search-songs';
-import { useBrandSearch, useSongSearch } from '../../search/SearchProvider';
-import { useRecordSearch } from '../../settings/SettingsProvider';
-import { EmptyState } from '../components/EmptyState';
-import { Notice } from '../components/Notice';
+import { useBrands } from '../../catalog/use-brands';
+import { useBrandSearch, useIsIndexIncomplete } from '../../search/SearchProvider';
 import { SongListSkeleton } from '../components/SongListSkeleton';
-import { SongList } from '../song/SongList';
-import { SCREEN_MARGIN, spacing } from '../theme/metrics';
-import { SearchResultRow } from './SearchResultRow';
-import { SearchSummary } from './SearchSummary';
+import { IncompleteListNotice } from '../song/IncompleteListNotice';
+import { SearchResultList } from './SearchResultList';
+import { useOwnSongIds } from './use-own-song-ids';
 
-const NO_SONG_IDS: string[] = [];
+/** Returns the own songs as of the last change of `query`, so that saving a result does not move it. */
+function useOwnSongIdsAtQuery(query: string): readonly string[] {
+  const ownSongIds = useOwnSongIds();
+  const [snapshot, setSnapshot] = useState({ query, ownSongIds });
+  if (snapshot.query !== query) {
+    setSnapshot({ query, ownSongIds });
+  }
+  return snapshot.ownSongIds;
+}
 
 export function SearchResults({ query }: { query: string }): ReactNode {
-  const { t } = useTranslation();
-  const search = useBrandSearch(NO_SONG_IDS);
-  const { availability } = useCatalogStatus();
+  const search = useBrandSearch(useOwnSongIdsAtQuery(query));
+  const isIncomplete = useIsIndexIncomplete(useBrands().selectedBrand);
   return (
     <>
-      {(availability === 'missing' || availability === 'partial') && (
-        <Notice
-          variant="strip"
-          icon={CloudDownload}
-          message={t('search.incomplete')}
-          style={styles.notice}
-        />
-      )}
-      {search ? <ResultList search={search} query={query} /> : <SongListSkeleton />}
-    </>
-  );
-}
-
-function ResultList({ search, query }: { search: BrandSearch; query: string }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const response = useSongSearch(search, query);
-  const results = [...(response.artistCard?.songs ?? []), ...response.results];
-  const recordSearch = useRecordSearch();
-  const recordQuery = useCallback(() => recordSearch(query), [recordSearch, query]);
-
-  function searchVideos(): void {
-    Keyboard.dismiss();
-    recordQuery();
-    navigation.navigate('VideoResults', { query });
-  }
-
-  return (
-    <>
-      <SearchSummary response={response} />
-      {results.length === 0 ? (
-        <EmptyState
-          icon={SearchX}
-          title={t('search.noResults.title')}
-          message={t('search.noResults.message')}
-          action={{ label: t('search.noResults.action'), onPress: searchVideos }}
-        />
+      {isIncomplete && <IncompleteListNotice />}
+      {search ? (
+        <SearchResultList search={search} query={query} isIncomplete={isIncomplete} />
       ) : (
-        <SongList
-          contentKey={`${search.brand}/${query}`}
-          data={results}
-          keyExtractor={result => String(result.row)}
-          renderItem={({ item }) => (
-            <SearchResultRow
-              song={getRowSong(search, item.row)}
-              terms={item.terms}
-              onOpen={recordQuery}
-            />
-          )}
-        />
+        <SongListSkeleton />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { marginTop: spacing.md, marginHorizontal: SCREEN_MARGIN },
-});

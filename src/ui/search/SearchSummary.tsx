@@ -4,34 +4,48 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getRowSong, type BrandIndex } from '../../search/brand-index';
+import { isSoundMatch } from '../../search/highlights';
 import type { SearchResponse } from '../../search/search-songs';
 import { useIsOnline } from '../../services/device-status';
 import { AppText } from '../components/AppText';
 import { SectionLabel } from '../components/SectionLabel';
 import { colors } from '../theme/colors';
-import { SCREEN_MARGIN, spacing } from '../theme/metrics';
 
-function describeResults(
-  { songCount: count, isApproximate, isTruncated }: SearchResponse,
-  t: TFunction,
-): string {
-  const countText = isTruncated
-    ? t('search.firstResults', { count })
-    : t('common.songCount', { count });
-  return isApproximate ? `${t('search.similarResults')} · ${countText}` : countText;
+interface SearchSummaryProps {
+  brandIndex: BrandIndex;
+  response: SearchResponse;
+  query: string;
 }
 
-/** The line above the results: their count, and whether they are approximate or offline. */
-export function SearchSummary({ response }: { response: SearchResponse }): ReactNode {
+function describeResults(
+  { brandIndex, response, query }: SearchSummaryProps,
+  t: TFunction,
+): string {
+  const { results, songCount: count, isApproximate, isTruncated } = response;
+  const [bestMatch] = results;
+  const countText = t(isTruncated ? 'search.firstResults' : 'common.songCount', { count });
+  if (isApproximate) {
+    return `${t('search.similarResults')} · ${countText}`;
+  }
+  const isFoundBySound =
+    bestMatch && isSoundMatch(getRowSong(brandIndex, bestMatch.row), bestMatch, query);
+  return isFoundBySound && !isTruncated ? t('search.soundsLike', { query }) : countText;
+}
+
+/** The line above the results: their count or how they were found, and whether they are offline. */
+export function SearchSummary(props: SearchSummaryProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  if (isOnline && response.songCount === 0) {
+  const { songCount, artistCard, isApproximate } = props.response;
+  const needsDescription = artistCard ? isApproximate : songCount > 0;
+  if (isOnline && !needsDescription) {
     return null;
   }
 
   return (
     <View aria-live="polite" style={styles.summary}>
-      <SectionLabel text={describeResults(response, t)}>
+      <SectionLabel text={describeResults(props, t)}>
         {!isOnline && (
           <View style={styles.offlineMark}>
             <WifiOff size={14} color={colors.primary} />
@@ -44,7 +58,6 @@ export function SearchSummary({ response }: { response: SearchResponse }): React
 }
 
 const styles = StyleSheet.create({
-  // The label's bottom padding overlaps the list's top padding.
-  summary: { marginTop: spacing.md, marginBottom: -spacing.sm, marginHorizontal: SCREEN_MARGIN },
+  summary: { marginBottom: 2 },
   offlineMark: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: 7 },
 });

@@ -1,52 +1,62 @@
+import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSong } from '../../catalog/use-songs';
 import { listPerformerSongs } from '../../search/brand-index';
-import { useBrandIndex } from '../../search/SearchProvider';
+import { useBrandIndex, useIsIndexIncomplete } from '../../search/SearchProvider';
+import type { Song } from '../../songs/song';
 import { CapsuleHeader } from '../components/CapsuleHeader';
+import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
 import { SongListSkeleton } from '../components/SongListSkeleton';
 import { useBrandName } from '../components/use-brand-name';
 import type { RootScreenProps } from '../navigation/routes';
 import { CatalogSongRow } from './CatalogSongRow';
-import { MissingSongState } from './MissingSongState';
+import { IncompleteListNotice } from './IncompleteListNotice';
 import { SongList } from './SongList';
 
 export function ArtistScreen({ navigation, route }: RootScreenProps<'Artist'>): ReactNode {
+  const { performerId, brand } = route.params;
   const { t } = useTranslation();
-  const getBrandName = useBrandName();
-  const songState = useSong(route.params.songId);
-  const song = songState.status === 'available' ? songState.song : undefined;
-  const brandIndex = useBrandIndex(song?.brand ?? null);
+  const brandName = useBrandName()(brand);
+  const brandIndex = useBrandIndex(brand);
+  const isIncomplete = useIsIndexIncomplete(brand);
   const songs = useMemo(
-    () => brandIndex && listPerformerSongs(brandIndex, song?.performers[0]?.id ?? ''),
-    [brandIndex, song],
+    () => brandIndex && listPerformerSongs(brandIndex, performerId),
+    [brandIndex, performerId],
   );
+  const performer = songs?.[0]?.performers.find(({ id }) => id === performerId);
+  const countKey = isIncomplete ? 'catalog.songCountSoFar' : 'common.songCount';
 
-  if (songState.status !== 'available' || songs === null) {
-    return (
-      <Screen>
-        <CapsuleHeader onBack={navigation.goBack} />
-        {songState.status === 'missing' ? <MissingSongState /> : <SongListSkeleton />}
-      </Screen>
+  function renderSongs(performerSongs: Song[]): ReactNode {
+    return performerSongs.length === 0 ? (
+      <EmptyState
+        icon={MicVocal}
+        title={t('catalog.artist.noSongs')}
+        action={{
+          label: t('catalog.searchSongs'),
+          onPress: () => navigation.popTo('Main', { screen: 'Search' }),
+        }}
+      />
+    ) : (
+      <SongList
+        contentKey={performerId}
+        data={performerSongs}
+        keyExtractor={song => song.id}
+        renderItem={({ item }) => <CatalogSongRow song={item} />}
+      />
     );
   }
 
-  const { artist, brand } = songState.song;
   return (
     <Screen>
       <CapsuleHeader
-        title={artist}
-        subtitle={`${getBrandName(brand)} · ${t('common.songCount', { count: songs.length })}`}
+        title={performer?.name}
+        subtitle={performer && `${brandName} · ${t(countKey, { count: songs?.length })}`}
         onBack={navigation.goBack}
       />
-      <SongList
-        contentKey={route.params.songId}
-        data={songs}
-        keyExtractor={item => item.id}
-        renderItem={({ item }) => <CatalogSongRow song={item} />}
-      />
+      {isIncomplete && <IncompleteListNotice />}
+      {songs ? renderSongs(songs) : <SongListSkeleton />}
     </Screen>
   );
 }

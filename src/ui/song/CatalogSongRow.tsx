@@ -1,42 +1,43 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ComponentProps, ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
+import { useBrands } from '../../catalog/use-brands';
+import { useFavorite } from '../../favorites/FavoritesProvider';
 import type { Song } from '../../songs/song';
-import { useIsFavorite } from '../../favorites/FavoritesProvider';
-import { SongRow } from '../components/SongRow';
-import { ROW_GAP } from '../theme/metrics';
+import { SongRow, type SongRowProps } from '../components/SongRow';
+import { formatKeyOffset } from '../favorites/format-text';
+import { usePushScreen } from '../navigation/use-push-screen';
 
 interface CatalogSongRowProps extends Omit<
-  ComponentProps<typeof SongRow>,
-  'onPress' | 'isFavorite'
+  SongRowProps,
+  'onPress' | 'isFavorite' | 'showsBrand' | 'detail'
 > {
   song: Song;
   onOpen?: () => void;
 }
 
-/** A row of a `SongList` that marks a favorite and opens Song Detail. */
+/** A `SongRow` that shows the user's star and key, and opens Song Detail. */
 export function CatalogSongRow({ song, onOpen, ...rowProps }: CatalogSongRowProps): ReactNode {
-  const navigation = useNavigation();
-  const isFavorite = useIsFavorite(song);
+  const { t } = useTranslation();
+  const pushScreen = usePushScreen();
+  const { selectedBrand } = useBrands();
+  const favorite = useFavorite(song);
 
   function openSong(): void {
     Keyboard.dismiss();
     onOpen?.();
-    navigation.navigate('SongDetail', { songId: song.id });
+    pushScreen('SongDetail', { songId: song.id });
   }
 
   return (
     <SongRow
       song={song}
-      isFavorite={isFavorite}
+      isFavorite={favorite !== undefined}
+      showsBrand={song.brand !== selectedBrand}
+      detail={favorite?.keyOffset ? formatKeyOffset(t, favorite.keyOffset) : undefined}
       onPress={openSong}
-      style={styles.row}
       {...rowProps}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { marginBottom: ROW_GAP },
-});

@@ -1,3 +1,4 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
@@ -6,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LyricsSong } from '../../lyrics/load-lyrics';
 import { useLyrics } from '../../lyrics/use-lyrics';
+import { useIsOnline } from '../../services/device-status';
 import { AppText } from '../components/AppText';
 import { Notice } from '../components/Notice';
 import { Section } from '../components/Section';
@@ -19,6 +21,7 @@ const COLLAPSED_LINE_COUNT = 6;
 export function LyricsSection({ song }: { song: LyricsSong }): ReactNode {
   const { t } = useTranslation();
   const state = useLyrics(song);
+  const isOnline = useIsOnline();
   return (
     <Section title={t('catalog.lyrics.heading')}>
       {state.status === 'loading' && (
@@ -32,9 +35,9 @@ export function LyricsSection({ song }: { song: LyricsSong }): ReactNode {
       )}
       {state.status === 'needs_connection' && (
         <Notice
-          icon={WifiOff}
+          icon={isOnline ? CloudOff : WifiOff}
           message={t('catalog.lyrics.unavailable')}
-          detail={t('catalog.lyrics.needsConnection')}
+          detail={isOnline ? t('catalog.lyrics.loadFailed') : t('catalog.lyrics.needsConnection')}
           action={{ label: t('common.retry'), onPress: state.retry }}
         />
       )}

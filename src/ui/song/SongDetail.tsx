@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import type { Song, SongSummary } from '../../songs/song';
+import { getMainTitle, type Song, type SongSummary } from '../../songs/song';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { ScreenScrollView } from '../components/ScreenScrollView';
 import { FavoriteButton } from '../favorites/FavoriteButton';
@@ -12,6 +12,7 @@ import { PlayVideoButton } from '../player/PlayVideoButton';
 import { SongVideoSection } from '../player/SongVideoSection';
 import { LyricsSection } from './LyricsSection';
 import { MachineNumberCard } from './MachineNumberCard';
+import { OtherVersionsSection } from './OtherVersionsSection';
 import { SongHeading } from './SongHeading';
 
 // The scroll offset at which the first line of the large title is under the header.
@@ -26,15 +27,13 @@ interface SongDetailProps {
 export function SongDetail({ song, source }: SongDetailProps): ReactNode {
   const navigation = useNavigation();
   const [showsHeaderTitle, setShowsHeaderTitle] = useState(false);
-  const canOpenArtist = source === 'catalog' && song.artist !== '';
-
-  function openArtist(): void {
-    navigation.navigate('Artist', { songId: song.id });
-  }
 
   return (
     <>
-      <CapsuleHeader title={showsHeaderTitle ? song.title : undefined} onBack={navigation.goBack}>
+      <CapsuleHeader
+        title={showsHeaderTitle ? getMainTitle(song) : undefined}
+        onBack={navigation.goBack}
+      >
         <ShareSongButton song={song} />
         <FavoriteButton song={song} />
       </CapsuleHeader>
@@ -47,12 +46,13 @@ export function SongDetail({ song, source }: SongDetailProps): ReactNode {
           setShowsHeaderTitle(event.nativeEvent.contentOffset.y > HEADER_TITLE_OFFSET)
         }
       >
-        <SongHeading song={song} onOpenArtist={canOpenArtist ? openArtist : undefined} />
+        <SongHeading song={song} />
         {(source === 'removed' || source === 'reassigned') && <RemovedSongNotice />}
         <MachineNumberCard song={song}>
           <PlayVideoButton song={song} />
         </MachineNumberCard>
         <KeyAndMemoSection song={song} />
+        <OtherVersionsSection song={song} />
         {source !== 'reassigned' && <LyricsSection song={song} />}
         <SongVideoSection song={song} />
       </ScreenScrollView>

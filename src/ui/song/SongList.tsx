@@ -1,18 +1,29 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { FadingEdges } from '../components/FadingEdges';
 import { useScrollContentStyle } from '../components/use-scroll-content-style';
+import { ROW_GAP } from '../theme/metrics';
 
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface SongListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'data' | 'renderItem' | 'keyExtractor' | 'refreshControl'
+  | 'data'
+  | 'renderItem'
+  | 'keyExtractor'
+  | 'refreshControl'
+  | 'ListHeaderComponent'
+  | 'ListFooterComponent'
 > {
   /** The list scrolls to its top when this changes, and keeps its offset for other new `data`. */
   contentKey: string;
+}
+
+function RowGap(): ReactNode {
+  return <View style={styles.gap} />;
 }
 
 export function SongList<Item>({ contentKey, ...listProps }: SongListProps<Item>): ReactNode {
@@ -33,8 +44,13 @@ export function SongList<Item>({ contentKey, ...listProps }: SongListProps<Item>
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         contentContainerStyle={contentStyle}
+        ItemSeparatorComponent={RowGap}
         {...listProps}
       />
     </FadingEdges>
   );
 }
+
+const styles = StyleSheet.create({
+  gap: { height: ROW_GAP },
+});

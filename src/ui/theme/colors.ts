@@ -8,6 +8,8 @@ export const colors = {
   /** The header, the tab bar and cards. */
   surfaceTranslucent: 'rgba(24,20,17,0.6)',
   surfaceRow: 'rgba(255,244,228,0.055)',
+  /** Behind a row and what is folded under it. */
+  surfaceGroup: 'rgba(0,0,0,0.14)',
   /** A control inside a card or the header. */
   surfaceInset: 'rgba(0,0,0,0.24)',
   outline: 'rgba(255,240,220,0.08)',

@@ -1,6 +1,7 @@
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
 
 export const radii = {
+  badge: 6,
   artwork: 12,
   segment: 14,
   row: 18,

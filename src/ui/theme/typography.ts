@@ -41,10 +41,15 @@ const textVariants = {
     letterSpacing: 0.8,
     textTransform: 'uppercase',
   },
+  badge: { fontFamily: fontFamilies.bold, fontSize: 12, lineHeight: 18 },
   tabLabel: { fontFamily: fontFamilies.bold, fontSize: 11, lineHeight: 14 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textVariants;
+
+export function getFontSize(variant: TextVariant): number {
+  return textVariants[variant].fontSize;
+}
 
 export function getTextStyle(variant: TextVariant, multiplier: number): TextStyle {
   const style = textVariants[variant];

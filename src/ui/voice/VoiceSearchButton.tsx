@@ -20,7 +20,8 @@ interface VoiceSearchButtonProps {
 export function VoiceSearchButton({ onTranscript }: VoiceSearchButtonProps): ReactNode {
   const { t } = useTranslation();
   const { microphonePermission } = useServices();
-  const { phase, startSearch, retrySearch, acceptTranscript, cancelSearch } = useVoiceSearch();
+  const { phase, startSearch, retrySearch, restartSearch, acceptTranscript, cancelSearch } =
+    useVoiceSearch();
 
   function showPermissionToast(): void {
     showToast({
@@ -46,6 +47,7 @@ export function VoiceSearchButton({ onTranscript }: VoiceSearchButtonProps): Rea
         phase={phase}
         onAccept={acceptTranscript}
         onRetry={retrySearch}
+        onRestart={restartSearch}
         onClose={cancelSearch}
       />
     </>

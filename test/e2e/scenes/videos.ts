@@ -31,7 +31,7 @@ async function openPlayer(app: AppDriver, page: Page, title?: string): Promise<v
 async function openVideoResults(app: AppDriver, page: Page, t: TFunction): Promise<void> {
   await app.open();
   await app.searchSongs('우주 고양이 탱고');
-  await page.getByRole('button', { name: t('search.noResults.action') }).click();
+  await page.getByRole('button', { name: t('search.searchVideos') }).click();
 }
 
 async function saveFirstVideo(page: Page, t: TFunction): Promise<void> {

@@ -1,0 +1,143 @@
+import { useNavigation } from '@react-navigation/native';
+import MonitorPlay from 'lucide-react-native/icons/monitor-play';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import type { Match, Term } from '../../search/ranking';
+import type { BrandSearch } from '../../search/search-songs';
+import { useSongSearch } from '../../search/SearchProvider';
+import { useRecordSearch } from '../../settings/SettingsProvider';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { EmptyStateContent } from '../components/EmptyState';
+import { ScreenScrollView } from '../components/ScreenScrollView';
+import { SectionLabel } from '../components/SectionLabel';
+import { SongList } from '../song/SongList';
+import { spacing } from '../theme/metrics';
+import { ArtistResultCard } from './ArtistResultCard';
+import { OtherBrandCard } from './OtherBrandCard';
+import { SearchResultRow } from './SearchResultRow';
+import { SearchSummary } from './SearchSummary';
+
+interface SearchResultListProps {
+  search: BrandSearch;
+  query: string;
+  /** The searched brand may have songs that are not downloaded yet. */
+  isIncomplete: boolean;
+}
+
+/** Returns the rows whose versions are unfolded. A change of `contentKey` folds them all. */
+function useExpandedRows(contentKey: string): [rows: number[], toggleRow: (row: number) => void] {
+  const [state, setState] = useState({ contentKey, rows: [] as number[] });
+  if (state.contentKey !== contentKey) {
+    setState({ contentKey, rows: [] });
+  }
+  const toggleRow = useCallback(
+    (row: number) =>
+      setState(({ rows, ...rest }) => ({
+        ...rest,
+        rows: rows.includes(row) ? rows.filter(other => other !== row) : [...rows, row],
+      })),
+    [],
+  );
+  return [state.rows, toggleRow];
+}
+
+export function SearchResultList({
+  search,
+  query,
+  isIncomplete,
+}: SearchResultListProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const response = useSongSearch(search, query);
+  const { results, artistCard, otherBrandSong, songCount, isTruncated } = response;
+  const contentKey = `${search.brand}/${query}`;
+  const [expandedRows, toggleRow] = useExpandedRows(contentKey);
+  const recordSearch = useRecordSearch();
+  const recordQuery = useCallback(() => recordSearch(query), [recordSearch, query]);
+
+  function searchVideos(): void {
+    Keyboard.dismiss();
+    recordQuery();
+    navigation.navigate('VideoResults', { query });
+  }
+
+  /** The card shows how the query names its artist, so the rows of that artist do not repeat it. */
+  function getTermsToShow({ isWhole, terms }: Match): readonly Term[] | undefined {
+    return artistCard && isWhole && terms[0]?.field === 'artist' ? undefined : terms;
+  }
+
+  const header = (
+    <>
+      {otherBrandSong && !isIncomplete && (
+        <OtherBrandCard song={otherBrandSong} searchedBrand={search.brand} onOpen={recordQuery} />
+      )}
+      <SearchSummary brandIndex={search} response={response} query={query} />
+      {artistCard && (
+        <ArtistResultCard brandIndex={search} card={artistCard} onOpen={recordQuery} />
+      )}
+      {artistCard && results.length > 0 && (
+        <View style={styles.moreSongsLabel}>
+          <SectionLabel text={t('search.moreSongs')} />
+        </View>
+      )}
+    </>
+  );
+
+  if (songCount === 0) {
+    return (
+      <ScreenScrollView contentContainerStyle={styles.emptyContent}>
+        {header}
+        <EmptyStateContent
+          icon={SearchX}
+          title={t('search.noResults.title')}
+          message={t('search.noResults.message')}
+          action={{ label: t('search.searchVideos'), onPress: searchVideos }}
+        />
+      </ScreenScrollView>
+    );
+  }
+
+  return (
+    <SongList
+      contentKey={contentKey}
+      data={results}
+      keyExtractor={match => String(match.row)}
+      renderItem={({ item }) => (
+        <SearchResultRow
+          brandIndex={search}
+          row={item.row}
+          terms={getTermsToShow(item)}
+          isExpanded={expandedRows.includes(item.row)}
+          onToggleVersions={toggleRow}
+          onOpen={recordQuery}
+        />
+      )}
+      ListHeaderComponent={header}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {isTruncated && (
+            <AppText variant="caption" color="textSecondary" isCentered>
+              {t('search.truncated')}
+            </AppText>
+          )}
+          <Button
+            label={t('search.searchVideos')}
+            icon={MonitorPlay}
+            variant="secondary"
+            onPress={searchVideos}
+          />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1 },
+  moreSongsLabel: { marginTop: spacing.md, marginBottom: 2 },
+  footer: { gap: spacing.md, marginTop: spacing.lg },
+});
