@@ -99,3 +99,17 @@ test('another chart opens at its first row', async ({ app, page }) => {
 
   await expect(app.getSongRows().getByText('1', { exact: true })).toBeInViewport();
 });
+
+test('the first tap on the Search tab does not focus the field, and the second does', async ({
+  app,
+  page,
+}) => {
+  await app.openTab('Search');
+  await app.openTab('Charts');
+
+  await app.openTab('Search');
+  await expect(page.getByRole('searchbox')).not.toBeFocused();
+  await app.openTab('Search');
+
+  await expect(page.getByRole('searchbox')).toBeFocused();
+});

@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
 
+import { indexFavoritesBySongId } from '../../favorites/favorite-lookup';
 import { useFavorites } from '../../favorites/FavoritesProvider';
 
 /** Returns the IDs, on every brand, of the songs that search ranks as the user's own. */
 export function useOwnSongIds(): readonly string[] {
-  const favoritesBySongId = useFavorites(state => state.favoritesBySongId);
-  return useMemo(() => [...favoritesBySongId.keys()], [favoritesBySongId]);
+  const favorites = useFavorites(state => state.collection.favorites);
+  return useMemo(() => [...indexFavoritesBySongId(favorites).keys()], [favorites]);
 }

@@ -71,3 +71,22 @@ defineScene('search-incomplete', async ({ app, page }) => {
   await app.searchSongs('아이유');
   await app.getSongRows().first().waitFor();
 });
+
+defineScene('artist-incomplete', async ({ app, page }) => {
+  await interceptSecondPage(page, () => {});
+  await app.open();
+  await app.searchSongs('아이유');
+  await page.getByTestId('artist-card').click();
+});
+
+defineScene('charts-server-error', async ({ app, page, t }) => {
+  await page.route('**/api/catalog/meta', route => route.fulfill({ status: 500 }));
+  await app.open();
+  await page.getByText(t('catalog.serverError.title')).waitFor();
+});
+
+defineScene('charts-unreachable', async ({ app, page, t }) => {
+  await page.route('**/api/catalog/meta', route => route.abort());
+  await app.open();
+  await page.getByText(t('catalog.unreachable.title')).waitFor();
+});

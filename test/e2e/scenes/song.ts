@@ -1,3 +1,4 @@
+import { addSongs, SIX_DIGIT_SONG } from '../add-songs';
 import { defineScene } from '../support/define-scene';
 
 defineScene('song-detail', async ({ app, page, t }) => {
@@ -28,4 +29,21 @@ defineScene('artist', async ({ app, page }) => {
   await app.open();
   await app.openSong('밤편지');
   await page.getByTestId('artist-link').click();
+});
+
+defineScene('song-performers', async ({ app }) => {
+  await app.open();
+  await app.openSong('우산');
+});
+
+defineScene('song-versions', async ({ app, page, t }) => {
+  await app.open();
+  await app.openSong('응급실');
+  await page.getByText(t('catalog.song.otherVersions'), { exact: true }).scrollIntoViewIfNeeded();
+});
+
+defineScene('song-six-digits', async ({ app, page }) => {
+  await addSongs(page, [SIX_DIGIT_SONG]);
+  await app.open();
+  await app.openSong(SIX_DIGIT_SONG.title);
 });

@@ -22,6 +22,14 @@ interface OpenOptions {
   storageEntries?: Record<string, string>;
 }
 
+/** A row shows its title with the word spacing of the song's other listings: `밤 편지` for `밤편지`. */
+function createSpacingPattern(text: string): RegExp {
+  const characters = Array.from(text.replace(/ /g, ''), character =>
+    character.replace(/\p{P}|\p{S}/u, '.'),
+  );
+  return new RegExp(characters.join(' ?'), 'i');
+}
+
 /** Operates the app in the browser preview as its user would. */
 export class AppDriver {
   constructor(
@@ -100,10 +108,11 @@ export class AppDriver {
     await this.page.getByLabel(this.t('search.fieldLabel'), { exact: true }).fill(query);
   }
 
-  /** Returns the song rows of the current screen whose label contains `text`. */
+  /** Returns the song rows of the current screen whose label contains `text`, spaces aside. */
   getSongRows(text: string | RegExp = /./): Locator {
     const machineNumber = this.page.getByTestId('machine-number');
-    return this.page.getByRole('button', { name: text }).filter({ has: machineNumber });
+    const name = typeof text === 'string' ? createSpacingPattern(text) : text;
+    return this.page.getByRole('button', { name }).filter({ has: machineNumber });
   }
 
   /** Searches for `title` and opens the first result. */

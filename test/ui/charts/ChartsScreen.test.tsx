@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
+import { MANIFEST_KEY } from '../../../src/catalog/manifest';
 import { createErrorResponse } from '../../fakes/fake-api';
 import { buildSong } from '../../support/build-song';
 import { createTestEnvironment } from '../../support/create-test-environment';
@@ -136,6 +137,34 @@ describe('first download', () => {
     expect(getSongRowLabels()).toEqual(['밤편지, 아이유, TJ 40001']);
   });
 
+  it('names a server error as the cause', async () => {
+    const environment = createTestEnvironment();
+    environment.api.addRoute('GET', '/catalog/meta', () =>
+      createErrorResponse(500, 'internal_error'),
+    );
+
+    await renderApp(environment);
+
+    expect(screen.getByText("Song lists aren't available right now")).toBeOnTheScreen();
+  });
+
+  it('does not ask an online phone to connect when the server is unreachable', async () => {
+    const environment = createTestEnvironment();
+    environment.api.setReachable(false);
+
+    await renderApp(environment);
+
+    expect(screen.getByText("Couldn't download the song lists")).toBeOnTheScreen();
+  });
+
+  it('does not promise every song in Search from an empty chart', async () => {
+    await renderApp(createPartialDownloadEnvironment(() => new Promise(() => {})));
+
+    await pressControl('radio', 'Classics');
+
+    expect(screen.getByText(/some songs may be missing/)).toBeOnTheScreen();
+  });
+
   it('names a full disk as the cause', async () => {
     const environment = createTestEnvironment();
     environment.services.keyValueStorage.failWrites();
@@ -154,6 +183,19 @@ describe('cached catalog', () => {
     await changeConnection(environment, false);
 
     expect(screen.getByText('Offline – updated Jan 8')).toBeOnTheScreen();
+  });
+
+  it('is not called missing when storage cannot be read', async () => {
+    const environment = await renderApp();
+    const storage = environment.services.keyValueStorage;
+    const { getItem } = storage;
+    storage.getItem = key =>
+      key === MANIFEST_KEY ? Promise.reject(new Error('I/O error')) : getItem(key);
+    await changeConnection(environment, false);
+
+    await restartApp(environment);
+
+    expect(screen.getByText("Couldn't open the song lists")).toBeOnTheScreen();
   });
 
   it('gains new songs on pull to refresh', async () => {

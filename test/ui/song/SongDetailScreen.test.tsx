@@ -124,6 +124,15 @@ describe('lyrics', () => {
     expect(screen.getByText('Lyrics unavailable')).toBeOnTheScreen();
   });
 
+  it('do not ask an online phone to connect after a server error', async () => {
+    const { api } = await renderApp();
+    api.addRoute('GET', '/lyrics/:songId', () => createErrorResponse(500, 'internal_error'));
+
+    await openSong('밤편지');
+
+    expect(screen.getByText("They couldn't be loaded.")).toBeOnTheScreen();
+  });
+
   it('collapse to six lines', async () => {
     await renderSongDetail(SEVEN_LINES);
 

@@ -7,6 +7,7 @@ import {
   advanceTime,
   openTab,
   pressButton,
+  pressControl,
   renderApp,
   renderWithProviders,
   waitUntilIdle,
@@ -165,5 +166,50 @@ describe('failure', () => {
     act(() => speechRecognizer.emitError('unavailable'));
 
     expect(screen.queryByRole('button', { name: 'Try again' })).not.toBeOnTheScreen();
+  });
+});
+
+describe('language', () => {
+  it('is Korean at first', async () => {
+    const { speechRecognizer } = await pressMicButton();
+
+    expect(speechRecognizer.getLocale()).toBe('ko-KR');
+  });
+
+  it('switches to English while listening', async () => {
+    const { speechRecognizer } = await pressMicButton();
+
+    await pressControl('radio', 'English');
+
+    expect(speechRecognizer.getLocale()).toBe('en-US');
+  });
+
+  it('discards the transcript of the previous language', async () => {
+    const { speechRecognizer, onTranscript } = await pressMicButton();
+    act(() => speechRecognizer.emitPartialTranscript('렛 잇'));
+
+    await pressControl('radio', 'English');
+    await advanceTime(2_000);
+
+    expect(onTranscript).not.toHaveBeenCalled();
+  });
+
+  it('switches after the phone lacks a recognizer for the other', async () => {
+    const { speechRecognizer } = await pressMicButton();
+    act(() => speechRecognizer.emitError('unavailable'));
+
+    await pressControl('radio', 'English');
+
+    expect(speechRecognizer.isRecording()).toBe(true);
+  });
+
+  it('is remembered for the next search', async () => {
+    const { speechRecognizer } = await pressMicButton();
+    await pressControl('radio', 'English');
+    await pressButton('Cancel');
+
+    await pressButton('Search by voice');
+
+    expect(speechRecognizer.getLocale()).toBe('en-US');
   });
 });
