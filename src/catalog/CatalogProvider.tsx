@@ -68,6 +68,9 @@ export function CatalogProvider({ children }: { children: ReactNode }): ReactNod
     );
   }, [store, services, canRefresh, launchedAtMs]);
 
+  // The error screen's Try again mounts another store, which must be the only writer.
+  useEffect(() => store.getState().cancelRefresh, [store]);
+
   useDownloadRetries(store, isForeground);
 
   return <catalogContext.Context value={store}>{children}</catalogContext.Context>;

@@ -34,6 +34,7 @@ export interface CatalogState {
   refreshCatalog: (options?: { isRetry: boolean }) => Promise<RefreshResult>;
   /** Waits for a running refresh, which may fail or get an older version, then tests `isNeeded`. */
   refreshCatalogIf: (isNeeded: (catalog: Catalog | null) => boolean) => Promise<void>;
+  cancelRefresh: () => void;
   /** Cancels a running refresh and removes the manifest, after which no catalog key is in use. */
   discardCatalog: () => Promise<void>;
 }
@@ -58,6 +59,7 @@ export function createCatalogStore({
     loadCatalog: preferredBrand => enqueueTask(() => loadCatalog(preferredBrand)),
     refreshCatalog,
     refreshCatalogIf,
+    cancelRefresh,
     discardCatalog,
   }));
 
@@ -148,10 +150,14 @@ export function createCatalogStore({
     }
   }
 
-  function discardCatalog(): Promise<void> {
+  function cancelRefresh(): void {
     runningRefresh?.controller.abort();
     runningRefresh = null;
     store.setState({ isRefreshing: false, failure: null });
+  }
+
+  function discardCatalog(): Promise<void> {
+    cancelRefresh();
     return enqueueTask(async () => {
       await storage.removeItem(MANIFEST_KEY);
       keysByShard = new Map();

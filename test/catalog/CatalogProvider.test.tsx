@@ -76,6 +76,22 @@ describe('the version check', () => {
   );
 });
 
+it('stops a download when it is unmounted', async () => {
+  const environment = createTestEnvironment({ songs: buildSongs(2) });
+  let sendMeta = (): void => {};
+  environment.api.addRoute('GET', '/catalog/meta', async () => {
+    await new Promise<void>(resolve => (sendMeta = resolve));
+    return createJsonResponse(environment.catalog.getMeta());
+  });
+  await renderSongCount(environment);
+
+  screen.unmount();
+  sendMeta();
+  await waitUntilIdle();
+
+  expect(environment.services.keyValueStorage.values.has('cache/catalog/manifest')).toBe(false);
+});
+
 describe('live updates', () => {
   it('download an announced version', async () => {
     const { catalog, services } = await renderSongCount();

@@ -1,8 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import { createCatalogStore, type CatalogState } from '../../src/catalog/catalog-store';
-import type { Song } from '../../src/songs/song';
+import type { Song } from '../../src/api/generated/types.gen';
 import { decodeShard } from '../../src/catalog/shard';
+import type { Song as StoredSong } from '../../src/songs/song';
 import { createFakeApi, type FakeApi } from '../fakes/fake-api';
 import { addFakeCatalogRoutes, type FakeCatalog } from '../fakes/fake-catalog-routes';
 import {
@@ -54,17 +55,17 @@ export async function createDownloadedFixture(
   return { ...fixture, store };
 }
 
-export function sortSongs(songs: readonly Song[]): Song[] {
+export function sortSongs(songs: readonly StoredSong[]): StoredSong[] {
   return [...songs].sort((left, right) => left.id.localeCompare(right.id, 'en', { numeric: true }));
 }
 
-export function listChartSongs(store: CatalogStore): Song[] {
+export function listChartSongs(store: CatalogStore): StoredSong[] {
   return sortSongs(
     [...(store.getState().catalog?.chartsByBrand.values() ?? [])].flatMap(decodeShard),
   );
 }
 
-export function listSongs(store: CatalogStore): Song[] {
+export function listSongs(store: CatalogStore): StoredSong[] {
   const brandShards = [...(store.getState().catalog?.shardsByBrand.values() ?? [])];
   return sortSongs(brandShards.flatMap(shards => [...shards.values()].flatMap(decodeShard)));
 }
