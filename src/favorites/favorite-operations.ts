@@ -111,6 +111,20 @@ export function removeSavedVideo(
   }));
 }
 
+/** Replaces each saved video that is among `currentVideos`, in its position. */
+export function updateSavedVideos(
+  collection: FavoritesCollection,
+  favoriteId: string,
+  currentVideos: VideoRef[],
+): FavoritesCollection {
+  return updateFavorite(collection, favoriteId, favorite => ({
+    ...favorite,
+    savedVideos: favorite.savedVideos.map(
+      video => currentVideos.find(({ videoId }) => videoId === video.videoId) ?? video,
+    ),
+  }));
+}
+
 export function hasSavedVideo(favorite: Favorite, videoId: string): boolean {
   return favorite.savedVideos.some(video => video.videoId === videoId);
 }

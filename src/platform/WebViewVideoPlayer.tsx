@@ -1,9 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import { WebView, type WebViewMessageEvent } from 'react-native-webview';
+import { Linking, Platform, StyleSheet } from 'react-native';
+import { WebView, type WebViewProps } from 'react-native-webview';
 
+import { logError } from '../logging/logger';
 import { useIsForeground } from '../services/device-status';
-import { isPlayerPageMessage, type VideoPlayerProps } from '../services/video-player';
+import { dispatchPlayerMessage, type VideoPlayerProps } from '../services/video-player';
+
+type LoadRequest = Parameters<NonNullable<WebViewProps['onShouldStartLoadWithRequest']>>[0];
 
 const MAX_REMOUNT_COUNT = 2;
 
@@ -16,14 +19,29 @@ function normalizeUrl(url: string): string {
   return url.toLowerCase().replace(/:(80|443)\//, '/');
 }
 
-export function WebViewVideoPlayer({ pageUrl, onStatusChange }: VideoPlayerProps): ReactNode {
+/** Another scheme could start any installed app, so only HTTPS links are opened. */
+function openOutsideApp(url: string): void {
+  if (url.startsWith('https://')) {
+    Linking.openURL(url).catch(logError);
+  }
+}
+
+export function WebViewVideoPlayer({
+  pageUrl,
+  onStatusChange,
+  onEnded,
+}: VideoPlayerProps): ReactNode {
   const [remountCount, setRemountCount] = useState(0);
   const isForeground = useIsForeground();
 
-  function handleMessage({ nativeEvent }: WebViewMessageEvent): void {
-    if (isPlayerPageMessage(nativeEvent.data)) {
-      onStatusChange(nativeEvent.data);
+  function handleLoadRequest({ url, isTopFrame, navigationType }: LoadRequest): boolean {
+    const isLink = isTopFrame
+      ? normalizeUrl(url) !== normalizeUrl(pageUrl)
+      : navigationType === 'click';
+    if (isLink) {
+      openOutsideApp(url);
     }
+    return !isLink;
   }
 
   // A WebView whose renderer process ended cannot load again.
@@ -51,12 +69,11 @@ export function WebViewVideoPlayer({ pageUrl, onStatusChange }: VideoPlayerProps
       mediaCapturePermissionGrantType="deny"
       scrollEnabled={false}
       originWhitelist={ALL_ORIGINS}
-      onShouldStartLoadWithRequest={({ url, isTopFrame }) =>
-        !isTopFrame || normalizeUrl(url) === normalizeUrl(pageUrl)
+      onShouldStartLoadWithRequest={handleLoadRequest}
+      onOpenWindow={({ nativeEvent }) => openOutsideApp(nativeEvent.targetUrl)}
+      onMessage={({ nativeEvent }) =>
+        dispatchPlayerMessage(nativeEvent.data, { onStatusChange, onEnded })
       }
-      // Without this handler, iOS loads a link that targets a new window over the player.
-      onOpenWindow={() => undefined}
-      onMessage={handleMessage}
       onError={() => onStatusChange('failed')}
       onHttpError={() => onStatusChange('failed')}
       onRenderProcessGone={handleRendererExit}

@@ -16,6 +16,6 @@ export function recordApprovalRequest(storage: KeyValueStorage): Promise<void> {
 }
 
 export async function isAwaitingApproval(storage: KeyValueStorage): Promise<boolean> {
-  const stored = await readDocument(storage, REQUEST_TIME_KEY, REQUEST_TIME_FORMAT);
-  return stored.status === 'valid' && !isExpired(stored.value, APPROVAL_TIMEOUT_MS);
+  const document = await readDocument(storage, REQUEST_TIME_KEY, REQUEST_TIME_FORMAT);
+  return document.status === 'valid' && !isExpired(document.value, APPROVAL_TIMEOUT_MS);
 }

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 
 import { logError } from '../logging/logger';
@@ -5,19 +6,26 @@ import { createStoreContext } from '../services/create-store-context';
 import { useIsForeground } from '../services/device-status';
 import { useServices } from '../services/ServicesContext';
 import { removeExpiredVideoCaches } from './video-cache';
+import { getPlatformQueryOptions } from './video-platform';
 import { type VideosState, createVideosStore } from './videos-store';
 
 const videosContext = createStoreContext<VideosState>('videos');
 export const useVideos = videosContext.useSelector;
 
 export function VideosProvider({ children }: PropsWithChildren): ReactNode {
-  const { keyValueStorage } = useServices();
+  const { keyValueStorage, videoSearch } = useServices();
+  const queryClient = useQueryClient();
   const [store] = useState(() => createVideosStore(keyValueStorage));
   const isForeground = useIsForeground();
 
   useEffect(() => {
     store.getState().loadBlockedVideos();
   }, [store]);
+
+  // The first song's cached videos are already checked against the platform's maximum age.
+  useEffect(() => {
+    queryClient.prefetchQuery(getPlatformQueryOptions(videoSearch));
+  }, [queryClient, videoSearch]);
 
   // Cleanup reads every entry, so it runs when the app leaves the foreground, not at launch.
   useEffect(() => {

@@ -1,54 +1,104 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { useIsForeground } from '../services/device-status';
+import { useIsForeground, useIsOnline } from '../services/device-status';
 import type { PlayerStatus } from '../services/video-player';
 import type { VideoRef } from '../services/video-search';
+import type { VideoList } from './use-video-list';
+import { findPlayableVideo } from './video-list';
 import { useVideos } from './VideosProvider';
 
 const LOAD_TIMEOUT_MS = 15_000;
+// A player also reports `ready` for a video that the user leaves at once.
+const MIN_PLAY_DURATION_MS = 5_000;
+
+export interface PlayCounter {
+  recordPlay: () => void;
+  /** The platform blocked the video whose play was recorded last. */
+  revokePlay: () => void;
+}
 
 export interface Playback {
-  video: VideoRef;
-  status: PlayerStatus;
-  hasError: boolean;
-  /** Starts `video`. Passing the current video retries it after a failure. */
+  /** Undefined until the list has a video. */
+  video?: VideoRef;
+  /** An `offline` video loads by itself when the connection returns. */
+  status: PlayerStatus | 'offline';
+  /** The next video of the list that is not known to be blocked. */
+  nextVideo?: VideoRef;
+  /** Passing the current video retries it after a failure. */
   playVideo: (video: VideoRef) => void;
   handleStatusChange: (status: PlayerStatus) => void;
 }
 
-/** Tracks the current video. `onVideoStart` is not called again when the same video reloads. */
-export function usePlayback(initialVideo: VideoRef, onVideoStart: () => void): Playback {
+/**
+ * Plays `initialVideo`. Without one it plays the list's first playable video, and skips each one
+ * that turns out to be blocked until the user selects a video.
+ */
+export function usePlayback(
+  { videos, status: listStatus }: Pick<VideoList, 'videos' | 'status'>,
+  initialVideo: VideoRef | undefined,
+  playCounter: PlayCounter,
+): Playback {
   const [video, setVideo] = useState(initialVideo);
-  const [status, setStatus] = useState<PlayerStatus>('loading');
-  const startedVideoId = useRef<string>(null);
-  const setVideoBlocked = useVideos(state => state.setVideoBlocked);
+  const [playerStatus, setPlayerStatus] = useState<PlayerStatus>('loading');
+  const [isUserSelection, setIsUserSelection] = useState(initialVideo !== undefined);
+  const { blockedVideos, setVideoBlocked } = useVideos(state => state);
+  const isOnline = useIsOnline();
   const isForeground = useIsForeground();
+  const nextVideo = findPlayableVideo(videos, blockedVideos, video?.videoId);
+  // A mark can be outdated, and the error of a blocked video offers to open it outside the app.
+  const firstVideo = nextVideo ?? (listStatus === 'pending' ? undefined : videos[0]);
+
+  function loadVideo(videoToLoad: VideoRef): void {
+    setVideo(videoToLoad);
+    setPlayerStatus('loading');
+  }
+
+  if (!video && firstVideo) {
+    loadVideo(firstVideo);
+  } else if (playerStatus === 'unavailable' && !isUserSelection && nextVideo) {
+    loadVideo(nextVideo);
+  } else if (playerStatus === 'failed' && !isOnline) {
+    setPlayerStatus('loading');
+  }
+  const status = playerStatus === 'loading' && !isOnline ? 'offline' : playerStatus;
 
   // An embedded player that cannot be reached reports nothing, and none loads in the background.
   useEffect(() => {
-    if (status !== 'loading' || !isForeground) {
+    if (!video || status !== 'loading' || !isForeground) {
       return undefined;
     }
-    const timer = setTimeout(() => setStatus('failed'), LOAD_TIMEOUT_MS);
+    const timer = setTimeout(() => setPlayerStatus('failed'), LOAD_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [status, video, isForeground]);
 
-  function playVideo(nextVideo: VideoRef): void {
-    setVideo(nextVideo);
-    setStatus('loading');
-  }
+  const countedVideo = useRef<VideoRef>(undefined);
+  const recordPlay = useEffectEvent(playCounter.recordPlay);
+  useEffect(() => {
+    if (status !== 'ready' || !isForeground || countedVideo.current === video) {
+      return undefined;
+    }
+    const timer = setTimeout(() => {
+      countedVideo.current = video;
+      recordPlay();
+    }, MIN_PLAY_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [status, video, isForeground]);
 
   function handleStatusChange(nextStatus: PlayerStatus): void {
-    setStatus(nextStatus);
-    if (nextStatus === 'ready' || nextStatus === 'unavailable') {
+    setPlayerStatus(nextStatus);
+    if (video && (nextStatus === 'ready' || nextStatus === 'unavailable')) {
       setVideoBlocked(video.videoId, nextStatus === 'unavailable');
     }
-    if (nextStatus === 'ready' && startedVideoId.current !== video.videoId) {
-      startedVideoId.current = video.videoId;
-      onVideoStart();
+    if (nextStatus === 'unavailable' && countedVideo.current === video) {
+      countedVideo.current = undefined;
+      playCounter.revokePlay();
     }
   }
 
-  const hasError = status === 'unavailable' || status === 'failed';
-  return { video, status, hasError, playVideo, handleStatusChange };
+  function playVideo(selectedVideo: VideoRef): void {
+    setIsUserSelection(true);
+    loadVideo(selectedVideo);
+  }
+
+  return { video, status, nextVideo, playVideo, handleStatusChange };
 }

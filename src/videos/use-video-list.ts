@@ -1,42 +1,115 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
 
+import { ApiError } from '../api/api-error';
 import { useSavedVideos } from '../favorites/FavoritesProvider';
 import { useIsOnline } from '../services/device-status';
 import { useServices } from '../services/ServicesContext';
 import type { VideoRef } from '../services/video-search';
+import { useSavedVideoRefresh } from './use-saved-video-refresh';
+import { useVideoQuery } from './use-video-query';
 import { loadSongVideos } from './video-cache';
-import { mergeVideos, type VideoSource } from './video-list';
-import { buildSongQuery, searchVideosByText } from './video-queries';
+import { mergeVideos } from './video-list';
+import { useVideoPlatform } from './video-platform';
+import { getKaraokeSong, type VideoSource } from './video-source';
 
-// Applies to the copy in memory. `loadSongVideos` applies the stored cache's 7 days.
+// Applies to results in memory. `loadSongVideos` applies the stored cache's 7 days.
 const STALE_TIME_MS = 5 * 60 * 1000;
 
+/**
+ * `deferred`: the daily budget is low, so the search waits for a tap. `limited`: the budget or the
+ * client's quota is used up. `down`: our server or the platform answered with an error.
+ */
+export type SearchFailure = 'offline' | 'unreachable' | 'deferred' | 'limited' | 'down';
+
 export interface VideoList {
-  /** The saved videos, followed by the search results once `status` is `success`. */
+  query: string;
+  /** The videos that were saved when the caller mounted, followed by the search results. */
   videos: VideoRef[];
-  status: 'pending' | 'success' | 'error';
-  /** Joins or repeats the search. Resolves with its results, or `undefined` if it fails. */
-  loadResults: () => Promise<VideoRef[] | undefined>;
+  status: 'pending' | 'success' | SearchFailure;
+  /** Searches as the user's tap, which a low budget does not refuse. */
+  searchOnTap: () => void;
 }
 
-export function useVideoList({ song, query }: VideoSource): VideoList {
-  const services = useServices();
+function classifyError(error: Error): SearchFailure {
+  if (!(error instanceof ApiError) || error.kind !== 'http') {
+    return 'unreachable';
+  }
+  if (error.code === 'video_budget_low') {
+    return 'deferred';
+  }
+  return error.status === 429 ? 'limited' : 'down';
+}
+
+/** `isAutomatic` means that the user did not ask for these videos. Remount for another `source`. */
+export function useVideoList(
+  source: VideoSource,
+  { isAutomatic }: { isAutomatic: boolean },
+): VideoList {
+  const { keyValueStorage, videoSearch } = useServices();
+  const queryClient = useQueryClient();
   const isOnline = useIsOnline();
+  const platform = useVideoPlatform();
+  const song = getKaraokeSong(source);
   const savedVideos = useSavedVideos(song);
-  const { data, status, refetch } = useQuery({
-    queryKey: song ? ['songVideos', song.id, buildSongQuery(song)] : ['videos', query],
-    queryFn: () =>
-      song ? loadSongVideos(services, song) : searchVideosByText(services.videoSearch, query),
-    staleTime: STALE_TIME_MS,
+  // A bookmark must not move its row, or a second tap would land on another video.
+  const [pinnedVideos] = useState(savedVideos);
+  const { query, isQueryFinal } = useVideoQuery(source);
+  const queryKey = ['videos', query];
+
+  function loadVideos(options: { isAutomatic: boolean }): Promise<VideoRef[]> {
+    const searchVideos = () => videoSearch.search(query, options);
+    return song
+      ? loadSongVideos(keyValueStorage, { songId: song.id, query, platform, searchVideos })
+      : searchVideos();
+  }
+
+  function searchOnTap(): void {
+    const queryFn = () => loadVideos({ isAutomatic: false });
+    queryClient.prefetchQuery({ queryKey, queryFn, staleTime: 0 });
+  }
+
+  const {
+    data: results,
+    error,
+    isFetching,
+  } = useQuery({
+    queryKey,
+    queryFn: () => loadVideos({ isAutomatic }),
+    enabled: isQueryFinal,
+    staleTime: ({ state }) => (state.data?.length ? STALE_TIME_MS : 0),
+    refetchOnReconnect: ({ state }) => !state.data?.length,
   });
 
-  // Cached results are withheld offline, because none of them can play.
-  if (!isOnline) {
-    return { videos: savedVideos, status: 'error', loadResults: async () => undefined };
+  function getStatus(): VideoList['status'] {
+    if (!isOnline) {
+      return 'offline';
+    }
+    // Loaded results outlast a failed refetch.
+    if (results?.length) {
+      return 'success';
+    }
+    if (isFetching) {
+      return 'pending';
+    }
+    if (error) {
+      return classifyError(error);
+    }
+    return results ? 'success' : 'pending';
   }
-  return {
-    videos: mergeVideos(savedVideos, data ?? []),
-    status,
-    loadResults: async () => (await refetch({ cancelRefetch: false })).data,
-  };
+
+  const status = getStatus();
+  useSavedVideoRefresh(song, results, status !== 'pending');
+
+  // A tap can join the automatic search of another screen, which the server then refuses.
+  const repeatDeferredSearch = useEffectEvent(searchOnTap);
+  useEffect(() => {
+    if (status === 'deferred' && !isAutomatic) {
+      repeatDeferredSearch();
+    }
+  }, [status, isAutomatic]);
+
+  // Results are withheld offline, because none of them can play.
+  const videos = mergeVideos(pinnedVideos, (isOnline && results) || [], savedVideos);
+  return { query, videos, status, searchOnTap };
 }

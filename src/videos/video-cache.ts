@@ -2,13 +2,11 @@ import { z } from 'zod';
 
 import { logError } from '../logging/logger';
 import type { KeyValueStorage } from '../services/key-value-storage';
-import type { Services } from '../services/services';
-import { type VideoRef, videoRefSchema } from '../services/video-search';
-import type { SongSummary } from '../songs/song';
+import { type VideoPlatform, type VideoRef, videoRefSchema } from '../services/video-search';
 import { DAY_MS, isExpired, removeExpiredDocuments } from '../storage/cache-expiry';
 import { CACHE_KEY_PREFIX } from '../storage/cache-keys';
 import { readDocument, writeDocument, type DocumentFormat } from '../storage/stored-document';
-import { buildSongQuery, searchSongVideos } from './video-queries';
+import { isOutdated } from './video-platform';
 
 export const VIDEO_CACHE_TTL_MS = 7 * DAY_MS;
 const VIDEO_CACHE_KEY_PREFIX = `${CACHE_KEY_PREFIX}videos/`;
@@ -26,25 +24,32 @@ const VIDEO_CACHE_FORMAT: DocumentFormat<z.infer<typeof videoCacheSchema>> = {
   schema: videoCacheSchema,
 };
 
-/** Returns the cached videos of `song`, or searches for them. A storage failure is only logged. */
+interface SongSearch {
+  songId: string;
+  query: string;
+  platform?: VideoPlatform;
+  searchVideos: () => Promise<VideoRef[]>;
+}
+
+/** Returns the song's cached videos, or searches for them. A storage failure is only logged. */
 export async function loadSongVideos(
-  { keyValueStorage, videoSearch }: Pick<Services, 'keyValueStorage' | 'videoSearch'>,
-  song: SongSummary,
+  storage: KeyValueStorage,
+  { songId, query, platform, searchVideos }: SongSearch,
 ): Promise<VideoRef[]> {
-  const key = VIDEO_CACHE_KEY_PREFIX + song.id;
-  const query = buildSongQuery(song);
-  const document = await readDocument(keyValueStorage, key, VIDEO_CACHE_FORMAT).catch(logError);
+  const key = VIDEO_CACHE_KEY_PREFIX + songId;
+  const document = await readDocument(storage, key, VIDEO_CACHE_FORMAT).catch(logError);
   if (
     document?.status === 'valid' &&
     document.value.query === query &&
-    !isExpired(document.value.fetchedAt, VIDEO_CACHE_TTL_MS)
+    !isExpired(document.value.fetchedAt, VIDEO_CACHE_TTL_MS) &&
+    !document.value.videos.some(video => isOutdated(video, platform))
   ) {
     return document.value.videos;
   }
-  const videos = await searchSongVideos(videoSearch, song);
+  const videos = await searchVideos();
   if (videos.length > 0) {
-    const cache = { songId: song.id, query, videos, fetchedAt: new Date().toISOString() };
-    await writeDocument(keyValueStorage, key, VIDEO_CACHE_FORMAT, cache).catch(logError);
+    const cache = { songId, query, videos, fetchedAt: new Date().toISOString() };
+    await writeDocument(storage, key, VIDEO_CACHE_FORMAT, cache).catch(logError);
   }
   return videos;
 }

@@ -1,5 +1,6 @@
 import type { ApiClient } from '../api/api-client';
 import type { GetPlayerPageData, RedirectToWatchPageData } from '../api/generated/types.gen';
+import type { VideoPlatform } from '../services/video-search';
 
 export function buildPlayerPageUrl(apiClient: ApiClient, videoId: string): string {
   return apiClient.buildUrl<GetPlayerPageData>({
@@ -13,4 +14,8 @@ export function buildWatchPageUrl(apiClient: ApiClient, videoId: string): string
     url: '/videos/{video_id}/watch',
     path: { video_id: videoId },
   });
+}
+
+export function buildSearchPageUrl(platform: VideoPlatform, query: string): string | undefined {
+  return platform.searchPageUrl?.replace('{query}', encodeURIComponent(query));
 }

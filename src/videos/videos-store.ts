@@ -19,6 +19,7 @@ const BLOCKED_VIDEOS_FORMAT: DocumentFormat<[videoId: string, blockedAt: string]
 export interface VideosState {
   /** Maps a `videoId` to the time at which the platform refused to play it. */
   blockedVideos: ReadonlyMap<string, string>;
+  /** Replaces the marks in memory with the stored ones. */
   loadBlockedVideos(): Promise<void>;
   setVideoBlocked(videoId: string, isBlocked: boolean): Promise<void>;
 }
@@ -33,12 +34,10 @@ export function createVideosStore(storage: KeyValueStorage): StoreApi<VideosStat
     loadBlockedVideos: () =>
       enqueueTask(async () => {
         const document = await readDocument(storage, BLOCKED_VIDEOS_KEY, BLOCKED_VIDEOS_FORMAT);
-        if (document.status === 'valid') {
-          const entries = document.value.filter(
-            ([, blockedAt]) => !isExpired(blockedAt, VIDEO_CACHE_TTL_MS),
-          );
-          setState({ blockedVideos: new Map(entries) });
-        }
+        const entries = (document.status === 'valid' ? document.value : []).filter(
+          ([, blockedAt]) => !isExpired(blockedAt, VIDEO_CACHE_TTL_MS),
+        );
+        setState({ blockedVideos: new Map(entries) });
       }).catch(logError),
 
     setVideoBlocked: (videoId, isBlocked) =>

@@ -1,4 +1,9 @@
-import { getPromotionBanner, playVideoAndGoBack, RECEIPT_VERIFICATION_ROUTE } from './ad-actions';
+import {
+  buildPlayCountEntries,
+  getPromotionBanner,
+  playVideoAndGoBack,
+  RECEIPT_VERIFICATION_ROUTE,
+} from './ad-actions';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 12: the purchase removes the banners, also after a restart', async ({
@@ -50,15 +55,22 @@ test('an interstitial follows the fifth play, counted across a restart', async (
   page,
   t,
 }) => {
-  await app.open();
+  await app.open({ storageEntries: buildPlayCountEntries(3) });
   await app.openSong('밤편지');
-  for (let playIndex = 0; playIndex < 4; playIndex++) {
-    await playVideoAndGoBack(page, t);
-  }
+  await playVideoAndGoBack(page, t);
   await app.restart();
   await app.openSong('밤편지');
 
   await playVideoAndGoBack(page, t);
 
   await expect(page.getByRole('button', { name: 'Close ad' })).toBeVisible();
+});
+
+test('the server accepts a report of an ad', async ({ app, page }) => {
+  await app.open({ previewSettings: { adSource: 'server' } });
+
+  await page.getByRole('button', { name: 'Report this ad' }).click();
+  await page.getByRole('button', { name: 'Something else' }).click();
+
+  await expect(page.getByText('Ad reported. Thank you.')).toBeVisible();
 });

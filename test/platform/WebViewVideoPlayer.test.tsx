@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 
 import { WebViewVideoPlayer } from '../../src/platform/WebViewVideoPlayer';
 
@@ -12,6 +12,10 @@ function renderPlayer(): jest.Mock {
   render(<WebViewVideoPlayer pageUrl={PAGE_URL} onStatusChange={onStatusChange} />);
   return onStatusChange;
 }
+
+beforeEach(() => {
+  jest.mocked(Linking.openURL).mockReset().mockResolvedValue(undefined);
+});
 
 it('plays the page inline without a user gesture', () => {
   renderPlayer();
@@ -61,6 +65,54 @@ it.each([
   },
 );
 
+it.each([
+  {
+    url: 'https://platform.test/watch/a',
+    isTopFrame: true,
+    navigationType: 'other',
+    isOpened: true,
+  },
+  {
+    url: 'https://platform.test/watch/a',
+    isTopFrame: false,
+    navigationType: 'click',
+    isOpened: true,
+  },
+  {
+    url: 'https://platform.test/embed/a',
+    isTopFrame: false,
+    navigationType: 'other',
+    isOpened: false,
+  },
+  {
+    url: 'market://details?id=platform',
+    isTopFrame: true,
+    navigationType: 'click',
+    isOpened: false,
+  },
+])(
+  'has isOpened=$isOpened for a $navigationType navigation to $url',
+  ({ isOpened, ...request }) => {
+    renderPlayer();
+
+    screen.root.props.onShouldStartLoadWithRequest(request);
+
+    expect(jest.mocked(Linking.openURL).mock.calls).toEqual(isOpened ? [[request.url]] : []);
+  },
+);
+
+it.each([
+  ['https://platform.test/watch/a', true],
+  ['http://platform.test/watch/a', false],
+  ['tel:0000', false],
+])('for a new window with %s has isOpened=%s', (targetUrl, isOpened) => {
+  renderPlayer();
+
+  fireEvent(screen.root, 'openWindow', { nativeEvent: { targetUrl } });
+
+  expect(jest.mocked(Linking.openURL).mock.calls).toEqual(isOpened ? [[targetUrl]] : []);
+});
+
 it('allows the page under the canonical form of its URL', () => {
   render(
     <WebViewVideoPlayer
@@ -74,12 +126,21 @@ it('allows the page under the canonical form of its URL', () => {
   );
 });
 
-it.each(['ready', 'unavailable'])("reports the page's %s message", data => {
+it.each(['ready', 'unavailable', 'failed'])("reports the page's %s message", data => {
   const onStatusChange = renderPlayer();
 
   fireEvent(screen.root, 'message', { nativeEvent: { data } });
 
   expect(onStatusChange.mock.calls).toEqual([[data]]);
+});
+
+it('reports the end of the video', () => {
+  const onEnded = jest.fn();
+  render(<WebViewVideoPlayer pageUrl={PAGE_URL} onStatusChange={jest.fn()} onEnded={onEnded} />);
+
+  fireEvent(screen.root, 'message', { nativeEvent: { data: 'ended' } });
+
+  expect(onEnded).toHaveBeenCalledTimes(1);
 });
 
 it('ignores an unknown message', () => {

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 
-import { isPlayerPageMessage, type VideoPlayerProps } from '../../../src/services/video-player';
+import { dispatchPlayerMessage, type VideoPlayerProps } from '../../../src/services/video-player';
 import { fetchWhileOnline } from './network';
 
 // A WebView injects this object. An iframe cannot, so the page is downloaded and edited instead.
@@ -15,22 +15,27 @@ async function downloadPage(pageUrl: string): Promise<string> {
   if (!response.ok) {
     throw new Error(`GET ${pageUrl} returned status=${response.status}`);
   }
-  return (await response.text()).replace('<head>', `<head>${BRIDGE_SCRIPT}`);
+  return (await response.text()).replace(
+    '<head>',
+    `<head><base href="${pageUrl}">${BRIDGE_SCRIPT}`,
+  );
 }
 
-export function IframeVideoPlayer({ pageUrl, onStatusChange }: VideoPlayerProps): ReactNode {
+export function IframeVideoPlayer({ pageUrl, ...listener }: VideoPlayerProps): ReactNode {
   const iframeRef = useRef<HTMLIFrameElement>(null);
   const [html, setHtml] = useState<string>();
-  const reportStatus = useEffectEvent(onStatusChange);
+  const dispatchMessage = useEffectEvent((message: unknown) =>
+    dispatchPlayerMessage(message, listener),
+  );
 
   useEffect(() => {
     function handleMessage({ source, data }: MessageEvent): void {
-      if (source === iframeRef.current?.contentWindow && isPlayerPageMessage(data)) {
-        reportStatus(data);
+      if (source === iframeRef.current?.contentWindow) {
+        dispatchMessage(data);
       }
     }
     window.addEventListener('message', handleMessage);
-    downloadPage(pageUrl).then(setHtml, () => reportStatus('failed'));
+    downloadPage(pageUrl).then(setHtml, () => dispatchMessage('failed'));
     return () => window.removeEventListener('message', handleMessage);
   }, [pageUrl]);
 

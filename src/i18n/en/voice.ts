@@ -23,7 +23,7 @@ export const voice = {
         "Turn on voice input for this language in the phone's settings, or search by typing.",
     },
     service_permission_denied: {
-      title: "This phone's speech service can't use the microphone",
+      title: 'The speech service needs the microphone',
       message:
         "In this phone's settings, allow the microphone for its voice input app, usually Google.",
     },

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextStyle } from 'react-native';
 
 import { radii, SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { surfaces } from '../theme/surfaces';
@@ -14,6 +14,8 @@ const MAX_FONT_SIZE_MULTIPLIER = 1.3;
 interface CapsuleHeaderProps {
   title?: string;
   subtitle?: string;
+  /** Follows `subtitle`, which is shortened to leave room for it. */
+  subtitleSuffix?: string;
   onBack?: () => void;
   /** Controls at the trailing edge. */
   children?: ReactNode;
@@ -22,6 +24,7 @@ interface CapsuleHeaderProps {
 export function CapsuleHeader({
   title,
   subtitle,
+  subtitleSuffix,
   onBack,
   children,
 }: CapsuleHeaderProps): ReactNode {
@@ -42,19 +45,29 @@ export function CapsuleHeader({
             {title}
           </AppText>
         ) : null}
-        {subtitle ? (
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
-          >
-            {subtitle}
-          </AppText>
-        ) : null}
+        <View style={styles.subtitles}>
+          {subtitle ? <Subtitle text={subtitle} style={styles.subtitle} /> : null}
+          {subtitleSuffix ? (
+            <Subtitle text={subtitle ? `\u00a0· ${subtitleSuffix}` : subtitleSuffix} />
+          ) : null}
+        </View>
       </View>
       {children}
     </View>
+  );
+}
+
+function Subtitle({ text, style }: { text: string; style?: TextStyle }): ReactNode {
+  return (
+    <AppText
+      variant="caption"
+      color="textSecondary"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+      style={style}
+    >
+      {text}
+    </AppText>
   );
 }
 
@@ -70,5 +83,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.capsule,
   },
   titles: { flex: 1 },
+  subtitles: { flexDirection: 'row' },
+  subtitle: { flexShrink: 1 },
   indentedTitles: { paddingLeft: spacing.lg },
 });

@@ -31,8 +31,9 @@ export function FolderPicker({ song, video, isVisible, onClose }: FolderPickerPr
   const favorite = useFavorite(song);
   const draft = usePickerDraft(folders, favorite);
   const { isSubmitting, submitEdit } = useEditSubmit(onClose);
-  const removesFavorite =
-    favorite !== undefined && draft.folderIds.length === 0 && !draft.hasTypedName;
+  const hasNoFolder = draft.folderIds.length === 0 && !draft.hasTypedName;
+  const removesFavorite = hasNoFolder && favorite !== undefined;
+  const needsFolder = hasNoFolder && video !== undefined;
 
   function saveSelection(): void {
     const draftSelection = draft.commitTypedName();
@@ -47,7 +48,9 @@ export function FolderPicker({ song, video, isVisible, onClose }: FolderPickerPr
     };
     submitEdit(
       collection => applyFolderSelection(collection, selection),
-      removesFavorite ? t('favorites.songRemoved', { title: song.title }) : undefined,
+      removesFavorite
+        ? t('favorites.songRemoved', { title: song.title })
+        : video && t('videos.saved'),
     );
   }
 
@@ -72,12 +75,12 @@ export function FolderPicker({ song, video, isVisible, onClose }: FolderPickerPr
           )
         }
       />
-      {removesFavorite && (
+      {(removesFavorite || needsFolder) && (
         <AppText accessibilityLiveRegion="polite" variant="caption" color="error" isCentered>
-          {t('favorites.removalWarning')}
+          {t(needsFolder ? 'videos.needsFolder' : 'favorites.removalWarning')}
         </AppText>
       )}
-      <Button label={t('common.save')} onPress={saveSelection} />
+      <Button label={t('common.save')} isDisabled={needsFolder} onPress={saveSelection} />
     </>
   );
 

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { hasSavedVideo, removeSavedVideo, saveVideo } from '../../favorites/favorite-operations';
 import { useFavorite } from '../../favorites/FavoritesProvider';
@@ -15,6 +16,7 @@ interface SavedVideoToggle {
 }
 
 export function useSavedVideoToggle(song: SongSummary | undefined): SavedVideoToggle {
+  const { t } = useTranslation();
   const favorite = useFavorite(song);
   const editCollection = useCollectionEdit();
   const [pendingVideo, setPendingVideo] = useState<VideoRef>();
@@ -23,9 +25,12 @@ export function useSavedVideoToggle(song: SongSummary | undefined): SavedVideoTo
     if (!favorite) {
       setPendingVideo(video);
     } else if (hasSavedVideo(favorite, video.videoId)) {
-      editCollection(collection => removeSavedVideo(collection, favorite.id, video.videoId));
+      editCollection(
+        collection => removeSavedVideo(collection, favorite.id, video.videoId),
+        t('videos.removed'),
+      );
     } else {
-      editCollection(collection => saveVideo(collection, favorite.id, video));
+      editCollection(collection => saveVideo(collection, favorite.id, video), t('videos.saved'));
     }
   }
 

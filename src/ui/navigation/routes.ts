@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { VideoRef } from '../../services/video-search';
-import type { VideoSource } from '../../videos/video-list';
+import type { VideoSource } from '../../videos/video-source';
 
 export type MainTabParamList = {
   Charts: undefined;
@@ -17,8 +17,8 @@ export type RootStackParamList = {
   SongDetail: { songId: string; favoriteId?: string };
   /** Lists the songs of `brand` that credit the performer. */
   Artist: { performerId: string; brand: string };
-  /** Carries the whole `video`, which keeps playing if it leaves the list of `source`. */
-  Player: { source: VideoSource; video: VideoRef };
+  /** `video` plays even if the list of `source` lacks it. Without one, the Player selects a video. */
+  Player: { source: VideoSource; video?: VideoRef };
   VideoResults: { query: string };
 };
 

@@ -1,75 +1,66 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  ActivityIndicator,
+  Image,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { useServices } from '../../services/ServicesContext';
-import type { VideoRef } from '../../services/video-search';
 import type { Playback } from '../../videos/use-playback';
 import { buildPlayerPageUrl } from '../../videos/video-urls';
 import { colors } from '../theme/colors';
-import { MAX_CONTENT_WIDTH, spacing } from '../theme/metrics';
-import { PlaybackError } from './PlaybackError';
-
-const ASPECT_RATIO = 16 / 9;
-const MAX_WINDOW_HEIGHT_FRACTION = 0.45;
+import { PlayerMessage } from './PlayerMessage';
+import type { VideoMessage } from './use-search-message';
 
 interface PlayerFrameProps {
   playback: Playback;
-  videos: VideoRef[];
-  isFullScreen: boolean;
+  /** Replaces the video. */
+  message?: VideoMessage;
+  style: StyleProp<ViewStyle>;
 }
 
-/** The video with its loading and error states. `isFullScreen` changes only styles, so it keeps playing. */
-export function PlayerFrame({ playback, videos, isFullScreen }: PlayerFrameProps): ReactNode {
+/**
+ * Platforms forbid anything in front of their player. The thumbnail and the spinner are therefore
+ * behind it, and show through its page until that has loaded.
+ */
+export function PlayerFrame({ playback, message, style }: PlayerFrameProps): ReactNode {
   const { t } = useTranslation();
   const { apiClient, VideoPlayer } = useServices();
   const isFocused = useIsFocused();
-  const { width, height } = useWindowDimensions();
-  const { video, status, hasError } = playback;
-  const minHeight = Math.min(
-    Math.min(width, MAX_CONTENT_WIDTH) / ASPECT_RATIO,
-    height * MAX_WINDOW_HEIGHT_FRACTION,
-  );
+  const { video, status, handleStatusChange } = playback;
 
   return (
-    <View
-      testID="player-frame"
-      style={[styles.frame, isFullScreen ? styles.fullScreen : [styles.inline, { minHeight }]]}
-    >
-      {isFocused && !hasError && (
+    <View testID="player-frame" style={[styles.frame, style]}>
+      {video?.thumbnailUrl && status !== 'ready' ? (
+        <Image
+          aria-hidden
+          source={{ uri: video.thumbnailUrl }}
+          blurRadius={message ? 12 : 0}
+          style={[StyleSheet.absoluteFill, message ? styles.errorPoster : styles.loadingPoster]}
+        />
+      ) : null}
+      {message && <PlayerMessage {...message} />}
+      {!message && status === 'loading' && (
+        <ActivityIndicator
+          accessible
+          // ActivityIndicator does not map aria-label to its native view.
+          accessibilityLabel={t('videos.loadingVideo')}
+          size="large"
+          color={colors.primary}
+        />
+      )}
+      {video && !message && isFocused && (
         <View style={StyleSheet.absoluteFill}>
           <VideoPlayer
             key={video.videoId}
             pageUrl={buildPlayerPageUrl(apiClient, video.videoId)}
-            onStatusChange={playback.handleStatusChange}
+            onStatusChange={handleStatusChange}
           />
-        </View>
-      )}
-      {status !== 'ready' && (
-        <View style={styles.overlay}>
-          {video.thumbnailUrl !== '' && (
-            <Image
-              aria-hidden
-              source={{ uri: video.thumbnailUrl }}
-              blurRadius={hasError ? 12 : 0}
-              style={[
-                StyleSheet.absoluteFill,
-                hasError ? styles.errorPoster : styles.loadingPoster,
-              ]}
-            />
-          )}
-          {hasError ? (
-            <PlaybackError playback={playback} videos={videos} />
-          ) : (
-            <ActivityIndicator
-              accessible
-              // ActivityIndicator does not map aria-label to its native view.
-              accessibilityLabel={t('videos.loadingVideo')}
-              size="large"
-              color={colors.primary}
-            />
-          )}
         </View>
       )}
     </View>
@@ -77,10 +68,7 @@ export function PlayerFrame({ playback, videos, isFullScreen }: PlayerFrameProps
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', backgroundColor: colors.background },
-  inline: { marginTop: spacing.md },
-  fullScreen: { flex: 1 },
-  overlay: { flexGrow: 1, justifyContent: 'center', backgroundColor: colors.background },
+  frame: { justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.background },
   loadingPoster: { opacity: 0.5 },
   errorPoster: { opacity: 0.2 },
 });

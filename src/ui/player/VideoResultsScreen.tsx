@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import SearchX from 'lucide-react-native/icons/search-x';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +7,9 @@ import { CapsuleHeader } from '../components/CapsuleHeader';
 import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
 import { ScreenScrollView } from '../components/ScreenScrollView';
+import { TextButton } from '../components/TextButton';
 import type { RootScreenProps } from '../navigation/routes';
+import { useSearchMessage } from './use-search-message';
 import { VideoRows } from './VideoRows';
 
 export function VideoResultsScreen({
@@ -29,26 +29,23 @@ export function VideoResultsScreen({
 function VideoResults({ query }: { query: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const videoList = useVideoList({ query });
+  const videoList = useVideoList({ query }, { isAutomatic: false });
+  const message = useSearchMessage(videoList);
 
-  if (videoList.status === 'error') {
+  if (message) {
+    const isEmpty = videoList.status === 'success';
+    const editAction = { label: t('videos.editSearch'), onPress: navigation.goBack };
     return (
       <EmptyState
-        icon={WifiOff}
-        title={t('videos.connectionTitle')}
-        message={t('videos.connectionMessage')}
-        action={{ label: t('common.retry'), onPress: videoList.loadResults }}
-      />
-    );
-  }
-  if (videoList.status === 'success' && videoList.videos.length === 0) {
-    return (
-      <EmptyState
-        icon={SearchX}
-        title={t('videos.emptyTitle')}
-        message={t('videos.emptyMessage')}
-        action={{ label: t('videos.editSearch'), onPress: navigation.goBack }}
-      />
+        icon={message.icon}
+        title={message.title}
+        message={isEmpty ? t('videos.editSearchHint') : message.detail}
+        action={isEmpty ? editAction : message.action}
+      >
+        {message.secondaryActions.map(action => (
+          <TextButton key={action.label} {...action} />
+        ))}
+      </EmptyState>
     );
   }
   return (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { VideoRef } from '../../services/video-search';
 import type { SongSummary } from '../../songs/song';
+import { splitTitle } from '../../videos/video-list';
 import { useVideos } from '../../videos/VideosProvider';
 import { AppText } from '../components/AppText';
 import { SkeletonBlock } from '../components/Skeleton';
@@ -15,18 +16,27 @@ import { useThumbnailSize, VideoThumbnail } from './VideoThumbnail';
 
 interface VideoRowProps {
   video: VideoRef;
+  /** The titles from which this one must be told apart. */
+  listTitles: string[];
   /** The song with which `video` can be saved. */
   song?: SongSummary;
   onPress: () => void;
   onToggleSaved: (video: VideoRef) => void;
 }
 
-export function VideoRow({ video, song, onPress, onToggleSaved }: VideoRowProps): ReactNode {
+export function VideoRow({
+  video,
+  listTitles,
+  song,
+  onPress,
+  onToggleSaved,
+}: VideoRowProps): ReactNode {
   const { t } = useTranslation();
   const isBlocked = useVideos(state => state.blockedVideos.has(video.videoId));
   const subtitle = isBlocked ? t('videos.blocked') : video.channel;
+  const { start, ending } = splitTitle(video.title, listTitles);
   return (
-    <View testID="video-row" style={[surfaces.row, styles.row]}>
+    <View testID="video-row" style={[surfaces.row, styles.row, !song && styles.rowWithoutToggle]}>
       <Touchable
         aria-label={`${video.title}, ${subtitle}`}
         onPress={onPress}
@@ -34,9 +44,10 @@ export function VideoRow({ video, song, onPress, onToggleSaved }: VideoRowProps)
       >
         <VideoThumbnail video={video} isBlocked={isBlocked} />
         <View style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={3}>
-            {video.title}
+          <AppText variant="bodyStrong" numberOfLines={ending ? 2 : 3}>
+            {start}
           </AppText>
+          {ending !== '' && <AppText variant="bodyStrong">{ending}</AppText>}
           {subtitle !== '' && (
             <AppText variant="caption" color={isBlocked ? 'error' : 'textSecondary'}>
               {subtitle}
@@ -44,9 +55,7 @@ export function VideoRow({ video, song, onPress, onToggleSaved }: VideoRowProps)
           )}
         </View>
       </Touchable>
-      {song && (
-        <SaveVideoToggle song={song} video={video} variant="icon" onToggle={onToggleSaved} />
-      )}
+      {song && <SaveVideoToggle song={song} video={video} onToggle={onToggleSaved} />}
     </View>
   );
 }
@@ -68,6 +77,7 @@ export function VideoRowSkeleton({ opacity }: { opacity: number }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingRight: spacing.xs },
+  rowWithoutToggle: { paddingRight: spacing.md },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -1,36 +1,35 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-// Without this lock, a phone that is still held sideways would return to full screen at once.
-const PORTRAIT_LOCK_DURATION_MS = 4_000;
-
-interface FullScreen {
+export interface FullScreen {
   isFullScreen: boolean;
   enterFullScreen: () => void;
   exitFullScreen: () => void;
 }
 
-/** Follows the window's rotation, sets the orientation and system bars, and intercepts Back. */
+/**
+ * Follows the window's rotation, sets the orientation and system bars, and intercepts Back.
+ *
+ * Exiting does not force portrait: the app cannot tell when to release that lock, and a phone that
+ * is still held sideways would then rotate into full screen again.
+ */
 export function useFullScreen(): FullScreen {
   const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
-  // This is not derived from isLandscape, because tablets can ignore an orientation lock.
   const [isFullScreen, setIsFullScreen] = useState(isLandscape);
-  const [orientation, setOrientation] = useState<'default' | 'landscape' | 'portrait_up'>(
-    'default',
-  );
+  const [isLandscapeLocked, setIsLandscapeLocked] = useState(false);
 
   function enterFullScreen(): void {
     setIsFullScreen(true);
-    setOrientation('landscape');
+    setIsLandscapeLocked(true);
   }
 
   function exitFullScreen(): void {
     setIsFullScreen(false);
-    setOrientation('portrait_up');
+    setIsLandscapeLocked(false);
   }
 
   usePreventRemove(isFullScreen, exitFullScreen);
@@ -39,21 +38,13 @@ export function useFullScreen(): FullScreen {
 
   useLayoutEffect(() => {
     const options: NativeStackNavigationOptions = {
-      orientation,
+      orientation: isLandscapeLocked ? 'landscape' : 'default',
       statusBarHidden: isFullScreen,
       navigationBarHidden: isFullScreen,
       autoHideHomeIndicator: isFullScreen,
     };
     navigation.setOptions(options);
-  }, [navigation, orientation, isFullScreen]);
-
-  useEffect(() => {
-    if (orientation !== 'portrait_up') {
-      return undefined;
-    }
-    const timer = setTimeout(() => setOrientation('default'), PORTRAIT_LOCK_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [orientation]);
+  }, [navigation, isLandscapeLocked, isFullScreen]);
 
   return { isFullScreen, enterFullScreen, exitFullScreen };
 }

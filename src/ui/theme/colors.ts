@@ -24,6 +24,8 @@ export const colors = {
   error: '#ff8a70',
   success: '#58d68a',
   scrim: 'rgba(0,0,0,0.62)',
+  /** Matches the letterbox of an embedded player. */
+  videoBackground: '#000000',
   onArtwork: '#ffffff',
   transparent: 'transparent',
 } as const;

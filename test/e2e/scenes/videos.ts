@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { AppDriver } from '../support/app-driver';
-import { defineScene } from '../support/define-scene';
+import { defineScene, type SceneContext } from '../support/define-scene';
 import {
   BLOCKED_VIDEO_TITLE,
   getVideoRows,
@@ -11,11 +11,19 @@ import {
   waitForPlaybackPosition,
 } from '../video-locators';
 
+function refuseSearches(page: Page, status: number, code: string) {
+  return page.route(VIDEO_SEARCH_ROUTE, route =>
+    route.fulfill({ status, json: { code, message: code } }),
+  );
+}
+
 const SEARCH_STATES = {
   loading: (page: Page) => page.route(VIDEO_SEARCH_ROUTE, () => {}),
   empty: (page: Page) =>
     page.route(VIDEO_SEARCH_ROUTE, route => route.fulfill({ json: { videos: [] } })),
   error: (page: Page) => page.route(VIDEO_SEARCH_ROUTE, route => route.abort()),
+  limited: (page: Page) => refuseSearches(page, 429, 'video_budget_exhausted'),
+  down: (page: Page) => refuseSearches(page, 502, 'video_provider_refused'),
 };
 
 async function openSongDetail(app: AppDriver): Promise<void> {
@@ -56,7 +64,30 @@ for (const [state, routeSearch] of Object.entries(SEARCH_STATES)) {
     await routeSearch(page);
     await openVideoResults(app, page, t);
   });
+
+  defineScene(`player-search-${state}`, async ({ app, page, t }) => {
+    await routeSearch(page);
+    await openSongDetail(app);
+    await page.getByRole('button', { name: t('videos.play') }).click();
+  });
 }
+
+defineScene('videos-song-deferred', async ({ app, page, t }) => {
+  await refuseSearches(page, 429, 'video_budget_low');
+  await openSongDetail(app);
+  await scrollToVideos(page, t);
+});
+
+defineScene('videos-song-credit', async ({ app, page, t }) => {
+  await openSongDetail(app);
+  await page.getByRole('button', { name: t('videos.terms') }).scrollIntoViewIfNeeded();
+});
+
+defineScene('videos-needs-folder', async ({ app, page, t }) => {
+  await openSongDetail(app);
+  await getVideoRows(page).first().getByRole('checkbox').click();
+  await page.getByRole('checkbox', { name: t('favorites.unsorted') }).click();
+});
 
 defineScene('videos-song', async ({ app, page, t }) => {
   await openSongDetail(app);
@@ -81,15 +112,39 @@ defineScene('videos-results', async ({ app, page, t }) => {
   await getVideoRows(page).first().waitFor();
 });
 
-defineScene('player', async ({ app, page }) => {
-  await openPlayer(app, page);
+async function playSavedVideoInLowerKey({ app, page, t }: SceneContext): Promise<void> {
+  await openSongDetail(app);
+  await saveFirstVideo(page, t);
+  await page.getByRole('button', { name: t('favorites.lowerKey') }).click({ clickCount: 2 });
+  await page.getByRole('button', { name: t('videos.play') }).click();
+  await page.getByText(t('videos.saved')).waitFor({ state: 'hidden' });
   await waitForPlaybackPosition(page, 2);
+}
+
+defineScene('player', playSavedVideoInLowerKey);
+
+defineScene('player-landscape', async scene => {
+  await playSavedVideoInLowerKey(scene);
+  await scene.app.rotateTo('landscape');
 });
 
-defineScene('player-landscape', async ({ app, page }) => {
+defineScene('player-landscape-exited', async ({ app, page, t }) => {
   await openPlayer(app, page);
   await waitForPlaybackPosition(page, 2);
   await app.rotateTo('landscape');
+  await page.getByRole('button', { name: t('videos.exitFullScreen') }).click();
+});
+
+defineScene('player-original', async ({ app, page, t }) => {
+  await openSongDetail(app);
+  await page.getByRole('button', { name: t('videos.listenToOriginal') }).click();
+  await waitForPlaybackPosition(page, 2);
+});
+
+defineScene('player-offline', async ({ app, page }) => {
+  await page.route(PLAYER_PAGE_ROUTE, () => {});
+  await openPlayer(app, page);
+  await app.goOffline();
 });
 
 defineScene('player-loading', async ({ app, page }) => {

@@ -71,18 +71,49 @@ it('does not play after the user left during the search', async () => {
   expect(getPlayingVideoId()).toBeUndefined();
 });
 
-it("repeats the list's empty notice in a toast", async () => {
+it('moves on when the first result turns out to be blocked', async () => {
+  await openSongDetail();
+  await pressButton('Play karaoke video');
+
+  await reportPlayerStatus('unavailable');
+
+  expect(getPlayingVideoId()).toBe('b');
+});
+
+it('stops at the last video when all are blocked', async () => {
+  await openSongDetail(createVideoEnvironment('ab'));
+  await pressButton('Play karaoke video');
+
+  await reportPlayerStatus('unavailable');
+  await reportPlayerStatus('unavailable');
+
+  expect(screen.getByRole('alert')).toHaveTextContent("This video can't play here");
+});
+
+it('says when the song has no video', async () => {
   await openSongDetail(createVideoEnvironment(''));
 
   await pressButton('Play karaoke video');
 
-  expect(screen.getAllByText('No videos found')).toHaveLength(2);
+  expect(screen.getByRole('alert')).toHaveTextContent('No videos found');
 });
 
-it("repeats the list's connection notice in a toast", async () => {
-  await changeConnection(await openSongDetail(), false);
+describe('offline', () => {
+  it('says that videos need a connection', async () => {
+    await changeConnection(await openSongDetail(), false);
 
-  await pressButton('Play karaoke video');
+    await pressButton('Play karaoke video');
 
-  expect(screen.getAllByText('Videos need a connection')).toHaveLength(2);
+    expect(screen.getByRole('alert')).toHaveTextContent('Videos need a connection');
+  });
+
+  it('plays when the connection returns', async () => {
+    const environment = await openSongDetail();
+    await changeConnection(environment, false);
+    await pressButton('Play karaoke video');
+
+    await changeConnection(environment, true);
+
+    expect(getPlayingVideoId()).toBe('a');
+  });
 });

@@ -1,10 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Linking } from 'react-native';
 
-import { advanceTime, pressButton } from '../../support/render-app';
+import type { TestEnvironment } from '../../support/create-test-environment';
 import {
+  advanceTime,
+  changeConnection,
+  openSong,
+  openTab,
+  pressButton,
+} from '../../support/render-app';
+import {
+  createFavoriteEnvironment,
   getListedVideoIds,
   getPlayingVideoId,
+  listSearches,
   openSongDetail,
   reportPlayerStatus,
   selectVideo,
@@ -12,8 +21,10 @@ import {
 
 const BLOCKED_TEXT = "This video can't play here";
 
+let environment: TestEnvironment;
+
 beforeEach(async () => {
-  await openSongDetail();
+  environment = await openSongDetail(await createFavoriteEnvironment({ keyOffset: -2 }));
   await selectVideo('b');
 });
 
@@ -27,6 +38,69 @@ it('lists the other videos', () => {
 
 it('labels the number with its brand', () => {
   expect(screen.getByText('TJ')).toBeOnTheScreen();
+});
+
+it("shows the user's key", () => {
+  expect(screen.getByText(/Key −2/)).toBeOnTheScreen();
+});
+
+it('names the video platform', () => {
+  expect(screen.getByText('노래방 반주 · Test Video')).toBeOnTheScreen();
+});
+
+describe('Listen to the original', () => {
+  beforeEach(() => pressButton('Listen to the original'));
+
+  it('searches without 노래방', () => {
+    expect(listSearches(environment).at(-1)).toEqual({ q: '밤편지 아이유' });
+  });
+
+  it('plays the first result', () => {
+    expect(getPlayingVideoId()).toBe('a');
+  });
+
+  it('offers no saving, so that a saved video is always a karaoke track', () => {
+    expect(screen.queryByLabelText('Save with favorite')).toBeNull();
+  });
+
+  it('returns to the karaoke videos', async () => {
+    await pressButton('Play karaoke video');
+
+    expect(screen.getByHintText('Video a')).toBeOnTheScreen();
+  });
+});
+
+describe('when the connection drops', () => {
+  it('keeps a playing video', async () => {
+    await reportPlayerStatus('ready');
+
+    await changeConnection(environment, false);
+
+    expect(getPlayingVideoId()).toBe('b');
+  });
+
+  it('says at once that a loading video will play later', async () => {
+    await changeConnection(environment, false);
+
+    expect(screen.getByText("This one will play when you're back online.")).toBeOnTheScreen();
+  });
+
+  it('offers no Retry, which could do nothing', async () => {
+    await reportPlayerStatus('failed');
+
+    await changeConnection(environment, false);
+
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
+  it('loads a failed video again on reconnection', async () => {
+    await reportPlayerStatus('failed');
+    await changeConnection(environment, false);
+
+    await changeConnection(environment, true);
+
+    expect(getPlayingVideoId()).toBe('b');
+  });
 });
 
 it('switches to another listed video', async () => {
@@ -59,10 +133,10 @@ it('hides the loading indicator once the player is ready', async () => {
   expect(screen.queryByLabelText('Loading video')).toBeNull();
 });
 
-it('reports a connection problem when the player is silent for 15 s', async () => {
+it('reports a load failure when the player is silent for 15 s', async () => {
   await advanceTime(15_000);
 
-  expect(screen.getByText('Videos need a connection')).toBeOnTheScreen();
+  expect(screen.getByText("Couldn't load this video")).toBeOnTheScreen();
 });
 
 it('does not time out once the player is ready', async () => {
@@ -80,6 +154,12 @@ describe('after a load failure', () => {
     await pressButton('Retry');
 
     expect(getPlayingVideoId()).toBe('b');
+  });
+
+  it('offers the next video', async () => {
+    await pressButton('Next video');
+
+    expect(getPlayingVideoId()).toBe('c');
   });
 
   it('does not mark the row', async () => {
@@ -105,6 +185,19 @@ describe('when the video is blocked', () => {
     await pressButton('Back');
 
     expect(screen.getByRole('button', { name: `Video b, ${BLOCKED_TEXT}` })).toBeOnTheScreen();
+  });
+
+  it('loses its mark on Clear cache', async () => {
+    await pressButton('Back');
+    await pressButton('Back');
+    await openTab('Settings');
+
+    await pressButton(/^Clear cache/);
+    await pressButton('Clear cache');
+    await openTab('Charts');
+    await openSong('밤편지');
+
+    expect(screen.getByRole('button', { name: 'Video b, 노래방 반주' })).toBeOnTheScreen();
   });
 
   it('removes the mark when the video plays later', async () => {
@@ -136,6 +229,6 @@ describe('when the video is blocked', () => {
 
     await pressButton('Open outside the app');
 
-    expect(screen.getByText("Couldn't open the video")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn't open the link")).toBeOnTheScreen();
   });
 });

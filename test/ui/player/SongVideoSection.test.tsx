@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
-import { createErrorResponse } from '../../fakes/fake-api';
+import { createErrorResponse, createJsonResponse } from '../../fakes/fake-api';
 import { addFakeVideoRoutes } from '../../fakes/fake-video-routes';
 import {
   advanceTime,
@@ -8,12 +9,16 @@ import {
   openSong,
   pressButton,
   renderApp,
+  waitUntilIdle,
 } from '../../support/render-app';
+import { buildVideo, buildVideos } from '../../videos/build-videos';
 import {
   createVideoEnvironment,
+  failSearches,
   getListedVideoIds,
+  getPlayingVideoId,
+  listSearches,
   openSongDetail,
-  toggleSavedVideo,
 } from './video-screens';
 
 describe('video list', () => {
@@ -23,7 +28,7 @@ describe('video list', () => {
     expect(api.requests).toContainEqual({
       method: 'GET',
       path: '/videos',
-      query: { q: '밤편지 아이유 노래방' },
+      query: { q: '밤편지 아이유 노래방', automatic: 'true' },
     });
   });
 
@@ -59,9 +64,7 @@ describe('video list', () => {
 
   it('lists the videos when a refused search is retried', async () => {
     const environment = createVideoEnvironment();
-    const removeRoute = environment.api.addRoute('GET', '/videos', () =>
-      createErrorResponse(429, 'rate_limited'),
-    );
+    const removeRoute = failSearches(environment, 429, 'rate_limited');
     await openSongDetail(environment);
     removeRoute();
 
@@ -90,42 +93,107 @@ describe('video list', () => {
   });
 });
 
-it("keeps a row's Folder Picker open when the connection drops", async () => {
-  const environment = await openSongDetail();
-  await toggleSavedVideo('c');
+it('shows the endings in which long titles differ in full', async () => {
+  const environment = createVideoEnvironment();
+  const videos = ['남자키', '여자키'].map((key, index) => ({
+    ...buildVideo(String(index)),
+    title: `${'아주 긴 제목 '.repeat(10)}${key}`,
+  }));
+  addFakeVideoRoutes(environment.api, videos);
 
-  await changeConnection(environment, false);
+  await openSongDetail(environment);
 
-  expect(screen.getByText('Save to folders')).toBeOnTheScreen();
+  expect(screen.getByText('여자키')).not.toHaveProp('numberOfLines');
 });
 
-describe('Save with favorite', () => {
-  beforeEach(async () => {
-    await openSongDetail(createVideoEnvironment('abcdef'));
-    await toggleSavedVideo('c');
-    await pressButton('Save');
+it("links to the platform's terms", async () => {
+  await openSongDetail();
+
+  await pressButton('Terms of service');
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith('https://platform.test/terms');
+});
+
+it('plays the original at once', async () => {
+  const environment = await openSongDetail();
+
+  await pressButton('Listen to the original');
+
+  expect([listSearches(environment).at(-1)?.q, getPlayingVideoId()]).toEqual([
+    '밤편지 아이유',
+    'a',
+  ]);
+});
+
+describe('a search that the server refuses', () => {
+  async function openWithFailure(status: number, code: string): Promise<void> {
+    const environment = createVideoEnvironment();
+    failSearches(environment, status, code);
+    await openSongDetail(environment);
+  }
+
+  it.each([
+    [429, 'rate_limited', 'Video search is at its limit'],
+    [429, 'video_budget_exhausted', 'Video search is at its limit'],
+    [502, 'video_provider_refused', 'Video search is down'],
+    [503, 'service_unavailable', 'Video search is down'],
+  ])('with %d %s says "%s"', async (status, code, expectedText) => {
+    await openWithFailure(status, code);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('saves the video of an unstarred song through the Folder Picker', () => {
-    expect(screen.getByHintText('Video c')).toBeChecked();
+  it.each([429, 502])('with %d still says that videos need a connection', async status => {
+    await openWithFailure(status, 'any');
+
+    expect(screen.getByText(/^Videos need a connection/)).toBeOnTheScreen();
   });
 
-  it('lists the saved video first', () => {
-    expect(getListedVideoIds()).toBe('cabdef');
+  it("links to the platform's own search page", async () => {
+    await openWithFailure(429, 'video_budget_exhausted');
+
+    await pressButton('Search on Test Video');
+
+    expect(Linking.openURL).toHaveBeenLastCalledWith(
+      `https://platform.test/results?q=${encodeURIComponent('밤편지 아이유 노래방')}`,
+    );
+  });
+});
+
+describe('a low daily budget', () => {
+  const RESPONSE_DELAY_MS = 5_000;
+
+  async function openWithLowBudget(): Promise<void> {
+    const environment = createVideoEnvironment();
+    environment.api.addRoute('GET', '/videos', async ({ query }) => {
+      await new Promise(resolve => setTimeout(resolve, query.automatic ? RESPONSE_DELAY_MS : 0));
+      return query.automatic
+        ? createErrorResponse(429, 'video_budget_low')
+        : createJsonResponse({ videos: buildVideos('ab') });
+    });
+    await openSongDetail(environment);
+  }
+
+  it('lists the videos on a tap', async () => {
+    await openWithLowBudget();
+    await advanceTime(RESPONSE_DELAY_MS);
+
+    await pressButton('Find videos');
+
+    expect(getListedVideoIds()).toBe('ab');
   });
 
-  it('removes a saved video on the second press', async () => {
-    await toggleSavedVideo('c');
+  it.each([
+    ['after', RESPONSE_DELAY_MS],
+    ['before', 0],
+  ])('does not stop Play %s the automatic search is refused', async (_name, elapsedMs) => {
+    await openWithLowBudget();
+    await advanceTime(elapsedMs);
 
-    expect(screen.getByHintText('Video c')).not.toBeChecked();
-  });
+    await pressButton('Play karaoke video');
+    await advanceTime(RESPONSE_DELAY_MS);
+    await waitUntilIdle();
 
-  it('refuses a sixth video', async () => {
-    for (const videoId of 'abdef') {
-      await toggleSavedVideo(videoId);
-    }
-
-    expect(screen.getByText(/Limit reached/)).toBeOnTheScreen();
-    expect(screen.getByHintText('Video f')).not.toBeChecked();
+    expect(getPlayingVideoId()).toBe('a');
   });
 });

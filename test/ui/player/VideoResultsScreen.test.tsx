@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { search } from '../../../src/i18n/en/search';
 import type { TestEnvironment } from '../../support/create-test-environment';
 import {
+  advanceTime,
   changeConnection,
   openTab,
   pressButton,
@@ -11,6 +12,7 @@ import {
 } from '../../support/render-app';
 import {
   createVideoEnvironment,
+  failSearches,
   getListedVideoIds,
   getPlayingVideoId,
   selectVideo,
@@ -67,4 +69,15 @@ it('says that videos need a connection while offline', async () => {
   await changeConnection(await searchVideosInstead('ab'), false);
 
   expect(screen.getByText('Videos need a connection')).toBeOnTheScreen();
+});
+
+it('keeps the loaded results when a refetch fails', async () => {
+  const environment = await searchVideosInstead('ab');
+  failSearches(environment, 502, 'video_provider_refused');
+  await advanceTime(10 * 60_000);
+
+  await selectVideo('b');
+  await pressButton('Back');
+
+  expect(getListedVideoIds()).toBe('ab');
 });

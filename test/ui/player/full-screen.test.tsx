@@ -2,7 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Dimensions } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 
+import { PlayerScreen } from '../../../src/ui/player/PlayerScreen';
+import { buildSong } from '../../support/build-song';
 import { advanceTime, pressButton, waitUntilIdle } from '../../support/render-app';
+import { buildVideo } from '../../videos/build-videos';
 import {
   getPlayingVideoId,
   openSongDetail,
@@ -83,31 +86,38 @@ it('keeps the same video player mounted across a rotation', async () => {
   expect(screen.getByTestId('video-player')).toBe(player);
 });
 
-it('locks portrait after leaving full screen', async () => {
-  await resizeWindow(LANDSCAPE);
+describe('after Exit full screen on a phone that is held sideways', () => {
+  beforeEach(async () => {
+    await resizeWindow(LANDSCAPE);
+    await pressButton('Exit full screen');
+  });
 
-  await pressButton('Exit full screen');
+  it('stays out of full screen', async () => {
+    await advanceTime(60_000);
 
-  expect(getNativeScreenProps().screenOrientation).toBe('portrait_up');
+    expect(isFullScreen()).toBe(false);
+  });
+
+  it('forces no rotation, which the phone would later reverse', () => {
+    expect(getNativeScreenProps().screenOrientation).toBe('default');
+  });
+
+  it('enters full screen on the next rotation', async () => {
+    await resizeWindow(PORTRAIT);
+    await resizeWindow(LANDSCAPE);
+
+    expect(isFullScreen()).toBe(true);
+  });
 });
 
-it('allows rotation again 4 s after leaving full screen', async () => {
-  await resizeWindow(LANDSCAPE);
+it('stays in full screen when the song changes', async () => {
+  await pressButton('Full screen');
+  const { navigation } = screen.UNSAFE_getByType(PlayerScreen).props;
 
-  await pressButton('Exit full screen');
+  act(() => navigation.replaceParams({ source: { song: buildSong() }, video: buildVideo('z') }));
+  await waitUntilIdle();
 
-  await advanceTime(4_000);
-
-  expect(getNativeScreenProps().screenOrientation).toBe('default');
-});
-
-it('hides the title over the video after 4 s', async () => {
-  await resizeWindow(LANDSCAPE);
-  expect(screen.getByText('밤편지')).toBeOnTheScreen();
-
-  await advanceTime(4_000);
-
-  expect(screen.queryByText('밤편지')).toBeNull();
+  expect([isFullScreen(), getPlayingVideoId()]).toEqual([true, 'z']);
 });
 
 it('leaves only full screen on the first hardware Back', async () => {

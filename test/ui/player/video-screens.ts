@@ -1,15 +1,39 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import type { Favorite } from '../../../src/favorites/collection';
 import type { PlayerStatus } from '../../../src/services/video-player';
+import { buildCollection, buildFavorite } from '../../favorites/build-collection';
+import { writeCollection } from '../../favorites/seed-favorites';
+import { createErrorResponse } from '../../fakes/fake-api';
 import { addFakeVideoRoutes } from '../../fakes/fake-video-routes';
 import { createTestEnvironment, type TestEnvironment } from '../../support/create-test-environment';
 import { openSong, pressButton, renderApp, waitUntilIdle } from '../../support/render-app';
+import { NIGHT_LETTER } from '../../support/sample-songs';
 import { buildVideos } from '../../videos/build-videos';
 
 export function createVideoEnvironment(videoIds = 'abc'): TestEnvironment {
   const environment = createTestEnvironment();
   addFakeVideoRoutes(environment.api, buildVideos(videoIds));
   return environment;
+}
+
+/** Returns an environment in which the song of `openSongDetail` is a favorite. */
+export async function createFavoriteEnvironment(
+  overrides: Partial<Favorite>,
+): Promise<TestEnvironment> {
+  const environment = createVideoEnvironment();
+  const favorites = [buildFavorite({ song: NIGHT_LETTER, ...overrides })];
+  await writeCollection(environment.services.keyValueStorage, buildCollection({ favorites }));
+  return environment;
+}
+
+/** Makes every search fail until the returned function is called. */
+export function failSearches({ api }: TestEnvironment, status: number, code: string): () => void {
+  return api.addRoute('GET', '/videos', () => createErrorResponse(status, code));
+}
+
+export function listSearches({ api }: TestEnvironment): Record<string, string>[] {
+  return api.requests.filter(({ path }) => path === '/videos').map(({ query }) => query);
 }
 
 export async function openSongDetail(

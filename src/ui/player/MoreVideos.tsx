@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Playback } from '../../videos/use-playback';
+import type { VideoList } from '../../videos/use-video-list';
+import { getKaraokeSong, type VideoSource } from '../../videos/video-source';
+import { SectionLabel } from '../components/SectionLabel';
+import { TextButton } from '../components/TextButton';
+import { VideoRows } from './VideoRows';
+
+interface MoreVideosProps {
+  source: VideoSource;
+  videoList: VideoList;
+  playback: Playback;
+  onChangeSource: (source: VideoSource) => void;
+}
+
+/** The videos other than the playing one, and the switch between karaoke and the original. */
+export function MoreVideos({
+  source,
+  videoList,
+  playback: { video, playVideo },
+  onChangeSource,
+}: MoreVideosProps): ReactNode {
+  const { t } = useTranslation();
+  const { song, isOriginal } = source;
+  const sourceSwitch = song && (
+    <TextButton
+      label={t(isOriginal ? 'videos.play' : 'videos.listenToOriginal')}
+      onPress={() => onChangeSource({ song, isOriginal: !isOriginal })}
+    />
+  );
+
+  // The frame explains why the search found no video.
+  if (!video && videoList.status !== 'pending') {
+    return sourceSwitch;
+  }
+  return (
+    <>
+      <SectionLabel text={t('videos.moreVideos')}>{sourceSwitch}</SectionLabel>
+      <VideoRows
+        videoList={videoList}
+        song={getKaraokeSong(source)}
+        hiddenVideoId={video?.videoId}
+        onSelectVideo={playVideo}
+      />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../../services/ServicesContext';
+import type { VideoRef } from '../../services/video-search';
+import type { Playback } from '../../videos/use-playback';
+import { buildWatchPageUrl } from '../../videos/video-urls';
+import type { LabeledAction } from '../components/labeled-action';
+import { useOpenLink } from '../components/use-open-link';
+import type { VideoMessage } from './use-search-message';
+
+/** Returns a function that builds the "Open outside the app" action of a video. */
+export function useWatchAction(): (video: VideoRef) => LabeledAction {
+  const { t } = useTranslation();
+  const { apiClient } = useServices();
+  const openLink = useOpenLink();
+  return ({ videoId }) => ({
+    label: t('videos.openExternally'),
+    onPress: () => openLink(buildWatchPageUrl(apiClient, videoId)),
+  });
+}
+
+/** Explains why the video does not play. Returns `undefined` while it plays or loads. */
+export function usePlaybackMessage({
+  video,
+  status,
+  nextVideo,
+  playVideo,
+}: Playback): VideoMessage | undefined {
+  const { t } = useTranslation();
+  const buildWatchAction = useWatchAction();
+  if (!video) {
+    return undefined;
+  }
+  const nextAction = nextVideo && {
+    label: t('videos.nextVideo'),
+    onPress: () => playVideo(nextVideo),
+  };
+  const retryAction = { label: t('common.retry'), onPress: () => playVideo(video) };
+
+  switch (status) {
+    case 'offline':
+      return {
+        icon: WifiOff,
+        title: t('videos.search.offline.title'),
+        detail: t('videos.playsWhenOnline'),
+        secondaryActions: [],
+      };
+    case 'unavailable':
+      return {
+        icon: VideoOff,
+        title: t('videos.blocked'),
+        action: nextAction,
+        secondaryActions: [buildWatchAction(video)],
+      };
+    case 'failed':
+      return {
+        icon: CircleAlert,
+        title: t('videos.loadFailed'),
+        action: nextAction ?? retryAction,
+        secondaryActions: [...(nextAction ? [retryAction] : []), buildWatchAction(video)],
+      };
+    default:
+      return undefined;
+  }
+}
