@@ -22,14 +22,10 @@ export function getKaraokeSong({ song, isOriginal }: VideoSource): VideoSong | u
   return isOriginal ? undefined : song;
 }
 
-export function getLeadArtist({ performers, artist }: VideoSong): string {
-  return performers?.[0]?.name ?? artist;
-}
-
 /** Returns `응급실 izi 노래방` for both `응급실(쾌걸춘향OST)` and `응급실 (드라마"쾌걸춘향")`. */
 export function buildVideoQuery({ song, isOriginal, query }: VideoSource): string {
   const words = song
-    ? [getMainTitle(song), getLeadArtist(song)]
+    ? [getMainTitle(song), song.performers?.[0]?.name ?? song.artist]
     : query.split(/\s+/).filter(word => word !== KARAOKE_KEYWORD);
   const subject = Array.from(words.join(' ').trim()).slice(0, MAX_SUBJECT_LENGTH).join('');
   return isOriginal ? subject : `${subject} ${KARAOKE_KEYWORD}`;

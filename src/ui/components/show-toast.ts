@@ -30,6 +30,10 @@ export function showToast(content: ToastContent): void {
   });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 /** Shows the visible toast again in the topmost remaining host, after its own host unmounted. */
 export function transferVisibleToast(): void {
   const content = visibleToast;

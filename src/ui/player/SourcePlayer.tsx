@@ -6,9 +6,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFavorite } from '../../favorites/FavoritesProvider';
 import type { VideoRef } from '../../services/video-search';
 import { getMainTitle } from '../../songs/song';
+import { formatArtist } from '../../songs/song-display';
 import { usePlayback, type PlayCounter } from '../../videos/use-playback';
 import { useVideoList } from '../../videos/use-video-list';
-import { getKaraokeSong, getLeadArtist, type VideoSource } from '../../videos/video-source';
+import { getKaraokeSong, type VideoSource } from '../../videos/video-source';
 import { BrandedNumber } from '../components/BrandedNumber';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { ScreenScrollView } from '../components/ScreenScrollView';
@@ -66,7 +67,7 @@ export function SourcePlayer({
       {!isFullScreen && (
         <CapsuleHeader
           title={song ? getMainTitle(song) : query}
-          subtitle={song && getLeadArtist(song)}
+          subtitle={song && formatArtist(song)}
           subtitleSuffix={keyLabel}
           onBack={navigation.goBack}
         >

@@ -1,7 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import { useLayoutEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+
+import { hideToast } from '../components/show-toast';
 
 export interface FullScreen {
   isFullScreen: boolean;
@@ -45,6 +47,13 @@ export function useFullScreen(): FullScreen {
     };
     navigation.setOptions(options);
   }, [navigation, isLandscapeLocked, isFullScreen]);
+
+  // A toast that is still visible would cover the player.
+  useEffect(() => {
+    if (isFullScreen) {
+      hideToast();
+    }
+  }, [isFullScreen]);
 
   return { isFullScreen, enterFullScreen, exitFullScreen };
 }

@@ -11,6 +11,7 @@ import {
   openSongDetail,
   reportPlayerStatus,
   selectVideo,
+  toggleSavedVideo,
 } from './video-screens';
 
 const PORTRAIT = { width: 390, height: 844, scale: 3, fontScale: 1 };
@@ -108,6 +109,15 @@ describe('after Exit full screen on a phone that is held sideways', () => {
 
     expect(isFullScreen()).toBe(true);
   });
+});
+
+it('hides a toast, which would cover the player', async () => {
+  await toggleSavedVideo('a');
+  await pressButton('Save');
+
+  await resizeWindow(LANDSCAPE);
+
+  expect(screen.queryByText('Video saved')).toBeNull();
 });
 
 it('stays in full screen when the song changes', async () => {
