@@ -19,6 +19,7 @@ import { createQueryClient } from './services/create-query-client';
 import type { Services } from './services/services';
 import { ServicesContext, useServices } from './services/ServicesContext';
 import { SettingsProvider } from './settings/SettingsProvider';
+import { SongMatchesProvider } from './songs/SongMatchesProvider';
 import type { StorageErrorCode } from './storage/edit-error';
 import { InterstitialAd } from './ui/ads/InterstitialAd';
 import { ModalQueueProvider } from './ui/components/ModalQueueProvider';
@@ -85,12 +86,14 @@ function DomainProviders({ children }: { children: ReactNode }): ReactNode {
         <CatalogProvider>
           <SearchProvider>
             <VideosProvider>
-              <FavoritesProvider>
-                <FavoriteLyricsPinner />
-                <PurchaseProvider>
-                  <InterstitialProvider>{children}</InterstitialProvider>
-                </PurchaseProvider>
-              </FavoritesProvider>
+              <SongMatchesProvider>
+                <FavoritesProvider>
+                  <FavoriteLyricsPinner />
+                  <PurchaseProvider>
+                    <InterstitialProvider>{children}</InterstitialProvider>
+                  </PurchaseProvider>
+                </FavoritesProvider>
+              </SongMatchesProvider>
             </VideosProvider>
           </SearchProvider>
         </CatalogProvider>

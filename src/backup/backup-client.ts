@@ -7,7 +7,13 @@ import type { BackupBlob, BackupMeta } from '../api/generated/types.gen';
 import { readResponse } from '../api/read-response';
 import type { EditResult, FavoritesState } from '../favorites/favorites-store';
 import type { SettingsState } from '../settings/settings-store';
-import { BACKUP_VERSION, convertFromBackup, convertToBackup } from './backup-format';
+import { addSongMatches, type SongMatchesState } from '../songs/song-matches';
+import {
+  BACKUP_VERSION,
+  convertFromBackup,
+  convertMatchesFromBackup,
+  convertToBackup,
+} from './backup-format';
 
 /** Once the user confirms, the caller repeats its call with `backup` as `confirmedBackup`. */
 interface ConfirmationRequired {
@@ -30,6 +36,7 @@ export interface BackupClient {
 interface BackupDependencies {
   accountClient: AccountClient;
   favoritesStore: StoreApi<FavoritesState>;
+  matchesStore: StoreApi<SongMatchesState>;
   settingsStore: StoreApi<SettingsState>;
 }
 
@@ -37,6 +44,7 @@ interface BackupDependencies {
 export function createBackupClient({
   accountClient: { sendAuthorized },
   favoritesStore,
+  matchesStore,
   settingsStore,
 }: BackupDependencies): BackupClient {
   const { updateSettings } = settingsStore.getState();
@@ -74,8 +82,9 @@ export function createBackupClient({
     ) {
       return { status: 'confirmation_required', backup };
     }
+    const body = convertToBackup(collection, matchesStore.getState().collection.matches);
     const { createdAt } = await sendAuthorized(options =>
-      readResponse(putBackup({ ...options, body: convertToBackup(collection) })),
+      readResponse(putBackup({ ...options, body })),
     );
     await updateSettings({ lastBackupAt: createdAt });
     return { status: 'uploaded', createdAt };
@@ -84,8 +93,16 @@ export function createBackupClient({
   async function replaceFavorites(blob: BackupBlob): Promise<EditResult> {
     const collection = convertFromBackup(blob);
     const previousBackupAt = settingsStore.getState().lastBackupAt;
+    // The matches of other songs stay, because the backup has only those of favorites.
+    const matchesResult = await matchesStore
+      .getState()
+      .applyEdit(matches => addSongMatches(matches, convertMatchesFromBackup(blob)));
+    if (matchesResult.status === 'failed') {
+      return matchesResult;
+    }
     const result = await favoritesStore.getState().applyEdit(() => collection);
     if (result.status === 'failed') {
+      await matchesResult.undo();
       return result;
     }
     await updateSettings({ lastBackupAt: blob.createdAt });
@@ -93,6 +110,7 @@ export function createBackupClient({
       status: 'saved',
       undo: async () => {
         await updateSettings({ lastBackupAt: previousBackupAt });
+        await matchesResult.undo();
         return result.undo();
       },
     };

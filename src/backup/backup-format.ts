@@ -16,17 +16,25 @@ import {
   type Folder,
 } from '../favorites/collection';
 import { repairFolderReferences } from '../favorites/folder-membership';
+import { createSongMatch, listMatchedSongs, type SongMatch } from '../songs/song-matches';
 
 export const BACKUP_VERSION = 1;
 
-export function convertToBackup({
-  folders,
-  favorites,
-}: FavoritesCollection): PutBackupData['body'] {
+function convertFavorite(favorite: Favorite, matches: readonly SongMatch[]): ApiFavorite {
+  const songs = listMatchedSongs(matches, favorite.songSnapshot);
+  const matchedSongs = songs.length > 0 ? songs : undefined;
+  return zFavorite.parse({ ...favorite, matchedSongs } satisfies ApiFavorite);
+}
+
+/** Each favorite carries the user's `matches` of its song. */
+export function convertToBackup(
+  { folders, favorites }: FavoritesCollection,
+  matches: readonly SongMatch[],
+): PutBackupData['body'] {
   return {
     version: BACKUP_VERSION,
     folders: folders.map(folder => zFolder.parse(folder satisfies ApiFolder)),
-    favorites: favorites.map(favorite => zFavorite.parse(favorite satisfies ApiFavorite)),
+    favorites: favorites.map(favorite => convertFavorite(favorite, matches)),
   };
 }
 
@@ -35,4 +43,10 @@ export function convertFromBackup({ folders, favorites }: BackupBlob): Favorites
     folders: folders.map(folder => folderSchema.parse(folder satisfies Folder)),
     favorites: favorites.map(favorite => favoriteSchema.parse(favorite satisfies Favorite)),
   });
+}
+
+export function convertMatchesFromBackup({ favorites }: BackupBlob): SongMatch[] {
+  return favorites.flatMap(({ songSnapshot, matchedSongs = [] }) =>
+    matchedSongs.map(matchedSong => createSongMatch(songSnapshot, matchedSong)),
+  );
 }

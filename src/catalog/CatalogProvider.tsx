@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore, type StoreApi } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import { createStoreContext } from '../services/create-store-context';
 import { useIsForeground, useIsOnline } from '../services/device-status';
@@ -41,6 +42,17 @@ function useDownloadRetries(store: StoreApi<CatalogState>, isForeground: boolean
   });
 }
 
+function useKnownBrandUpdates(store: StoreApi<CatalogState>): void {
+  const settingsStore = useSettingsStore();
+  const brands = useStore(store, state => state.catalog?.summary.brands);
+  useEffect(() => {
+    const { knownBrands, updateSettings } = settingsStore.getState();
+    if (brands && !shallow(brands, knownBrands)) {
+      updateSettings({ knownBrands: brands });
+    }
+  }, [settingsStore, brands]);
+}
+
 /** Reads the stored catalog, and keeps it current while the app is online and in the foreground. */
 export function CatalogProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
@@ -72,6 +84,7 @@ export function CatalogProvider({ children }: { children: ReactNode }): ReactNod
   useEffect(() => store.getState().cancelRefresh, [store]);
 
   useDownloadRetries(store, isForeground);
+  useKnownBrandUpdates(store);
 
   return <catalogContext.Context value={store}>{children}</catalogContext.Context>;
 }

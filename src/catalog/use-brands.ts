@@ -5,14 +5,16 @@ import { useSettings } from '../settings/SettingsProvider';
 import { useCatalog } from './CatalogProvider';
 
 interface BrandSelection {
+  /** Those of the catalog, or of the last one while there is none. */
   brands: string[];
-  /** The remembered brand if the catalog has it, otherwise the first. `null` without a catalog. */
+  /** The remembered brand if `brands` has it, otherwise the first. `null` before the first catalog. */
   selectedBrand: string | null;
   selectBrand: (brand: string) => void;
 }
 
 export function useBrands(): BrandSelection {
-  const brands = useCatalog(useShallow(state => state.catalog?.summary.brands ?? []));
+  const knownBrands = useSettings(settings => settings.knownBrands);
+  const brands = useCatalog(useShallow(state => state.catalog?.summary.brands ?? knownBrands));
   const rememberedBrand = useSettings(settings => settings.selectedBrand);
   const updateSettings = useSettings(settings => settings.updateSettings);
   const selectBrand = useCallback(

@@ -5,13 +5,15 @@ import { useSongLookup } from '../catalog/use-songs';
 import { logError } from '../logging/logger';
 import { createStoreContext } from '../services/create-store-context';
 import { useServices } from '../services/ServicesContext';
+import { runInTimeSlices } from '../services/time-slice';
 import type { VideoRef } from '../services/video-search';
-import type { SongSummary } from '../songs/song';
+import type { SongIdentity } from '../songs/song-identity';
+import { useSongMatches } from '../songs/SongMatchesProvider';
 import { type Favorite, type Folder, groupFavorites, sortFolders } from './collection';
-import { findFavorite, indexFavoritesBySongId } from './favorite-lookup';
+import { findFavorite } from './favorite-lookup';
 import { type FavoritesState, createFavoritesStore } from './favorites-store';
+import { findSnapshotUpdates, refreshFavorites } from './refresh-favorites';
 import { restoreRecoveryCopies } from './restore-recovery-copies';
-import { refreshSnapshots } from './song-snapshot';
 
 const NO_VIDEOS: VideoRef[] = [];
 
@@ -25,7 +27,7 @@ export function FavoritesProvider({ children }: { children: ReactNode }): ReactN
   const [store] = useState(() => createFavoritesStore(keyValueStorage));
   const loadStatus = useStore(store, state => state.loadStatus);
   const folders = useStore(store, state => state.collection.folders);
-  const findSong = useSongLookup()?.findSong ?? null;
+  const catalog = useSongLookup();
 
   useEffect(() => {
     store.getState().loadCollection();
@@ -41,10 +43,17 @@ export function FavoritesProvider({ children }: { children: ReactNode }): ReactN
   // that dependency runs the refresh. `favorites` cannot be the dependency: a failed write rolls
   // it back, which would run the refresh and fail again without end.
   useEffect(() => {
-    if (findSong) {
-      store.getState().applyEdit(collection => refreshSnapshots(collection, findSong));
+    if (!catalog) {
+      return undefined;
     }
-  }, [store, findSong, loadStatus, folders]);
+    const { collection, applyEdit } = store.getState();
+    const controller = new AbortController();
+    runInTimeSlices(findSnapshotUpdates(collection.favorites, catalog), controller.signal).then(
+      updates => applyEdit(current => refreshFavorites(current, updates)),
+      error => controller.signal.aborted || logError(error),
+    );
+    return () => controller.abort();
+  }, [store, catalog, loadStatus, folders]);
 
   return (
     loadStatus !== 'loading' && (
@@ -53,23 +62,27 @@ export function FavoritesProvider({ children }: { children: ReactNode }): ReactN
   );
 }
 
-function selectFavorite(state: FavoritesState, song: SongSummary): Favorite | undefined {
-  const candidates = indexFavoritesBySongId(state.collection.favorites).get(song.id);
-  return candidates && findFavorite(candidates, song);
+/** Subscribes to `selectValue` of the favorite of `song`, which may be starred on another brand. */
+function useFavoriteValue<Value>(
+  song: SongIdentity | undefined,
+  selectValue: (favorite: Favorite | undefined) => Value,
+): Value {
+  const matches = useSongMatches();
+  return useFavorites(({ collection }) =>
+    selectValue(song && findFavorite(collection.favorites, song, matches)),
+  );
 }
 
-/** Returns the favorite of `song`, which may have been starred on another brand. */
-export function useFavorite(song: SongSummary | undefined): Favorite | undefined {
-  return useFavorites(state => song && selectFavorite(state, song));
+export function useFavorite(song: SongIdentity | undefined): Favorite | undefined {
+  return useFavoriteValue(song, favorite => favorite);
 }
 
-/** Re-renders the caller only when the result changes. */
-export function useIsFavorite(song: SongSummary): boolean {
-  return useFavorites(state => selectFavorite(state, song) !== undefined);
+export function useIsFavorite(song: SongIdentity): boolean {
+  return useFavoriteValue(song, favorite => favorite !== undefined);
 }
 
-export function useSavedVideos(song: SongSummary | undefined): VideoRef[] {
-  return useFavorites(state => (song && selectFavorite(state, song))?.savedVideos ?? NO_VIDEOS);
+export function useSavedVideos(song: SongIdentity | undefined): VideoRef[] {
+  return useFavoriteValue(song, favorite => favorite?.savedVideos ?? NO_VIDEOS);
 }
 
 export interface FolderSummary extends Folder {

@@ -23,7 +23,8 @@ export const folderSchema = z.object({
 
 export const favoriteSchema = z.object({
   id: z.guid(),
-  ...savedSongSchema.shape,
+  songId: z.string(),
+  songSnapshot: savedSongSchema,
   folderIds: z.array(z.string()).min(1),
   /** The position within each folder, by folder ID. */
   folderSortOrders: z.record(z.string(), sortOrderSchema),

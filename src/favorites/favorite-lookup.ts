@@ -1,40 +1,41 @@
-import type { SongSnapshot, SavedSong } from '../songs/saved-song';
-import type { SongSummary } from '../songs/song';
-import { hasSameTitleOrArtist } from '../songs/song-identity';
-import { type Favorite, groupFavorites } from './collection';
+import { getSourceSong } from '../songs/saved-song';
+import { indexBySong, isLinkedTo, isSameNumber, type SongIdentity } from '../songs/song-identity';
+import { findSongMatches, type SongMatch } from '../songs/song-matches';
+import type { Favorite } from './collection';
 
 // Every song row reads the index, so it is built once for each immutable list of favorites.
-const indexesByList = new WeakMap<Favorite[], Map<string, Favorite[]>>();
+const indexesByList = new WeakMap<Favorite[], (song: SongIdentity) => Favorite[]>();
 
-function listSongIds({ songId, songSnapshot }: SavedSong): string[] {
-  return [songId, ...songSnapshot.equivalentSongs.map(equivalentSong => equivalentSong.songId)];
-}
-
-/** Lists each favorite under its own song ID and under those of its equivalent songs. */
-export function indexFavoritesBySongId(favorites: Favorite[]): Map<string, Favorite[]> {
-  const index = indexesByList.get(favorites) ?? groupFavorites(favorites, listSongIds);
+/** Returns the favorites of `song` on every brand and under every number. */
+export function listSongFavorites(favorites: Favorite[], song: SongIdentity): Favorite[] {
+  const index =
+    indexesByList.get(favorites) ?? indexBySong(favorites, favorite => favorite.songSnapshot);
   indexesByList.set(favorites, index);
-  return index;
+  return index(song);
 }
 
-/** Returns the favorite saved for `song` itself, or else the one saved on another brand. */
-export function findFavorite(favorites: Favorite[], song: SongSummary): Favorite | undefined {
-  const matches = favorites.filter(favorite => isFavoriteOfSong(favorite, song));
-  return matches.find(favorite => favorite.songId === song.id) ?? matches[0];
-}
-
-/** Compares the names too: a brand can give the number in `favorite.songId` to another song. */
-export function isFavoriteOfSong(favorite: SavedSong, song: SongSummary): boolean {
-  const { songId, songSnapshot } = favorite;
-  if (songId === song.id) {
-    return hasSameTitleOrArtist(songSnapshot, song);
-  }
+/** A duplicate on the same brand has a star of its own, so that the user can save either number. */
+function findListingFavorite(favorites: Favorite[], song: SongIdentity): Favorite | undefined {
+  const candidates = listSongFavorites(favorites, song);
   return (
-    isLinkedTo(songSnapshot, song.id) &&
-    (isLinkedTo(song, songId) || hasSameTitleOrArtist(songSnapshot, song))
+    candidates.find(({ songSnapshot }) => isSameNumber(song, songSnapshot)) ??
+    candidates.find(({ songSnapshot }) => isLinkedTo(song, songSnapshot)) ??
+    candidates.find(({ songSnapshot }) => song.brand !== songSnapshot.brand)
   );
 }
 
-function isLinkedTo(song: SongSnapshot, songId: string): boolean {
-  return song.equivalentSongs.some(equivalentSong => equivalentSong.songId === songId);
+/** Returns the favorite saved for `song`, or for its counterpart on another brand. */
+export function findFavorite(
+  favorites: Favorite[],
+  song: SongIdentity,
+  matches: readonly SongMatch[] = [],
+): Favorite | undefined {
+  const { outgoing, incoming } = findSongMatches(matches, song);
+  const songs = new Set([
+    getSourceSong(song),
+    song,
+    ...incoming.map(match => match.song),
+    ...outgoing.map(match => match.matchedSong),
+  ]);
+  return Array.from(songs, other => findListingFavorite(favorites, other)).find(Boolean);
 }

@@ -26,10 +26,11 @@ const FOLDER_FORMAT: DocumentFormat<Folder> = {
 };
 
 const FAVORITE_FORMAT: DocumentFormat<Favorite> = {
-  schemaVersion: 1,
+  schemaVersion: 2,
   // Launch waits for this validation, and a phone without favorites does not compile it.
   schema: z.lazy(() => z.compile(favoriteSchema)),
-  migrations: {},
+  // Version 2 adds optional fields to `songSnapshot`, which `refreshFavorites` fills in.
+  migrations: { 1: favorite => favorite },
 };
 
 /** Ensures exactly one default folder, and moves the songs of a missing folder into it. */

@@ -1,16 +1,15 @@
 import type { VideoRef } from '../services/video-search';
-import type { SongSummary } from '../songs/song';
+import { createSavedSong, getSongId, type SavedSong } from '../songs/saved-song';
 import { type Favorite, type FavoritesCollection, MAX_FAVORITE_COUNT } from './collection';
 import { findFavorite } from './favorite-lookup';
 import { saveVideo, updateFolderIds } from './favorite-operations';
 import { assertWithinLimit } from './favorites-error';
 import { createFolder, type NewFolder } from './folder-operations';
 import type { RecordIdentity } from './record-identity';
-import { createSongSnapshot } from './song-snapshot';
 import { getNextSortOrder } from './sort-order';
 
 export interface FolderSelection {
-  song: SongSummary;
+  song: SavedSong;
   /** The checked folders, which may include `newFolders`. An empty list removes the favorite. */
   folderIds: string[];
   newFolders: NewFolder[];
@@ -36,13 +35,14 @@ export function applyFolderSelection(
 
 function createFavorite(
   collection: FavoritesCollection,
-  song: SongSummary,
+  song: SavedSong,
   { id, createdAt }: RecordIdentity,
 ): Favorite {
+  const songSnapshot = createSavedSong(song);
   return {
     id,
-    songId: song.id,
-    songSnapshot: createSongSnapshot(song),
+    songId: getSongId(songSnapshot),
+    songSnapshot,
     folderIds: [],
     folderSortOrders: {},
     savedVideos: [],

@@ -7,10 +7,9 @@ import {
   type FavoritesCollection,
   type Folder,
 } from './collection';
-import { findFavorite, indexFavoritesBySongId } from './favorite-lookup';
+import { findFavorite } from './favorite-lookup';
 import { assignFolders, repairFolderReferences } from './folder-membership';
 import { isSameFolderName } from './folder-name';
-import { getSongForBrand } from './song-snapshot';
 
 interface MergedFolders {
   folders: Folder[];
@@ -93,8 +92,7 @@ export function mergeRecovered(
       favoritesById.set(original.id, returnToFolders(sameRecord, original));
       continue;
     }
-    const candidates = indexFavoritesBySongId(collection.favorites).get(original.songId) ?? [];
-    const sameSong = findFavorite(candidates, getSongForBrand(original, null));
+    const sameSong = findFavorite(collection.favorites, original.songSnapshot);
     if (sameSong) {
       favoritesById.set(sameSong.id, mergeStarredAgain(sameSong, original));
     } else if (favoritesById.size < MAX_FAVORITE_COUNT) {

@@ -1,10 +1,12 @@
-import type { SongIdentity } from '../songs/song-identity';
 import { logError } from '../logging/logger';
+import { runInTimeSlices, type Steps } from '../services/time-slice';
+import type { ResolvedSong } from '../songs/resolve-saved-song';
+import type { SongSummary } from '../songs/song';
+import { getSongKey } from '../songs/song-identity';
 import { createTaskQueue } from '../storage/task-queue';
-import { fetchLyrics, type LyricsDependencies } from './load-lyrics';
+import { fetchLyrics, readSongLyrics, updateEntry, type LyricsDependencies } from './load-lyrics';
 import {
   areLyricsExpired,
-  readLyricsEntry,
   removeExpiredLyrics,
   updatePins,
   writeLyricsEntry,
@@ -15,17 +17,22 @@ const REQUEST_INTERVAL_MS = 250;
 
 interface PinOptions {
   canDownload: boolean;
-  /** Stops the downloads. */
+  /** Stops the work that remains. */
   signal: AbortSignal;
 }
 
-export type SongsById = ReadonlyMap<string, SongIdentity>;
-
-/** Makes `songs` the pinned set. A failure stops the downloads, and the next call continues them. */
-type PinLyrics = (songs: SongsById, options: PinOptions) => Promise<void>;
+/**
+ * Makes the result of `resolveSongs` the pinned set, and downloads the lyrics of those in the
+ * catalog. A failure stops the downloads, and the next call continues them.
+ */
+type PinLyrics = (resolveSongs: Steps<ResolvedSong[]>, options: PinOptions) => Promise<void>;
 
 function waitForDelay(delayMs: number): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, delayMs));
+}
+
+function getPinKey(song: SongSummary): string {
+  return `${song.id}/${getSongKey(song)}`;
 }
 
 export function createLyricsPinner({
@@ -34,46 +41,48 @@ export function createLyricsPinner({
 }: LyricsDependencies): PinLyrics {
   const enqueueTask = createTaskQueue();
   // Songs whose pinned lyrics were checked since launch. A later call reads only the other songs.
-  let currentSongIds = new Set<string>();
+  let checkedKeys = new Set<string>();
   let hasRemovedExpiredLyrics = false;
 
-  async function updateStorage(songIds: readonly string[]): Promise<void> {
-    currentSongIds = new Set(songIds.filter(songId => currentSongIds.has(songId)));
-    await updatePins(storage, new Set(songIds));
+  async function updateStorage(songs: readonly SongSummary[]): Promise<void> {
+    checkedKeys = new Set(songs.map(getPinKey).filter(key => checkedKeys.has(key)));
+    await updatePins(storage, songs);
     if (!hasRemovedExpiredLyrics) {
       hasRemovedExpiredLyrics = true;
       await removeExpiredLyrics(storage);
     }
   }
 
-  async function downloadLyrics(songs: SongsById, signal: AbortSignal): Promise<void> {
+  async function downloadLyrics(songs: readonly SongSummary[], signal: AbortSignal): Promise<void> {
     let isFirstRequest = true;
-    for (const [songId, song] of [...songs].filter(([id]) => !currentSongIds.has(id))) {
+    for (const song of songs.filter(other => !checkedKeys.has(getPinKey(other)))) {
       if (signal.aborted) {
         return;
       }
-      const storedEntry = await readLyricsEntry(storage, songId);
+      const storedEntry = await readSongLyrics(storage, song);
       if (!storedEntry?.isPinned || areLyricsExpired(storedEntry)) {
         if (!isFirstRequest) {
           await waitForDelay(REQUEST_INTERVAL_MS);
         }
         isFirstRequest = false;
-        const fetchedEntry = await fetchLyrics(apiClient, { ...song, id: songId }, signal);
-        // A favorite keeps its lyrics after the song leaves the catalog.
-        const entry =
-          fetchedEntry.lyrics === null && storedEntry?.lyrics ? storedEntry : fetchedEntry;
-        await writeLyricsEntry(storage, songId, { ...entry, isPinned: true });
+        const entry = updateEntry(storedEntry, await fetchLyrics(apiClient, song, signal));
+        await writeLyricsEntry(storage, song.id, { ...entry, isPinned: true });
       }
-      currentSongIds.add(songId);
+      checkedKeys.add(getPinKey(song));
     }
   }
 
-  return (songs, { canDownload, signal }) =>
+  return (resolveSongs, { canDownload, signal }) =>
     enqueueTask(async () => {
       try {
-        await updateStorage([...songs.keys()]);
+        const results = await runInTimeSlices(resolveSongs, signal);
+        await updateStorage(results.map(({ song }) => song));
         if (canDownload) {
-          await downloadLyrics(songs, signal);
+          const listedResults = results.filter(({ status }) => status === 'available');
+          await downloadLyrics(
+            listedResults.map(({ song }) => song),
+            signal,
+          );
         }
       } catch (error) {
         if (!signal.aborted) {

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 import type { KeyValueStorage } from '../services/key-value-storage';
+import type { SongSummary } from '../songs/song';
+import { isSameVersion, isSameWork } from '../songs/song-identity';
 import { DAY_MS, isExpired, removeExpiredDocuments } from '../storage/cache-expiry';
 import { CACHE_KEY_PREFIX } from '../storage/cache-keys';
 import { parseDocument, writeDocument, type DocumentFormat } from '../storage/stored-document';
@@ -15,19 +17,24 @@ const storedLyricsSchema = z.object({
   /** `null` records that the server has no lyrics for the song. */
   lyrics: z.string().nullable(),
   fetchedAt: z.iso.datetime(),
-  /** The names of the song at `fetchedAt`, to detect that its number now has another song. */
-  song: z.object({ title: z.string(), artist: z.string() }),
+  /** The song at `fetchedAt`. Its number can later belong to another song. */
+  song: z.object({
+    title: z.string(),
+    artist: z.string(),
+    workId: z.string().optional(),
+    versionLabel: z.string().optional(),
+  }),
 });
 
 export type StoredLyrics = z.infer<typeof storedLyricsSchema>;
 
 const LYRICS_FORMAT: DocumentFormat<StoredLyrics> = {
-  schemaVersion: 1,
+  schemaVersion: 2,
   schema: storedLyricsSchema,
-  migrations: {},
+  migrations: { 1: lyrics => lyrics },
 };
 
-interface LyricsEntry extends StoredLyrics {
+export interface LyricsEntry extends StoredLyrics {
   isPinned: boolean;
 }
 
@@ -52,18 +59,19 @@ export function areLyricsExpired({ fetchedAt }: StoredLyrics): boolean {
   return isExpired(fetchedAt, LYRICS_TTL_MS);
 }
 
-export async function readLyricsEntry(
+/** Returns the pinned entry of `songId`, then the cached one. They can be of different songs. */
+export async function readLyricsEntries(
   storage: KeyValueStorage,
   songId: string,
-): Promise<LyricsEntry | null> {
+): Promise<LyricsEntry[]> {
   const pinnedKey = PINNED_KEY_PREFIX + songId;
-  const cachedKey = CACHED_KEY_PREFIX + songId;
+  const keys = [pinnedKey, CACHED_KEY_PREFIX + songId];
   // One read of both keys cannot miss a value that is being moved between them.
-  const values = await storage.getMany([pinnedKey, cachedKey]);
-  const document = parseDocument(LYRICS_FORMAT, values[pinnedKey] ?? values[cachedKey]);
-  return document.status === 'valid'
-    ? { ...document.value, isPinned: Boolean(values[pinnedKey]) }
-    : null;
+  const values = await storage.getMany(keys);
+  return keys.flatMap(key => {
+    const document = parseDocument(LYRICS_FORMAT, values[key]);
+    return document.status === 'valid' ? { ...document.value, isPinned: key === pinnedKey } : [];
+  });
 }
 
 export function writeLyricsEntry(
@@ -77,24 +85,37 @@ export function writeLyricsEntry(
     : writeDocument(storage, CACHED_KEY_PREFIX + songId, LYRICS_FORMAT, storedLyrics);
 }
 
+/** Returns the new ID, among `songs`, of the song whose lyrics are pinned under `formerSongId`. */
+async function findMovedSongId(
+  storage: KeyValueStorage,
+  formerSongId: string,
+  songs: readonly SongSummary[],
+): Promise<string | undefined> {
+  const [entry] = songs.length > 0 ? await readLyricsEntries(storage, formerSongId) : [];
+  return entry?.lyrics
+    ? songs.find(song => isSameWork(entry.song, song) && isSameVersion(entry.song, song))?.id
+    : undefined;
+}
+
 /**
- * Pins the cached lyrics of `songIds` and moves all other pinned lyrics to the cache. They are not
+ * Pins the cached lyrics of `songs` and moves all other pinned lyrics to the cache. They are not
  * deleted, so that undoing the removal of a favorite pins them again without a download.
  */
 export async function updatePins(
   storage: KeyValueStorage,
-  songIds: ReadonlySet<string>,
+  songs: readonly SongSummary[],
 ): Promise<void> {
+  const songIds = new Set(songs.map(song => song.id));
   const pinnedSongIds = new Set(await listSongIds(storage, PINNED_KEY_PREFIX));
-  for (const songId of await listSongIds(storage, CACHED_KEY_PREFIX)) {
-    if (songIds.has(songId) && !pinnedSongIds.has(songId)) {
-      await moveValue(storage, CACHED_KEY_PREFIX + songId, PINNED_KEY_PREFIX + songId);
-    }
+  const cachedSongIds = new Set(await listSongIds(storage, CACHED_KEY_PREFIX));
+  const unpinnedSongs = songs.filter(song => !pinnedSongIds.has(song.id));
+  for (const { id } of unpinnedSongs.filter(song => cachedSongIds.has(song.id))) {
+    await moveValue(storage, CACHED_KEY_PREFIX + id, PINNED_KEY_PREFIX + id);
   }
-  for (const songId of pinnedSongIds) {
-    if (!songIds.has(songId)) {
-      await moveValue(storage, PINNED_KEY_PREFIX + songId, CACHED_KEY_PREFIX + songId);
-    }
+  for (const songId of [...pinnedSongIds].filter(id => !songIds.has(id))) {
+    const newSongId = await findMovedSongId(storage, songId, unpinnedSongs);
+    const targetKey = newSongId ? PINNED_KEY_PREFIX + newSongId : CACHED_KEY_PREFIX + songId;
+    await moveValue(storage, PINNED_KEY_PREFIX + songId, targetKey);
   }
 }
 

@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../services/ServicesContext';
-import { loadLyrics, type LyricsSong } from './load-lyrics';
+import type { SongSummary } from '../songs/song';
+import { loadLyrics } from './load-lyrics';
 
 type LyricsState =
   | { status: 'loading' }
@@ -9,15 +10,15 @@ type LyricsState =
   | { status: 'unavailable' }
   | { status: 'needs_connection'; retry: () => void };
 
-export function useLyrics(song: LyricsSong): LyricsState {
+export function useLyrics(song: SongSummary, isRemoved = false): LyricsState {
   const services = useServices();
   const {
     data: lyrics,
     isError,
     refetch,
   } = useQuery({
-    queryKey: ['lyrics', song.id, song.updatedAt],
-    queryFn: () => loadLyrics(services, song),
+    queryKey: ['lyrics', song.id, song.workId, song.updatedAt, isRemoved],
+    queryFn: () => loadLyrics(services, song, { isRemoved }),
     networkMode: 'offlineFirst',
   });
 

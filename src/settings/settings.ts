@@ -6,6 +6,8 @@ import type { DocumentFormat } from '../storage/stored-document';
 const settingsSchema = z.object({
   textScale: z.enum(['S', 'M', 'L']).catch('M'),
   selectedBrand: z.string().nullable().catch(null),
+  /** The brands of the last catalog. Saved songs have their numbers after Clear cache too. */
+  knownBrands: z.array(z.string()).catch([]),
   recentSearches: z.array(z.string()).catch([]),
   voiceLocale: z.enum(['ko-KR', 'en-US']).catch('ko-KR'),
   adsRemoved: z.boolean().catch(false),
@@ -20,8 +22,8 @@ export type VoiceLocale = Settings['voiceLocale'];
 
 export const SETTINGS_KEY = 'settings';
 export const SETTINGS_FORMAT: DocumentFormat<Settings> = {
-  schemaVersion: 1,
+  schemaVersion: 2,
   schema: settingsSchema,
-  migrations: {},
+  migrations: { 1: settings => settings },
 };
 export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});

@@ -1,4 +1,5 @@
 import type { Performer, Song as ApiSong } from '../api/generated/types.gen';
+import type { SavedSong } from './saved-song';
 
 export type { Performer };
 
@@ -8,11 +9,12 @@ export interface Song extends Omit<ApiSong, 'workId'> {
   workId?: string;
 }
 
-/** The fields that a favorite's snapshot shares with a catalog song. */
-export type SongSummary = Pick<
-  Song,
-  'id' | 'brand' | 'number' | 'title' | 'artist' | 'equivalentSongs' | 'artworkUrl'
->;
+/** A song to display: a catalog `Song`, or the fields of a `SavedSong` that the catalog lacks. */
+export type SongSummary = Partial<Song> &
+  Pick<Song, 'id' | 'brand' | 'number' | 'title' | 'artist' | 'equivalentSongs'> & {
+    /** The saved song that `resolveSavedSong` was given, if that has another brand or number. */
+    resolvedFrom?: SavedSong;
+  };
 
 export type ChartTag = Song['chartTags'][number];
 

@@ -1,5 +1,5 @@
 import { useSong } from '../catalog/use-songs';
-import { hasSameTitleOrArtist } from '../songs/song-identity';
+import { isSameWork } from '../songs/song-identity';
 import { buildVideoQuery, type VideoSource } from './video-source';
 
 interface VideoQuery {
@@ -17,7 +17,7 @@ export function useVideoQuery(source: VideoSource): VideoQuery {
   const { song, isOriginal } = source;
   const ownEntry = useSong(song?.id ?? '');
   const ownSong =
-    song && ownEntry.status === 'available' && hasSameTitleOrArtist(song, ownEntry.song)
+    song && ownEntry.status === 'available' && isSameWork(song, ownEntry.song)
       ? ownEntry.song
       : undefined;
   const linkedIds = ownSong

@@ -7,7 +7,7 @@ const EXTENDED_COLLECTION = buildCollection({
 });
 
 it('uploads no field that the API lacks', () => {
-  expect(convertToBackup(EXTENDED_COLLECTION).favorites).toEqual([FAVORITE]);
+  expect(convertToBackup(EXTENDED_COLLECTION, []).favorites).toEqual([FAVORITE]);
 });
 
 it('restores no field that the app lacks', () => {

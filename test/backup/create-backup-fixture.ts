@@ -1,6 +1,7 @@
 import { createBackupClient } from '../../src/backup/backup-client';
 import type { FavoritesCollection } from '../../src/favorites/collection';
 import { createFavoritesStore } from '../../src/favorites/favorites-store';
+import { createSongMatchesStore } from '../../src/songs/song-matches';
 import { createAccountFixture } from '../account/create-account-fixture';
 import { buildCollection, buildFavorites } from '../favorites/build-collection';
 import { writeCollection } from '../favorites/seed-favorites';
@@ -16,5 +17,8 @@ export async function createBackupFixture(collection: FavoritesCollection) {
   await writeCollection(fixture.services.keyValueStorage, collection);
   const favoritesStore = createFavoritesStore(fixture.services.keyValueStorage);
   await favoritesStore.getState().loadCollection();
-  return { ...fixture, favoritesStore, ...createBackupClient({ ...fixture, favoritesStore }) };
+  const matchesStore = createSongMatchesStore(fixture.services.keyValueStorage);
+  await matchesStore.getState().loadCollection();
+  const dependencies = { ...fixture, favoritesStore, matchesStore };
+  return { ...dependencies, ...createBackupClient(dependencies) };
 }

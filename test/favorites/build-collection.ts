@@ -6,7 +6,7 @@ import {
   type FavoritesCollection,
   UNSORTED_FOLDER,
 } from '../../src/favorites/collection';
-import { createSongSnapshot } from '../../src/favorites/song-snapshot';
+import { createSavedSong } from '../../src/songs/saved-song';
 import type { SongSummary } from '../../src/songs/song';
 import { buildSong } from '../support/build-song';
 
@@ -40,7 +40,7 @@ export function buildFavorite({
   return {
     id: buildUuid(songId),
     songId,
-    songSnapshot: createSongSnapshot(song),
+    songSnapshot: createSavedSong(song),
     folderIds,
     folderSortOrders: Object.fromEntries(folderIds.map(folderId => [folderId, sortOrder])),
     savedVideos: [],

@@ -66,7 +66,7 @@ describe('applyFolderSelection', () => {
   });
 
   it('keeps the old favorite when the song that took its number is starred', () => {
-    const song = { ...BALLAD_SONG, title: '응급실', artist: 'izi' };
+    const song = { ...BALLAD_SONG, title: '응급실', workId: 'another-work' };
 
     const collection = applyFolderSelection(
       SAMPLE_COLLECTION,

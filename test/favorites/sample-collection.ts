@@ -15,6 +15,7 @@ export const DUETS = buildFolder({ name: 'Duets', sortOrder: 2 });
 
 export const LINKED_TJ_SONG = buildSong({
   number: '48879',
+  workId: 'night-letter',
   title: '밤편지',
   artist: '아이유',
   equivalentSongs: [{ songId: 'ky-49492', brand: 'KY', number: '49492' }],
@@ -22,6 +23,7 @@ export const LINKED_TJ_SONG = buildSong({
 export const LINKED_KY_SONG = buildSong({
   brand: 'KY',
   number: '49492',
+  workId: 'night-letter',
   title: '밤편지',
   artist: 'IU',
   equivalentSongs: [{ songId: 'tj-48879', brand: 'TJ', number: '48879' }],

@@ -6,8 +6,14 @@ import {
   createFakeKeyValueStorage,
   type FakeKeyValueStorage,
 } from '../fakes/fake-key-value-storage';
+import { buildSong } from '../support/build-song';
 
-export const ARIRANG = { id: 'tj-1', title: '아리랑', artist: '민요' };
+export const ARIRANG = buildSong({
+  number: '1',
+  title: '아리랑',
+  artist: '민요',
+  updatedAt: '2020-01-01T00:00:00Z',
+});
 
 export interface LyricsFixture extends LyricsDependencies {
   api: FakeApi;

@@ -1,14 +1,20 @@
 import { removeCacheKeys } from '../../src/storage/cache-keys';
 import { loadLyrics } from '../../src/lyrics/load-lyrics';
-import { createLyricsPinner, type SongsById } from '../../src/lyrics/lyrics-pinner';
+import { createLyricsPinner } from '../../src/lyrics/lyrics-pinner';
+import type { Steps } from '../../src/services/time-slice';
+import type { ResolvedSong } from '../../src/songs/resolve-saved-song';
 import { createErrorResponse } from '../fakes/fake-api';
 import { advanceDays, ARIRANG, createLyricsFixture, type LyricsFixture } from './lyrics-fixture';
 
 const ONLINE = { canDownload: true, signal: new AbortController().signal };
 const OFFLINE = { ...ONLINE, canDownload: false };
 
-function buildSongs(songIds: string[]): SongsById {
-  return new Map(songIds.map(songId => [songId, ARIRANG]));
+function* buildSongs(
+  songIds: string[],
+  status: ResolvedSong['status'] = 'available',
+): Steps<ResolvedSong[]> {
+  yield;
+  return songIds.map(id => ({ status, song: { ...ARIRANG, id }, isUserMatch: false }));
 }
 
 async function createPinnedFixture(): Promise<LyricsFixture> {
@@ -83,31 +89,46 @@ describe('pinned lyrics', () => {
     expect(await loadLyricsOffline(fixture)).toBe('아리랑');
   });
 
-  it('are not attributed to a song that took the number', async () => {
+  it('follow the song to a new number that has no lyrics on the server', async () => {
     const fixture = await createPinnedFixture();
-    delete fixture.lyricsBySongId['tj-1'];
-    advanceDays(1);
-    const newSong = {
-      id: 'tj-1',
-      title: '가시',
-      artist: '버즈',
-      updatedAt: new Date().toISOString(),
-    };
-    advanceDays(30);
 
-    await createLyricsPinner(fixture)(buildSongs(['tj-1']), ONLINE);
+    await createLyricsPinner(fixture)(buildSongs(['tj-2']), ONLINE);
 
-    expect(await loadLyrics(fixture, newSong)).toBeNull();
+    expect(await loadLyrics(fixture, { ...ARIRANG, id: 'tj-2' })).toBe('아리랑');
   });
 
-  it("are available offline under another brand's spelling", async () => {
-    const updatedAt = new Date().toISOString();
-    const fixture = await createPinnedFixture();
-    fixture.api.setReachable(false);
+  describe('whose number went to another song by the artist', () => {
+    const newSong = { ...ARIRANG, title: '도라지', workId: 'another-work' };
 
-    const linkedSong = { id: 'tj-1', title: 'Arirang', artist: '경기민요', updatedAt };
+    it('are not attributed to that song', async () => {
+      const fixture = await createPinnedFixture();
+      delete fixture.lyricsBySongId['tj-1'];
 
-    expect(await loadLyrics(fixture, linkedSong)).toBe('아리랑');
+      expect(await loadLyrics(fixture, newSong)).toBeNull();
+    });
+
+    it('stay with the favorite', async () => {
+      const fixture = await createPinnedFixture();
+      fixture.lyricsBySongId['tj-1'] = '도라지';
+      advanceDays(30);
+
+      await loadLyrics(fixture, newSong);
+      await createLyricsPinner(fixture)(buildSongs(['tj-1'], 'removed'), ONLINE);
+
+      expect(await loadLyrics(fixture, ARIRANG, { isRemoved: true })).toBe('아리랑');
+    });
+  });
+
+  it("of release 1.0.0 are available offline under another brand's spelling", async () => {
+    const fixture = createLyricsFixture({});
+    const song = { title: 'Arirang', artist: '경기민요' };
+    const value = { lyrics: '아리랑', fetchedAt: new Date().toISOString(), song };
+    await fixture.keyValueStorage.setItem(
+      'pinned-lyrics/tj-1',
+      JSON.stringify({ schemaVersion: 1, value }),
+    );
+
+    expect(await loadLyricsOffline(fixture)).toBe('아리랑');
   });
 
   it('return to the cache when the song is unpinned', async () => {

@@ -3,6 +3,7 @@ import { buildSong } from './build-song';
 export const NIGHT_LETTER = buildSong({
   brand: 'TJ',
   number: '40001',
+  workId: 'night-letter',
   title: '밤편지',
   artist: '아이유',
   artistAliases: ['IU'],
@@ -41,6 +42,7 @@ export const SAMPLE_SONGS = [
   buildSong({
     brand: 'KY',
     number: '50001',
+    workId: 'night-letter',
     title: '밤편지',
     artist: '아이유',
     artistAliases: ['IU'],

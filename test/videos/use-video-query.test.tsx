@@ -38,7 +38,12 @@ it("takes a saved song's title proper from the catalog", async () => {
 });
 
 it('keeps the text of a saved song whose number was reassigned', async () => {
-  const savedSong = buildSong({ number: DRAMA_SONG.number, title: '옛 노래', artist: '옛 가수' });
+  const savedSong = buildSong({
+    number: DRAMA_SONG.number,
+    title: '옛 노래',
+    artist: '옛 가수',
+    workId: 'old-work',
+  });
 
   expect(await listQueries(savedSong)).toEqual(['옛 노래 옛 가수 노래방']);
 });

@@ -14,7 +14,7 @@ from hangok.backup.preconditions import Preconditions
 from hangok.backup.service import save_backup
 from hangok.backup.uploads import UPLOAD_LIMIT_PER_USER
 from tests.auth.sign_in import sign_in
-from tests.backup.documents import build_document, build_favorite, build_folder
+from tests.backup.documents import build_document, build_favorite, build_folder, build_snapshot
 
 
 @pytest.mark.parametrize("path", ["/backup", "/backup/meta"])
@@ -33,6 +33,19 @@ def test_returns_folders_and_favorites_unchanged(client, accept_encoding):
     blob = client.get("/backup", headers={"Accept-Encoding": accept_encoding}).json()
 
     assert (blob["folders"], blob["favorites"]) == (folders, favorites)
+
+
+def test_returns_the_derived_fields_and_matched_songs_of_a_favorite(client):
+    snapshot = build_snapshot(
+        workId="vpj2hrj",
+        mainTitle="밤 편지",
+        versionLabel="MR",
+        performers=[{"name": "아이유", "id": "아이유", "aliases": ["IU"]}],
+    )
+    favorites = [build_favorite(songSnapshot=snapshot, matchedSongs=[snapshot | {"brand": "KY"}])]
+    client.put("/backup", json=build_document(favorites=favorites))
+
+    assert client.get("/backup").json()["favorites"] == favorites
 
 
 def test_meta_describes_the_backup(client):

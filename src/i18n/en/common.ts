@@ -6,6 +6,8 @@ export const common = {
   retry: 'Retry',
   tryAgain: 'Try again',
   undo: 'Undo',
+  earlierUndo_one: '{{count}} more to undo',
+  earlierUndo_other: '{{count}} more to undo',
   loading: 'Loading',
   limitReached: 'Limit reached',
   saveFailed: "Couldn't save. Check this phone's free space.",

@@ -14,7 +14,6 @@ export const favorites = {
   damageMessage: 'In Settings you can restore a backup or share the damaged data.',
   notInCatalog: 'no longer in catalog',
   notInCatalogDetail: 'This is the number you saved. It may no longer play this song.',
-  noBrandNumber: 'No {{brand}} number',
 
   newFolder: 'New folder',
   folderName: 'Folder name',

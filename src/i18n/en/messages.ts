@@ -3,9 +3,21 @@ import { ads } from './ads';
 import { catalog } from './catalog';
 import { common } from './common';
 import { favorites } from './favorites';
+import { matches } from './matches';
 import { search } from './search';
 import { settings } from './settings';
 import { videos } from './videos';
 import { voice } from './voice';
 
-export const en = { account, ads, catalog, common, favorites, search, settings, videos, voice };
+export const en = {
+  account,
+  ads,
+  catalog,
+  common,
+  favorites,
+  matches,
+  search,
+  settings,
+  videos,
+  voice,
+};

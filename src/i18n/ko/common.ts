@@ -9,6 +9,7 @@ export const common: Translation<typeof english> = {
   retry: '다시 시도',
   tryAgain: '다시 시도',
   undo: '되돌리기',
+  earlierUndo_other: '앞의 {{count}}건도 되돌릴 수 있어요',
   loading: '불러오는 중',
   limitReached: '더 추가할 수 없어요',
   saveFailed: '저장하지 못했어요. 저장 공간을 확인해 주세요.',

@@ -16,7 +16,6 @@ export const favorites: Translation<typeof english> = {
   damageMessage: '설정에서 백업을 복원하거나 손상된 데이터를 공유할 수 있어요.',
   notInCatalog: '곡 목록에서 빠진 노래',
   notInCatalogDetail: '담아 둘 때의 번호예요. 지금은 이 노래가 나오지 않을 수 있어요.',
-  noBrandNumber: '{{brand}} 번호 없음',
 
   newFolder: '새 폴더',
   folderName: '폴더 이름',

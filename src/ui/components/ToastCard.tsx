@@ -1,21 +1,31 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, shadows } from '../theme/colors';
 import { MAX_CONTENT_WIDTH, radii, SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { useEffectiveWidth } from '../theme/TextScaleProvider';
 import { AppText } from './AppText';
-import type { ToastContent } from './show-toast';
+import type { ToastProps } from './show-toast';
 import { TextButton } from './TextButton';
 
 const MIN_WIDTH_FOR_ONE_ROW = 290;
 
-interface ToastCardProps extends ToastContent {
+interface ToastCardProps extends ToastProps {
   onDismiss: () => void;
 }
 
 /** A press dismisses the toast, because it covers part of a list. */
-export function ToastCard({ icon: Icon, message, action, onDismiss }: ToastCardProps): ReactNode {
+export function ToastCard({
+  icon: Icon,
+  message,
+  action: ownAction,
+  onUndo,
+  earlierUndoCount,
+  onDismiss,
+}: ToastCardProps): ReactNode {
+  const { t } = useTranslation();
+  const action = onUndo ? { label: t('common.undo'), onPress: onUndo } : ownAction;
   const isOneRow = useEffectiveWidth() >= MIN_WIDTH_FOR_ONE_ROW;
   return (
     <View style={styles.container}>
@@ -27,9 +37,14 @@ export function ToastCard({ icon: Icon, message, action, onDismiss }: ToastCardP
       >
         <View style={[styles.row, isOneRow && styles.flexible]}>
           <Icon size={20} color={colors.primary} />
-          <AppText variant="bodyStrong" style={[styles.flexible, styles.message]}>
-            {message}
-          </AppText>
+          <View style={[styles.flexible, styles.message]}>
+            <AppText variant="bodyStrong">{message}</AppText>
+            {onUndo && earlierUndoCount > 0 && (
+              <AppText variant="caption" color="textSecondary">
+                {t('common.earlierUndo', { count: earlierUndoCount })}
+              </AppText>
+            )}
+          </View>
         </View>
         {action && (
           <TextButton

@@ -5,14 +5,14 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { useStore } from 'zustand';
 
 import { spacing } from '../theme/metrics';
-import { transferVisibleToast, type ToastContent } from './show-toast';
+import { transferVisibleToast, type ToastProps } from './show-toast';
 import { getToastEdge, toastPlacementStore } from './toast-placement';
 import { ToastCard } from './ToastCard';
 
 /** Holds a toast of two lines and an action at Large text, where the body is lower than that. */
 const MIN_AREA_HEIGHT = 140;
 
-function renderToast({ isVisible, hide, props }: ToastConfigParams<ToastContent>): ReactNode {
+function renderToast({ isVisible, hide, props }: ToastConfigParams<ToastProps>): ReactNode {
   // The library keeps a hidden toast mounted off screen, where a screen reader would reach it.
   return isVisible && <ToastCard {...props} onDismiss={() => hide()} />;
 }

@@ -6,39 +6,88 @@ import type { LabeledAction } from './labeled-action';
 
 const TOAST_DURATION_MS = 3_500;
 const TOAST_WITH_ACTION_DURATION_MS = 7_000;
+const MAX_UNDO_STACK_SIZE = 20;
+// The second tap of a double tap must not land on the Undo of the earlier toast.
+const EARLIER_TOAST_DELAY_MS = 400;
 
 export interface ToastContent {
   message: string;
   icon: LucideIcon;
   action?: LabeledAction;
+  /** Adds an Undo button. If a later toast replaces this one, it returns once that is undone. */
+  onUndo?: () => void;
+}
+
+export interface ToastProps extends ToastContent {
+  /** The count of earlier toasts that can still be undone after this one. */
+  earlierUndoCount: number;
 }
 
 let visibleToast: ToastContent | undefined;
+/** The undoable toasts that a later toast replaced, oldest first. */
+let undoStack: ToastContent[] = [];
 
-export function showToast(content: ToastContent): void {
+function presentToast(content: ToastContent, earlierToasts: ToastContent[]): void {
+  const { action, onUndo, message } = content;
+
+  function undoAndShowEarlier(): void {
+    onUndo?.();
+    undoStack = earlierToasts;
+    setTimeout(showEarlierToast, EARLIER_TOAST_DELAY_MS);
+  }
+
+  const props: ToastProps = {
+    ...content,
+    onUndo: onUndo && undoAndShowEarlier,
+    earlierUndoCount: earlierToasts.length,
+  };
   Toast.show({
     type: 'message',
-    props: content,
-    visibilityTime: content.action ? TOAST_WITH_ACTION_DURATION_MS : TOAST_DURATION_MS,
+    props,
+    visibilityTime: action || onUndo ? TOAST_WITH_ACTION_DURATION_MS : TOAST_DURATION_MS,
     onShow: () => {
       visibleToast = content;
-      AccessibilityInfo.announceForAccessibility(content.message);
+      undoStack = earlierToasts;
+      AccessibilityInfo.announceForAccessibility(message);
     },
     onHide: () => {
       visibleToast = undefined;
+      if (onUndo) {
+        undoStack = [];
+      } else {
+        setTimeout(showEarlierToast, EARLIER_TOAST_DELAY_MS);
+      }
     },
   });
 }
 
+function showEarlierToast(): void {
+  const content = undoStack[undoStack.length - 1];
+  if (content && !visibleToast) {
+    const earlierToasts = undoStack.slice(0, -1);
+    undoStack = [];
+    presentToast(content, earlierToasts);
+  }
+}
+
+export function showToast(content: ToastContent): void {
+  const earlierToasts = visibleToast?.onUndo ? [...undoStack, visibleToast] : undoStack;
+  presentToast(content, earlierToasts.slice(-MAX_UNDO_STACK_SIZE));
+}
+
 export function hideToast(): void {
+  undoStack = [];
   Toast.hide();
 }
 
 /** Shows the visible toast again in the topmost remaining host, after its own host unmounted. */
 export function transferVisibleToast(): void {
   const content = visibleToast;
+  const earlierToasts = undoStack;
+  // They stay cleared if no host remains.
   visibleToast = undefined;
+  undoStack = [];
   if (content) {
-    showToast(content);
+    presentToast(content, earlierToasts);
   }
 }

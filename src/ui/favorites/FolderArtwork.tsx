@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { FolderSummary } from '../../favorites/FavoritesProvider';
-import { getSongForBrand } from '../../favorites/song-snapshot';
+import { createSongSummary } from '../../songs/saved-song';
 import { Artwork } from '../components/Artwork';
 import { Gradient } from '../components/Gradient';
 import { colors } from '../theme/colors';
@@ -26,7 +26,7 @@ export function FolderArtwork({ folder }: { folder: FolderSummary }): ReactNode 
   }
   const gradients = listDistinctGradients(folder);
   if (gradients.length === 1) {
-    return <Artwork song={getSongForBrand(firstFavorite, null)} />;
+    return <Artwork song={createSongSummary(firstFavorite.songSnapshot)} />;
   }
 
   const tileStyle = [styles.tile, gradients.length > 2 && styles.halfHeightTile];
@@ -48,7 +48,7 @@ export function FolderArtwork({ folder }: { folder: FolderSummary }): ReactNode 
 function listDistinctGradients(folder: FolderSummary): (readonly [string, string])[] {
   const gradients = new Set<readonly [string, string]>();
   for (const { songSnapshot } of folder.favorites) {
-    gradients.add(getArtworkGradient(songSnapshot.artist));
+    gradients.add(getArtworkGradient(songSnapshot.performers?.[0]?.id ?? songSnapshot.artist));
     if (gradients.size === MAX_TILE_COUNT) {
       break;
     }

@@ -6,11 +6,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBrands } from '../../catalog/use-brands';
+import { useSongResolver } from '../../catalog/use-saved-song';
 import { type Favorite, type Folder, listFolderFavorites } from '../../favorites/collection';
 import type { FolderSummary } from '../../favorites/FavoritesProvider';
 import { deleteFolder } from '../../favorites/folder-operations';
-import { pickRandomFavorite } from '../../favorites/pick-random-favorite';
-import { getSongForBrand } from '../../favorites/song-snapshot';
+import { listRandomCandidates, pickRandomFavorite } from '../../favorites/pick-random-favorite';
+import { isPlayableOn } from '../../songs/resolve-saved-song';
 import { MenuSheet, type MenuItem } from '../components/MenuSheet';
 import { FolderNameSheet } from './FolderNameSheet';
 import { formatFolderName } from './format-text';
@@ -28,10 +29,15 @@ interface FolderMenuProps {
 export function FolderMenu({ folder: menuFolder, onClose }: FolderMenuProps): ReactNode {
   const { t } = useTranslation();
   const { selectedBrand } = useBrands();
+  const resolveSong = useSongResolver();
   const editCollection = useCollectionEdit();
   const shareSongs = useShareSongs();
   const [renamedFolder, setRenamedFolder] = useState<Folder>();
   const [randomPick, setRandomPick] = useState<{ candidates: Favorite[]; favorite?: Favorite }>();
+
+  function isPlayable({ songSnapshot }: Favorite): boolean {
+    return isPlayableOn(resolveSong(songSnapshot), selectedBrand);
+  }
 
   function pickSong(candidates: Favorite[]): void {
     setRandomPick({ candidates, favorite: pickRandomFavorite(candidates, randomPick?.favorite) });
@@ -39,8 +45,8 @@ export function FolderMenu({ folder: menuFolder, onClose }: FolderMenuProps): Re
 
   function shareFolder(folder: FolderSummary): void {
     const favorites = listFolderFavorites(folder.favorites, folder.id);
-    const songs = favorites.map(favorite => getSongForBrand(favorite, selectedBrand));
-    shareSongs(songs, formatFolderName(t, folder));
+    const songs = favorites.map(favorite => favorite.songSnapshot);
+    shareSongs(songs, { heading: formatFolderName(t, folder) });
   }
 
   function deleteWithUndo({ id, name, favorites }: FolderSummary): void {
@@ -58,7 +64,7 @@ export function FolderMenu({ folder: menuFolder, onClose }: FolderMenuProps): Re
       {
         icon: Dices,
         label: t('favorites.pickRandomSong'),
-        onPress: () => pickSong(folder.favorites),
+        onPress: () => pickSong(listRandomCandidates(folder.favorites, isPlayable)),
       },
       { icon: Share2, label: t('favorites.shareFolder'), onPress: () => shareFolder(folder) },
     ];

@@ -6,7 +6,7 @@ import { useFavorites, useFavorite } from '../../favorites/FavoritesProvider';
 import { applyFolderSelection } from '../../favorites/folder-selection';
 import { generateRecordIdentity } from '../../favorites/record-identity';
 import type { VideoRef } from '../../services/video-search';
-import type { SongSummary } from '../../songs/song';
+import { getMainTitle, type SongSummary } from '../../songs/song';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { IconButton } from '../components/IconButton';
@@ -42,14 +42,15 @@ export function FolderPicker({ song, video, isVisible, onClose }: FolderPickerPr
     }
     const selection = {
       ...draftSelection,
-      song,
+      // The favorite can be that of a song which the user matched with `song`.
+      song: favorite?.songSnapshot ?? song,
       video,
       favoriteIdentity: generateRecordIdentity(),
     };
     submitEdit(
       collection => applyFolderSelection(collection, selection),
       removesFavorite
-        ? t('favorites.songRemoved', { title: song.title })
+        ? t('favorites.songRemoved', { title: getMainTitle(song) })
         : video && t('videos.saved'),
     );
   }

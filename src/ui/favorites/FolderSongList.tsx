@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Favorite } from '../../favorites/collection';
 import { removeFromFolder, reorderFavorite } from '../../favorites/favorite-operations';
+import { getMainTitle } from '../../songs/song';
 import { AppText } from '../components/AppText';
 import { BrandSwitch } from '../components/BrandSwitch';
 import { MenuSheet, type MenuItem } from '../components/MenuSheet';
@@ -24,7 +25,7 @@ interface FolderSongListProps {
 }
 
 function getSongTitle(favorite: Favorite): string {
-  return favorite.songSnapshot.title;
+  return getMainTitle(favorite.songSnapshot);
 }
 
 export function FolderSongList({

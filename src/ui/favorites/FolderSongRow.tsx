@@ -4,10 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Favorite } from '../../favorites/collection';
-import { AppText } from '../components/AppText';
-import { SongRow } from '../components/SongRow';
+import { SavedSongRow } from '../song/SavedSongRow';
+import { formatChangedKey } from './format-text';
 import { SwipeableCard, type OpenCardRef } from './SwipeableCard';
-import { useDisplayedFavorite } from './use-displayed-favorite';
 
 interface FolderSongRowProps {
   favorite: Favorite;
@@ -18,6 +17,9 @@ interface FolderSongRowProps {
   onOpenMenu: (favorite: Favorite) => void;
 }
 
+/** The swipe that reveals the actions ends in a press of the card. */
+function ignorePress(): void {}
+
 export function FolderSongRow({
   favorite,
   dragHandle,
@@ -27,7 +29,6 @@ export function FolderSongRow({
   onOpenMenu,
 }: FolderSongRowProps): ReactNode {
   const { t } = useTranslation();
-  const { song, needsBrandLabel, keyText, notes, openSong } = useDisplayedFavorite(favorite);
   const actions = [
     {
       name: 'move',
@@ -49,26 +50,19 @@ export function FolderSongRow({
       actions={actions}
       openCardRef={openCardRef}
       renderCard={(cardStyle, isRevealed) => (
-        <SongRow
-          song={song}
-          showsBrand={needsBrandLabel}
-          detail={keyText}
+        <SavedSongRow
+          savedSong={favorite.songSnapshot}
+          memo={favorite.memo}
+          detail={formatChangedKey(t, favorite.keyOffset)}
           trailing={dragHandle}
-          onPress={() => !isRevealed && openSong()}
+          onPress={isRevealed ? ignorePress : undefined}
           onLongPress={() => !isRevealed && onOpenMenu(favorite)}
-          accessibilityDetail={notes.map(note => note.text).join(', ')}
           accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
           onAccessibilityAction={({ nativeEvent }) =>
             actions.find(({ name }) => name === nativeEvent.actionName)?.onPress()
           }
           style={cardStyle}
-        >
-          {notes.map(({ text, color }) => (
-            <AppText key={color} variant="caption" color={color} numberOfLines={2}>
-              {text}
-            </AppText>
-          ))}
-        </SongRow>
+        />
       )}
     />
   );

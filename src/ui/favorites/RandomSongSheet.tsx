@@ -4,15 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Favorite } from '../../favorites/collection';
+import { formatArtist } from '../../songs/song-display';
 import { AppText } from '../components/AppText';
 import { Artwork } from '../components/Artwork';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { MachineNumber } from '../components/MachineNumber';
 import { Sheet } from '../components/Sheet';
+import { SongTitle } from '../components/SongTitle';
 import { useBrandName } from '../components/use-brand-name';
+import { useDisplayedSong } from '../song/use-displayed-song';
 import { spacing } from '../theme/metrics';
-import { useDisplayedFavorite } from './use-displayed-favorite';
+import { formatChangedKey } from './format-text';
 
 const ARTWORK_SIZE = 64;
 
@@ -51,18 +54,18 @@ export function RandomSongSheet({
 }
 
 function RandomSongCard({ favorite }: { favorite: Favorite }): ReactNode {
+  const { t } = useTranslation();
   const getBrandName = useBrandName();
-  const { song, keyText, notes } = useDisplayedFavorite(favorite);
+  const { song, notes } = useDisplayedSong(favorite.songSnapshot, favorite.memo);
+  const keyText = formatChangedKey(t, favorite.keyOffset);
   return (
     <Card style={styles.card}>
       <View aria-live="polite" style={styles.song}>
         <Artwork song={song} size={ARTWORK_SIZE} />
         <View style={styles.songText}>
-          <AppText variant="heading" numberOfLines={2}>
-            {song.title}
-          </AppText>
+          <SongTitle song={song} variant="heading" />
           <AppText color="textSecondary" numberOfLines={1}>
-            {song.artist}
+            {formatArtist(song)}
           </AppText>
         </View>
       </View>
@@ -83,7 +86,7 @@ function RandomSongCard({ favorite }: { favorite: Favorite }): ReactNode {
 
 function RandomSongButtons({ favorite, onPickAgain, onClose }: RandomSongProps): ReactNode {
   const { t } = useTranslation();
-  const { openSong } = useDisplayedFavorite(favorite);
+  const { openSong } = useDisplayedSong(favorite.songSnapshot);
 
   function closeAndOpenSong(): void {
     onClose();

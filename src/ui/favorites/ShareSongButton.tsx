@@ -10,6 +10,10 @@ export function ShareSongButton({ song }: { song: SongSummary }): ReactNode {
   const { t } = useTranslation();
   const shareSongs = useShareSongs();
   return (
-    <IconButton icon={Share2} label={t('favorites.shareSong')} onPress={() => shareSongs([song])} />
+    <IconButton
+      icon={Share2}
+      label={t('favorites.shareSong')}
+      onPress={() => shareSongs([song], { brand: song.brand })}
+    />
   );
 }

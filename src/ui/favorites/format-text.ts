@@ -1,7 +1,9 @@
 import type { TFunction } from 'i18next';
 
 import type { Folder } from '../../favorites/collection';
-import type { SongSnapshot } from '../../songs/saved-song';
+import { createSongSummary, type SavedSong } from '../../songs/saved-song';
+import { getMainTitle } from '../../songs/song';
+import { formatArtist } from '../../songs/song-display';
 
 export function formatFolderName(t: TFunction, folder: Folder): string {
   return folder.isDefault ? t('favorites.unsorted') : folder.name;
@@ -14,6 +16,13 @@ export function formatKeyOffset(t: TFunction, keyOffset: number): string {
   return t('favorites.keyOffset', { offset: `${keyOffset > 0 ? '+' : '−'}${Math.abs(keyOffset)}` });
 }
 
-export function formatSongName({ title, artist }: SongSnapshot): string {
-  return artist ? `${title} · ${artist}` : title;
+/** Returns undefined for the original key, which a row does not mention. */
+export function formatChangedKey(t: TFunction, keyOffset = 0): string | undefined {
+  return keyOffset === 0 ? undefined : formatKeyOffset(t, keyOffset);
+}
+
+/** Returns, for example, `소주 한잔 (MR) · 임창정`. */
+export function formatSongName(song: SavedSong): string {
+  const title = getMainTitle(song) + (song.versionLabel ? ` (${song.versionLabel})` : '');
+  return [title, formatArtist(createSongSummary(song))].filter(Boolean).join(' · ');
 }

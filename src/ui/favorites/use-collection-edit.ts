@@ -36,7 +36,7 @@ export function useEditFeedback(): (result: EditResult, undoableMessage?: string
         showToast({
           icon: CircleCheck,
           message: undoableMessage,
-          action: { label: t('common.undo'), onPress: () => result.undo().then(showEditResult) },
+          onUndo: () => result.undo().then(showEditResult),
         });
       }
     },

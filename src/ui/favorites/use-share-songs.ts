@@ -1,39 +1,41 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSongLookup } from '../../catalog/use-songs';
-import { isRemovedFromCatalog } from '../../favorites/song-snapshot';
-import type { EquivalentSong } from '../../songs/saved-song';
-import type { SongSummary } from '../../songs/song';
+import { useOtherBrandResolver, useSongResolver } from '../../catalog/use-saved-song';
+import { isPlayableOn } from '../../songs/resolve-saved-song';
+import type { SavedSong } from '../../songs/saved-song';
 import { useBrandName } from '../components/use-brand-name';
 import { useShareText } from '../components/use-share-text';
 import { formatSongName } from './format-text';
 
+interface ShareOptions {
+  heading?: string;
+  /** The brand whose number comes first. It defaults to the selected brand. */
+  brand?: string;
+}
+
 /** Returns a function that opens the system share sheet with one line of text per song. */
-export function useShareSongs(): (songs: SongSummary[], heading?: string) => Promise<void> {
+export function useShareSongs(): (songs: SavedSong[], options?: ShareOptions) => Promise<void> {
   const { t } = useTranslation();
   const getBrandName = useBrandName();
   const shareText = useShareText();
-  const findSong = useSongLookup()?.findSong ?? null;
+  const resolveSong = useSongResolver();
+  const resolveOnOtherBrands = useOtherBrandResolver();
 
-  function formatNumber(song: SongSummary, { songId, brand, number }: EquivalentSong): string {
-    const text = `${getBrandName(brand)} ${number}`;
-    const isRemoved = isRemovedFromCatalog(
-      { songId: song.id, songSnapshot: song },
-      songId,
-      findSong,
-    );
-    return isRemoved ? `${text}: ${t('favorites.notInCatalog')}` : text;
+  function formatNumber({ brand, number }: SavedSong): string {
+    return `${getBrandName(brand)} ${number}`;
   }
 
-  function formatSongLine(song: SongSummary): string {
-    const numbers = [{ ...song, songId: song.id }, ...song.equivalentSongs].map(entry =>
-      formatNumber(song, entry),
-    );
-    return `${formatSongName(song)} (${numbers.join(', ')})`;
+  function formatSongLine(savedSong: SavedSong, firstBrand: string | undefined): string {
+    const { song, status } = resolveSong(savedSong, firstBrand);
+    const warning = status === 'removed' ? `: ${t('favorites.notInCatalog')}` : '';
+    const otherNumbers = resolveOnOtherBrands(song)
+      .filter(result => isPlayableOn(result, result.brand))
+      .map(result => formatNumber(result.song));
+    return `${formatSongName(song)} (${[formatNumber(song) + warning, ...otherNumbers].join(', ')})`;
   }
 
-  return (songs, heading) => {
-    const songLines = songs.map(formatSongLine).join('\n');
+  return (songs, { heading, brand } = {}) => {
+    const songLines = songs.map(song => formatSongLine(song, brand)).join('\n');
     return shareText(heading ? `${heading}\n\n${songLines}` : songLines);
   };
 }

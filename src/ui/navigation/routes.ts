@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { VideoRef } from '../../services/video-search';
+import type { SavedSong } from '../../songs/saved-song';
 import type { VideoSource } from '../../videos/video-source';
 
 export type MainTabParamList = {
@@ -13,8 +14,8 @@ export type MainTabParamList = {
 
 export type RootStackParamList = {
   Main: NavigatorScreenParams<MainTabParamList> | undefined;
-  /** `favoriteId` selects that favorite's snapshot if the catalog no longer has its song. */
-  SongDetail: { songId: string; favoriteId?: string };
+  /** `savedSong` follows the selected brand, and opens without the catalog. */
+  SongDetail: { songId: string } | { savedSong: SavedSong };
   /** Lists the songs of `brand` that credit the performer. */
   Artist: { performerId: string; brand: string };
   /** `video` plays even if the list of `source` lacks it. Without one, the Player selects a video. */

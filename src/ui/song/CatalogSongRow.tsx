@@ -6,7 +6,7 @@ import { useBrands } from '../../catalog/use-brands';
 import { useFavorite } from '../../favorites/FavoritesProvider';
 import type { Song } from '../../songs/song';
 import { SongRow, type SongRowProps } from '../components/SongRow';
-import { formatKeyOffset } from '../favorites/format-text';
+import { formatChangedKey } from '../favorites/format-text';
 import { usePushScreen } from '../navigation/use-push-screen';
 
 interface CatalogSongRowProps extends Omit<
@@ -35,7 +35,7 @@ export function CatalogSongRow({ song, onOpen, ...rowProps }: CatalogSongRowProp
       song={song}
       isFavorite={favorite !== undefined}
       showsBrand={song.brand !== selectedBrand}
-      detail={favorite?.keyOffset ? formatKeyOffset(t, favorite.keyOffset) : undefined}
+      detail={formatChangedKey(t, favorite?.keyOffset)}
       onPress={openSong}
       {...rowProps}
     />

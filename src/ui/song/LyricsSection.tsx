@@ -5,9 +5,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { LyricsSong } from '../../lyrics/load-lyrics';
 import { useLyrics } from '../../lyrics/use-lyrics';
 import { useIsOnline } from '../../services/device-status';
+import type { SongSummary } from '../../songs/song';
 import { AppText } from '../components/AppText';
 import { Notice } from '../components/Notice';
 import { Section } from '../components/Section';
@@ -18,9 +18,14 @@ import { surfaces } from '../theme/surfaces';
 
 const COLLAPSED_LINE_COUNT = 6;
 
-export function LyricsSection({ song }: { song: LyricsSong }): ReactNode {
+interface LyricsSectionProps {
+  song: SongSummary;
+  isRemoved: boolean;
+}
+
+export function LyricsSection({ song, isRemoved }: LyricsSectionProps): ReactNode {
   const { t } = useTranslation();
-  const state = useLyrics(song);
+  const state = useLyrics(song, isRemoved);
   const isOnline = useIsOnline();
   return (
     <Section title={t('catalog.lyrics.heading')}>

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useOtherBrandResolver } from '../../catalog/use-saved-song';
+import { isPlayableOn } from '../../songs/resolve-saved-song';
 import type { SongSummary } from '../../songs/song';
 import { AppText } from '../components/AppText';
 import { BrandedNumber } from '../components/BrandedNumber';
@@ -23,6 +25,10 @@ export function MachineNumberCard({ song, children }: MachineNumberCardProps): R
   const { t } = useTranslation();
   const getBrandName = useBrandName();
   const isOneRow = useEffectiveWidth() >= MIN_WIDTH_FOR_ONE_ROW;
+  const otherResults = useOtherBrandResolver()(song);
+  const otherSongs = otherResults
+    .filter(result => isPlayableOn(result, result.brand))
+    .map(result => result.song);
   return (
     <Card style={styles.card}>
       <View>
@@ -31,10 +37,10 @@ export function MachineNumberCard({ song, children }: MachineNumberCardProps): R
         </AppText>
         <View style={isOneRow && styles.numberRow}>
           <MachineNumber number={song.number} isLarge />
-          {song.equivalentSongs.map(equivalentSong => (
+          {otherSongs.map(otherSong => (
             <BrandedNumber
-              key={equivalentSong.songId}
-              song={equivalentSong}
+              key={otherSong.id}
+              song={otherSong}
               isInline={!isOneRow}
               color="textPrimary"
               style={[styles.equivalentNumber, isOneRow && styles.trailingNumber]}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import { getMainTitle, type Song, type SongSummary } from '../../songs/song';
+import { getMainTitle, type SongSummary } from '../../songs/song';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { ScreenScrollView } from '../components/ScreenScrollView';
 import { FavoriteButton } from '../favorites/FavoriteButton';
@@ -19,12 +19,12 @@ import { SongHeading } from './SongHeading';
 const HEADER_TITLE_OFFSET = 52;
 
 interface SongDetailProps {
-  song: SongSummary & Partial<Song>;
-  /** Unless it is `catalog`, `song` comes from a favorite's snapshot. */
-  source: 'catalog' | 'snapshot' | 'removed' | 'reassigned';
+  song: SongSummary;
+  /** `song` was saved, and its number has left the catalog or belongs to another song. */
+  isRemoved?: boolean;
 }
 
-export function SongDetail({ song, source }: SongDetailProps): ReactNode {
+export function SongDetail({ song, isRemoved = false }: SongDetailProps): ReactNode {
   const navigation = useNavigation();
   const [showsHeaderTitle, setShowsHeaderTitle] = useState(false);
 
@@ -47,13 +47,13 @@ export function SongDetail({ song, source }: SongDetailProps): ReactNode {
         }
       >
         <SongHeading song={song} />
-        {(source === 'removed' || source === 'reassigned') && <RemovedSongNotice />}
+        {isRemoved && <RemovedSongNotice />}
         <MachineNumberCard song={song}>
           <PlayVideoButton song={song} />
         </MachineNumberCard>
         <KeyAndMemoSection song={song} />
         <OtherVersionsSection song={song} />
-        {source !== 'reassigned' && <LyricsSection song={song} />}
+        <LyricsSection song={song} isRemoved={isRemoved} />
         <SongVideoSection song={song} />
       </ScreenScrollView>
     </>

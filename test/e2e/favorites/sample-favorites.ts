@@ -11,7 +11,7 @@ const PRACTICE_FOLDER = buildFolder({
   sortOrder: 4,
 });
 
-// Songs of the sample catalog, except for number 99998.
+// Songs of the sample catalog, except for number 99998. Each adopts the catalog's work ID.
 const ROWS = [
   { number: '48879', title: '밤편지', artist: 'IU', folders: [BALLADS], keyOffset: -2 },
   { number: '49818', title: '좋니', artist: '윤종신', folders: [BALLADS], memo: '2절은 간주 점프' },
@@ -29,7 +29,7 @@ export const SAMPLE_FAVORITES_ENTRIES = serializeCollection(
     folders: [BALLADS, DUETS, PARTY_FOLDER, PRACTICE_FOLDER],
     favorites: ROWS.map(({ number, title, artist, folders, ...overrides }, sortOrder) =>
       buildFavorite({
-        song: buildSong({ number, title, artist }),
+        song: buildSong({ number, title, artist, workId: undefined }),
         folderIds: folders.map(folder => folder.id),
         sortOrder,
         ...overrides,

@@ -118,7 +118,7 @@ describe('the folder menu', () => {
 
   it('marks a shared number that the catalog gave to another song', async () => {
     const { services } = await renderFolder('Unsorted', {
-      songs: [buildSong({ number: '11019' })],
+      songs: [buildSong({ number: '11019', workId: 'another-work' })],
     });
 
     await pressButton('Options for Unsorted');

@@ -25,7 +25,7 @@ import {
 } from '../../support/render-app';
 import { createFavoritesEnvironment, openFolder, renderFolder } from './render-favorites';
 
-const REASSIGNED_SONG = { ...UNSORTED_SONG, title: '응급실', artist: 'izi' };
+const REASSIGNED_SONG = { ...UNSORTED_SONG, title: '거부', workId: 'another-work' };
 
 describe('snapshots', () => {
   it('stores a correction from the catalog', async () => {
@@ -76,9 +76,9 @@ describe('brands', () => {
     await pressControl('radio', 'KY');
 
     expect(getSongRowLabels()).toEqual([
-      '밤편지, 아이유, KY 49492',
-      '잔소리, 아이유, 임슬옹, TJ 32663, No KY number',
-      '좋니, 윤종신, TJ 49818, No KY number',
+      '밤편지, IU, KY 49492',
+      '잔소리, 아이유, 임슬옹, TJ 32663, Not matched on KY',
+      '좋니, 윤종신, TJ 49818, Not matched on KY',
     ]);
   });
 });

@@ -83,7 +83,7 @@ describe('a number that the catalog gave to another song', () => {
   function reassignNumber(environment: TestEnvironment): Promise<void> {
     const updatedAt = new Date().toISOString();
     return updateCatalog(environment, [
-      { ...NIGHT_LETTER, title: '가시', artist: '버즈', updatedAt },
+      { ...NIGHT_LETTER, title: '가시', workId: 'another-work', updatedAt },
     ]);
   }
 

@@ -8,11 +8,13 @@ from pydantic import AwareDatetime, Field, StrictBool, StrictInt, field_validato
 
 from hangok.catalog.schemas import (
     MAX_BRAND_COUNT,
+    Alias,
     Artist,
     ArtworkUrl,
     Brand,
     EquivalentSong,
     MachineNumber,
+    Omittable,
     SongId,
     Title,
 )
@@ -28,9 +30,13 @@ MAX_FOLDER_NAME_LENGTH = 400
 MAX_MEMO_LENGTH = 100
 MAX_KEY_OFFSET = 6
 MAX_SORT_ORDER = 2**31 - 1
+MAX_PERFORMER_COUNT = 16
+MAX_PERFORMER_ALIAS_COUNT = 3
+MAX_DERIVED_ID_LENGTH = 500
 
 # A string, not a `UUID`, so that it compares equal to a folder reference without conversion.
 EntityId = Annotated[str, Field(pattern=r"^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$")]
+DerivedId = Annotated[str, Field(max_length=MAX_DERIVED_ID_LENGTH)]
 SortOrder = Annotated[StrictInt, Field(ge=0, le=MAX_SORT_ORDER)]
 
 
@@ -57,13 +63,30 @@ class Folder(ApiModel):
         return name
 
 
+class SnapshotPerformer(ApiModel):
+    name: Alias
+    id: DerivedId
+    aliases: Omittable[Annotated[list[Alias], Field(max_length=MAX_PERFORMER_ALIAS_COUNT)]] = None
+
+
 class SongSnapshot(ApiModel):
+    """A copy of a `Song`'s fields. Release 1.0.0 of the app sends none after artworkUrl."""
+
     brand: Brand
     number: MachineNumber
     title: Title
     artist: Artist
     equivalent_songs: list[EquivalentSong] = Field(max_length=MAX_BRAND_COUNT)
     artwork_url: ArtworkUrl | None = None
+    work_id: Omittable[DerivedId] = None
+    main_title: Omittable[Title] = None
+    subtitle: Omittable[Title] = None
+    series: Omittable[Title] = None
+    version_label: Omittable[Title] = None
+    korean_title: Omittable[Title] = None
+    performers: Omittable[
+        Annotated[list[SnapshotPerformer], Field(max_length=MAX_PERFORMER_COUNT)]
+    ] = None
 
 
 class Favorite(ApiModel):
@@ -81,6 +104,9 @@ class Favorite(ApiModel):
     added_at: AwareDatetime
     key_offset: StrictInt = Field(ge=-MAX_KEY_OFFSET, le=MAX_KEY_OFFSET)
     memo: str = Field(max_length=MAX_MEMO_LENGTH)
+    matched_songs: Omittable[Annotated[list[SongSnapshot], Field(max_length=MAX_BRAND_COUNT)]] = (
+        Field(default=None, description="The songs that the user chose for it on other brands.")
+    )
 
     @model_validator(mode="after")
     def check_folder_ids(self) -> Self:

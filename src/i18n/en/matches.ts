@@ -1,0 +1,3 @@
+export const matches = {
+  notMatched: 'Not matched on {{brand}}',
+};
