@@ -69,7 +69,7 @@ export function ArtistResultCard({ brandIndex, card, onOpen }: ArtistResultCardP
           key={song.id}
           song={song}
           variant="compact"
-          showsArtist={song.performers[0]?.id !== performer.id}
+          showsArtist={song.performers.some(({ id, isGuest }) => id !== performer.id && !isGuest)}
           onOpen={onOpen}
         />
       ))}

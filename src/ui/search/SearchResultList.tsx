@@ -53,7 +53,8 @@ export function SearchResultList({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const response = useSongSearch(search, query);
-  const { results, artistCard, otherBrandSong, songCount, isTruncated } = response;
+  const { results, artistCard, songCount, isTruncated } = response;
+  const otherBrandSong = isIncomplete ? undefined : response.otherBrandSong;
   const contentKey = `${search.brand}/${query}`;
   const [expandedRows, toggleRow] = useExpandedRows(contentKey);
   const recordSearch = useRecordSearch();
@@ -72,7 +73,7 @@ export function SearchResultList({
 
   const header = (
     <>
-      {otherBrandSong && !isIncomplete && (
+      {otherBrandSong && (
         <OtherBrandCard song={otherBrandSong} searchedBrand={search.brand} onOpen={recordQuery} />
       )}
       <SearchSummary brandIndex={search} response={response} query={query} />
@@ -94,7 +95,7 @@ export function SearchResultList({
         <EmptyStateContent
           icon={SearchX}
           title={t('search.noResults.title')}
-          message={t('search.noResults.message')}
+          message={otherBrandSong ? undefined : t('search.noResults.message')}
           action={{ label: t('search.searchVideos'), onPress: searchVideos }}
         />
       </ScreenScrollView>

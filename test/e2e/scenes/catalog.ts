@@ -1,5 +1,6 @@
 import type { Page, Route } from '@playwright/test';
 
+import { MANIFEST_KEY } from '../../../src/catalog/manifest';
 import { defineScene } from '../support/define-scene';
 
 /** Serves the sample catalog as the first 40% of a download and passes the next page to `handleRoute`. */
@@ -89,4 +90,18 @@ defineScene('charts-unreachable', async ({ app, page, t }) => {
   await page.route('**/api/catalog/meta', route => route.abort());
   await app.open();
   await page.getByText(t('catalog.unreachable.title')).waitFor();
+});
+
+defineScene('charts-unreadable', async ({ app, page, t }) => {
+  await page.addInitScript(manifestKey => {
+    const { get } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = function getUnlessManifest(key) {
+      if (key === manifestKey) {
+        throw new Error(`Reading key=${key} failed`);
+      }
+      return get.call(this, key);
+    };
+  }, MANIFEST_KEY);
+  await app.open({ previewSettings: { network: 'offline' } });
+  await page.getByText(t('catalog.unreadable.title')).waitFor();
 });

@@ -1,3 +1,5 @@
+import releasedStorage from '../../fixtures/release-1.0.0/phone-storage.json';
+import { SETTINGS_KEY } from '../../../src/settings/settings';
 import { addSongs, SIX_DIGIT_SONG } from '../add-songs';
 import { defineScene } from '../support/define-scene';
 
@@ -46,4 +48,21 @@ defineScene('song-six-digits', async ({ app, page }) => {
   await addSongs(page, [SIX_DIGIT_SONG]);
   await app.open();
   await app.openSong(SIX_DIGIT_SONG.title);
+});
+
+const RELEASED_APP_OPTIONS = {
+  previewSettings: { network: 'offline' },
+  storageEntries: Object.fromEntries(
+    Object.entries(releasedStorage).filter(([key]) => key !== SETTINGS_KEY),
+  ),
+};
+
+defineScene('charts-released-catalog', async ({ app }) => {
+  await app.open(RELEASED_APP_OPTIONS);
+  await app.getSongRows().first().waitFor();
+});
+
+defineScene('song-released-catalog', async ({ app }) => {
+  await app.open(RELEASED_APP_OPTIONS);
+  await app.openSong('응급실');
 });

@@ -90,6 +90,14 @@ describe('the artist card', () => {
     expect(getNumbers()).toEqual(['TJ 48636', 'TJ 75520', 'TJ 76860', 'TJ 96507', 'TJ 62837']);
   });
 
+  it('names the other singer of a duet', async () => {
+    const performers = ['아이유', '임슬옹'].map(name => ({ id: name, name }));
+
+    await searchFor('아이유', { songs: [buildSong({ artist: '아이유,임슬옹', performers })] });
+
+    expect(screen.getByText('아이유, 임슬옹')).toBeOnTheScreen();
+  });
+
   it('marks its count during the first download', async () => {
     await renderApp(createPartialDownloadEnvironment(() => new Promise(() => {})));
     await openTab('Search');
