@@ -26,6 +26,11 @@ body {
   scrollbar-width: none;
 }
 
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 :focus {
   outline: none;
 }

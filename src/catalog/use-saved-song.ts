@@ -2,7 +2,6 @@ import { useCallback, useMemo } from 'react';
 
 import { resolveSavedSong, type ResolvedSong } from '../songs/resolve-saved-song';
 import { getSourceSong, type SavedSong } from '../songs/saved-song';
-import type { SongSummary } from '../songs/song';
 import { useSongMatches } from '../songs/SongMatchesProvider';
 import { useBrands } from './use-brands';
 import { useSongLookup } from './use-songs';
@@ -33,7 +32,7 @@ export interface BrandResult extends ResolvedSong {
 }
 
 /** Returns a function that resolves a displayed `song` on each brand but its own. */
-export function useOtherBrandResolver(): (song: SongSummary) => BrandResult[] {
+export function useOtherBrandResolver(): (song: SavedSong) => BrandResult[] {
   const resolveSong = useSongResolver();
   const { brands } = useBrands();
   return song => {

@@ -5,7 +5,7 @@ import { useSongLookup } from '../catalog/use-songs';
 import { logError } from '../logging/logger';
 import { createStoreContext } from '../services/create-store-context';
 import { useServices } from '../services/ServicesContext';
-import { runInTimeSlices } from '../services/time-slice';
+import { startInTimeSlices } from '../services/time-slice';
 import type { VideoRef } from '../services/video-search';
 import type { SongIdentity } from '../songs/song-identity';
 import { useSongMatches } from '../songs/SongMatchesProvider';
@@ -47,12 +47,9 @@ export function FavoritesProvider({ children }: { children: ReactNode }): ReactN
       return undefined;
     }
     const { collection, applyEdit } = store.getState();
-    const controller = new AbortController();
-    runInTimeSlices(findSnapshotUpdates(collection.favorites, catalog), controller.signal).then(
-      updates => applyEdit(current => refreshFavorites(current, updates)),
-      error => controller.signal.aborted || logError(error),
+    return startInTimeSlices(findSnapshotUpdates(collection.favorites, catalog), updates =>
+      applyEdit(current => refreshFavorites(current, updates)),
     );
-    return () => controller.abort();
   }, [store, catalog, loadStatus, folders]);
 
   return (

@@ -8,7 +8,6 @@ import {
   listFolderFavorites,
   MAX_KEY_OFFSET,
   MAX_MEMO_LENGTH,
-  MAX_SAVED_VIDEO_COUNT,
 } from './collection';
 import { assertWithinLimit } from './favorites-error';
 import { assignFolders, getEndSortOrder, repairFolderReferences } from './folder-membership';
@@ -20,48 +19,80 @@ export interface FolderEntry {
   folderId: string;
 }
 
-/** Applies `update` to one favorite, and removes the favorite if the result has no folder. */
+/** Identifies several rows of one folder, or of All songs without `folderId`. */
+export interface FolderEntries {
+  favoriteIds: string[];
+  folderId?: string;
+}
+
 function updateFavorite(
   collection: FavoritesCollection,
   favoriteId: string,
   update: (favorite: Favorite) => Favorite,
 ): FavoritesCollection {
-  const favorites = collection.favorites
-    .map(favorite => (favorite.id === favoriteId ? update(favorite) : favorite))
-    .filter(favorite => favorite.folderIds.length > 0);
+  const favorites = collection.favorites.map(favorite =>
+    favorite.id === favoriteId ? update(favorite) : favorite,
+  );
   return { ...collection, favorites };
 }
 
-/** The song is appended to each folder that it enters. An empty result removes the favorite. */
+/**
+ * The songs are appended to each folder that they enter, in the order of `favoriteIds`. An empty
+ * result of `getFolderIds` removes the favorite.
+ */
 export function updateFolderIds(
   collection: FavoritesCollection,
-  favoriteId: string,
+  favoriteIds: string[],
   getFolderIds: (currentFolderIds: string[]) => string[],
 ): FavoritesCollection {
-  return repairFolderReferences(
-    updateFavorite(collection, favoriteId, favorite =>
-      assignFolders(favorite, getFolderIds(favorite.folderIds), folderId =>
-        getEndSortOrder(collection.favorites, folderId),
-      ),
-    ),
-  );
+  const offsetsById = new Map(favoriteIds.map((id, offset) => [id, offset]));
+  const endSortOrders = new Map<string, number>();
+
+  function getNewSortOrder(folderId: string, offset: number): number {
+    const endSortOrder =
+      endSortOrders.get(folderId) ?? getEndSortOrder(collection.favorites, folderId);
+    endSortOrders.set(folderId, endSortOrder);
+    return endSortOrder + offset;
+  }
+
+  const favorites = collection.favorites
+    .map(favorite => {
+      const offset = offsetsById.get(favorite.id);
+      return offset === undefined
+        ? favorite
+        : assignFolders(favorite, getFolderIds(favorite.folderIds), folderId =>
+            getNewSortOrder(folderId, offset),
+          );
+    })
+    .filter(favorite => favorite.folderIds.length > 0);
+  return repairFolderReferences({ ...collection, favorites });
 }
 
 export function removeFromFolder(
   collection: FavoritesCollection,
-  { favoriteId, folderId }: FolderEntry,
+  { favoriteIds, folderId }: FolderEntries,
 ): FavoritesCollection {
-  return updateFolderIds(collection, favoriteId, ids => ids.filter(id => id !== folderId));
+  return updateFolderIds(collection, favoriteIds, ids =>
+    folderId === undefined ? [] : ids.filter(id => id !== folderId),
+  );
 }
 
 export function moveToFolder(
   collection: FavoritesCollection,
-  { favoriteId, folderId }: FolderEntry,
+  { favoriteIds, folderId }: FolderEntries,
   targetFolderId: string,
 ): FavoritesCollection {
-  return updateFolderIds(collection, favoriteId, ids =>
-    ids.map(id => (id === folderId ? targetFolderId : id)),
+  return updateFolderIds(collection, favoriteIds, ids =>
+    ids.map(id => (folderId === undefined || id === folderId ? targetFolderId : id)),
   );
+}
+
+export function copyToFolder(
+  collection: FavoritesCollection,
+  favoriteIds: string[],
+  targetFolderId: string,
+): FavoritesCollection {
+  return updateFolderIds(collection, favoriteIds, ids => [...ids, targetFolderId]);
 }
 
 export function reorderFavorite(
@@ -95,7 +126,7 @@ export function saveVideo(
       return favorite;
     }
     const savedVideos = [...favorite.savedVideos, video];
-    assertWithinLimit('savedVideoCount', savedVideos.length, MAX_SAVED_VIDEO_COUNT);
+    assertWithinLimit('savedVideoCount', savedVideos.length);
     return { ...favorite, savedVideos };
   });
 }

@@ -1,8 +1,11 @@
 import { EditError, type StorageErrorCode } from '../storage/edit-error';
+import { MAX_FAVORITE_COUNT, MAX_FOLDER_COUNT, MAX_SAVED_VIDEO_COUNT } from './collection';
 
 export type FavoritesErrorCode =
   | StorageErrorCode
-  | 'limit_reached'
+  | 'folder_limit'
+  | 'favorite_limit'
+  | 'video_limit'
   | 'name_empty'
   | 'name_too_long'
   | 'name_duplicate'
@@ -10,8 +13,15 @@ export type FavoritesErrorCode =
 
 export class FavoritesError extends EditError<FavoritesErrorCode> {}
 
-export function assertWithinLimit(parameterName: string, value: number, limit: number): void {
+const LIMITS = {
+  folderCount: { limit: MAX_FOLDER_COUNT, code: 'folder_limit' },
+  favoriteCount: { limit: MAX_FAVORITE_COUNT, code: 'favorite_limit' },
+  savedVideoCount: { limit: MAX_SAVED_VIDEO_COUNT, code: 'video_limit' },
+} as const;
+
+export function assertWithinLimit(parameterName: keyof typeof LIMITS, value: number): void {
+  const { limit, code } = LIMITS[parameterName];
   if (value > limit) {
-    throw new FavoritesError('limit_reached', `${parameterName}=${value} exceeds limit=${limit}`);
+    throw new FavoritesError(code, `${parameterName}=${value} exceeds limit=${limit}`);
   }
 }

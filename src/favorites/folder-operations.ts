@@ -2,7 +2,6 @@ import {
   type Folder,
   type FavoritesCollection,
   getDefaultFolderId,
-  MAX_FOLDER_COUNT,
   sortFolders,
 } from './collection';
 import { assertWithinLimit, FavoritesError } from './favorites-error';
@@ -20,7 +19,7 @@ export function createFolder(
   { id, name, createdAt }: NewFolder,
 ): FavoritesCollection {
   const { folders } = collection;
-  assertWithinLimit('folderCount', folders.length + 1, MAX_FOLDER_COUNT);
+  assertWithinLimit('folderCount', folders.length + 1);
   const newFolder: Folder = {
     id,
     name: parseFolderName(name, folders),

@@ -1,6 +1,6 @@
 import type { VideoRef } from '../services/video-search';
 import { createSavedSong, getSongId, type SavedSong } from '../songs/saved-song';
-import { type Favorite, type FavoritesCollection, MAX_FAVORITE_COUNT } from './collection';
+import { type Favorite, type FavoritesCollection } from './collection';
 import { findFavorite } from './favorite-lookup';
 import { saveVideo, updateFolderIds } from './favorite-operations';
 import { assertWithinLimit } from './favorites-error';
@@ -28,9 +28,20 @@ export function applyFolderSelection(
   const favorite = existingFavorite ?? createFavorite(collection, song, favoriteIdentity);
   const favorites = existingFavorite ? collection.favorites : [...collection.favorites, favorite];
 
-  const nextCollection = updateFolderIds({ folders, favorites }, favorite.id, () => folderIds);
-  assertWithinLimit('favoriteCount', nextCollection.favorites.length, MAX_FAVORITE_COUNT);
+  const nextCollection = updateFolderIds({ folders, favorites }, [favorite.id], () => folderIds);
+  assertWithinLimit('favoriteCount', nextCollection.favorites.length);
   return video ? saveVideo(nextCollection, favorite.id, video) : nextCollection;
+}
+
+/** Adds `song` to `folderId`. If it is a favorite already, it also stays in its other folders. */
+export function saveToFolder(
+  collection: FavoritesCollection,
+  song: SavedSong,
+  folderId: string,
+  favoriteIdentity: RecordIdentity,
+): FavoritesCollection {
+  const folderIds = [...(findFavorite(collection.favorites, song)?.folderIds ?? []), folderId];
+  return applyFolderSelection(collection, { song, folderIds, newFolders: [], favoriteIdentity });
 }
 
 function createFavorite(

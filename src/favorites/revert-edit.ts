@@ -1,11 +1,5 @@
 import { indexById, revertFields, revertRecords, type Versions } from '../storage/revert-records';
-import {
-  type Favorite,
-  type FavoritesCollection,
-  getSortOrderInFolder,
-  MAX_FAVORITE_COUNT,
-  MAX_FOLDER_COUNT,
-} from './collection';
+import { type Favorite, type FavoritesCollection, getSortOrderInFolder } from './collection';
 import { assertWithinLimit } from './favorites-error';
 import { assignFolders, repairFolderReferences } from './folder-membership';
 import { assertUniqueFolderNames } from './folder-name';
@@ -29,8 +23,8 @@ export function revertEdit({
     current: current.favorites,
   });
 
-  assertWithinLimit('folderCount', folders.length, MAX_FOLDER_COUNT);
-  assertWithinLimit('favoriteCount', favorites.length, MAX_FAVORITE_COUNT);
+  assertWithinLimit('folderCount', folders.length);
+  assertWithinLimit('favoriteCount', favorites.length);
   assertUniqueFolderNames(folders);
   return repairFolderReferences({ folders, favorites });
 }

@@ -1,31 +1,34 @@
-import { runToCompletion } from '../services/time-slice';
+import type { Steps } from '../services/time-slice';
 import { findMatches } from './find-matches';
 import { buildIndex } from './index/build-index';
-import { getSongKey, type SearchIndex } from './index/search-index';
+import { getSongKey } from './index/search-index';
+import type { Term } from './ranking';
 import type { SearchableSong } from './song-names';
 
-/**
- * Returns a function that gives those of `items` that match a query as in Search, in their own
- * order and without a limit. A blank query gives all. The index is built on the first other query.
- */
-export function createSongFilter<Item>(
+// `getSong` can decode a catalog record, so one step reads few songs.
+const BATCH_SIZE = 32;
+
+/** Returns the items that match `query` as in Search, without a limit, each with what matched. */
+export type SongFilter<Item> = (query: string) => Map<Item, readonly Term[]>;
+
+function* readBatches<Item>(
   items: readonly Item[],
   getSong: (item: Item) => SearchableSong,
-): (query: string) => readonly Item[] {
-  let cachedIndex: SearchIndex | undefined;
+): Generator<SearchableSong[]> {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    yield items.slice(start, start + BATCH_SIZE).map(item => getSong(item));
+  }
+}
 
-  return query => {
-    if (query.trim() === '') {
-      return items;
-    }
-    let itemIndex = 0;
-    const index = (cachedIndex ??= runToCompletion(
-      buildIndex([items.map(getSong)], () => itemIndex++),
-    ));
-    const context = { index, limit: { maxRowCount: Infinity }, ownRows: new Set<number>() };
-    const matchedIndexes = new Set(
-      findMatches(context, query).map(({ row }) => getSongKey(index, row)),
+export function* buildSongFilter<Item>(
+  items: readonly Item[],
+  getSong: (item: Item) => SearchableSong,
+): Steps<SongFilter<Item>> {
+  let itemIndex = 0;
+  const index = yield* buildIndex(readBatches(items, getSong), () => itemIndex++);
+  const context = { index, limit: { maxRowCount: Infinity }, ownRows: new Set<number>() };
+  return query =>
+    new Map(
+      findMatches(context, query).map(({ row, terms }) => [items[getSongKey(index, row)]!, terms]),
     );
-    return items.filter((_, position) => matchedIndexes.has(position));
-  };
 }

@@ -1,3 +1,5 @@
+import { logError } from '../logging/logger';
+
 const TIME_SLICE_MS = 12;
 
 /** A long computation, written as a generator that yields wherever it may be interrupted. */
@@ -36,4 +38,17 @@ export function runToCompletion<Result>(steps: Steps<Result>): Result {
     step = steps.next();
   }
   return step.value;
+}
+
+/** Runs `steps` for an effect. The returned function cancels them, and `onResult` with them. */
+export function startInTimeSlices<Result>(
+  steps: Steps<Result>,
+  onResult: (result: Result) => void,
+): () => void {
+  const controller = new AbortController();
+  runInTimeSlices(steps, controller.signal).then(
+    result => controller.signal.aborted || onResult(result),
+    error => controller.signal.aborted || logError(error),
+  );
+  return () => controller.abort();
 }

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import type { DocumentFormat } from '../storage/stored-document';
 
+export const FAVORITE_SORTS = ['manual', 'title', 'artist', 'dateAdded'] as const;
+
 // Each field has its own fallback, so one invalid value does not reset the others.
 const settingsSchema = z.object({
   textScale: z.enum(['S', 'M', 'L']).catch('M'),
@@ -10,6 +12,8 @@ const settingsSchema = z.object({
   knownBrands: z.array(z.string()).catch([]),
   recentSearches: z.array(z.string()).catch([]),
   voiceLocale: z.enum(['ko-KR', 'en-US']).catch('ko-KR'),
+  /** By folder ID, or `all` for All songs. */
+  favoriteSorts: z.record(z.string(), z.enum(FAVORITE_SORTS)).catch({}),
   adsRemoved: z.boolean().catch(false),
   userId: z.string().nullable().catch(null),
   userEmail: z.string().nullable().catch(null),
@@ -17,6 +21,7 @@ const settingsSchema = z.object({
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
+export type FavoriteSort = (typeof FAVORITE_SORTS)[number];
 export type TextScale = Settings['textScale'];
 export type VoiceLocale = Settings['voiceLocale'];
 

@@ -106,7 +106,7 @@ test.describe('empty favorites', () => {
     await getButton(page, 'Back').click();
     await app.openTab('Favorites');
 
-    await expect(page.getByText('2 folders · 1 song')).toBeVisible();
+    await expect(page.getByTestId('folder-row')).toContainText(['0 songs', '1 song']);
   });
 
   test('a double tap on the star leaves the Folder Picker open', async ({ app, page }) => {

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { compareFavorites, type FavoritesCollection } from '../../src/favorites/collection';
 import {
+  copyToFolder,
   type FolderEntry,
   moveToFolder,
   removeFromFolder,
@@ -39,6 +40,8 @@ interface OperationInput {
 
 interface OperationContext extends OperationInput {
   entry: FolderEntry;
+  /** The favorite of `entry` and those after it. */
+  favoriteIds: string[];
   folderId: string;
   identity: RecordIdentity;
 }
@@ -62,8 +65,12 @@ const OPERATIONS = {
       newFolders: [],
       favoriteIdentity: identity,
     }),
-  removeFromFolder: (collection, { entry }) => removeFromFolder(collection, entry),
-  moveToFolder: (collection, { entry, folderId }) => moveToFolder(collection, entry, folderId),
+  removeFromFolder: (collection, { entry, favoriteIds }) =>
+    removeFromFolder(collection, { ...entry, favoriteIds }),
+  moveToFolder: (collection, { entry, favoriteIds, folderId }) =>
+    moveToFolder(collection, { ...entry, favoriteIds }, folderId),
+  copyToFolder: (collection, { favoriteIds, folderId }) =>
+    copyToFolder(collection, favoriteIds, folderId),
   reorderFavorite: (collection, { entry, targetIndex }) =>
     reorderFavorite(collection, entry, targetIndex),
   saveVideo: (collection, { entry, identity }) =>
@@ -110,6 +117,7 @@ function applyStep(
     ...step,
     folderId,
     entry: { favoriteId: favorite?.id ?? '', folderId: favorite?.folderIds[0] ?? folderId },
+    favoriteIds: favorites.slice(step.favoriteIndex % favorites.length).map(({ id }) => id),
     identity: { id: buildUuid(`step ${stepIndex}`), createdAt: '2026-02-01T00:00:00Z' },
   });
 }

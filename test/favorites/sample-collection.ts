@@ -6,7 +6,7 @@ import {
   sortFolders,
   UNSORTED_FOLDER,
 } from '../../src/favorites/collection';
-import type { FolderEntry } from '../../src/favorites/favorite-operations';
+import type { FolderEntries, FolderEntry } from '../../src/favorites/favorite-operations';
 import { buildSong } from '../support/build-song';
 import { buildCollection, buildFavorite, buildFolder } from './build-collection';
 
@@ -76,6 +76,6 @@ export function findFavoriteById(
   return collection.favorites.find(favorite => favorite.id === favoriteId);
 }
 
-export function buildEntry(favorite: Favorite, folder: Folder): FolderEntry {
-  return { favoriteId: favorite.id, folderId: folder.id };
+export function buildEntry(favorite: Favorite, folder: Folder): FolderEntry & FolderEntries {
+  return { favoriteId: favorite.id, favoriteIds: [favorite.id], folderId: folder.id };
 }

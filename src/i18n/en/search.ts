@@ -2,6 +2,7 @@ export const search = {
   fieldLabel: 'Search songs',
   placeholder: 'Title, artist, number or ㅊㅅ',
   shortPlaceholder: 'Title or artist',
+  filterLabel: 'Filter songs',
   clearField: 'Clear search',
   recentSearches: 'Recent searches',
   clearRecent: 'Clear',

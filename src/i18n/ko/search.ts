@@ -5,6 +5,7 @@ export const search: Translation<typeof english> = {
   fieldLabel: '노래 검색',
   placeholder: '제목, 가수, 번호, 초성',
   shortPlaceholder: '제목, 가수, 초성',
+  filterLabel: '목록에서 찾기',
   clearField: '검색어 지우기',
   recentSearches: '최근 검색어',
   clearRecent: '전체 삭제',

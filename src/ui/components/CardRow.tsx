@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -16,6 +17,8 @@ interface CardRowProps {
   onPress?: () => void;
   showsChevron?: boolean;
   isDestructive?: boolean;
+  /** Makes the row a radio button. */
+  isChecked?: boolean;
   /** Replaces the chevron with a spinner and ignores presses. */
   isBusy?: boolean;
   /** Content at the trailing edge. */
@@ -29,6 +32,7 @@ export function CardRow({
   onPress,
   showsChevron = onPress !== undefined,
   isDestructive = false,
+  isChecked,
   isBusy = false,
   children,
 }: CardRowProps): ReactNode {
@@ -46,13 +50,21 @@ export function CardRow({
         ) : null}
       </View>
       {children}
+      {isChecked && <Check size={20} color={colors.primary} />}
       {isBusy && <ActivityIndicator aria-hidden color={colors.primary} />}
       {showsChevron && !isBusy && <ChevronRight size={20} color={colors.textSecondary} />}
     </>
   );
 
   return onPress ? (
-    <Touchable aria-busy={isBusy} disabled={isBusy} onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'radio'}
+      aria-checked={isChecked}
+      aria-busy={isBusy}
+      disabled={isBusy}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
       {content}
     </Touchable>
   ) : (

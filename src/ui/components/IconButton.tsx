@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colors, type ColorName } from '../theme/colors';
+import { CONTROL_HEIGHT, radii } from '../theme/metrics';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface IconButtonProps extends TouchableProps {
@@ -28,6 +29,17 @@ export function IconButton({
   );
 }
 
+/** The main action beside a bottom field. */
+export function RoundButton(props: Pick<IconButtonProps, 'icon' | 'label' | 'onPress'>): ReactNode {
+  return <IconButton {...props} color="onPrimary" style={styles.roundButton} />;
+}
+
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center' },
+  roundButton: {
+    width: CONTROL_HEIGHT,
+    height: CONTROL_HEIGHT,
+    borderRadius: radii.capsule,
+    backgroundColor: colors.primary,
+  },
 });

@@ -9,6 +9,8 @@ import { Sheet } from './Sheet';
 export interface MenuItem extends LabeledAction {
   icon: LucideIcon;
   isDestructive?: boolean;
+  /** Set on every item of a menu that chooses one of several values. */
+  isChecked?: boolean;
 }
 
 interface MenuSheetProps {
@@ -42,6 +44,7 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps): ReactNode {
             icon={item.icon}
             title={item.label}
             isDestructive={item.isDestructive}
+            isChecked={item.isChecked}
             showsChevron={false}
             onPress={() => selectItem(item)}
           />

@@ -1,4 +1,4 @@
-import { memo, useEffect, useState, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -21,6 +21,8 @@ export interface SheetPanelProps {
   onClose: () => void;
   title?: string;
   subtitle?: string;
+  /** Scrolls to the end of `children` whenever their height changes, as when an item is appended. */
+  revealsEnd?: boolean;
   /** Content that stays visible under the scrolling `children`. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -37,6 +39,7 @@ export function SheetPanel({
   onClose,
   title,
   subtitle,
+  revealsEnd = false,
   footer,
   children,
 }: SheetPanelProps): ReactNode {
@@ -45,6 +48,7 @@ export function SheetPanel({
   const isKeyboardVisible = useIsKeyboardVisible();
   const { dragGesture, scrimStyle, panelStyle, measurePanel } = useSheetMotion(isVisible, onClose);
   const [isScrimEnabled, setIsScrimEnabled] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
   const insetStyle = {
     marginTop: insets.top + spacing.lg,
     paddingBottom: Math.max(isKeyboardVisible ? 0 : insets.bottom + spacing.xs, spacing.lg),
@@ -89,6 +93,8 @@ export function SheetPanel({
             </View>
           </GestureDetector>
           <ScrollView
+            ref={scrollRef}
+            onContentSizeChange={() => revealsEnd && scrollRef.current?.scrollToEnd()}
             alwaysBounceVertical={false}
             indicatorStyle="white"
             keyboardShouldPersistTaps="handled"

@@ -25,7 +25,12 @@ const SCALED_CARD_HEIGHT = 62;
 
 export interface SongRowProps extends Pick<
   TouchableProps,
-  'accessibilityActions' | 'onAccessibilityAction' | 'onLongPress' | 'style'
+  | 'role'
+  | 'aria-checked'
+  | 'accessibilityActions'
+  | 'onAccessibilityAction'
+  | 'onLongPress'
+  | 'style'
 > {
   song: DisplayedSong;
   /**

@@ -83,7 +83,11 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, { fontFamily, fontSize }]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multilineInput,
+            { fontFamily, fontSize },
+          ]}
         />
         {trailing}
       </View>
@@ -113,4 +117,6 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     color: colors.textPrimary,
   },
+  // iOS aligns the text of a multiline input with its top edge.
+  multilineInput: { alignSelf: 'center', paddingVertical: spacing.lg },
 });

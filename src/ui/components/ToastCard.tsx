@@ -19,6 +19,7 @@ interface ToastCardProps extends ToastProps {
 export function ToastCard({
   icon: Icon,
   message,
+  detail,
   action: ownAction,
   onUndo,
   earlierUndoCount,
@@ -26,6 +27,9 @@ export function ToastCard({
 }: ToastCardProps): ReactNode {
   const { t } = useTranslation();
   const action = onUndo ? { label: t('common.undo'), onPress: onUndo } : ownAction;
+  const hasEarlierUndo = onUndo && earlierUndoCount > 0;
+  const caption =
+    detail ?? (hasEarlierUndo && t('common.earlierUndo', { count: earlierUndoCount }));
   const isOneRow = useEffectiveWidth() >= MIN_WIDTH_FOR_ONE_ROW;
   return (
     <View style={styles.container}>
@@ -39,11 +43,11 @@ export function ToastCard({
           <Icon size={20} color={colors.primary} />
           <View style={[styles.flexible, styles.message]}>
             <AppText variant="bodyStrong">{message}</AppText>
-            {onUndo && earlierUndoCount > 0 && (
+            {caption ? (
               <AppText variant="caption" color="textSecondary">
-                {t('common.earlierUndo', { count: earlierUndoCount })}
+                {caption}
               </AppText>
-            )}
+            ) : null}
           </View>
         </View>
         {action && (

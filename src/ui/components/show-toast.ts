@@ -5,13 +5,15 @@ import Toast from 'react-native-toast-message';
 import type { LabeledAction } from './labeled-action';
 
 const TOAST_DURATION_MS = 3_500;
-const TOAST_WITH_ACTION_DURATION_MS = 7_000;
+const LONG_TOAST_DURATION_MS = 7_000;
 const MAX_UNDO_STACK_SIZE = 20;
 // The second tap of a double tap must not land on the Undo of the earlier toast.
 const EARLIER_TOAST_DELAY_MS = 400;
 
 export interface ToastContent {
   message: string;
+  /** A smaller second line. */
+  detail?: string;
   icon: LucideIcon;
   action?: LabeledAction;
   /** Adds an Undo button. If a later toast replaces this one, it returns once that is undone. */
@@ -28,7 +30,7 @@ let visibleToast: ToastContent | undefined;
 let undoStack: ToastContent[] = [];
 
 function presentToast(content: ToastContent, earlierToasts: ToastContent[]): void {
-  const { action, onUndo, message } = content;
+  const { action, onUndo, message, detail } = content;
 
   function undoAndShowEarlier(): void {
     onUndo?.();
@@ -44,11 +46,11 @@ function presentToast(content: ToastContent, earlierToasts: ToastContent[]): voi
   Toast.show({
     type: 'message',
     props,
-    visibilityTime: action || onUndo ? TOAST_WITH_ACTION_DURATION_MS : TOAST_DURATION_MS,
+    visibilityTime: action || onUndo || detail ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS,
     onShow: () => {
       visibleToast = content;
       undoStack = earlierToasts;
-      AccessibilityInfo.announceForAccessibility(message);
+      AccessibilityInfo.announceForAccessibility(detail ? `${message}. ${detail}` : message);
     },
     onHide: () => {
       visibleToast = undefined;

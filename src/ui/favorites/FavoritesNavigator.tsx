@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 
 import { useFavorites } from '../../favorites/FavoritesProvider';
 import { STACK_OPTIONS } from '../navigation/stack-options';
+import { AddSongsScreen } from './AddSongsScreen';
 import type { FavoritesStackParamList } from './favorites-routes';
 import { FolderListScreen } from './FolderListScreen';
-import { FolderScreen } from './FolderScreen';
+import { AllSongsScreen, FolderScreen } from './FolderScreen';
 import { UnreadableFavoritesScreen } from './UnreadableFavoritesScreen';
 
 const Stack = createNativeStackNavigator<FavoritesStackParamList>();
@@ -19,6 +20,8 @@ export function FavoritesNavigator(): ReactNode {
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="FolderList" component={FolderListScreen} />
       <Stack.Screen name="Folder" component={FolderScreen} />
+      <Stack.Screen name="AllSongs" component={AllSongsScreen} />
+      <Stack.Screen name="AddSongs" component={AddSongsScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFolderSummaries } from '../../favorites/FavoritesProvider';
 import type { NewFolder } from '../../favorites/folder-operations';
 import { AppText } from '../components/AppText';
+import { Checkbox } from '../components/Checkbox';
 import { Touchable } from '../components/Touchable';
 import { colors } from '../theme/colors';
 import { spacing } from '../theme/metrics';
@@ -50,9 +50,7 @@ export function FolderCheckboxList({
             onPress={() => onToggle(id)}
             style={[styles.row, index > 0 && styles.dividedRow]}
           >
-            <View style={[styles.box, isChecked && styles.checkedBox]}>
-              {isChecked && <Check size={17} strokeWidth={3} color={colors.onPrimary} />}
-            </View>
+            <Checkbox isChecked={isChecked} />
             <AppText variant="title" style={styles.name}>
               {name}
             </AppText>
@@ -69,15 +67,5 @@ export function FolderCheckboxList({
 const styles = StyleSheet.create({
   row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   dividedRow: { borderTopWidth: 1, borderTopColor: colors.outline },
-  box: {
-    width: 26,
-    height: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 9,
-    borderWidth: 1.5,
-    borderColor: colors.textSecondary,
-  },
-  checkedBox: { borderColor: colors.primary, backgroundColor: colors.primary },
   name: { flex: 1, paddingVertical: spacing.sm },
 });

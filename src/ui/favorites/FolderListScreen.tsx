@@ -1,8 +1,9 @@
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Star from 'lucide-react-native/icons/star';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { listFolderFavorites } from '../../favorites/collection';
 import {
   useFavorites,
   useFolderSummaries,
@@ -16,12 +17,13 @@ import { Screen } from '../components/Screen';
 import { SectionLabel } from '../components/SectionLabel';
 import { DamageNotice } from './DamageNotice';
 import type { FavoritesScreenProps } from './favorites-routes';
-import { FolderMenu } from './FolderMenu';
+import { FavoritesTiles } from './FavoritesTiles';
+import { FolderMenu, type MenuTarget } from './FolderMenu';
 import { FolderMenuButton } from './FolderMenuButton';
 import { FolderNameSheet } from './FolderNameSheet';
 import { FolderRow } from './FolderRow';
 import { formatFolderName } from './format-text';
-import { ReorderableList } from './ReorderableList';
+import { ReorderableList, type ReorderableListHandle } from './ReorderableList';
 import { useBrowseChartsAction } from './use-browse-charts-action';
 import { useCollectionEdit } from './use-collection-edit';
 
@@ -31,7 +33,8 @@ export function FolderListScreen({ navigation }: FavoritesScreenProps<'FolderLis
   const favoriteCount = useFavorites(state => state.collection.favorites.length);
   const editCollection = useCollectionEdit();
   const browseChartsAction = useBrowseChartsAction();
-  const [menuFolder, setMenuFolder] = useState<FolderSummary>();
+  const [menuTarget, setMenuTarget] = useState<MenuTarget>();
+  const listRef = useRef<ReorderableListHandle>(null);
   const [isCreatingFolder, setIsCreatingFolder] = useState(false);
 
   const getFolderName = useCallback((folder: FolderSummary) => formatFolderName(t, folder), [t]);
@@ -48,17 +51,18 @@ export function FolderListScreen({ navigation }: FavoritesScreenProps<'FolderLis
         folder={folder}
         onPress={() => navigation.navigate('Folder', { folderId: folder.id })}
       >
-        <FolderMenuButton folder={folder} onPress={setMenuFolder} />
+        <FolderMenuButton
+          target={{ folder, favorites: folder.favorites }}
+          onPress={() =>
+            setMenuTarget({ folder, favorites: listFolderFavorites(folder.favorites, folder.id) })
+          }
+        />
         {dragHandle}
       </FolderRow>
     ),
     [navigation],
   );
 
-  const totals = [
-    t('favorites.folderCount', { count: folders.length }),
-    t('common.songCount', { count: favoriteCount }),
-  ];
   const emptyState = (
     <EmptyStateContent
       icon={Star}
@@ -79,6 +83,7 @@ export function FolderListScreen({ navigation }: FavoritesScreenProps<'FolderLis
         />
       </CapsuleHeader>
       <ReorderableList
+        ref={listRef}
         items={folders}
         getItemName={getFolderName}
         renderRow={renderRow}
@@ -86,13 +91,18 @@ export function FolderListScreen({ navigation }: FavoritesScreenProps<'FolderLis
         header={
           <>
             <DamageNotice />
-            {favoriteCount > 0 && <SectionLabel text={totals.join(' · ')} />}
+            <FavoritesTiles />
+            <SectionLabel text={t('favorites.folderCount', { count: folders.length })} />
           </>
         }
         footer={favoriteCount === 0 ? emptyState : null}
       />
-      <FolderMenu folder={menuFolder} onClose={() => setMenuFolder(undefined)} />
-      <FolderNameSheet isVisible={isCreatingFolder} onClose={() => setIsCreatingFolder(false)} />
+      <FolderMenu target={menuTarget} onClose={() => setMenuTarget(undefined)} />
+      <FolderNameSheet
+        isVisible={isCreatingFolder}
+        onSaved={() => listRef.current?.revealEnd()}
+        onClose={() => setIsCreatingFolder(false)}
+      />
     </Screen>
   );
 }

@@ -7,8 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useBrands } from '../../catalog/use-brands';
 import { useSongResolver } from '../../catalog/use-saved-song';
-import { type Favorite, type Folder, listFolderFavorites } from '../../favorites/collection';
-import type { FolderSummary } from '../../favorites/FavoritesProvider';
+import type { Favorite, Folder } from '../../favorites/collection';
 import { deleteFolder } from '../../favorites/folder-operations';
 import { listRandomCandidates, pickRandomFavorite } from '../../favorites/pick-random-favorite';
 import { isPlayableOn } from '../../songs/resolve-saved-song';
@@ -19,14 +18,21 @@ import { RandomSongSheet } from './RandomSongSheet';
 import { useCollectionEdit } from './use-collection-edit';
 import { useShareSongs } from './use-share-songs';
 
+export interface MenuTarget {
+  /** Undefined for All songs. */
+  folder?: Folder;
+  /** In the order in which they are shared. */
+  favorites: Favorite[];
+}
+
 interface FolderMenuProps {
   /** Undefined while the menu is closed. */
-  folder: FolderSummary | undefined;
+  target: MenuTarget | undefined;
   onClose: () => void;
 }
 
-/** The folder menu and the sheets that its items open. */
-export function FolderMenu({ folder: menuFolder, onClose }: FolderMenuProps): ReactNode {
+/** The menu of a folder or of All songs, and the sheets that its items open. */
+export function FolderMenu({ target, onClose }: FolderMenuProps): ReactNode {
   const { t } = useTranslation();
   const { selectedBrand } = useBrands();
   const resolveSong = useSongResolver();
@@ -43,13 +49,7 @@ export function FolderMenu({ folder: menuFolder, onClose }: FolderMenuProps): Re
     setRandomPick({ candidates, favorite: pickRandomFavorite(candidates, randomPick?.favorite) });
   }
 
-  function shareFolder(folder: FolderSummary): void {
-    const favorites = listFolderFavorites(folder.favorites, folder.id);
-    const songs = favorites.map(favorite => favorite.songSnapshot);
-    shareSongs(songs, { heading: formatFolderName(t, folder) });
-  }
-
-  function deleteWithUndo({ id, name, favorites }: FolderSummary): void {
+  function deleteWithUndo({ id, name }: Folder, favorites: Favorite[]): void {
     const movedCount = favorites.filter(favorite => favorite.folderIds.length === 1).length;
     editCollection(
       collection => deleteFolder(collection, id),
@@ -59,37 +59,45 @@ export function FolderMenu({ folder: menuFolder, onClose }: FolderMenuProps): Re
     );
   }
 
-  function listMenuItems(folder: FolderSummary): MenuItem[] {
-    const songItems = [
+  function listSongItems({ folder, favorites }: MenuTarget): MenuItem[] {
+    const songs = favorites.map(favorite => favorite.songSnapshot);
+    const items = [
       {
         icon: Dices,
         label: t('favorites.pickRandomSong'),
-        onPress: () => pickSong(listRandomCandidates(folder.favorites, isPlayable)),
+        onPress: () => pickSong(listRandomCandidates(favorites, isPlayable)),
       },
-      { icon: Share2, label: t('favorites.shareFolder'), onPress: () => shareFolder(folder) },
+      {
+        icon: Share2,
+        label: t(folder ? 'favorites.shareFolder' : 'favorites.shareSongs'),
+        onPress: () => shareSongs(songs, { heading: formatFolderName(t, folder) }),
+      },
     ];
-    const editItems = [
+    return songs.length > 0 ? items : [];
+  }
+
+  function listEditItems({ folder, favorites }: MenuTarget): MenuItem[] {
+    if (!folder || folder.isDefault) {
+      return [];
+    }
+    return [
       { icon: Pencil, label: t('favorites.rename'), onPress: () => setRenamedFolder(folder) },
       {
         icon: Trash2,
         label: t('favorites.deleteFolder'),
         isDestructive: true,
-        onPress: () => deleteWithUndo(folder),
+        onPress: () => deleteWithUndo(folder, favorites),
       },
-    ];
-    return [
-      ...(folder.favorites.length > 0 ? songItems : []),
-      ...(folder.isDefault ? [] : editItems),
     ];
   }
 
   return (
     <>
       <MenuSheet
-        isVisible={menuFolder !== undefined}
-        title={menuFolder ? formatFolderName(t, menuFolder) : ''}
-        subtitle={menuFolder && t('common.songCount', { count: menuFolder.favorites.length })}
-        items={menuFolder ? listMenuItems(menuFolder) : []}
+        isVisible={target !== undefined}
+        title={formatFolderName(t, target?.folder)}
+        subtitle={t('common.songCount', { count: target?.favorites.length })}
+        items={target ? [...listSongItems(target), ...listEditItems(target)] : []}
         onClose={onClose}
       />
       <FolderNameSheet

@@ -2,19 +2,20 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { FolderSummary } from '../../favorites/FavoritesProvider';
 import { IconButton } from '../components/IconButton';
+import type { MenuTarget } from './FolderMenu';
 import { formatFolderName } from './format-text';
 
 interface FolderMenuButtonProps {
-  folder: FolderSummary;
-  onPress: (folder: FolderSummary) => void;
+  target: MenuTarget;
+  onPress: (target: MenuTarget) => void;
 }
 
-/** Renders nothing for an empty default folder, whose menu would have no item. */
-export function FolderMenuButton({ folder, onPress }: FolderMenuButtonProps): ReactNode {
+/** Renders nothing for an empty list that cannot be renamed, whose menu would have no item. */
+export function FolderMenuButton({ target, onPress }: FolderMenuButtonProps): ReactNode {
   const { t } = useTranslation();
-  if (folder.isDefault && folder.favorites.length === 0) {
+  const { folder, favorites } = target;
+  if ((!folder || folder.isDefault) && favorites.length === 0) {
     return null;
   }
   return (
@@ -22,7 +23,7 @@ export function FolderMenuButton({ folder, onPress }: FolderMenuButtonProps): Re
       icon={Ellipsis}
       label={t('favorites.folderOptions', { name: formatFolderName(t, folder) })}
       color="textSecondary"
-      onPress={() => onPress(folder)}
+      onPress={() => onPress(target)}
     />
   );
 }

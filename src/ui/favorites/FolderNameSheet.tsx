@@ -15,13 +15,22 @@ interface FolderNameSheetProps {
   isVisible: boolean;
   /** The folder to rename. Without it, the sheet creates a folder. */
   folder?: Folder;
+  onSaved?: () => void;
   onClose: () => void;
 }
 
-export function FolderNameSheet({ isVisible, folder, onClose }: FolderNameSheetProps): ReactNode {
+export function FolderNameSheet({
+  isVisible,
+  folder,
+  onSaved,
+  onClose,
+}: FolderNameSheetProps): ReactNode {
   const { t } = useTranslation();
   const folders = useFavorites(state => state.collection.folders);
-  const { isSubmitting, submitEdit } = useEditSubmit(onClose);
+  const { isSubmitting, submitEdit } = useEditSubmit(() => {
+    onSaved?.();
+    onClose();
+  });
   const [draft, setDraft] = useState<{ name: string; errorCode?: FolderNameErrorCode }>();
   const name = draft?.name ?? folder?.name ?? '';
 

@@ -90,6 +90,7 @@ export function FolderPicker({ song, video, isVisible, onClose }: FolderPickerPr
       isVisible={isVisible}
       title={t('favorites.pickerTitle')}
       subtitle={formatSongName(song)}
+      revealsEnd={draft.newFolders.length > 0}
       footer={footer}
       onClose={onClose}
       onDismissed={draft.resetDraft}

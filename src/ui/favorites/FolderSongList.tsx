@@ -1,27 +1,38 @@
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import FolderInput from 'lucide-react-native/icons/folder-input';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Favorite } from '../../favorites/collection';
-import { removeFromFolder, reorderFavorite } from '../../favorites/favorite-operations';
+import { reorderFavorite } from '../../favorites/favorite-operations';
+import type { Term } from '../../search/ranking';
+import type { SavedSong } from '../../songs/saved-song';
 import { getMainTitle } from '../../songs/song';
 import { AppText } from '../components/AppText';
-import { BrandSwitch } from '../components/BrandSwitch';
 import { MenuSheet, type MenuItem } from '../components/MenuSheet';
 import { spacing } from '../theme/metrics';
-import { FolderSongRow } from './FolderSongRow';
+import { FolderSongRow, SelectableSongRow } from './FolderSongRow';
+import type { Transfer } from './MoveSongSheet';
 import { ReorderableList } from './ReorderableList';
 import type { OpenCardRef } from './SwipeableCard';
 import { useCollectionEdit } from './use-collection-edit';
+import type { Selection } from './use-selection';
 
 interface FolderSongListProps {
-  folderId: string;
   favorites: Favorite[];
-  showsBrandSwitch: boolean;
-  onMove: (favorite: Favorite) => void;
+  /** Undefined for All songs. */
+  folderId: string | undefined;
+  /** The list scrolls to its top when this changes. */
+  contentKey: string;
+  /** True if `favorites` is the whole folder in its manual order. */
+  isReorderable: boolean;
+  termsBySong: ReadonlyMap<SavedSong, readonly Term[]> | null;
+  selection: Selection;
+  onTransfer: (transfer: Transfer) => void;
+  onRemove: (favorites: Favorite[]) => void;
 }
 
 function getSongTitle(favorite: Favorite): string {
@@ -29,10 +40,14 @@ function getSongTitle(favorite: Favorite): string {
 }
 
 export function FolderSongList({
-  folderId,
   favorites,
-  showsBrandSwitch,
-  onMove,
+  folderId = '',
+  contentKey,
+  isReorderable,
+  termsBySong,
+  selection: { selectedIds, selectIds, toggleId },
+  onTransfer,
+  onRemove,
 }: FolderSongListProps): ReactNode {
   const { t } = useTranslation();
   const editCollection = useCollectionEdit();
@@ -47,42 +62,48 @@ export function FolderSongList({
     [editCollection, folderId],
   );
 
-  const removeSong = useCallback(
-    (favorite: Favorite) =>
-      editCollection(
-        collection => removeFromFolder(collection, { favoriteId: favorite.id, folderId }),
-        t('favorites.songRemoved', { title: getSongTitle(favorite) }),
-      ),
-    [editCollection, folderId, t],
-  );
-
   const renderRow = useCallback(
-    (favorite: Favorite, dragHandle: ReactNode) => (
-      <FolderSongRow
-        favorite={favorite}
-        dragHandle={dragHandle}
-        openCardRef={openCardRef}
-        onMove={onMove}
-        onRemove={removeSong}
-        onOpenMenu={setMenuFavorite}
-      />
-    ),
-    [onMove, removeSong],
+    (favorite: Favorite, dragHandle: ReactNode) =>
+      selectedIds ? (
+        <SelectableSongRow
+          favorite={favorite}
+          terms={termsBySong?.get(favorite.songSnapshot)}
+          isSelected={selectedIds.has(favorite.id)}
+          onToggle={toggleId}
+        />
+      ) : (
+        <FolderSongRow
+          favorite={favorite}
+          terms={termsBySong?.get(favorite.songSnapshot)}
+          dragHandle={isReorderable && dragHandle}
+          openCardRef={openCardRef}
+          onMove={() => onTransfer({ kind: 'move', favorites: [favorite] })}
+          onRemove={() => onRemove([favorite])}
+          onOpenMenu={() => setMenuFavorite(favorite)}
+        />
+      ),
+    [selectedIds, termsBySong, toggleId, isReorderable, onTransfer, onRemove],
   );
 
   function listMenuItems(favorite: Favorite): MenuItem[] {
+    const moveToTop = {
+      icon: ArrowUpToLine,
+      label: t('favorites.moveToTop'),
+      onPress: () => reorderSong(favorite.id, 0),
+    };
     return [
+      { icon: ListChecks, label: t('favorites.select'), onPress: () => selectIds([favorite.id]) },
+      ...(isReorderable ? [moveToTop] : []),
       {
-        icon: ArrowUpToLine,
-        label: t('favorites.moveToTop'),
-        onPress: () => reorderSong(favorite.id, 0),
+        icon: FolderInput,
+        label: t('favorites.moveToFolder'),
+        onPress: () => onTransfer({ kind: 'move', favorites: [favorite] }),
       },
-      { icon: FolderInput, label: t('favorites.moveToFolder'), onPress: () => onMove(favorite) },
       {
         icon: Trash2,
-        label: t('favorites.removeFromFolder'),
+        label: t(folderId ? 'favorites.removeFromFolder' : 'favorites.removeFavorite'),
         isDestructive: true,
-        onPress: () => removeSong(favorite),
+        onPress: () => onRemove([favorite]),
       },
     ];
   }
@@ -91,20 +112,16 @@ export function FolderSongList({
     <>
       <ReorderableList
         items={favorites}
+        contentKey={contentKey}
         getItemName={getSongTitle}
         renderRow={renderRow}
         onReorder={reorderSong}
-        header={
-          showsBrandSwitch ? (
-            <View style={styles.brandSwitch}>
-              <BrandSwitch />
-            </View>
-          ) : null
-        }
         footer={
-          <AppText variant="caption" color="textSecondary" isCentered style={styles.hint}>
-            {t('favorites.swipeHint')}
-          </AppText>
+          selectedIds ? null : (
+            <AppText variant="caption" color="textSecondary" isCentered style={styles.hint}>
+              {t('favorites.swipeHint')}
+            </AppText>
+          )
         }
       />
       <MenuSheet
@@ -119,6 +136,5 @@ export function FolderSongList({
 }
 
 const styles = StyleSheet.create({
-  brandSwitch: { alignItems: 'flex-end', paddingBottom: spacing.sm },
   hint: { padding: spacing.sm },
 });

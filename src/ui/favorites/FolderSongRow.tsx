@@ -1,47 +1,63 @@
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Favorite } from '../../favorites/collection';
-import { SavedSongRow } from '../song/SavedSongRow';
+import type { Term } from '../../search/ranking';
+import { Checkbox } from '../components/Checkbox';
+import { SavedSongRow, type SavedSongRowProps } from '../song/SavedSongRow';
 import { formatChangedKey } from './format-text';
 import { SwipeableCard, type OpenCardRef } from './SwipeableCard';
 
-interface FolderSongRowProps {
+interface FavoriteProps {
   favorite: Favorite;
+  terms: readonly Term[] | undefined;
+}
+
+function FavoriteRow({
+  favorite,
+  ...rowProps
+}: FavoriteProps & Omit<SavedSongRowProps, 'savedSong'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SavedSongRow
+      savedSong={favorite.songSnapshot}
+      memo={favorite.memo}
+      detail={formatChangedKey(t, favorite.keyOffset)}
+      {...rowProps}
+    />
+  );
+}
+
+interface FolderSongRowProps extends FavoriteProps {
   dragHandle: ReactNode;
   openCardRef: OpenCardRef;
-  onMove: (favorite: Favorite) => void;
-  onRemove: (favorite: Favorite) => void;
-  onOpenMenu: (favorite: Favorite) => void;
+  onMove: () => void;
+  onRemove: () => void;
+  onOpenMenu: () => void;
 }
 
 /** The swipe that reveals the actions ends in a press of the card. */
 function ignorePress(): void {}
 
 export function FolderSongRow({
-  favorite,
   dragHandle,
   openCardRef,
   onMove,
   onRemove,
   onOpenMenu,
+  ...favoriteProps
 }: FolderSongRowProps): ReactNode {
   const { t } = useTranslation();
   const actions = [
-    {
-      name: 'move',
-      icon: FolderInput,
-      label: t('favorites.move'),
-      onPress: () => onMove(favorite),
-    },
+    { name: 'move', icon: FolderInput, label: t('favorites.move'), onPress: onMove },
     {
       name: 'remove',
       icon: Trash2,
       label: t('favorites.remove'),
       isDestructive: true,
-      onPress: () => onRemove(favorite),
+      onPress: onRemove,
     },
   ];
 
@@ -50,13 +66,11 @@ export function FolderSongRow({
       actions={actions}
       openCardRef={openCardRef}
       renderCard={(cardStyle, isRevealed) => (
-        <SavedSongRow
-          savedSong={favorite.songSnapshot}
-          memo={favorite.memo}
-          detail={formatChangedKey(t, favorite.keyOffset)}
+        <FavoriteRow
+          {...favoriteProps}
           trailing={dragHandle}
           onPress={isRevealed ? ignorePress : undefined}
-          onLongPress={() => !isRevealed && onOpenMenu(favorite)}
+          onLongPress={isRevealed ? ignorePress : onOpenMenu}
           accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
           onAccessibilityAction={({ nativeEvent }) =>
             actions.find(({ name }) => name === nativeEvent.actionName)?.onPress()
@@ -67,3 +81,24 @@ export function FolderSongRow({
     />
   );
 }
+
+interface SelectableSongRowProps extends FavoriteProps {
+  isSelected: boolean;
+  onToggle: (favoriteId: string) => void;
+}
+
+export const SelectableSongRow = memo(function SelectableSongRowView({
+  isSelected,
+  onToggle,
+  ...favoriteProps
+}: SelectableSongRowProps): ReactNode {
+  return (
+    <FavoriteRow
+      {...favoriteProps}
+      role="checkbox"
+      aria-checked={isSelected}
+      leading={<Checkbox isChecked={isSelected} />}
+      onPress={() => onToggle(favoriteProps.favorite.id)}
+    />
+  );
+});

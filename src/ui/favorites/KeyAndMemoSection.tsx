@@ -65,7 +65,10 @@ function MemoField({ favorite }: { favorite: Favorite }): ReactNode {
       label={t('favorites.memo')}
       placeholder={t('favorites.memoPlaceholder')}
       defaultValue={initialMemo}
+      multiline
+      scrollEnabled={false}
       returnKeyType="done"
+      submitBehavior="blurAndSubmit"
       error={isTooLong ? t('favorites.memoTooLong', { maxLength: MAX_MEMO_LENGTH }) : undefined}
       onChangeText={saveMemo}
       onBlur={retryFailedSave}

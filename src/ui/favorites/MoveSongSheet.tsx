@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Favorite, Folder } from '../../favorites/collection';
-import { moveToFolder } from '../../favorites/favorite-operations';
+import { copyToFolder, moveToFolder } from '../../favorites/favorite-operations';
 import { useFolderSummaries } from '../../favorites/FavoritesProvider';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
@@ -15,38 +15,60 @@ import { FolderRow } from './FolderRow';
 import { formatFolderName, formatSongName } from './format-text';
 import { useCollectionEdit } from './use-collection-edit';
 
+export interface Transfer {
+  kind: 'move' | 'copy';
+  /** They are appended to the target folder in this order. */
+  favorites: Favorite[];
+}
+
 interface MoveSongSheetProps {
   /** Undefined while the sheet is closed. */
-  favorite: Favorite | undefined;
-  sourceFolderId: string;
+  transfer: Transfer | undefined;
+  /** Undefined for All songs, from which a move leaves every other folder. */
+  sourceFolderId: string | undefined;
+  onChoose: () => void;
   onClose: () => void;
 }
 
 export function MoveSongSheet({
-  favorite,
+  transfer,
   sourceFolderId,
+  onChoose,
   onClose,
 }: MoveSongSheetProps): ReactNode {
   const { t } = useTranslation();
   const editCollection = useCollectionEdit();
-  const targetFolders = useFolderSummaries().filter(folder => folder.id !== sourceFolderId);
   const [isCreatingFolder, setIsCreatingFolder] = useState(false);
+  // The `transfer` during which a folder was created.
+  const [extendedTransfer, setExtendedTransfer] = useState<Transfer>();
+  const { kind, favorites = [] } = transfer ?? {};
+  const [firstFavorite] = favorites;
 
-  function moveSong(favoriteId: string, targetFolder: Folder): void {
+  function transferSongs(targetFolder: Folder): void {
+    const entries = { favoriteIds: favorites.map(({ id }) => id), folderId: sourceFolderId };
+    const textValues = { name: formatFolderName(t, targetFolder), count: favorites.length };
+    onChoose();
     onClose();
     editCollection(
       collection =>
-        moveToFolder(collection, { favoriteId, folderId: sourceFolderId }, targetFolder.id),
-      t('favorites.songMoved', { name: formatFolderName(t, targetFolder) }),
+        kind === 'copy'
+          ? copyToFolder(collection, entries.favoriteIds, targetFolder.id)
+          : moveToFolder(collection, entries, targetFolder.id),
+      t(kind === 'copy' ? 'favorites.songsCopied' : 'favorites.songsMoved', textValues),
     );
   }
 
   return (
     <>
       <Sheet
-        isVisible={favorite !== undefined && !isCreatingFolder}
-        title={t('favorites.moveToFolder')}
-        subtitle={favorite && formatSongName(favorite.songSnapshot)}
+        isVisible={transfer !== undefined && !isCreatingFolder}
+        title={t(kind === 'copy' ? 'favorites.copyToFolder' : 'favorites.moveToFolder')}
+        subtitle={
+          firstFavorite && favorites.length === 1
+            ? formatSongName(firstFavorite.songSnapshot)
+            : t('common.songCount', { count: favorites.length })
+        }
+        revealsEnd={transfer === extendedTransfer}
         footer={
           <Button
             icon={FolderPlus}
@@ -57,22 +79,34 @@ export function MoveSongSheet({
         }
         onClose={onClose}
       >
-        <View style={styles.rows}>
-          {favorite &&
-            targetFolders.map(folder => (
-              <FolderRow
-                key={folder.id}
-                folder={folder}
-                onPress={() => moveSong(favorite.id, folder)}
-              />
-            ))}
-          {targetFolders.length === 0 && (
-            <AppText color="textSecondary">{t('favorites.noOtherFolders')}</AppText>
-          )}
-        </View>
+        <TargetFolderRows sourceFolderId={sourceFolderId} onSelect={transferSongs} />
       </Sheet>
-      <FolderNameSheet isVisible={isCreatingFolder} onClose={() => setIsCreatingFolder(false)} />
+      <FolderNameSheet
+        isVisible={isCreatingFolder}
+        onSaved={() => setExtendedTransfer(transfer)}
+        onClose={() => setIsCreatingFolder(false)}
+      />
     </>
+  );
+}
+
+interface TargetFolderRowsProps {
+  sourceFolderId: string | undefined;
+  onSelect: (folder: Folder) => void;
+}
+
+function TargetFolderRows({ sourceFolderId, onSelect }: TargetFolderRowsProps): ReactNode {
+  const { t } = useTranslation();
+  const folders = useFolderSummaries().filter(folder => folder.id !== sourceFolderId);
+  return (
+    <View style={styles.rows}>
+      {folders.map(folder => (
+        <FolderRow key={folder.id} folder={folder} onPress={() => onSelect(folder)} />
+      ))}
+      {folders.length === 0 && (
+        <AppText color="textSecondary">{t('favorites.noOtherFolders')}</AppText>
+      )}
+    </View>
   );
 }
 

@@ -1,11 +1,20 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, {
   ScaleDecorator,
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
 
 import { FadingEdges } from '../components/FadingEdges';
 import { IconButton } from '../components/IconButton';
@@ -20,8 +29,16 @@ const DROP_SPRING = { mass: 0.2, damping: 18, stiffness: 400, energyThreshold: 1
 const DISABLED_AUTOSCROLL_THRESHOLD = -1;
 const RENDERED_VIEWPORT_COUNT = 7;
 
+export interface ReorderableListHandle {
+  /** Scrolls to the last row, and follows it as more rows render, until the user touches the list. */
+  revealEnd: () => void;
+}
+
 interface ReorderableListProps<Item> {
+  ref?: Ref<ReorderableListHandle>;
   items: Item[];
+  /** The list scrolls to its top when this changes. */
+  contentKey?: string;
   /** Names the item in its drag handle's accessibility label. */
   getItemName: (item: Item) => string;
   /** A row re-renders only when its item or one of the three callbacks changes. */
@@ -33,7 +50,9 @@ interface ReorderableListProps<Item> {
 }
 
 export function ReorderableList<Item extends { id: string }>({
+  ref,
   items,
+  contentKey,
   getItemName,
   renderRow,
   onReorder,
@@ -42,7 +61,26 @@ export function ReorderableList<Item extends { id: string }>({
 }: ReorderableListProps<Item>): ReactNode {
   const { t } = useTranslation();
   const contentStyle = useScrollContentStyle();
-  const dragController = useDragController();
+  const listRef = useRef<FlatList<Item>>(null);
+  const dragController = useDragController(listRef);
+  const isFollowingEnd = useRef(false);
+
+  useLayoutEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [contentKey]);
+
+  useImperativeHandle(ref, () => ({
+    revealEnd: () => {
+      isFollowingEnd.current = true;
+      listRef.current?.scrollToEnd();
+    },
+  }));
+
+  function followEnd(_width: number, contentHeight: number): void {
+    if (isFollowingEnd.current) {
+      listRef.current?.scrollToOffset({ offset: contentHeight });
+    }
+  }
 
   const renderItem = useCallback(
     ({ item, drag, isActive, getIndex }: RenderItemParams<Item>) => {
@@ -85,7 +123,7 @@ export function ReorderableList<Item extends { id: string }>({
   return (
     <FadingEdges>
       <DraggableFlatList
-        ref={dragController.setList}
+        ref={listRef}
         testID="reorderable-list"
         data={items}
         keyExtractor={item => item.id}
@@ -99,6 +137,10 @@ export function ReorderableList<Item extends { id: string }>({
         autoscrollThreshold={DISABLED_AUTOSCROLL_THRESHOLD}
         animationConfig={DROP_SPRING}
         windowSize={RENDERED_VIEWPORT_COUNT}
+        onContentSizeChange={followEnd}
+        onTouchStart={() => (isFollowingEnd.current = false)}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
         indicatorStyle="white"
         ListHeaderComponent={header}
         ListFooterComponent={footer}

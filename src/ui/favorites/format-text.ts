@@ -5,7 +5,11 @@ import { createSongSummary, type SavedSong } from '../../songs/saved-song';
 import { getMainTitle } from '../../songs/song';
 import { formatArtist } from '../../songs/song-display';
 
-export function formatFolderName(t: TFunction, folder: Folder): string {
+/** Without `folder` it names the list of all songs. */
+export function formatFolderName(t: TFunction, folder: Folder | undefined): string {
+  if (!folder) {
+    return t('favorites.allSongs');
+  }
   return folder.isDefault ? t('favorites.unsorted') : folder.name;
 }
 

@@ -4,14 +4,21 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import {
+  MAX_FAVORITE_COUNT,
+  MAX_FOLDER_COUNT,
+  MAX_SAVED_VIDEO_COUNT,
+} from '../../favorites/collection';
 import type { FavoritesErrorCode } from '../../favorites/favorites-error';
 import type { EditResult, CollectionEdit } from '../../favorites/favorites-store';
 import { useFavorites } from '../../favorites/FavoritesProvider';
 import { MAX_FOLDER_NAME_LENGTH } from '../../favorites/folder-name';
-import { showToast } from '../components/show-toast';
+import { showToast, type ToastContent } from '../components/show-toast';
 
 const ERROR_MESSAGE_KEYS = {
-  limit_reached: 'common.limitReached',
+  folder_limit: 'common.limitReached',
+  favorite_limit: 'common.limitReached',
+  video_limit: 'common.limitReached',
   name_empty: 'favorites.nameEmpty',
   name_too_long: 'favorites.nameTooLong',
   name_duplicate: 'favorites.nameDuplicate',
@@ -21,8 +28,31 @@ const ERROR_MESSAGE_KEYS = {
   write_failed: 'common.saveFailed',
 } as const satisfies Record<FavoritesErrorCode, string>;
 
+function getErrorDetail(t: TFunction, errorCode: FavoritesErrorCode): string | undefined {
+  switch (errorCode) {
+    case 'folder_limit':
+      return t('favorites.folderLimit', { limit: MAX_FOLDER_COUNT });
+    case 'favorite_limit':
+      return t('favorites.favoriteLimit', { limit: MAX_FAVORITE_COUNT });
+    case 'video_limit':
+      return t('favorites.videoLimit', { limit: MAX_SAVED_VIDEO_COUNT });
+    default:
+      return undefined;
+  }
+}
+
+function getErrorText(
+  t: TFunction,
+  errorCode: FavoritesErrorCode,
+): Pick<ToastContent, 'message' | 'detail'> {
+  const message = t(ERROR_MESSAGE_KEYS[errorCode], { maxLength: MAX_FOLDER_NAME_LENGTH });
+  return { message, detail: getErrorDetail(t, errorCode) };
+}
+
+/** Returns the whole text of an error, for a field. */
 export function getErrorMessage(t: TFunction, errorCode: FavoritesErrorCode): string {
-  return t(ERROR_MESSAGE_KEYS[errorCode], { maxLength: MAX_FOLDER_NAME_LENGTH });
+  const { message, detail } = getErrorText(t, errorCode);
+  return detail ? `${message}. ${detail}` : message;
 }
 
 /** Returns a function that shows a failure, or else `undoableMessage` with Undo, in a toast. */
@@ -31,7 +61,7 @@ export function useEditFeedback(): (result: EditResult, undoableMessage?: string
   return useCallback(
     function showEditResult(result: EditResult, undoableMessage?: string): void {
       if (result.status === 'failed') {
-        showToast({ icon: CircleAlert, message: getErrorMessage(t, result.errorCode) });
+        showToast({ icon: CircleAlert, ...getErrorText(t, result.errorCode) });
       } else if (undoableMessage !== undefined) {
         showToast({
           icon: CircleCheck,

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type RefObject } from 'react';
 import type { FlatList } from 'react-native';
 import type { DraggableFlatListProps } from 'react-native-draggable-flatlist';
 
@@ -6,10 +6,9 @@ const EDGE_HEIGHT = 32;
 const MAX_SCROLL_PER_FRAME = 12;
 
 type DragValues = Parameters<NonNullable<DraggableFlatListProps<unknown>['onAnimValInit']>>[0];
-type ScrollableList = Pick<FlatList, 'scrollToOffset'>;
+type ListRef = RefObject<Pick<FlatList, 'scrollToOffset'> | null>;
 
 interface DragController {
-  setList: (list: ScrollableList | null) => void;
   setDragValues: (dragValues: DragValues) => void;
   beginDrag: () => void;
   endDrag: () => void;
@@ -27,8 +26,7 @@ function getScrollDistance(values: DragValues): number {
   return direction * MAX_SCROLL_PER_FRAME * Math.max(1 - gap / EDGE_HEIGHT, 0);
 }
 
-function createDragController(): DragController {
-  let list: ScrollableList | null = null;
+function createDragController(listRef: ListRef): DragController {
   let values: DragValues | undefined;
   let frameId = 0;
 
@@ -36,7 +34,10 @@ function createDragController(): DragController {
     frameId = requestAnimationFrame(scrollAtEdge);
     const distance = values?.isDraggingCell.value ? getScrollDistance(values) : 0;
     if (values && distance !== 0) {
-      list?.scrollToOffset({ offset: values.scrollOffset.value + distance, animated: false });
+      listRef.current?.scrollToOffset({
+        offset: values.scrollOffset.value + distance,
+        animated: false,
+      });
     }
   }
 
@@ -45,9 +46,6 @@ function createDragController(): DragController {
   }
 
   return {
-    setList: mountedList => {
-      list = mountedList;
-    },
     setDragValues: dragValues => {
       values = dragValues;
     },
@@ -67,8 +65,8 @@ function createDragController(): DragController {
  * offset of the previous drag, so a scrolled list jumps when a row is lifted. And it resets its
  * values only when the order changes, so the next drag starts at the previous translation.
  */
-export function useDragController(): DragController {
-  const [controller] = useState(createDragController);
+export function useDragController(listRef: ListRef): DragController {
+  const [controller] = useState(() => createDragController(listRef));
   useEffect(() => controller.stopAutoscroll, [controller]);
   return controller;
 }

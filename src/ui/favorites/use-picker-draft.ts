@@ -60,7 +60,7 @@ export function usePickerDraft(folders: Folder[], favorite: Favorite | undefined
     const allFolders = [...folders, ...newFolders];
     const nameErrorCode =
       allFolders.length >= MAX_FOLDER_COUNT
-        ? 'limit_reached'
+        ? 'folder_limit'
         : findFolderNameError(typedName, allFolders);
     if (nameErrorCode) {
       setState({ ...state, errorCode: nameErrorCode });

@@ -2,6 +2,7 @@ import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/na
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { MatchSongScreen } from '../matches/MatchSongScreen';
 import { PlayerScreen } from '../player/PlayerScreen';
 import { VideoResultsScreen } from '../player/VideoResultsScreen';
 import { ArtistScreen } from '../song/ArtistScreen';
@@ -26,6 +27,7 @@ export function AppNavigator(): ReactNode {
       >
         <Stack.Screen name="Main" component={MainTabs} />
         <Stack.Screen name="SongDetail" component={SongDetailScreen} />
+        <Stack.Screen name="MatchSong" component={MatchSongScreen} />
         <Stack.Screen name="Artist" component={ArtistScreen} />
         <Stack.Screen name="Player" component={PlayerScreen} />
         <Stack.Screen name="VideoResults" component={VideoResultsScreen} />

@@ -16,6 +16,8 @@ export type RootStackParamList = {
   Main: NavigatorScreenParams<MainTabParamList> | undefined;
   /** `savedSong` follows the selected brand, and opens without the catalog. */
   SongDetail: { songId: string } | { savedSong: SavedSong };
+  /** Lets the user choose which song of `brand` is `savedSong`. */
+  MatchSong: { savedSong: SavedSong; brand: string };
   /** Lists the songs of `brand` that credit the performer. */
   Artist: { performerId: string; brand: string };
   /** `video` plays even if the list of `source` lacks it. Without one, the Player selects a video. */

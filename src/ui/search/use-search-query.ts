@@ -1,12 +1,10 @@
 import { useState } from 'react';
-import { useDebouncedCallback } from 'use-debounce';
 
 import { useRecordSearch } from '../../settings/SettingsProvider';
-
-const DEBOUNCE_MS = 250;
+import { useDebouncedQuery } from '../components/use-debounced-query';
 
 interface SearchQuery {
-  /** The text to search for. It follows the field `DEBOUNCE_MS` after the last keystroke. */
+  /** The text to search for. It follows the field once typing stops. */
   query: string;
   /** The uncontrolled field is remounted with `text` whenever `revision` changes. */
   replacement: { text: string; revision: number };
@@ -19,20 +17,7 @@ export function useSearchQuery(): SearchQuery {
   const recordSearch = useRecordSearch();
   const [query, setQuery] = useState('');
   const [replacement, setReplacement] = useState({ text: '', revision: 0 });
-  const applyTextDebounced = useDebouncedCallback(applyText, DEBOUNCE_MS);
-
-  function applyText(text: string): void {
-    applyTextDebounced.cancel();
-    setQuery(text.trim());
-  }
-
-  function changeText(text: string): void {
-    if (text === '') {
-      applyText(text);
-    } else {
-      applyTextDebounced(text);
-    }
-  }
+  const { changeText, applyText } = useDebouncedQuery(setQuery);
 
   function submitText(text: string): void {
     applyText(text);

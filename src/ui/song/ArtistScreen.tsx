@@ -11,9 +11,8 @@ import { Screen } from '../components/Screen';
 import { SongListSkeleton } from '../components/SongListSkeleton';
 import { useBrandName } from '../components/use-brand-name';
 import type { RootScreenProps } from '../navigation/routes';
-import { CatalogSongRow } from './CatalogSongRow';
+import { FilteredSongList } from './FilteredSongList';
 import { IncompleteListNotice } from './IncompleteListNotice';
-import { SongList } from './SongList';
 
 export function ArtistScreen({ navigation, route }: RootScreenProps<'Artist'>): ReactNode {
   const { performerId, brand } = route.params;
@@ -39,12 +38,7 @@ export function ArtistScreen({ navigation, route }: RootScreenProps<'Artist'>): 
         }}
       />
     ) : (
-      <SongList
-        contentKey={performerId}
-        data={performerSongs}
-        keyExtractor={song => song.id}
-        renderItem={({ item }) => <CatalogSongRow song={item} />}
-      />
+      <FilteredSongList songs={performerSongs} />
     );
   }
 

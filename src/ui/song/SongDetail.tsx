@@ -8,6 +8,7 @@ import { FavoriteButton } from '../favorites/FavoriteButton';
 import { KeyAndMemoSection } from '../favorites/KeyAndMemoSection';
 import { RemovedSongNotice } from '../favorites/RemovedSongNotice';
 import { ShareSongButton } from '../favorites/ShareSongButton';
+import { MatchSection } from '../matches/MatchSection';
 import { PlayVideoButton } from '../player/PlayVideoButton';
 import { SongVideoSection } from '../player/SongVideoSection';
 import { LyricsSection } from './LyricsSection';
@@ -51,6 +52,7 @@ export function SongDetail({ song, isRemoved = false }: SongDetailProps): ReactN
         <MachineNumberCard song={song}>
           <PlayVideoButton song={song} />
         </MachineNumberCard>
+        <MatchSection song={song} />
         <KeyAndMemoSection song={song} />
         <OtherVersionsSection song={song} />
         <LyricsSection song={song} isRemoved={isRemoved} />

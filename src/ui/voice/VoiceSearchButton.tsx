@@ -2,15 +2,12 @@ import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { logError } from '../../logging/logger';
 import { useServices } from '../../services/ServicesContext';
 import { useVoiceSearch } from '../../voice/use-voice-search';
-import { IconButton } from '../components/IconButton';
+import { RoundButton } from '../components/IconButton';
 import { showToast } from '../components/show-toast';
-import { colors } from '../theme/colors';
-import { CONTROL_HEIGHT, radii } from '../theme/metrics';
 import { ListeningSheet } from './ListeningSheet';
 
 interface VoiceSearchButtonProps {
@@ -36,12 +33,10 @@ export function VoiceSearchButton({ onTranscript }: VoiceSearchButtonProps): Rea
 
   return (
     <>
-      <IconButton
+      <RoundButton
         icon={Mic}
         label={t('voice.start')}
-        color="onPrimary"
         onPress={() => startSearch({ onTranscript, onPermissionDenied: showPermissionToast })}
-        style={styles.button}
       />
       <ListeningSheet
         phase={phase}
@@ -53,12 +48,3 @@ export function VoiceSearchButton({ onTranscript }: VoiceSearchButtonProps): Rea
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    width: CONTROL_HEIGHT,
-    height: CONTROL_HEIGHT,
-    borderRadius: radii.capsule,
-    backgroundColor: colors.primary,
-  },
-});

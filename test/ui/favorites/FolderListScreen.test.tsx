@@ -27,7 +27,7 @@ describe('the folder list', () => {
   it('counts a song of several folders once in the total', async () => {
     await renderFavoritesTab();
 
-    expect(screen.getByText('3 folders · 4 songs')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'All songs, 4 songs' })).toBeOnTheScreen();
   });
 
   it('names Unsorted in the language of the app', async () => {

@@ -4,12 +4,8 @@ import { buildCollection, buildFavorite, buildFavorites } from '../../favorites/
 import { BALLAD_SONG, DUETS, listTitles } from '../../favorites/sample-collection';
 import { buildSong } from '../../support/build-song';
 import { readStoredCollection } from '../../support/read-stored-collection';
-import { getSongRowLabels, pressButton, typeText } from '../../support/render-app';
-import { getFolderRowLabels, performAccessibilityAction, renderFolder } from './render-favorites';
-
-function getSongTitles(): string[] {
-  return getSongRowLabels().map(label => label.replace(/,.*/, ''));
-}
+import { getSongRowLabels, pressButton, pressControl, typeText } from '../../support/render-app';
+import { getFolderRowLabels, getSongTitles, performAccessibilityAction, renderFolder } from './render-favorites';
 
 async function selectMenuItem(label: string): Promise<void> {
   await pressButton('Options for Ballads');
@@ -147,6 +143,15 @@ describe('the folder menu', () => {
     await pressButton('Pick again');
 
     expect(sheet.getByTestId('machine-number')).not.toHaveTextContent(firstNumber);
+  });
+
+  it('picks only songs that the selected brand has', async () => {
+    await renderFolder('Ballads');
+    await pressControl('radio', 'KY');
+
+    await selectMenuItem('Pick a random song');
+
+    expect(screen.queryByRole('button', { name: 'Pick again' })).toBeNull();
   });
 
   it('opens the random song', async () => {

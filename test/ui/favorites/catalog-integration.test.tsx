@@ -3,7 +3,7 @@ import { Profiler } from 'react';
 
 import { FavoriteButton } from '../../../src/ui/favorites/FavoriteButton';
 import { CatalogSongRow } from '../../../src/ui/song/CatalogSongRow';
-import { buildCollection } from '../../favorites/build-collection';
+import { buildCollection, buildFavorite } from '../../favorites/build-collection';
 import {
   BALLAD_SONG,
   findFavoriteById,
@@ -12,6 +12,7 @@ import {
   UNSORTED_FAVORITE,
   UNSORTED_SONG,
 } from '../../favorites/sample-collection';
+import { KY_SONG, TJ_SONG, unlinkSong } from '../../songs/saved-song-samples';
 import { readStoredCollection } from '../../support/read-stored-collection';
 import {
   changeConnection,
@@ -22,6 +23,7 @@ import {
   pressControl,
   renderApp,
   renderWithProviders,
+  restartApp,
 } from '../../support/render-app';
 import { createFavoritesEnvironment, openFolder, renderFolder } from './render-favorites';
 
@@ -80,6 +82,51 @@ describe('brands', () => {
       '잔소리, 아이유, 임슬옹, TJ 32663, Not matched on KY',
       '좋니, 윤종신, TJ 49818, Not matched on KY',
     ]);
+  });
+
+  it('keeps the brand switch after Clear cache while offline', async () => {
+    const environment = await renderFolder('Ballads');
+    await changeConnection(environment, false);
+    await openTab('Settings');
+    await pressButton(/^Clear cache/);
+    await pressButton('Clear cache');
+    await restartApp(environment);
+    await openTab('Favorites');
+    await openFolder('Ballads');
+
+    await pressControl('radio', 'KY');
+
+    expect(getSongRowLabels()).toContain('밤편지, 아이유, KY 49492');
+  });
+
+  it.each([
+    ['spell it differently', [TJ_SONG, KY_SONG], '(KY 58259, TJ 33962)'],
+    ['disagree on whether it exists', [BALLAD_SONG, unlinkSong(KY_SONG)], '(KY 58259)'],
+  ])('shares a song without a warning when the brands %s', async (_description, songs, numbers) => {
+    const collection = buildCollection({ favorites: [buildFavorite({ song: TJ_SONG })] });
+    const { services } = await renderFolder('Unsorted', { songs, collection });
+    await pressControl('radio', 'KY');
+
+    await pressButton('Options for Unsorted');
+    await pressButton('Share folder');
+
+    expect(services.shareSheet.shareText).toHaveBeenCalledWith(
+      `Unsorted\n\n내 손을 잡아 · 아이유 ${numbers}`,
+    );
+  });
+
+  it('joins the favorites of both brands once the catalog links them', async () => {
+    const favorites = [
+      buildFavorite({ song: unlinkSong(TJ_SONG), memo: '2절부터' }),
+      buildFavorite({ song: unlinkSong(KY_SONG), memo: '간주 점프', sortOrder: 1 }),
+    ];
+
+    await renderFolder('Unsorted', {
+      songs: [TJ_SONG, KY_SONG],
+      collection: buildCollection({ favorites }),
+    });
+
+    expect(getSongRowLabels()).toEqual(['내 손을 잡아, IU, TJ 33962, 2절부터 / 간주 점프']);
   });
 });
 

@@ -11,7 +11,7 @@ import {
 } from '../../favorites/sample-collection';
 import { writeCollection } from '../../favorites/seed-favorites';
 import { createTestEnvironment, type TestEnvironment } from '../../support/create-test-environment';
-import { openTab, pressButton, renderApp, waitUntilIdle } from '../../support/render-app';
+import { getSongRowLabels, openTab, pressButton, renderApp, waitUntilIdle } from '../../support/render-app';
 
 const CATALOG_SONGS = [LINKED_TJ_SONG, SHARED_SONG, BALLAD_SONG, UNSORTED_SONG, LINKED_KY_SONG];
 
@@ -49,6 +49,10 @@ export async function renderFolder(
 
 export function getFolderRowLabels(): string[] {
   return screen.queryAllByTestId('folder-row').map(row => row.props.accessibilityLabel);
+}
+
+export function getSongTitles(): string[] {
+  return getSongRowLabels().map(label => label.replace(/,.*/, ''));
 }
 
 export async function performAccessibilityAction(

@@ -1,0 +1,113 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCharts } from '../../catalog/use-songs';
+import type { Folder } from '../../favorites/collection';
+import { removeFromFolder } from '../../favorites/favorite-operations';
+import { useFavorite, useFavorites } from '../../favorites/FavoritesProvider';
+import { saveToFolder } from '../../favorites/folder-selection';
+import { generateRecordIdentity } from '../../favorites/record-identity';
+import type { Term } from '../../search/ranking';
+import { useBrandSearch } from '../../search/SearchProvider';
+import { getMainTitle, type SongSummary } from '../../songs/song';
+import { BrandSwitch } from '../components/BrandSwitch';
+import { CapsuleHeader } from '../components/CapsuleHeader';
+import { EmptyState } from '../components/EmptyState';
+import { Screen } from '../components/Screen';
+import { SongRow } from '../components/SongRow';
+import { useOwnSongIds } from '../search/use-own-song-ids';
+import { SongChooser } from '../song/SongChooser';
+import { colors } from '../theme/colors';
+import type { FavoritesScreenProps } from './favorites-routes';
+import { useOpenFolder } from './FolderScreen';
+import { formatFolderName } from './format-text';
+import { useCollectionEdit } from './use-collection-edit';
+
+export function AddSongsScreen({ navigation, route }: FavoritesScreenProps<'AddSongs'>): ReactNode {
+  const { folderId, initialQuery } = route.params;
+  const { t } = useTranslation();
+  const folder = useOpenFolder(folderId);
+  const songCount = useFavorites(
+    ({ collection }) =>
+      collection.favorites.filter(favorite => favorite.folderIds.includes(folderId)).length,
+  );
+  // Search ranks the user's own songs first, and a row must not move when it is added.
+  const [ownSongIds] = useState(useOwnSongIds());
+  const search = useBrandSearch(ownSongIds);
+  const charts = useCharts();
+  const chartTag = charts.popular.length > 0 ? 'popular' : 'classic';
+  if (!folder) {
+    return <Screen>{null}</Screen>;
+  }
+
+  return (
+    <Screen>
+      <CapsuleHeader
+        title={t('favorites.addSongs')}
+        subtitle={`${formatFolderName(t, folder)} · ${t('common.songCount', { count: songCount })}`}
+        onBack={navigation.goBack}
+      >
+        <BrandSwitch />
+      </CapsuleHeader>
+      <SongChooser
+        search={search}
+        initialQuery={initialQuery}
+        suggestions={charts[chartTag]}
+        suggestionsLabel={t(`catalog.charts.${chartTag}`)}
+        emptyState={<EmptyState icon={Search} title={t('favorites.searchToAdd')} />}
+        renderRow={(song, terms) => <AddSongRow song={song} terms={terms} folder={folder} />}
+      />
+    </Screen>
+  );
+}
+
+interface AddSongRowProps {
+  song: SongSummary;
+  terms: readonly Term[] | undefined;
+  folder: Folder;
+}
+
+/** A tap adds `song` to `folder`, or removes it if it is there. */
+function AddSongRow({ song, terms, folder }: AddSongRowProps): ReactNode {
+  const { t } = useTranslation();
+  const editCollection = useCollectionEdit();
+  const favorite = useFavorite(song);
+  const isAdded = favorite?.folderIds.includes(folder.id) ?? false;
+  const Icon = isAdded ? CircleCheck : CirclePlus;
+
+  function toggleSong(): void {
+    if (favorite && isAdded) {
+      const entries = { favoriteIds: [favorite.id], folderId: folder.id };
+      editCollection(
+        collection => removeFromFolder(collection, entries),
+        t('favorites.songRemoved', { title: getMainTitle(song) }),
+      );
+    } else {
+      const identity = generateRecordIdentity();
+      editCollection(collection =>
+        saveToFolder(collection, favorite?.songSnapshot ?? song, folder.id, identity),
+      );
+    }
+  }
+
+  return (
+    <SongRow
+      song={song}
+      terms={terms}
+      role="checkbox"
+      aria-checked={isAdded}
+      isFavorite={favorite !== undefined}
+      leading={
+        <Icon
+          size={28}
+          color={isAdded ? colors.onPrimary : colors.textSecondary}
+          fill={isAdded ? colors.primary : 'none'}
+        />
+      }
+      onPress={toggleSong}
+    />
+  );
+}

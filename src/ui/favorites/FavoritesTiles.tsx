@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+import Library from 'lucide-react-native/icons/library';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFavorites } from '../../favorites/FavoritesProvider';
+import { AppText } from '../components/AppText';
+import { Touchable } from '../components/Touchable';
+import { colors } from '../theme/colors';
+import { radii, spacing } from '../theme/metrics';
+import { surfaces } from '../theme/surfaces';
+import { useTextScale } from '../theme/TextScaleProvider';
+import type { FavoritesNavigation } from './favorites-routes';
+
+// Three tiles fit in one row at this width, and wrap at Large text.
+const MIN_TILE_WIDTH = 104;
+
+interface TileProps {
+  icon: LucideIcon;
+  title: string;
+  detail: string;
+  onPress: () => void;
+}
+
+function Tile({ icon: Icon, title, detail, onPress }: TileProps): ReactNode {
+  const flexBasis = MIN_TILE_WIDTH * useTextScale();
+  return (
+    <Touchable
+      aria-label={`${title}, ${detail}`}
+      onPress={() => onPress()}
+      style={[surfaces.translucent, styles.tile, { flexBasis }]}
+    >
+      <Icon size={22} color={colors.primary} />
+      <AppText variant="title" style={styles.title}>
+        {title}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {detail}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** The row of shortcuts above the folders. */
+export function FavoritesTiles(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation<FavoritesNavigation>();
+  const favoriteCount = useFavorites(state => state.collection.favorites.length);
+  return (
+    <View style={styles.tiles}>
+      <Tile
+        icon={Library}
+        title={t('favorites.allSongs')}
+        detail={t('common.songCount', { count: favoriteCount })}
+        onPress={() => navigation.navigate('AllSongs')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.md },
+  tile: { flexGrow: 1, gap: 2, padding: 14, paddingRight: spacing.sm, borderRadius: radii.row },
+  title: { marginTop: spacing.sm },
+});
