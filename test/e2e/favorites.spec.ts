@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { buildCollection, buildFavorites } from '../favorites/build-collection';
+import { buildCollection, buildFavorites, buildFolders } from '../favorites/build-collection';
 import { serializeCollection } from '../favorites/seed-favorites';
 import {
   dragMouse,
@@ -119,6 +119,32 @@ test.describe('empty favorites', () => {
   });
 });
 
+test.describe('with 30 folders', () => {
+  test.beforeEach(({ app }) =>
+    app.open({
+      storageEntries: serializeCollection(buildCollection({ folders: buildFolders(29) })),
+    }),
+  );
+
+  test('a folder created in the picker scrolls into view', async ({ app, page }) => {
+    await openPickerWithDuets(app, page);
+
+    await getButton(page, 'Add folder').click();
+
+    await expect(page.getByRole('checkbox', { name: 'Duets' })).toBeInViewport({ ratio: 1 });
+  });
+
+  test('a folder created in the tab scrolls into view', async ({ app, page }) => {
+    await app.openTab('Favorites');
+    await getButton(page, 'New folder').click();
+    await page.getByLabel('Folder name', { exact: true }).fill('Duets');
+
+    await getButton(page, 'Create').click();
+
+    await expect(getRow(page, 'Duets')).toBeInViewport({ ratio: 1 });
+  });
+});
+
 test('a dragged folder keeps its position after a restart', async ({ app, page }) => {
   await app.open({ storageEntries: SAMPLE_FAVORITES_ENTRIES });
   await app.openTab('Favorites');
@@ -184,6 +210,15 @@ test.describe('an open folder', () => {
     await getButton(page, 'Move to top').click();
 
     await expect(app.getSongRows().first()).toContainText('체념');
+  });
+
+  test('a memo of 100 characters is readable whole on Song Detail', async ({ page }) => {
+    await getRow(page, '체념').click();
+    const memoField = page.getByLabel('Memo', { exact: true });
+
+    await memoField.fill('고음 주의 '.repeat(20).slice(0, 100));
+
+    expect(await memoField.evaluate(field => field.scrollHeight - field.clientHeight)).toBe(0);
   });
 
   test('a key and a memo from Song Detail appear in the row after a restart', async ({

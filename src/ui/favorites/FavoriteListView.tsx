@@ -82,7 +82,10 @@ export function FavoriteListView({ folder }: { folder?: Folder }): ReactNode {
       );
     }
     if (listedFavorites.length === 0) {
-      const searchAction = addSongsAction && { ...addSongsAction, label: t('favorites.searchAllSongs') };
+      const searchAction = addSongsAction && {
+        ...addSongsAction,
+        label: t('favorites.searchAllSongs'),
+      };
       return <NoFilterResults action={selectedIds ? undefined : searchAction} />;
     }
     return (

@@ -5,7 +5,7 @@ import { buildCollection, buildFolders } from '../../favorites/build-collection'
 import { serializeCollection } from '../../favorites/seed-favorites';
 import { getRow, openRowMenu, startDrag, swipeLeft } from '../favorites/gestures';
 import { SAMPLE_FAVORITES_ENTRIES } from '../favorites/sample-favorites';
-import { defineScene } from '../support/define-scene';
+import { defineScene, type SceneContext } from '../support/define-scene';
 import { test } from '../support/fixtures';
 
 type ShowScene = Parameters<typeof defineScene>[1];
@@ -124,6 +124,63 @@ defineFolderScene('folder-song-removed', async ({ page, t }) => {
 defineFolderScene('folder-random-song', async ({ page, t }) => {
   await pressButton(page, t('favorites.folderOptions', { name: 'Ballads' }));
   await pressButton(page, t('favorites.pickRandomSong'));
+});
+
+function filterSongs({ page, t }: SceneContext, query: string): Promise<void> {
+  return page.getByLabel(t('search.filterLabel'), { exact: true }).fill(query);
+}
+
+const selectTwoSongs: ShowScene = async ({ page, t }) => {
+  await pressButton(page, t('favorites.select'));
+  await page.getByRole('checkbox').nth(0).click();
+  await page.getByRole('checkbox').nth(1).click();
+};
+
+const openAllSongs: ShowScene = ({ page, t }) => getRow(page, t('favorites.allSongs')).click();
+
+defineTabScene('all-songs', openAllSongs);
+defineTabScene('all-songs-empty', openAllSongs, {});
+defineFolderScene('folder-filtered', context => filterSongs(context, 'ㅇㅅㅎ'));
+defineFolderScene('folder-filtered-empty', context => filterSongs(context, '응급실'));
+defineFolderScene('folder-sort', ({ page, t }) =>
+  page.getByRole('button', { name: t('favorites.sortBy') }).click(),
+);
+defineFolderScene('folder-selection', selectTwoSongs);
+
+defineFolderScene('folder-selection-copy', async context => {
+  await selectTwoSongs(context);
+  await pressButton(context.page, context.t('favorites.copy'));
+});
+
+defineFolderScene('folder-two-removals', async ({ page, t }) => {
+  for (const title of ['밤편지', '좋니']) {
+    await swipeLeft(getRow(page, title));
+    await pressButton(page, t('favorites.remove'));
+  }
+});
+
+defineFolderScene('folder-add-songs', ({ page, t }) => pressButton(page, t('favorites.addSongs')));
+
+defineFolderScene('folder-add-songs-results', async ({ page, t }) => {
+  await pressButton(page, t('favorites.addSongs'));
+  await page.getByLabel(t('search.fieldLabel'), { exact: true }).last().fill('박효신');
+});
+
+defineTabScene(
+  'favorites-limit',
+  async ({ page, t }) => {
+    await pressButton(page, t('favorites.newFolder'));
+    await page.getByLabel(t('favorites.folderName'), { exact: true }).fill('Rock');
+    await pressButton(page, t('favorites.create'));
+  },
+  serializeCollection(buildCollection({ folders: buildFolders(49) })),
+);
+
+defineFolderScene('song-long-memo', async ({ page, t }) => {
+  await getRow(page, '좋니').click();
+  const memoField = page.getByLabel(t('favorites.memo'), { exact: true });
+  await memoField.fill('1절은 힘을 빼고, 2절 후렴부터 지르기. '.repeat(5).slice(0, 100));
+  await memoField.scrollIntoViewIfNeeded();
 });
 
 defineFolderScene('song-key-and-memo', async ({ page, t }) => {

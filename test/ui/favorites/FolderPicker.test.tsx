@@ -160,7 +160,9 @@ describe('Save', () => {
 
     await pressButton('Save');
 
-    expect(screen.getByText('Limit reached. You can have 50 folders. Delete one to add another.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Limit reached. You can have 50 folders. Delete one to add another.'),
+    ).toBeOnTheScreen();
   });
 
   it('shows "Limit reached" for favorite 2,001', async () => {

@@ -5,7 +5,12 @@ import { BALLAD_SONG, DUETS, listTitles } from '../../favorites/sample-collectio
 import { buildSong } from '../../support/build-song';
 import { readStoredCollection } from '../../support/read-stored-collection';
 import { getSongRowLabels, pressButton, pressControl, typeText } from '../../support/render-app';
-import { getFolderRowLabels, getSongTitles, performAccessibilityAction, renderFolder } from './render-favorites';
+import {
+  getFolderRowLabels,
+  getSongTitles,
+  performAccessibilityAction,
+  renderFolder,
+} from './render-favorites';
 
 async function selectMenuItem(label: string): Promise<void> {
   await pressButton('Options for Ballads');

@@ -11,13 +11,7 @@ import {
 } from '../../favorites/sample-collection';
 import { buildSong } from '../../support/build-song';
 import { readStoredCollection } from '../../support/read-stored-collection';
-import {
-  openTab,
-  pressButton,
-  pressControl,
-  restartApp,
-  typeText,
-} from '../../support/render-app';
+import { openTab, pressButton, pressControl, restartApp, typeText } from '../../support/render-app';
 import {
   getFolderRowLabels,
   getSongTitles,
@@ -59,7 +53,11 @@ describe('All songs', () => {
     await performAccessibilityAction(/^잔소리,/, 'remove');
     await pressButton('Back');
 
-    expect(getFolderRowLabels()).toEqual(['Unsorted, 1 song', 'Ballads, 2 songs', 'Duets, 0 songs']);
+    expect(getFolderRowLabels()).toEqual([
+      'Unsorted, 1 song',
+      'Ballads, 2 songs',
+      'Duets, 0 songs',
+    ]);
   });
 });
 
@@ -209,7 +207,11 @@ describe('Add songs', () => {
     await pressButton('Back');
     await pressButton('Back');
 
-    expect(getFolderRowLabels()).toEqual(['Unsorted, 1 song', 'Ballads, 3 songs', 'Duets, 3 songs']);
+    expect(getFolderRowLabels()).toEqual([
+      'Unsorted, 1 song',
+      'Ballads, 3 songs',
+      'Duets, 3 songs',
+    ]);
   });
 
   it('removes a song of the folder with a tap', async () => {

@@ -11,7 +11,13 @@ import {
 } from '../../favorites/sample-collection';
 import { writeCollection } from '../../favorites/seed-favorites';
 import { createTestEnvironment, type TestEnvironment } from '../../support/create-test-environment';
-import { getSongRowLabels, openTab, pressButton, renderApp, waitUntilIdle } from '../../support/render-app';
+import {
+  getSongRowLabels,
+  openTab,
+  pressButton,
+  renderApp,
+  waitUntilIdle,
+} from '../../support/render-app';
 
 const CATALOG_SONGS = [LINKED_TJ_SONG, SHARED_SONG, BALLAD_SONG, UNSORTED_SONG, LINKED_KY_SONG];
 

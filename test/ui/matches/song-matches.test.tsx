@@ -17,7 +17,12 @@ import {
 import { openFolder, renderFolder } from '../favorites/render-favorites';
 
 const SONG = unlinkSong(TJ_SONG);
-const CLOSE_SONG = buildSong({ brand: 'KY', number: '7002', title: '내 손을 잡아', artist: '지은' });
+const CLOSE_SONG = buildSong({
+  brand: 'KY',
+  number: '7002',
+  title: '내 손을 잡아',
+  artist: '지은',
+});
 const songs = [SONG, CLOSE_SONG, OTHER_KY_SONG];
 
 function chooseSong(number: string): Promise<void> {

@@ -72,6 +72,15 @@ describe('performers', () => {
     ]);
   });
 
+  it('open a list that can be filtered by initials', async () => {
+    await openUmbrella();
+    await pressButton('윤하');
+
+    await typeText('Filter songs', 'ㅅㄱㅇ');
+
+    expect(getSongRowLabels()).toEqual(['사건의 지평선, 윤하, TJ 81998']);
+  });
+
   it('open a list that is marked while the download is incomplete', async () => {
     await renderApp(
       createPartialDownloadEnvironment(() => createErrorResponse(500, 'internal_error')),
