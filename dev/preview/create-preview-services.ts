@@ -5,6 +5,7 @@ import { createVideoSearch } from '../../src/videos/create-video-search';
 import { languageSetting } from './device-settings';
 import { createPreviewAdProvider } from './stand-ins/ads';
 import { createPreviewBillingClient } from './stand-ins/billing';
+import { previewClipboard } from './stand-ins/clipboard';
 import { IframeVideoPlayer } from './stand-ins/IframeVideoPlayer';
 import { fetchWhileOnline, previewNetworkMonitor } from './stand-ins/network';
 import { previewShareSheet } from './stand-ins/share';
@@ -20,6 +21,7 @@ export function createPreviewServices(): Services {
     apiClient,
     billingClient: createPreviewBillingClient(apiUrl),
     catalogUpdates: createWebSocketCatalogUpdates(apiUrl),
+    clipboard: previewClipboard,
     deviceLocale: languageSetting.getValue(),
     keyValueStorage: previewStorage,
     microphonePermission: previewMicrophonePermission,

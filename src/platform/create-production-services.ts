@@ -6,6 +6,7 @@ import type { Services } from '../services/services';
 import { createVideoSearch } from '../videos/create-video-search';
 import { getAppConfig } from './app-config';
 import { createBillingClient } from './billing-client';
+import { systemClipboard } from './clipboard';
 import { createKeychainTokenStore } from './keychain-token-store';
 import { createMicrophonePermission } from './microphone-permission';
 import { createNetworkMonitor } from './network-monitor';
@@ -26,6 +27,7 @@ export function createProductionServices({ apiUrl, storageName }: ProductionOpti
     apiClient,
     billingClient: createBillingClient(),
     catalogUpdates: createWebSocketCatalogUpdates(apiUrl),
+    clipboard: systemClipboard,
     deviceLocale: getAppConfig().locale,
     keyValueStorage: createAsyncStorage(storageName),
     microphonePermission: createMicrophonePermission(),

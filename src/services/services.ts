@@ -2,6 +2,7 @@ import type { ApiClient } from '../api/api-client';
 import type { AdProvider } from './ad-provider';
 import type { BillingClient } from './billing-client';
 import type { CatalogUpdates } from './catalog-updates';
+import type { Clipboard } from './clipboard';
 import type { KeyValueStorage } from './key-value-storage';
 import type { MicrophonePermission } from './microphone-permission';
 import type { NetworkMonitor } from './network-monitor';
@@ -17,6 +18,7 @@ export interface Services {
   apiClient: ApiClient;
   billingClient: BillingClient;
   catalogUpdates: CatalogUpdates;
+  clipboard: Clipboard;
   /** A BCP 47 tag such as `ko-KR`. */
   deviceLocale: string;
   keyValueStorage: KeyValueStorage;

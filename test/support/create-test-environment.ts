@@ -8,6 +8,7 @@ import { createFakeApi } from '../fakes/fake-api';
 import { createFakeBillingClient } from '../fakes/fake-billing-client';
 import { addFakeCatalogRoutes } from '../fakes/fake-catalog-routes';
 import { createFakeCatalogUpdates } from '../fakes/fake-catalog-updates';
+import { createFakeClipboard } from '../fakes/fake-clipboard';
 import { createFakeKeyValueStorage } from '../fakes/fake-key-value-storage';
 import { createFakeMicrophonePermission } from '../fakes/fake-microphone-permission';
 import { createFakeNetworkMonitor } from '../fakes/fake-network-monitor';
@@ -43,6 +44,7 @@ export function createTestEnvironment({
     apiClient: api.client,
     billingClient: createFakeBillingClient(),
     catalogUpdates: createFakeCatalogUpdates(),
+    clipboard: createFakeClipboard(),
     deviceLocale,
     keyValueStorage: createFakeKeyValueStorage(),
     microphonePermission: createFakeMicrophonePermission(),

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { AdsSection } from './AdsSection';
+import { ClipboardSection } from './ClipboardSection';
 import { DeviceSection } from './DeviceSection';
 import { InboxSection } from './InboxSection';
 import './panel.css';
@@ -19,6 +20,7 @@ export function Panel(): ReactNode {
       <InboxSection />
       <DeviceSection />
       <VoiceSection />
+      <ClipboardSection />
       <AdsSection />
     </aside>
   );

@@ -44,7 +44,7 @@
   background: #1e1a15;
 }
 
-.panel :is(button, input, select) {
+.panel :is(button, input, select, textarea) {
   padding: 7px 10px;
   border: 0;
   border-radius: 10px;
