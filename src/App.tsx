@@ -10,10 +10,12 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { InterstitialProvider } from './ads/InterstitialProvider';
 import { CatalogProvider } from './catalog/CatalogProvider';
 import { FavoritesProvider } from './favorites/FavoritesProvider';
+import { HistoryProvider } from './history/HistoryProvider';
 import { createI18n } from './i18n/create-i18n';
 import { logError } from './logging/logger';
 import { FavoriteLyricsPinner } from './lyrics/FavoriteLyricsPinner';
 import { PurchaseProvider } from './purchase/PurchaseProvider';
+import { QueueProvider } from './queue/QueueProvider';
 import { SearchProvider } from './search/SearchProvider';
 import { createQueryClient } from './services/create-query-client';
 import type { Services } from './services/services';
@@ -90,7 +92,11 @@ function DomainProviders({ children }: { children: ReactNode }): ReactNode {
                 <FavoritesProvider>
                   <FavoriteLyricsPinner />
                   <PurchaseProvider>
-                    <InterstitialProvider>{children}</InterstitialProvider>
+                    <InterstitialProvider>
+                      <HistoryProvider>
+                        <QueueProvider>{children}</QueueProvider>
+                      </HistoryProvider>
+                    </InterstitialProvider>
                   </PurchaseProvider>
                 </FavoritesProvider>
               </SongMatchesProvider>

@@ -21,6 +21,8 @@ export interface CollectionFormat<Collection extends RecordLists<Collection>> {
   tables: { [Name in keyof Collection]: Table<Collection[Name][number]> };
   /** Exists from the discovery of damage until the user dismisses the notice. */
   damageNoticeKey: string;
+  /** For a large collection that no screen waits for at launch. */
+  isReadInTimeSlices?: boolean;
   /** Restores the invariants between records after a read, which can lack any record. */
   repairCollection?(collection: Collection): Collection;
 }

@@ -13,7 +13,7 @@ export type CollectionEditResult<ErrorCode> =
   | { status: 'failed'; errorCode: ErrorCode | StorageErrorCode };
 
 export interface CollectionState<Collection, ErrorCode = StorageErrorCode> {
-  /** Edits are refused unless it is `loaded`, so that they cannot overwrite unread records. */
+  /** An edit waits while `loading`, and is refused after a failure, to keep unread records. */
   loadStatus: 'loading' | 'loaded' | 'failed' | 'newer';
   collection: Collection;
   hasDamageNotice: boolean;
@@ -91,6 +91,9 @@ export function createCollectionStore<
     async function applyEdit(
       edit: (collection: Collection) => Collection,
     ): Promise<CollectionEditResult<ErrorCode>> {
+      if (get().loadStatus === 'loading') {
+        await enqueueTask(readStorage);
+      }
       const { loadStatus, collection: before } = get();
       if (loadStatus !== 'loaded') {
         const errorCode = loadStatus === 'newer' ? 'storage_newer' : 'storage_unreadable';

@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '../services/key-value-storage';
+import { runInTimeSlices, runToCompletion, type Steps } from '../services/time-slice';
 import {
   buildCollection,
   divideIntoDocuments,
@@ -38,7 +39,7 @@ export async function openCollection<Collection extends RecordLists<Collection>>
   const readDocuments = new Map<string, RecordDocument>();
   const damagedKeys = new Set<string>();
 
-  function parseRecords(table: Table<StoredRecord>, key: string): StoredRecord[] {
+  function parseRecords(table: Table<StoredRecord>, key: string): void {
     const { status, records } = parseRecordList(table.format, textsByKey[key] ?? '');
     if (status === 'newer') {
       throw new EditError(
@@ -50,11 +51,20 @@ export async function openCollection<Collection extends RecordLists<Collection>>
       damagedKeys.add(key);
     }
     readDocuments.set(key, { format: table.format, records });
-    return records;
   }
 
+  function* parseDocuments(): Steps<void> {
+    for (const [, table] of listTables(format)) {
+      for (const key of listKeys(table)) {
+        parseRecords(table, key);
+        yield;
+      }
+    }
+  }
+
+  await (format.isReadInTimeSlices ? runInTimeSlices : runToCompletion)(parseDocuments());
   const collection = buildCollection(format, table => {
-    const records = listKeys(table).flatMap(key => parseRecords(table, key));
+    const records = listKeys(table).flatMap(key => readDocuments.get(key)?.records ?? []);
     return table.compareRecords ? records.sort(table.compareRecords) : records;
   });
   let storedDocuments: DocumentsByKey = readDocuments;

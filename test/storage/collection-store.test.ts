@@ -41,6 +41,15 @@ describe('an edit', () => {
     expect(getState().collection.notes).toEqual(buildNotes('a1', 'b1', 'c1'));
   });
 
+  it('waits for the first read', async () => {
+    const storage = createNoteStorage(INITIAL_NOTES);
+    const { getState } = createCollectionStore(storage, NOTES_FORMAT, revertEdit);
+
+    await getState().applyEdit(({ notes }) => ({ notes: [...notes, ...buildNotes('c1')] }));
+
+    expect(getState().collection.notes).toEqual(buildNotes('a1', 'b1', 'c1'));
+  });
+
   it('is stored although it follows a slow write', async () => {
     const { storage, addNote } = await loadStore();
     const { setMany } = storage;

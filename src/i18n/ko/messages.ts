@@ -4,6 +4,7 @@ import { catalog } from './catalog';
 import { common } from './common';
 import { favorites } from './favorites';
 import { matches } from './matches';
+import { queue } from './queue';
 import { search } from './search';
 import { settings } from './settings';
 import { videos } from './videos';
@@ -16,6 +17,7 @@ export const ko = {
   common,
   favorites,
   matches,
+  queue,
   search,
   settings,
   videos,
