@@ -18,8 +18,9 @@ from sqlalchemy.orm import Session, sessionmaker
 from hangok.catalog.delta import Cursor, DeltaPage, read_delta_page, read_songs
 from hangok.gzip_response import build_gzip_response
 
-# A page of real songs is about 120 kB, so this holds 400,000 songs in both encodings.
-MAX_PAGE_CACHE_BYTES = 48_000_000
+# After an import that changes most songs, the update from each version is as large as a full
+# download. In one encoding, this holds about 14 of them for 140,000 songs.
+MAX_PAGE_CACHE_BYTES = 128_000_000
 # The memory of a key and its bookkeeping, which dominates for an empty page.
 PAGE_OVERHEAD_BYTES = 1000
 # A song takes about 1 kB of memory.
