@@ -68,3 +68,10 @@ def test_a_real_list_with_the_same_song_count_is_not_changed(engine, importer):
     load_sample_catalog(engine)
 
     assert importer.load_catalog() == catalog
+
+
+def test_sample_has_every_browse_list_on_both_brands(engine, client):
+    load_sample_catalog(engine)
+
+    lists = client.get("/catalog/lists").json()["lists"]
+    assert [list(entry["songIdsByBrand"]) for entry in lists] == [["TJ", "KY"]] * 16

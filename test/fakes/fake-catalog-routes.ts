@@ -51,6 +51,7 @@ export function addFakeCatalogRoutes(
       version: songsByVersion.length - 1,
       songCount: currentSongs.length,
       brands: [...new Set(currentSongs.map(song => song.brand))],
+      hasLyrics: Object.keys(lyricsBySongId).length > 0,
     };
   }
 

@@ -19,6 +19,14 @@ def test_song_without_lyrics_gets_404(client):
     assert client.get("/lyrics/tj-1").status_code == 404
 
 
+def test_song_without_lyrics_has_those_of_its_linked_song(client, importer):
+    importer.import_songs("KY", [(7, "Song 1", "Song artist")])
+
+    importer.import_lyrics([("TJ", 1, "아리랑")])
+
+    assert client.get("/lyrics/ky-7").json() == {"lyrics": "아리랑"}
+
+
 def test_later_import_updates_the_lyrics(client, importer):
     importer.import_lyrics([("TJ", 1, "아리랑")])
 

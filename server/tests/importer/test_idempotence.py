@@ -7,7 +7,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from hangok.importer.defaults import DefaultData
-from hangok.importer.derivation.derive import derive_songs
+from hangok.importer.derivation.derive import derive_catalog
 from hangok.importer.records import CatalogEdit, ImportedCatalog, ImportedSong, StoredCatalog
 from hangok.importer.summary import ChangeCounts
 from tests.support.server_process import HANGOK_EXECUTABLE
@@ -36,25 +36,25 @@ SONG_LISTS = st.lists(
 )
 
 
-def derive_catalog(songs, previous_songs):
+def derive_songs(songs, previous_songs):
     imported_songs = {
         f"{brand}-{number}": ImportedSong(f"{brand}-{number}", brand, number, title, credit)
         for number, (brand, title, credit) in enumerate(songs)
     }
     imported = ImportedCatalog(("TJ", "KY"), imported_songs, {}, {}, {}, frozenset())
-    pairs = derive_songs(
+    pairs, _ = derive_catalog(
         CatalogEdit(imported, ChangeCounts()),
         StoredCatalog(0, 0, imported, previous_songs),
-        DefaultData([], [], [], [], []),
+        DefaultData([], [], [], [], [], []),
     )
     return {song.id: derived for song, derived in pairs}
 
 
 @given(songs=SONG_LISTS, added_songs=SONG_LISTS)
 def test_second_derivation_changes_nothing(songs, added_songs):
-    derived_songs = derive_catalog(songs + added_songs, derive_catalog(songs, {}))
+    derived_songs = derive_songs(songs + added_songs, derive_songs(songs, {}))
 
-    assert derive_catalog(songs + added_songs, derived_songs) == derived_songs
+    assert derive_songs(songs + added_songs, derived_songs) == derived_songs
 
 
 def test_derivation_does_not_depend_on_the_hash_seed(importer, database_url):

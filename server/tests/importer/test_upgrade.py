@@ -83,3 +83,11 @@ def test_serve_refuses_a_catalog_whose_upgrade_was_interrupted(run_command, engi
     apply_migrations(engine)
 
     assert "Run `hangok migrate`" in run_command("serve").stderr
+
+
+def test_indexes_the_stored_lyrics(run_command, client):
+    run_command("migrate")
+
+    response = client.post("/catalog/lyrics-search", json={"query": "아라리요"})
+
+    assert len(response.json()["matches"]) == 1

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from hangok.importer.aliases import import_aliases
 from hangok.importer.charts import import_charts
+from hangok.importer.lists import import_lists
 from hangok.importer.loader import load_catalog
 from hangok.importer.lyrics import import_lyrics
 from hangok.importer.pipeline import ImportContext
@@ -47,6 +48,10 @@ class ImportDriver:
 
     def import_aliases(self, rows, **options):
         return import_aliases(self.context, self.write_table("artist,aliases", rows), **options)
+
+    def import_lists(self, rows, **options):
+        file_path = self.write_table("list,name_ko,name_en,rank,brand,number", rows)
+        return import_lists(self.context, file_path, **options)
 
     def import_lyrics(self, rows, **options):
         return import_lyrics(self.context, self.write_table("brand,number,lyrics", rows), **options)

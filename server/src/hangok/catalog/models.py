@@ -20,6 +20,16 @@ class PerformerRecord:
     is_guest: bool = False
 
 
+@dataclass(frozen=True, slots=True)
+class BrowseListRecord:
+    """The stored form of `schemas.BrowseList`."""
+
+    id: str
+    name_ko: str
+    name_en: str
+    song_ids_by_brand: dict[str, tuple[str, ...]]
+
+
 class CatalogState(Base):
     """A single row, which the migration inserts."""
 
@@ -31,6 +41,10 @@ class CatalogState(Base):
     brands: Mapped[list[str]] = mapped_column(JSON)
     # The optimistic lock of imports. Unlike `version`, it also counts those that change no song.
     import_count: Mapped[int]
+    # Derived. They are in this row so that one read gives the lists and their `version`.
+    browse_lists: Mapped[tuple[BrowseListRecord, ...]] = mapped_column(
+        JsonText(tuple[BrowseListRecord, ...])
+    )
 
 
 class StoredSong(Base):
@@ -53,6 +67,7 @@ class StoredSong(Base):
     added_date: Mapped[date | None]
     # The version marker, such as MR, that an earlier list had in the title and a later one omitted.
     omitted_version_label: Mapped[str | None]
+    imported_highest_note: Mapped[int | None]
 
     # The derived columns, which every import computes again from the whole catalog.
     work_id: Mapped[str]
@@ -74,6 +89,7 @@ class StoredSong(Base):
     new_rank: Mapped[int | None]
     popular_rank: Mapped[int | None]
     classic_rank: Mapped[int | None]
+    highest_note: Mapped[int | None]
 
     # 0 for chart songs, which a delta sends first; otherwise 1.
     delta_priority: Mapped[int]
@@ -104,6 +120,16 @@ class ChartHistoryEntry(Base):
     best_rank: Mapped[int]
 
 
+class StoredImportedList(Base):
+    __tablename__ = "imported_lists"
+
+    id: Mapped[str] = mapped_column(primary_key=True)
+    position: Mapped[int]
+    name_ko: Mapped[str]
+    name_en: Mapped[str]
+    ranks_by_song_id: Mapped[dict[str, int]] = mapped_column(JSON)
+
+
 class ImportedArtistAlias(Base):
     __tablename__ = "imported_artist_aliases"
 
@@ -112,7 +138,12 @@ class ImportedArtistAlias(Base):
 
 
 class StoredLyrics(Base):
+    """Replace a row instead of updating it: on SQLite, only that updates the text index."""
+
     __tablename__ = "lyrics"
 
-    song_id: Mapped[str] = mapped_column(ForeignKey("songs.id"), primary_key=True)
+    id: Mapped[int] = mapped_column(primary_key=True)
+    song_id: Mapped[str] = mapped_column(ForeignKey("songs.id"), unique=True)
+    # `normalize_lyrics(text)`.
+    search_text: Mapped[str]
     text: Mapped[str]

@@ -11,7 +11,10 @@ MAX_ARTWORK_URL_LENGTH = 500
 MAX_ALIAS_COUNT = 50
 MAX_BRAND_COUNT = 8
 MAX_POPULARITY = 1000
+MAX_LIST_NAME_LENGTH = 30
+MAX_LYRICS_QUERY_LENGTH = 100
 BRAND_PATTERN = "[A-Z0-9]{1,16}"
+LIST_ID_PATTERN = r"[\w-]{1,40}"
 
 SongId = Annotated[str, Field(pattern="^[a-z0-9]+-[0-9]+$", max_length=32)]
 Brand = Annotated[str, Field(pattern=f"^{BRAND_PATTERN}$")]
@@ -106,6 +109,9 @@ class Song(ApiModel):
 class CatalogMeta(ApiModel):
     catalog_id: str = Field(description="Versions are comparable only within one catalogId.")
     version: int = Field(description="0 until the first import.")
+    has_lyrics: bool = Field(
+        description="Whether lyric search can find anything. It can change within one version."
+    )
     song_count: int
     brands: list[Brand] = Field(description="In the order of their first import.")
 
@@ -118,5 +124,40 @@ class CatalogDelta(ApiModel):
     next_cursor: str | None = Field(description="Null on the last page.")
 
 
+class BrowseList(ApiModel):
+    id: str = Field(description="Stable, such as duets, drama-film, pop, j-pop-anime or trot.")
+    name_ko: str
+    name_en: str
+    song_ids_by_brand: dict[str, list[SongId]] = Field(
+        description="In display order, one song per work. A brand without a key hides the list."
+    )
+
+
+class BrowseLists(ApiModel):
+    """The lists of one catalog version."""
+
+    catalog_id: str
+    version: int
+    lists: list[BrowseList] = Field(description="In display order.")
+
+
 class Lyrics(ApiModel):
     lyrics: LyricsText
+
+
+class LyricsQuery(ApiModel):
+    query: str = Field(
+        max_length=MAX_LYRICS_QUERY_LENGTH,
+        description="Case, spacing and punctuation are ignored. With fewer than 3 letters or "
+        "digits, the response is 422 with the reason query_too_short.",
+    )
+
+
+class LyricsMatch(ApiModel):
+    song_id: SongId = Field(description="The most popular matching listing, on any brand.")
+    line: str = Field(description="The matching line; several are joined by ` / `.")
+    matched_text: str = Field(description="The part of line that matches.")
+
+
+class LyricsMatches(ApiModel):
+    matches: list[LyricsMatch] = Field(description="One per work, most popular first; up to 30.")

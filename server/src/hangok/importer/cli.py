@@ -13,6 +13,7 @@ from hangok.importer.aliases import import_aliases
 from hangok.importer.cells import parse_brand
 from hangok.importer.charts import import_charts
 from hangok.importer.errors import ImportRefusedError
+from hangok.importer.lists import import_lists
 from hangok.importer.lyrics import import_lyrics
 from hangok.importer.pipeline import ImportContext
 from hangok.importer.songs import import_songs
@@ -91,6 +92,18 @@ def import_aliases_file(
     _print_summary(context, "Aliases", summary)
 
 
+@import_app.command("lists")
+def import_lists_file(
+    file_path: FileArgument,
+    remove_missing: RemoveMissingOption = False,
+    is_dry_run: DryRunOption = False,
+) -> None:
+    """Add or replace browse lists. Columns: list, name_ko, name_en, rank, brand, number."""
+    with open_import_context(file_path, is_dry_run=is_dry_run) as context:
+        summary = import_lists(context, file_path, remove_missing=remove_missing)
+    _print_summary(context, "Lists", summary)
+
+
 @import_app.command("lyrics")
 def import_lyrics_file(
     file_path: FileArgument,
@@ -109,7 +122,7 @@ def print_changes(context: ImportContext, subject: str, changes: ChangeCounts) -
 
 
 def print_version(summary: ImportSummary) -> None:
-    if summary.affected_song_count == 0:
+    if not summary.is_new_version:
         typer.echo(f"The catalog stays at version {summary.version}.")
     else:
         typer.echo(

@@ -28,6 +28,14 @@ class KnownSong(NamedTuple):
     tier: int
 
 
+class DefaultList(NamedTuple):
+    id: str
+    name_ko: str
+    name_en: str
+    # Pairs of title and artist, best known first.
+    songs: list[tuple[str, str]]
+
+
 @dataclass(frozen=True)
 class DefaultData:
     artist_aliases: list[AliasedName]
@@ -35,6 +43,7 @@ class DefaultData:
     title_aliases: list[AliasedTitle]
     series_aliases: list[AliasedName]
     known_songs: list[KnownSong]
+    lists: list[DefaultList]
 
 
 def load_default_data(directory: Path) -> DefaultData:
@@ -50,7 +59,19 @@ def load_default_data(directory: Path) -> DefaultData:
             KnownSong(title, artist, int(tier))
             for title, artist, tier in _read_rows(directory / "known_songs.csv")
         ],
+        lists=_read_lists(directory),
     )
+
+
+def _read_lists(directory: Path) -> list[DefaultList]:
+    lists = {
+        list_id: DefaultList(list_id, name_ko, name_en, [])
+        for list_id, name_ko, name_en in _read_rows(directory / "list_names.csv")
+    }
+    rows = sorted(_read_rows(directory / "lists.csv"), key=lambda row: int(row[1]))
+    for list_id, _, title, artist in rows:
+        lists[list_id].songs.append((title, artist))
+    return list(lists.values())
 
 
 def _read_aliased_names(file_path: Path) -> list[AliasedName]:

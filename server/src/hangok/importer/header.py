@@ -26,6 +26,10 @@ LABELS_BY_FIELD = {
     "chart": ["차트"],
     "rank": ["순위"],
     "lyrics": ["가사"],
+    "highest_note": ["최고음"],
+    "list": ["목록"],
+    "name_ko": ["한국어이름"],
+    "name_en": ["영어이름"],
 }
 
 

@@ -11,16 +11,23 @@ from hangok.catalog.models import (
     ChartHistoryEntry,
     ImportedArtistAlias,
     ImportedChart,
+    StoredImportedList,
     StoredSong,
 )
-from hangok.importer.records import DerivedSong, ImportedCatalog, ImportedSong, StoredCatalog
+from hangok.importer.records import (
+    DerivedSong,
+    ImportedCatalog,
+    ImportedList,
+    ImportedSong,
+    StoredCatalog,
+)
 
 READ_BATCH_SIZE = 1000
 
 
 def load_catalog(database: Session) -> StoredCatalog:
     # The state is read first. If another import commits during the later reads, `import_count` is
-    # outdated, and `write_catalog` refuses to write.
+    # outdated, and `write_state` refuses to write.
     state = database.scalars(select(CatalogState)).one()
     songs: dict[str, ImportedSong] = {}
     removed_songs: dict[str, ImportedSong] = {}
@@ -31,6 +38,7 @@ def load_catalog(database: Session) -> StoredCatalog:
     charts = database.scalars(select(ImportedChart)).all()
     history = database.scalars(select(ChartHistoryEntry)).all()
     aliases = database.scalars(select(ImportedArtistAlias)).all()
+    lists = database.scalars(select(StoredImportedList).order_by(StoredImportedList.position)).all()
     return StoredCatalog(
         version=state.version,
         import_count=state.import_count,
@@ -42,8 +50,13 @@ def load_catalog(database: Session) -> StoredCatalog:
             chart_import_dates={(row.brand, row.chart): row.import_date for row in charts},
             chart_history={(row.song_id, row.chart): row.best_rank for row in history},
             artist_aliases=frozenset((row.artist, row.alias) for row in aliases),
+            lists={
+                row.id: ImportedList(row.name_ko, row.name_en, row.ranks_by_song_id)
+                for row in lists
+            },
         ),
         derived_songs={song_id: DerivedSong(*values) for song_id, *values in derived_rows},
+        browse_lists=state.browse_lists,
     )
 
 

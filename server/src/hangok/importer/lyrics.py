@@ -7,6 +7,7 @@ from typing import Annotated
 from pydantic import BeforeValidator
 from sqlalchemy import Connection, bindparam, delete, insert, select
 
+from hangok.catalog.lyrics_text import normalize_lyrics
 from hangok.catalog.models import StoredLyrics, StoredSong
 from hangok.catalog.schemas import LyricsText
 from hangok.importer.cells import parse_multiline_text
@@ -48,7 +49,8 @@ def _write_lyrics(
 ) -> None:
     old_rows = [{"id": song_id} for song_id, _ in previous.items() - current.items()]
     new_rows = [
-        {"song_id": song_id, "text": text} for song_id, text in current.items() - previous.items()
+        {"song_id": song_id, "text": text, "search_text": normalize_lyrics(text)}
+        for song_id, text in current.items() - previous.items()
     ]
     if old_rows:
         statement = delete(StoredLyrics).where(StoredLyrics.song_id == bindparam("id"))

@@ -1,4 +1,4 @@
-"""The steps that the imports of songs, charts and aliases share: load, edit, derive and write."""
+"""The steps that the imports of catalog data share: load, edit, derive and write."""
 
 from collections.abc import Callable
 from dataclasses import dataclass, replace
@@ -10,13 +10,13 @@ from sqlalchemy.orm import Session
 
 from hangok.importer.console import report_progress
 from hangok.importer.defaults import DEFAULT_DATA_DIRECTORY, load_default_data
-from hangok.importer.derivation.derive import derive_songs
+from hangok.importer.derivation.derive import derive_catalog
 from hangok.importer.loader import load_catalog
 from hangok.importer.records import CatalogEdit, StoredCatalog
 from hangok.importer.summary import ChangeCounts, ImportSummary
 from hangok.importer.writer import (
     delete_lyrics,
-    write_charts_and_aliases,
+    write_imported_tables,
     write_songs,
     write_state,
 )
@@ -33,7 +33,7 @@ class ImportContext:
 def run_import(
     context: ImportContext, edit_catalog: Callable[[StoredCatalog], CatalogEdit]
 ) -> ImportSummary:
-    """Apply `edit_catalog` in one transaction. Only a change to a song raises the version."""
+    """Apply `edit_catalog` in one transaction. Only a changed song or list raises the version."""
     report_progress("Loading the catalog")
     with Session(context.engine) as database:
         previous = load_catalog(database)
@@ -43,13 +43,19 @@ def run_import(
     default_data = load_default_data(context.default_data_directory)
     derived_songs = dict(previous.derived_songs)
     changed_ids = sorted(previous.imported.songs.keys() - edit.imported.songs.keys())
-    for song, derived in derive_songs(edit, previous, default_data):
+    songs, browse_lists = derive_catalog(edit, previous, default_data)
+    for song, derived in songs:
         if song != previous.imported.songs.get(song.id) or derived != derived_songs.get(song.id):
             derived_songs[song.id] = derived
             changed_ids.append(song.id)
-    version = previous.version + 1 if changed_ids else previous.version
+    is_new_version = changed_ids or browse_lists != previous.browse_lists
+    version = previous.version + 1 if is_new_version else previous.version
     current = replace(
-        previous, version=version, imported=edit.imported, derived_songs=derived_songs
+        previous,
+        version=version,
+        imported=edit.imported,
+        derived_songs=derived_songs,
+        browse_lists=browse_lists,
     )
 
     if current != previous and not context.is_dry_run:
@@ -58,8 +64,10 @@ def run_import(
             write_state(database, current)
             write_songs(database, current, changed_ids, context.current_time)
             delete_lyrics(database, edit.reassigned_ids)
-            write_charts_and_aliases(database, current.imported)
-    return ImportSummary(edit.file_changes, len(changed_ids), version, edit.warnings)
+            write_imported_tables(database, current.imported)
+    return ImportSummary(
+        edit.file_changes, len(changed_ids), version, version > previous.version, edit.warnings
+    )
 
 
 def update_derived_fields(context: ImportContext) -> ImportSummary:

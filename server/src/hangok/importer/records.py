@@ -8,7 +8,7 @@ from dataclasses import dataclass, field
 from datetime import date
 from typing import NamedTuple
 
-from hangok.catalog.models import PerformerRecord
+from hangok.catalog.models import BrowseListRecord, PerformerRecord
 from hangok.catalog.schemas import Chart
 from hangok.importer.summary import ChangeCounts
 
@@ -31,6 +31,7 @@ class ImportedSong(NamedTuple):
     imported_artist_aliases: tuple[str, ...] = ()
     added_date: date | None = None
     omitted_version_label: str | None = None
+    imported_highest_note: int | None = None
 
 
 class DerivedSong(NamedTuple):
@@ -50,7 +51,14 @@ class DerivedSong(NamedTuple):
     new_rank: int | None
     popular_rank: int | None
     classic_rank: int | None
+    highest_note: int | None
     title_readings: tuple[str, ...] = ()
+
+
+class ImportedList(NamedTuple):
+    name_ko: str
+    name_en: str
+    ranks_by_song_id: RanksBySongId
 
 
 @dataclass(frozen=True)
@@ -67,6 +75,8 @@ class ImportedCatalog:
     artist_aliases: frozenset[tuple[str, str]]
     # Has the keys of `charts`.
     chart_import_dates: Mapping[tuple[str, Chart], date | None] = field(default_factory=dict)
+    # The operator's browse lists by ID, in display order.
+    lists: Mapping[str, ImportedList] = field(default_factory=dict)
 
     def find_song(self, song_id: str) -> ImportedSong | None:
         """Return the song that has the number, or that had it until its removal."""
@@ -80,6 +90,7 @@ class StoredCatalog:
     imported: ImportedCatalog
     # Has an entry for each song and each tombstone of `imported`.
     derived_songs: Mapping[str, DerivedSong]
+    browse_lists: tuple[BrowseListRecord, ...] = ()
 
 
 @dataclass(frozen=True)

@@ -20,8 +20,15 @@ from hangok.importer.cells import (
 )
 from hangok.importer.derivation.release_dates import find_stray_dated_songs
 from hangok.importer.errors import ImportRefusedError, InvalidCellError
+from hangok.importer.notes import parse_note
 from hangok.importer.pipeline import ImportContext, run_import
-from hangok.importer.records import CatalogEdit, ImportedCatalog, ImportedSong, StoredCatalog
+from hangok.importer.records import (
+    CatalogEdit,
+    ImportedCatalog,
+    ImportedSong,
+    RanksBySongId,
+    StoredCatalog,
+)
 from hangok.importer.respelling import is_same_song, keep_omitted_facts
 from hangok.importer.song_checks import check_converted_text, check_song_list
 from hangok.importer.summary import ImportSummary, count_changes
@@ -40,6 +47,9 @@ class SongRow(BaseModel):
     title_aliases: AliasesCell = Field(default=(), serialization_alias="imported_title_aliases")
     artist_aliases: AliasesCell = Field(default=(), serialization_alias="imported_artist_aliases")
     artwork_url: Annotated[ArtworkUrl | None, BeforeValidator(parse_optional_https_url)] = None
+    highest_note: Annotated[int | None, BeforeValidator(parse_note)] = Field(
+        default=None, serialization_alias="imported_highest_note"
+    )
     brand: BrandCell | None = Field(default=None, exclude=True)
 
 
@@ -158,16 +168,20 @@ def _replace_songs(
 
 
 def _remove_ranks(catalog: ImportedCatalog, song_ids: Collection[str]) -> ImportedCatalog:
-    charts = {
-        key: {song_id: rank for song_id, rank in ranks.items() if song_id not in song_ids}
-        for key, ranks in catalog.charts.items()
+    def filter_ranks(ranks: RanksBySongId) -> RanksBySongId:
+        return {song_id: rank for song_id, rank in ranks.items() if song_id not in song_ids}
+
+    charts = {key: filter_ranks(ranks) for key, ranks in catalog.charts.items()}
+    lists = {
+        list_id: entry._replace(ranks_by_song_id=filter_ranks(entry.ranks_by_song_id))
+        for list_id, entry in catalog.lists.items()
     }
     history = {
         (song_id, chart): rank
         for (song_id, chart), rank in catalog.chart_history.items()
         if song_id not in song_ids
     }
-    return replace(catalog, charts=charts, chart_history=history)
+    return replace(catalog, charts=charts, chart_history=history, lists=lists)
 
 
 def _describe_stray_dates(catalog: ImportedCatalog, brand: str) -> tuple[str, ...]:

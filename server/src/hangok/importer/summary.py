@@ -26,6 +26,7 @@ class ImportSummary:
     # Includes the songs of which only derived fields changed.
     affected_song_count: int
     version: int
+    is_new_version: bool
     # Accepted data that the operator should check.
     warnings: tuple[str, ...] = ()
 

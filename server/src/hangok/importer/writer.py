@@ -12,6 +12,7 @@ from hangok.catalog.models import (
     ChartHistoryEntry,
     ImportedArtistAlias,
     ImportedChart,
+    StoredImportedList,
     StoredLyrics,
     StoredSong,
 )
@@ -32,6 +33,7 @@ def write_state(database: Session, catalog: StoredCatalog) -> None:
             version=catalog.version,
             song_count=len(catalog.imported.songs),
             brands=catalog.imported.brands,
+            browse_lists=catalog.browse_lists,
         )
     )
     if result.rowcount == 0:
@@ -56,7 +58,7 @@ def delete_lyrics(database: Session, song_ids: frozenset[str]) -> None:
         database.execute(delete(StoredLyrics).filter_by(song_id=song_id))
 
 
-def write_charts_and_aliases(database: Session, catalog: ImportedCatalog) -> None:
+def write_imported_tables(database: Session, catalog: ImportedCatalog) -> None:
     chart_rows = [
         {
             "brand": brand,
@@ -71,6 +73,11 @@ def write_charts_and_aliases(database: Session, catalog: ImportedCatalog) -> Non
         for (song_id, chart), rank in catalog.chart_history.items()
     ]
     alias_rows = [{"artist": artist, "alias": alias} for artist, alias in catalog.artist_aliases]
+    list_rows = [
+        {"id": list_id, "position": position, **imported_list._asdict()}
+        for position, (list_id, imported_list) in enumerate(catalog.lists.items())
+    ]
+    _replace_rows(database, StoredImportedList, list_rows)
     _replace_rows(database, ImportedChart, chart_rows)
     _replace_rows(database, ChartHistoryEntry, history_rows)
     _replace_rows(database, ImportedArtistAlias, alias_rows)

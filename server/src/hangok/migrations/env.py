@@ -17,12 +17,22 @@ def import_models() -> None:
         import_module(f"hangok.{models_path.parent.name}.models")
 
 
+def is_compared_name(name: str | None, _type: str, _parent_names: object) -> bool:
+    """The text index of the lyrics differs by backend, so no model declares it."""
+    return not (name or "").startswith("lyrics_trigrams")
+
+
 def run_migrations(engine: Engine) -> None:
     with engine.begin() as connection:
         if engine.dialect.name == "sqlite":
             # The sqlite3 driver does not open a transaction for DDL statements.
             connection.exec_driver_sql("BEGIN IMMEDIATE")
-        context.configure(connection, target_metadata=Base.metadata, render_as_batch=True)
+        context.configure(
+            connection,
+            target_metadata=Base.metadata,
+            render_as_batch=True,
+            include_name=is_compared_name,
+        )
         context.run_migrations()
 
 

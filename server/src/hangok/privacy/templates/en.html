@@ -22,7 +22,8 @@
   <dd>
     To show lyrics and videos, the app sends us the song or the text that you search videos for,
     without your account. We keep video results for up to {{ video_max_age_days }} days, with no
-    record of who asked for them.
+    record of who asked for them. If you tap Search lyrics, the app sends us that text, also without
+    your account. We use it for that search only, and neither keep it nor pass it on.
   </dd>
   <dt>Ads</dt>
   <dd>
