@@ -2,7 +2,13 @@ import type { CatalogMeta } from '../../src/api/generated/types.gen';
 import { createWebSocketCatalogUpdates } from '../../src/platform/web-socket-catalog-updates';
 import { FakeWebSocket, installFakeWebSocket } from '../fakes/FakeWebSocket';
 
-const META: CatalogMeta = { catalogId: 'catalog-1', version: 2, songCount: 5, brands: ['TJ'] };
+const META: CatalogMeta = {
+  catalogId: 'catalog-1',
+  version: 2,
+  songCount: 5,
+  brands: ['TJ'],
+  hasLyrics: false,
+};
 
 async function subscribeToUpdates() {
   const listener = jest.fn();
