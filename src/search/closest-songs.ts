@@ -4,16 +4,16 @@ import { getRowSong } from './brand-index';
 import { findMatches } from './find-matches';
 import type { BrandSearch } from './search-songs';
 
-const MAX_SONG_COUNT_PER_QUERY = 4;
+const MAX_SONG_COUNT_PER_QUERY = 5;
 
 /**
  * Returns the songs of the searched brand that may be `song`, likeliest first: the results of a
- * search for its title with its lead artist, for each of its titles, and for the artist.
+ * search for each of its titles, with and then without its lead artist.
  */
 export function findClosestSongs(search: BrandSearch, song: SavedSong): Song[] {
   const artist = song.performers?.[0]?.name ?? song.artist;
   const titles = [getMainTitle(song)].concat(song.subtitle ?? [], song.koreanTitle ?? []);
-  const queries = [...titles.map(title => `${artist} ${title}`), ...titles, artist];
+  const queries = [...titles.map(title => `${artist} ${title}`), ...titles];
   const rows = queries.flatMap(query =>
     findMatches(search, query)
       .slice(0, MAX_SONG_COUNT_PER_QUERY)

@@ -49,8 +49,10 @@ function shareName(first: Names, second: Names): boolean {
 
 /** Requires both a title and an artist in common, so another song by the artist, or a cover, differs. */
 export function haveSameNames(first: NamedSong, second: NamedSong): boolean {
+  // A list can fill in a credit that was empty.
+  const hasEmptyCredit = first.artist === '' || second.artist === '';
   return (
     (first.title === second.title || shareName(listTitles(first), listTitles(second))) &&
-    (first.artist === second.artist || shareName(listArtists(first), listArtists(second)))
+    (hasEmptyCredit || shareName(listArtists(first), listArtists(second)))
   );
 }

@@ -148,6 +148,7 @@ describe('names without a work ID', () => {
     [['파스타(Pasta)', 'GRU(그루)'], ['Pasta', 'GRU'], 'available'],
     [['Pasta', 'GRU'], ['파스타(Pasta)', 'GRU(그루)'], 'available'],
     [['잔소리', '아이유,임슬옹'], ['잔 소리', '임슬옹 & 아이유'], 'available'],
+    [['진정한 사랑', ''], ['진정한 사랑', '김세화'], 'available'],
     [['두근거려', '백현(EXO)'], ['두근거려', '첸(EXO)'], 'removed'],
     [['편지', '아이유'], ['밤편지', '아이유'], 'removed'],
   ])('%j relisted as %j is %s', ([oldTitle, oldArtist], [title, artist], expectedStatus) => {

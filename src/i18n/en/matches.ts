@@ -1,6 +1,6 @@
 export const matches = {
   notMatched: 'Not matched on {{brand}}',
-  find: 'Choose it among the closest songs',
+  find: 'Choose from the closest songs',
   userMatch: 'You matched it with {{brand}} {{number}}',
   change: 'Change or remove',
   title: 'Find it on {{brand}}',

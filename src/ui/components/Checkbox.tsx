@@ -1,14 +1,21 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../theme/colors';
 
+interface CheckboxProps {
+  isChecked: boolean;
+  uncheckedIcon?: LucideIcon;
+}
+
 /** Only the box. The row that contains it is the control, with the role and the state. */
-export function Checkbox({ isChecked }: { isChecked: boolean }): ReactNode {
+export function Checkbox({ isChecked, uncheckedIcon: Icon }: CheckboxProps): ReactNode {
   return (
     <View style={[styles.box, isChecked && styles.checkedBox]}>
       {isChecked && <Check size={17} strokeWidth={3} color={colors.onPrimary} />}
+      {!isChecked && Icon && <Icon size={17} color={colors.textSecondary} />}
     </View>
   );
 }

@@ -1,5 +1,4 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useCharts } from '../../catalog/use-songs';
 import type { Folder } from '../../favorites/collection';
 import { removeFromFolder } from '../../favorites/favorite-operations';
-import { useFavorite, useFavorites } from '../../favorites/FavoritesProvider';
+import { useFavorite } from '../../favorites/FavoritesProvider';
 import { saveToFolder } from '../../favorites/folder-selection';
 import { generateRecordIdentity } from '../../favorites/record-identity';
 import type { Term } from '../../search/ranking';
@@ -15,12 +14,12 @@ import { useBrandSearch } from '../../search/SearchProvider';
 import { getMainTitle, type SongSummary } from '../../songs/song';
 import { BrandSwitch } from '../components/BrandSwitch';
 import { CapsuleHeader } from '../components/CapsuleHeader';
+import { Checkbox } from '../components/Checkbox';
 import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
 import { SongRow } from '../components/SongRow';
 import { useOwnSongIds } from '../search/use-own-song-ids';
 import { SongChooser } from '../song/SongChooser';
-import { colors } from '../theme/colors';
 import type { FavoritesScreenProps } from './favorites-routes';
 import { useOpenFolder } from './FolderScreen';
 import { formatFolderName } from './format-text';
@@ -30,10 +29,6 @@ export function AddSongsScreen({ navigation, route }: FavoritesScreenProps<'AddS
   const { folderId, initialQuery } = route.params;
   const { t } = useTranslation();
   const folder = useOpenFolder(folderId);
-  const songCount = useFavorites(
-    ({ collection }) =>
-      collection.favorites.filter(favorite => favorite.folderIds.includes(folderId)).length,
-  );
   // Search ranks the user's own songs first, and a row must not move when it is added.
   const [ownSongIds] = useState(useOwnSongIds());
   const search = useBrandSearch(ownSongIds);
@@ -47,7 +42,7 @@ export function AddSongsScreen({ navigation, route }: FavoritesScreenProps<'AddS
     <Screen>
       <CapsuleHeader
         title={t('favorites.addSongs')}
-        subtitle={`${formatFolderName(t, folder)} · ${t('common.songCount', { count: songCount })}`}
+        subtitle={formatFolderName(t, folder)}
         onBack={navigation.goBack}
       >
         <BrandSwitch />
@@ -76,7 +71,6 @@ function AddSongRow({ song, terms, folder }: AddSongRowProps): ReactNode {
   const editCollection = useCollectionEdit();
   const favorite = useFavorite(song);
   const isAdded = favorite?.folderIds.includes(folder.id) ?? false;
-  const Icon = isAdded ? CircleCheck : CirclePlus;
 
   function toggleSong(): void {
     if (favorite && isAdded) {
@@ -100,13 +94,7 @@ function AddSongRow({ song, terms, folder }: AddSongRowProps): ReactNode {
       role="checkbox"
       aria-checked={isAdded}
       isFavorite={favorite !== undefined}
-      leading={
-        <Icon
-          size={28}
-          color={isAdded ? colors.onPrimary : colors.textSecondary}
-          fill={isAdded ? colors.primary : 'none'}
-        />
-      }
+      leading={<Checkbox isChecked={isAdded} uncheckedIcon={Plus} />}
       onPress={toggleSong}
     />
   );

@@ -177,7 +177,7 @@ defineTabScene(
 );
 
 defineFolderScene('song-long-memo', async ({ page, t }) => {
-  await getRow(page, '좋니').click();
+  await getRow(page, '야생화').click();
   const memoField = page.getByLabel(t('favorites.memo'), { exact: true });
   await memoField.fill('1절은 힘을 빼고, 2절 후렴부터 지르기. '.repeat(5).slice(0, 100));
   await memoField.scrollIntoViewIfNeeded();

@@ -29,7 +29,7 @@ async function openMatchScreen(context: SceneContext): Promise<void> {
 
 async function chooseFirstSong(context: SceneContext): Promise<void> {
   await openMatchScreen(context);
-  await context.page.getByRole('radio', { name: '밤편지' }).first().click();
+  await context.page.getByRole('radio', { name: '49492' }).first().click();
 }
 
 defineScene('song-not-matched', context => openUnlinkedSong(context, 'TJ'));
