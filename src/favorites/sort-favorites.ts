@@ -39,7 +39,11 @@ function sortByKey(
 }
 
 /** Returns `favorites`, which are in their manual order, in the order to display. */
-export function sortFavorites(favorites: Favorite[], sort: FavoriteSort): Favorite[] {
+export function sortFavorites(
+  favorites: Favorite[],
+  sort: FavoriteSort,
+  countPerformances: (song: SavedSong) => number,
+): Favorite[] {
   switch (sort) {
     case 'manual':
       return favorites;
@@ -49,5 +53,7 @@ export function sortFavorites(favorites: Favorite[], sort: FavoriteSort): Favori
       return sortByKey(favorites, favorite => getArtistKey(favorite.songSnapshot));
     case 'dateAdded':
       return sortByKey(favorites, favorite => -Date.parse(favorite.addedAt));
+    case 'mostSung':
+      return sortByKey(favorites, favorite => -countPerformances(favorite.songSnapshot));
   }
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { DocumentFormat } from '../storage/stored-document';
 
-export const FAVORITE_SORTS = ['manual', 'title', 'artist', 'dateAdded'] as const;
+export const FAVORITE_SORTS = ['manual', 'title', 'artist', 'dateAdded', 'mostSung'] as const;
 
 // Each field has its own fallback, so one invalid value does not reset the others.
 const settingsSchema = z.object({

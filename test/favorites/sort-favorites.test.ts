@@ -18,8 +18,9 @@ it.each([
   ['title', ['"밤편지"', '좋은 날', 'Dynamite', 'tears']],
   ['artist', ['tears', '"밤편지"', '좋은 날', 'Dynamite']],
   ['dateAdded', ['Dynamite', '좋은 날', 'tears', '"밤편지"']],
+  ['mostSung', ['Dynamite', 'tears', '좋은 날', '"밤편지"']],
 ] as const)('orders by %s as %j', (sort, expectedTitles) => {
-  const favorites = sortFavorites(FAVORITES, sort);
+  const favorites = sortFavorites(FAVORITES, sort, song => (song.title === 'Dynamite' ? 3 : 0));
 
   expect(favorites.map(favorite => favorite.songSnapshot.title)).toEqual(expectedTitles);
 });

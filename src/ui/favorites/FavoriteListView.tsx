@@ -94,6 +94,7 @@ export function FavoriteListView({ folder }: { folder?: Folder }): ReactNode {
         folderId={folderId}
         contentKey={`${sortControl.sort}/${filter.query}`}
         isReorderable={sortControl.sort === 'manual' && !filter.termsByItem}
+        showsSungCount={sortControl.sort === 'mostSung'}
         termsBySong={filter.termsByItem}
         selection={selection}
         onTransfer={setTransfer}
@@ -130,6 +131,7 @@ export function FavoriteListView({ folder }: { folder?: Folder }): ReactNode {
           favorites={selectedFavorites}
           onTransfer={setTransfer}
           onRemove={removeSongs}
+          onQueue={endSelection}
         />
       )}
       {(favorites.length > 0 || filter.query !== '') && (

@@ -1,4 +1,5 @@
 import Dices from 'lucide-react-native/icons/dices';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -12,6 +13,7 @@ import { deleteFolder } from '../../favorites/folder-operations';
 import { listRandomCandidates, pickRandomFavorite } from '../../favorites/pick-random-favorite';
 import { isPlayableOn } from '../../songs/resolve-saved-song';
 import { MenuSheet, type MenuItem } from '../components/MenuSheet';
+import { useAddToQueue } from '../queue/use-add-to-queue';
 import { FolderNameSheet } from './FolderNameSheet';
 import { formatFolderName } from './format-text';
 import { RandomSongSheet } from './RandomSongSheet';
@@ -21,7 +23,7 @@ import { useShareSongs } from './use-share-songs';
 export interface MenuTarget {
   /** Undefined for All songs. */
   folder?: Folder;
-  /** In the order in which they are shared. */
+  /** In the order in which they are queued and shared. */
   favorites: Favorite[];
 }
 
@@ -37,6 +39,7 @@ export function FolderMenu({ target, onClose }: FolderMenuProps): ReactNode {
   const { selectedBrand } = useBrands();
   const resolveSong = useSongResolver();
   const editCollection = useCollectionEdit();
+  const addToQueue = useAddToQueue();
   const shareSongs = useShareSongs();
   const [renamedFolder, setRenamedFolder] = useState<Folder>();
   const [randomPick, setRandomPick] = useState<{ candidates: Favorite[]; favorite?: Favorite }>();
@@ -62,6 +65,7 @@ export function FolderMenu({ target, onClose }: FolderMenuProps): ReactNode {
   function listSongItems({ folder, favorites }: MenuTarget): MenuItem[] {
     const songs = favorites.map(favorite => favorite.songSnapshot);
     const items = [
+      { icon: ListPlus, label: t('favorites.queueAll'), onPress: () => addToQueue(songs) },
       {
         icon: Dices,
         label: t('favorites.pickRandomSong'),

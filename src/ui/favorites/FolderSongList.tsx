@@ -29,6 +29,7 @@ interface FolderSongListProps {
   contentKey: string;
   /** True if `favorites` is the whole folder in its manual order. */
   isReorderable: boolean;
+  showsSungCount: boolean;
   termsBySong: ReadonlyMap<SavedSong, readonly Term[]> | null;
   selection: Selection;
   onTransfer: (transfer: Transfer) => void;
@@ -44,6 +45,7 @@ export function FolderSongList({
   folderId = '',
   contentKey,
   isReorderable,
+  showsSungCount,
   termsBySong,
   selection: { selectedIds, selectIds, toggleId },
   onTransfer,
@@ -68,6 +70,7 @@ export function FolderSongList({
         <SelectableSongRow
           favorite={favorite}
           terms={termsBySong?.get(favorite.songSnapshot)}
+          showsSungCount={showsSungCount}
           isSelected={selectedIds.has(favorite.id)}
           onToggle={toggleId}
         />
@@ -75,6 +78,7 @@ export function FolderSongList({
         <FolderSongRow
           favorite={favorite}
           terms={termsBySong?.get(favorite.songSnapshot)}
+          showsSungCount={showsSungCount}
           dragHandle={isReorderable && dragHandle}
           openCardRef={openCardRef}
           onMove={() => onTransfer({ kind: 'move', favorites: [favorite] })}
@@ -82,7 +86,7 @@ export function FolderSongList({
           onOpenMenu={() => setMenuFavorite(favorite)}
         />
       ),
-    [selectedIds, termsBySong, toggleId, isReorderable, onTransfer, onRemove],
+    [selectedIds, termsBySong, showsSungCount, toggleId, isReorderable, onTransfer, onRemove],
   );
 
   function listMenuItems(favorite: Favorite): MenuItem[] {

@@ -4,6 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Favorite } from '../../favorites/collection';
+import { usePerformanceLookup } from '../../history/HistoryProvider';
 import type { Term } from '../../search/ranking';
 import { Checkbox } from '../components/Checkbox';
 import { SavedSongRow, type SavedSongRowProps } from '../song/SavedSongRow';
@@ -13,18 +14,26 @@ import { SwipeableCard, type OpenCardRef } from './SwipeableCard';
 interface FavoriteProps {
   favorite: Favorite;
   terms: readonly Term[] | undefined;
+  showsSungCount: boolean;
 }
 
 function FavoriteRow({
   favorite,
+  showsSungCount,
   ...rowProps
 }: FavoriteProps & Omit<SavedSongRowProps, 'savedSong'>): ReactNode {
   const { t } = useTranslation();
+  const listPerformances = usePerformanceLookup();
+  const sungCount = showsSungCount ? listPerformances(favorite.songSnapshot).length : 0;
+  const details = [
+    formatChangedKey(t, favorite.keyOffset),
+    sungCount > 0 && t('favorites.sungCount', { count: sungCount }),
+  ];
   return (
     <SavedSongRow
       savedSong={favorite.songSnapshot}
       memo={favorite.memo}
-      detail={formatChangedKey(t, favorite.keyOffset)}
+      detail={details.filter(Boolean).join(' · ') || undefined}
       {...rowProps}
     />
   );

@@ -4,6 +4,7 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,6 +28,7 @@ const SORT_ICONS: Record<FavoriteSort, LucideIcon> = {
   title: ArrowDownAZ,
   artist: UserRound,
   dateAdded: CalendarPlus,
+  mostSung: MicVocal,
 };
 
 interface ListToolbarProps {

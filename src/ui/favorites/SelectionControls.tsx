@@ -1,5 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import FolderInput from 'lucide-react-native/icons/folder-input';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { CapsuleHeader } from '../components/CapsuleHeader';
 import type { MenuItem } from '../components/MenuSheet';
 import { TextButton } from '../components/TextButton';
 import { Touchable } from '../components/Touchable';
+import { useAddToQueue } from '../queue/use-add-to-queue';
 import { colors } from '../theme/colors';
 import { radii, SCREEN_MARGIN, spacing } from '../theme/metrics';
 import type { Transfer } from './MoveSongSheet';
@@ -34,12 +36,26 @@ interface SelectionBarProps {
   favorites: Favorite[];
   onTransfer: (transfer: Transfer) => void;
   onRemove: (favorites: Favorite[]) => void;
+  onQueue: () => void;
 }
 
-export function SelectionBar({ favorites, onTransfer, onRemove }: SelectionBarProps): ReactNode {
+export function SelectionBar({
+  favorites,
+  onTransfer,
+  onRemove,
+  onQueue,
+}: SelectionBarProps): ReactNode {
   const { t } = useTranslation();
   const isDisabled = favorites.length === 0;
+  const addToQueue = useAddToQueue();
+
+  function queueSongs(): void {
+    onQueue();
+    addToQueue(favorites.map(favorite => favorite.songSnapshot));
+  }
+
   const actions: MenuItem[] = [
+    { icon: ListPlus, label: t('favorites.queue'), onPress: queueSongs },
     {
       icon: FolderInput,
       label: t('favorites.move'),

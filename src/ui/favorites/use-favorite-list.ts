@@ -5,6 +5,7 @@ import { useSongResolver } from '../../catalog/use-saved-song';
 import { listFolderFavorites, type Favorite } from '../../favorites/collection';
 import { useFavorites } from '../../favorites/FavoritesProvider';
 import { sortFavorites } from '../../favorites/sort-favorites';
+import { usePerformanceLookup } from '../../history/HistoryProvider';
 import { useSongFilter, type SongFilterState } from '../../search/use-song-filter';
 import { FAVORITE_SORTS, type FavoriteSort } from '../../settings/settings';
 import { useSettings, useSettingsStore } from '../../settings/SettingsProvider';
@@ -47,10 +48,15 @@ export function useFavoriteList(folderId: string | undefined): FavoriteListState
   const allFavorites = useFavorites(state => state.collection.favorites);
   const sortControl = useSortControl(folderId);
   const { sort } = sortControl;
+  const listPerformances = usePerformanceLookup();
   const favorites = useMemo(
     () =>
-      sortFavorites(folderId ? listFolderFavorites(allFavorites, folderId) : allFavorites, sort),
-    [allFavorites, folderId, sort],
+      sortFavorites(
+        folderId ? listFolderFavorites(allFavorites, folderId) : allFavorites,
+        sort,
+        song => listPerformances(song).length,
+      ),
+    [allFavorites, folderId, sort, listPerformances],
   );
 
   // A drag or a new memo keeps this list, and with it the filter's index.

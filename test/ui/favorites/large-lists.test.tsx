@@ -1,18 +1,34 @@
 import { screen } from '@testing-library/react-native';
 
+import { HISTORY_FORMAT } from '../../../src/history/history-store';
+import { QUEUE_FORMAT } from '../../../src/queue/queue-store';
+import { serializeAllDocuments } from '../../../src/storage/collection-format';
+import { openCollection } from '../../../src/storage/open-collection';
 import { buildCollection, buildFavorites, buildFolders } from '../../favorites/build-collection';
 import {
   BALLAD_SONG,
   BALLADS,
   DUETS,
+  LINKED_KY_SONG,
   LINKED_TJ_SONG,
   listTitles,
   SHARED_SONG,
 } from '../../favorites/sample-collection';
+import { buildHistory } from '../../history/build-history';
 import { buildSong } from '../../support/build-song';
+import type { TestEnvironment } from '../../support/create-test-environment';
 import { readStoredCollection } from '../../support/read-stored-collection';
-import { openTab, pressButton, pressControl, restartApp, typeText } from '../../support/render-app';
 import {
+  getSongRowLabels,
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+  restartApp,
+  typeText,
+} from '../../support/render-app';
+import {
+  createFavoritesEnvironment,
   getFolderRowLabels,
   getSongTitles,
   openFolder,
@@ -118,6 +134,31 @@ describe('sorting', () => {
     expect(screen.getByRole('button', { name: 'Sort by, Artist' })).toBeOnTheScreen();
   });
 
+  it('by Most sung counts the performances on every brand', async () => {
+    const environment = await createFavoritesEnvironment();
+    const history = buildHistory(
+      [BALLAD_SONG, 1],
+      [BALLAD_SONG, 2],
+      [BALLAD_SONG, 3],
+      [LINKED_TJ_SONG, 4],
+      [LINKED_KY_SONG, 5],
+    );
+    await environment.services.keyValueStorage.setMany(
+      serializeAllDocuments(HISTORY_FORMAT, history),
+    );
+    await renderApp(environment);
+    await openTab('Favorites');
+    await openFolder('Ballads');
+
+    await selectSort('Most sung');
+
+    expect(getSongRowLabels()).toEqual([
+      '좋니, 윤종신, TJ 49818, Sung 3 times',
+      '밤편지, 아이유, TJ 48879, Sung 2 times',
+      '잔소리, 아이유, 임슬옹, TJ 32663',
+    ]);
+  });
+
   it('leaves the manual order intact', async () => {
     await renderFolder('Ballads');
     await performAccessibilityAction('Reorder 밤편지', 'moveDown');
@@ -175,6 +216,33 @@ describe('a selection', () => {
     await pressButton('Select');
 
     expect(screen.getByRole('button', { name: 'Remove' })).toBeDisabled();
+  });
+});
+
+describe('the queue', () => {
+  async function readQueuedTitles({ services }: TestEnvironment): Promise<string[]> {
+    const { collection } = await openCollection(services.keyValueStorage, QUEUE_FORMAT);
+    return collection.entries.map(entry => entry.song.title);
+  }
+
+  it('receives a selection in the order of the list', async () => {
+    const environment = await renderFolder('Ballads');
+    await selectSongs(['좋니', '밤편지']);
+
+    await pressButton('Queue');
+
+    expect(await readQueuedTitles(environment)).toEqual(['밤편지', '좋니']);
+  });
+
+  it('receives a whole folder in its manual order', async () => {
+    const environment = await renderFolder('Ballads');
+    await performAccessibilityAction('Reorder 밤편지', 'moveDown');
+    await pressButton('Back');
+
+    await pressButton('Options for Ballads');
+    await pressButton('Add all to queue');
+
+    expect(await readQueuedTitles(environment)).toEqual(['잔소리', '밤편지', '좋니']);
   });
 });
 
