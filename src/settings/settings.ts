@@ -14,6 +14,8 @@ const settingsSchema = z.object({
   voiceLocale: z.enum(['ko-KR', 'en-US']).catch('ko-KR'),
   /** By folder ID, or `all` for All songs. */
   favoriteSorts: z.record(z.string(), z.enum(FAVORITE_SORTS)).catch({}),
+  /** The highest note that the user can sing, as a MIDI note number. */
+  highestNote: z.int().min(0).max(127).nullable().catch(null),
   adsRemoved: z.boolean().catch(false),
   userId: z.string().nullable().catch(null),
   userEmail: z.string().nullable().catch(null),

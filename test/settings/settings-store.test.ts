@@ -23,6 +23,19 @@ it('stores both of two simultaneous updates', async () => {
   expect(reloadedStore.getState()).toMatchObject({ textScale: 'L', selectedBrand: 'KY' });
 });
 
+it.each([
+  [69, 69],
+  [69.5, null],
+  [128, null],
+  [undefined, null],
+])('reads a stored highestNote of %s as %s', async (highestNote, expectedNote) => {
+  const settings = JSON.stringify({ schemaVersion: 2, value: { highestNote } });
+
+  const store = await loadSettingsStore(createFakeKeyValueStorage({ settings }), jest.fn());
+
+  expect(store.getState().highestNote).toBe(expectedNote);
+});
+
 it('keeps the stored settings when the read at launch failed', async () => {
   const settings = JSON.stringify({ schemaVersion: 1, value: { selectedBrand: 'KY' } });
   const storage = createFakeKeyValueStorage({ settings });
