@@ -29,6 +29,8 @@ import { showToast } from './ui/components/show-toast';
 import { ToastHost } from './ui/components/ToastHost';
 import { AppNavigator } from './ui/navigation/AppNavigator';
 import { ErrorScreen } from './ui/navigation/ErrorScreen';
+import { removeOpenScreen } from './ui/navigation/open-screen';
+import { LaunchStateProvider } from './ui/navigation/RestoredNavigationContainer';
 import { colors } from './ui/theme/colors';
 import { TextScaleProvider } from './ui/theme/TextScaleProvider';
 import { VideosProvider } from './videos/VideosProvider';
@@ -50,18 +52,27 @@ interface AppProvidersProps {
 /** The error boundary is outside every provider that reads data. Try again reads it all again. */
 export function AppProviders({ services, children }: AppProvidersProps): ReactNode {
   const [i18n] = useState(() => createI18n(services.deviceLocale));
+
+  function handleRenderError(error: unknown): void {
+    logError(error);
+    // Returning to the screen that failed would fail again.
+    removeOpenScreen(services.keyValueStorage).catch(logError);
+  }
+
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <ServicesContext value={services}>
           <I18nextProvider i18n={i18n}>
-            <ErrorBoundary FallbackComponent={ErrorScreen} onError={logError}>
-              <DomainProviders>
-                <TextScaleProvider>
-                  <ModalQueueProvider>{children}</ModalQueueProvider>
-                  <ToastHost />
-                </TextScaleProvider>
-              </DomainProviders>
+            <ErrorBoundary FallbackComponent={ErrorScreen} onError={handleRenderError}>
+              <LaunchStateProvider>
+                <DomainProviders>
+                  <TextScaleProvider>
+                    <ModalQueueProvider>{children}</ModalQueueProvider>
+                    <ToastHost />
+                  </TextScaleProvider>
+                </DomainProviders>
+              </LaunchStateProvider>
             </ErrorBoundary>
           </I18nextProvider>
         </ServicesContext>

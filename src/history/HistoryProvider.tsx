@@ -9,15 +9,25 @@ import { listMatchedSongs } from '../songs/song-matches';
 import { useSongMatches } from '../songs/SongMatchesProvider';
 import { findSungSongs, mergePerformances, type Performance } from './history';
 import { createHistoryStore, type HistoryState } from './history-store';
+import { createRecentSongsStore, type RecentSongsState } from './recent-songs';
 
 const historyContext = createStoreContext<HistoryState>('history');
+export const useHistoryStore = historyContext.useStore;
 export const useHistory = historyContext.useSelector;
+
+const recentSongsContext = createStoreContext<RecentSongsState>('recent songs');
+export const useRecentSongs = recentSongsContext.useSelector;
 
 /** Reads the history after the catalog, so that its size cannot delay the first rows. */
 export function HistoryProvider({ children }: { children: ReactNode }): ReactNode {
   const { keyValueStorage } = useServices();
   const [store] = useState(() => createHistoryStore(keyValueStorage));
+  const [recentSongsStore] = useState(() => createRecentSongsStore(keyValueStorage));
   const isCatalogLoading = useCatalog(state => state.isLoading);
+
+  useEffect(() => {
+    recentSongsStore.getState().loadCollection();
+  }, [recentSongsStore]);
 
   useEffect(() => {
     if (!isCatalogLoading) {
@@ -25,7 +35,11 @@ export function HistoryProvider({ children }: { children: ReactNode }): ReactNod
     }
   }, [store, isCatalogLoading]);
 
-  return <historyContext.Context value={store}>{children}</historyContext.Context>;
+  return (
+    <historyContext.Context value={store}>
+      <recentSongsContext.Context value={recentSongsStore}>{children}</recentSongsContext.Context>
+    </historyContext.Context>
+  );
 }
 
 /**

@@ -1,6 +1,6 @@
-/** The Korean counterpart of an English catalog. Korean has no `_one` plural form. */
+/** The Korean counterpart of an English catalog. Korean has only the `_other` plural form. */
 export type Translation<Catalog> = {
-  [Key in keyof Catalog as Key extends `${string}_one` ? never : Key]: Catalog[Key] extends string
-    ? string
-    : Translation<Catalog[Key]>;
+  [
+    Key in keyof Catalog as Key extends `${string}_${'one' | 'two' | 'few'}` ? never : Key
+  ]: Catalog[Key] extends string ? string : Translation<Catalog[Key]>;
 };

@@ -89,14 +89,17 @@ export function clearEntries(queue: Queue): Queue {
   return { ...queue, entries: [] };
 }
 
-export function listNightEntries(sungEntries: SungEntry[], timestampMs: number): SungEntry[] {
-  const night = getNight(timestampMs);
+export function listNightEntries(sungEntries: SungEntry[], night: string): SungEntry[] {
   return sungEntries.filter(({ sungAt }) => getNight(sungAt) === night);
 }
 
-/** Moves `entry` to `sungEntries`, which drops those of earlier nights. */
+/** Removes `entry`. Another singer's entry moves to `sungEntries`, which drops earlier nights. */
 export function markEntrySung(queue: Queue, entry: QueueEntry, sungAt: number): Queue {
-  const otherEntries = queue.sungEntries.filter(({ id }) => id !== entry.id);
-  const sungEntries = [...listNightEntries(otherEntries, sungAt), { ...entry, sungAt }];
-  return { ...removeEntry(queue, entry.id), sungEntries: sungEntries.slice(-MAX_QUEUE_LENGTH) };
+  const remainingQueue = removeEntry(queue, entry.id);
+  if (entry.singerName === undefined) {
+    return remainingQueue;
+  }
+  const nightEntries = listNightEntries(queue.sungEntries, getNight(sungAt));
+  const sungEntries = [...nightEntries, { ...entry, sungAt }].slice(-MAX_QUEUE_LENGTH);
+  return { ...remainingQueue, sungEntries };
 }

@@ -1,16 +1,21 @@
-import { getSourceSong, type SavedSong } from '../songs/saved-song';
-import { isSameSong } from '../songs/song-identity';
-import type { Queue } from './queue';
-import { listNightEntries } from './queue-operations';
+import { getSongKey } from '../songs/song-identity';
+import type { QueueEntry } from './queue';
 
+/** `sung` repeats a song of tonight, and `queued` one that waits earlier in the queue. */
 export type RepeatKind = 'queued' | 'sung';
 
-/** Returns whether `song` already waits in `queue`, or was sung on the night of `nowMs`. */
-export function findRepeat(queue: Queue, song: SavedSong, nowMs: number): RepeatKind | undefined {
-  const sourceSong = getSourceSong(song);
-  if (queue.entries.some(entry => isSameSong(entry.song, sourceSong))) {
-    return 'queued';
-  }
-  const sungEntries = queue.sungEntries.filter(entry => isSameSong(entry.song, sourceSong));
-  return listNightEntries(sungEntries, nowMs).length > 0 ? 'sung' : undefined;
+/** Returns, for each of `entries`, what it repeats. The other brand's listing is a repeat too. */
+export function listRepeats(
+  entries: QueueEntry[],
+  sungEntries: QueueEntry[],
+): (RepeatKind | undefined)[] {
+  const kindsByKey = new Map<string, RepeatKind>(
+    sungEntries.map(({ song }) => [getSongKey(song), 'sung']),
+  );
+  return entries.map(({ song }) => {
+    const key = getSongKey(song);
+    const kind = kindsByKey.get(key);
+    kindsByKey.set(key, 'queued');
+    return kind;
+  });
 }

@@ -29,12 +29,14 @@ export function SettingsProvider({ onSaveError, children }: SettingsProviderProp
   return store && <settingsContext.Context value={store}>{children}</settingsContext.Context>;
 }
 
-export function useRecordSearch(): (query: string) => void {
+/** `replacedQuery` is an unfinished form of `query` that was recorded earlier. */
+export function useRecordSearch(): (query: string, replacedQuery?: string) => void {
   const store = useSettingsStore();
   return useCallback(
-    query => {
+    (query, replacedQuery) => {
       const { recentSearches, updateSettings } = store.getState();
-      updateSettings({ recentSearches: addRecentSearch(recentSearches, query) });
+      const keptSearches = recentSearches.filter(other => other !== replacedQuery);
+      updateSettings({ recentSearches: addRecentSearch(keptSearches, query) });
     },
     [store],
   );

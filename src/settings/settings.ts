@@ -16,6 +16,8 @@ const settingsSchema = z.object({
   favoriteSorts: z.record(z.string(), z.enum(FAVORITE_SORTS)).catch({}),
   /** The highest note that the user can sing, as a MIDI note number. */
   highestNote: z.int().min(0).max(127).nullable().catch(null),
+  /** The folder to which the song actions save. */
+  lastFolderId: z.string().nullable().catch(null),
   adsRemoved: z.boolean().catch(false),
   userId: z.string().nullable().catch(null),
   userEmail: z.string().nullable().catch(null),

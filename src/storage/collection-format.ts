@@ -1,3 +1,5 @@
+import type { z } from 'zod';
+
 import { serializeRecordList, type StoredRecord } from './record-list';
 import type { DocumentFormat } from './stored-document';
 
@@ -14,6 +16,14 @@ export interface Table<Item extends StoredRecord> {
   format: DocumentFormat<Item>;
   /** Orders the list after a read. Without it, only the records of one document keep their order. */
   compareRecords?(first: Item, second: Item): number;
+}
+
+/** A table of version 1 for a short list. One document holds it whole, which keeps its order. */
+export function defineListTable<Item extends StoredRecord>(
+  key: string,
+  schema: z.ZodType<Item>,
+): Table<Item> {
+  return { keyPrefix: key, getKeySuffix: () => '', format: { schemaVersion: 1, schema } };
 }
 
 /** A collection has at most 498 documents, so that they fit in one `setMany` with their copies. */

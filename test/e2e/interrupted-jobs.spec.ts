@@ -58,7 +58,7 @@ test('a collector moves favorites to a new phone', async ({ app, page, t }) => {
   await app.restart();
   await app.openTab('Favorites');
 
-  await expect(page.getByRole('heading', { name: '41 songs' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'All songs, 41 songs' })).toBeVisible();
 });
 
 test('a low-vision user keeps Large text', async ({ app, page }) => {

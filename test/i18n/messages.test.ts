@@ -2,13 +2,13 @@ import { createI18n } from '../../src/i18n/create-i18n';
 import { en } from '../../src/i18n/en/messages';
 import { ko } from '../../src/i18n/ko/messages';
 
-/** Returns one `key: placeholder` entry for each placeholder outside the `_one` plural forms. */
+/** Returns one `key: placeholder` entry for each placeholder outside the plural forms that Korean lacks. */
 function listPlaceholders(messages: object, prefix = ''): string[] {
   return Object.entries(messages).flatMap(([key, value]) => {
     if (typeof value !== 'string') {
       return listPlaceholders(value, `${prefix}${key}.`);
     }
-    const names = key.endsWith('_one') ? [] : (value.match(/(?<={{)\w+/g) ?? []);
+    const names = /_(one|two|few)$/.test(key) ? [] : (value.match(/(?<={{)\w+/g) ?? []);
     return names.map(name => `${prefix}${key}: ${name}`);
   });
 }

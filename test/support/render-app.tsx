@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import type { ReactNode } from 'react';
 
 import { App, AppProviders } from '../../src/App';
+import { SongActionsProvider } from '../../src/ui/song-actions/SongActionsProvider';
 import { createTestEnvironment, type TestEnvironment } from './create-test-environment';
 
 // Longer than the search debounce and a sheet's animation, and shorter than a toast.
@@ -37,7 +38,9 @@ export async function renderWithProviders(
 ): Promise<TestEnvironment> {
   render(
     <AppProviders services={environment.services}>
-      <NavigationContainer>{element}</NavigationContainer>
+      <NavigationContainer>
+        <SongActionsProvider>{element}</SongActionsProvider>
+      </NavigationContainer>
     </AppProviders>,
   );
   await waitUntilIdle();

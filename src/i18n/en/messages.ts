@@ -3,10 +3,12 @@ import { ads } from './ads';
 import { catalog } from './catalog';
 import { common } from './common';
 import { favorites } from './favorites';
+import { history } from './history';
 import { matches } from './matches';
 import { queue } from './queue';
 import { search } from './search';
 import { settings } from './settings';
+import { songActions } from './song-actions';
 import { videos } from './videos';
 import { voice } from './voice';
 
@@ -16,10 +18,12 @@ export const en = {
   catalog,
   common,
   favorites,
+  history,
   matches,
   queue,
   search,
   settings,
+  songActions,
   videos,
   voice,
 };

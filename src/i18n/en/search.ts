@@ -6,6 +6,8 @@ export const search = {
   clearField: 'Clear search',
   recentSearches: 'Recent searches',
   clearRecent: 'Clear',
+  moreRecentSongs_one: 'Show {{count}} more song',
+  moreRecentSongs_other: 'Show {{count}} more songs',
   firstResults: 'First {{count}} songs',
   similarResults: 'Similar results',
   offlineResults: 'offline results',

@@ -9,6 +9,7 @@ export const search: Translation<typeof english> = {
   clearField: '검색어 지우기',
   recentSearches: '최근 검색어',
   clearRecent: '전체 삭제',
+  moreRecentSongs_other: '{{count}}곡 더 보기',
   firstResults: '상위 {{count}}곡만 표시',
   similarResults: '비슷한 검색 결과',
   offlineResults: '오프라인 결과',

@@ -14,6 +14,7 @@ import { CapsuleHeader } from '../components/CapsuleHeader';
 import { Screen } from '../components/Screen';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { SongListSkeleton } from '../components/SongListSkeleton';
+import { QueueButton } from '../queue/QueueButton';
 import { SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { CatalogStatusBanner } from './CatalogStatusBanner';
 import { ChartList } from './ChartList';
@@ -28,6 +29,7 @@ export function ChartsScreen(): ReactNode {
   return (
     <Screen>
       <CapsuleHeader title={t('common.tabs.Charts')}>
+        <QueueButton />
         <BrandSwitch />
       </CapsuleHeader>
       {isCatalogMissing ? <MissingCatalogState /> : <ChartBrowser />}

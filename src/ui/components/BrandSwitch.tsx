@@ -5,9 +5,27 @@ import { StyleSheet, View } from 'react-native';
 import { useBrands } from '../../catalog/use-brands';
 import { colors } from '../theme/colors';
 import { radii, spacing } from '../theme/metrics';
+import { useEffectiveWidth } from '../theme/TextScaleProvider';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 import { useBrandName } from './use-brand-name';
+
+// In a narrower header the brand switch would truncate even a short title.
+const MIN_WIDTH_FOR_HEADER_SWITCH = 295;
+
+/** Returns whether the switch fits in a header that also has Back and a menu button. */
+export function useHasHeaderSwitch(): boolean {
+  return useEffectiveWidth() >= MIN_WIDTH_FOR_HEADER_SWITCH;
+}
+
+/** Shows the switch above a list if the header has no room for it. */
+export function BrandSwitchRow(): ReactNode {
+  return useHasHeaderSwitch() ? null : (
+    <View style={styles.row}>
+      <BrandSwitch />
+    </View>
+  );
+}
 
 /** Selects the machine brand for the whole app. Hidden unless the catalog has several brands. */
 export function BrandSwitch(): ReactNode {
@@ -47,6 +65,7 @@ export function BrandSwitch(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  row: { alignItems: 'flex-end', marginBottom: spacing.sm },
   track: {
     flexDirection: 'row',
     paddingHorizontal: spacing.xs,

@@ -11,23 +11,27 @@ import { AppText } from './AppText';
 const DIGIT_WIDTH_EM = 0.68;
 /** The margins and paddings on both sides of a card's content in a sheet, the narrowest container. */
 const CONTAINER_INSET = 76;
-const MAX_SYSTEM_FONT_SCALES = { number: 2, numberLarge: 1 };
+const SIZES = {
+  small: { variant: 'number', maxFontScale: 2 },
+  medium: { variant: 'numberMedium', maxFontScale: 1.3 },
+  large: { variant: 'numberLarge', maxFontScale: 1 },
+  huge: { variant: 'numberHuge', maxFontScale: 1 },
+} as const;
 
 interface MachineNumberProps {
   number: string;
-  isLarge?: boolean;
+  size?: keyof typeof SIZES;
   color?: ColorName;
 }
 
 /** Never wraps or truncates: the text beside it wraps, and a number wider than a card gets smaller. */
 export function MachineNumber({
   number,
-  isLarge = false,
+  size = 'small',
   color = 'primary',
 }: MachineNumberProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
-  const variant = isLarge ? 'numberLarge' : 'number';
-  const maxFontScale = MAX_SYSTEM_FONT_SCALES[variant];
+  const { variant, maxFontScale } = SIZES[size];
   const digitWidth = DIGIT_WIDTH_EM * getFontSize(variant) * Math.min(fontScale, maxFontScale);
   const maxWidth = Math.min(width, MAX_CONTENT_WIDTH) - CONTAINER_INSET;
   const textScale = Math.min(useTextScale(), maxWidth / (number.length * digitWidth));

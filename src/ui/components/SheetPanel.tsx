@@ -21,6 +21,8 @@ export interface SheetPanelProps {
   onClose: () => void;
   title?: string;
   subtitle?: string;
+  /** Replaces `title` and `subtitle`. */
+  heading?: ReactNode;
   /** Scrolls to the end of `children` whenever their height changes, as when an item is appended. */
   revealsEnd?: boolean;
   /** Content that stays visible under the scrolling `children`. */
@@ -39,6 +41,7 @@ export function SheetPanel({
   onClose,
   title,
   subtitle,
+  heading,
   revealsEnd = false,
   footer,
   children,
@@ -80,6 +83,7 @@ export function SheetPanel({
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} style={styles.header}>
               <View testID="sheet-handle" style={styles.handle} />
+              {heading}
               {title ? (
                 <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
                   {title}

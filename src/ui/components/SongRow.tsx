@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Term } from '../../search/ranking';
-import { getMainTitle } from '../../songs/song';
-import { formatArtist, getDistinctSubtitle, type DisplayedSong } from '../../songs/song-display';
+import { getMainTitle, type SongSummary } from '../../songs/song';
+import { formatArtist, getDistinctSubtitle } from '../../songs/song-display';
 import { colors } from '../theme/colors';
 import { ROW_HEIGHT, spacing } from '../theme/metrics';
 import { surfaces } from '../theme/surfaces';
@@ -14,12 +14,16 @@ import { AppText } from './AppText';
 import { Artwork, useShowsArtwork } from './Artwork';
 import { BrandedNumber } from './BrandedNumber';
 import { MachineNumber } from './MachineNumber';
+import type { MenuItem } from './MenuSheet';
+import { useOpenSongActions } from './song-actions-context';
 import { SongCaption } from './SongCaption';
+import { SongMenuButton } from './SongMenuButton';
 import { SongTitle } from './SongTitle';
 import { Touchable, type TouchableProps } from './Touchable';
 import { useBrandName } from './use-brand-name';
 
 const MIN_WIDTH_FOR_NUMBER_COLUMN = 220;
+const MIN_WIDTH_FOR_NUMBER_COLUMN_WITH_TRAILING = 280;
 /** A card grows less than its text, so that about six fit on a phone at Large text. */
 const SCALED_CARD_HEIGHT = 62;
 
@@ -32,7 +36,7 @@ export interface SongRowProps extends Pick<
   | 'onLongPress'
   | 'style'
 > {
-  song: DisplayedSong;
+  song: SongSummary;
   /**
    * `compact` and `version` are rows of a `RowCard`, without artwork. `version` shows the song's
    * version label, if it has one, instead of its title.
@@ -40,6 +44,10 @@ export interface SongRowProps extends Pick<
   variant?: 'card' | 'compact' | 'version';
   /** Without it the row is not interactive. */
   onPress?: () => void;
+  /** Called when the menu button or a long press opens the song actions. */
+  onOpenActions?: () => void;
+  /** Added to the song actions. */
+  listItems?: MenuItem[];
   isFavorite?: boolean;
   /** False where the surrounding card names the artist. It also hides the series. */
   showsArtist?: boolean;
@@ -47,12 +55,14 @@ export interface SongRowProps extends Pick<
   showsBrand?: boolean;
   /** What a query matched. The row highlights it, and adds the alias or reading that matched. */
   terms?: readonly Term[];
+  /** Precedes the artist. */
+  tag?: ReactNode;
   /** Follows the artist on the same line. */
   detail?: string;
-  /** The text of `children` for screen readers. */
+  /** The text of `tag` and `children` for screen readers. */
   accessibilityDetail?: string;
   leading?: ReactNode;
-  /** A separate control after the number, such as a drag handle. */
+  /** A separate control after the menu button, such as a drag handle. */
   trailing?: ReactNode;
   /** Additional lines under the artist. */
   children?: ReactNode;
@@ -63,10 +73,13 @@ export function SongRow({
   song,
   variant = 'card',
   onPress,
+  onOpenActions,
+  listItems,
   isFavorite = false,
   showsArtist = true,
   showsBrand = false,
   terms = [],
+  tag,
   detail,
   accessibilityDetail,
   leading,
@@ -80,7 +93,12 @@ export function SongRow({
   const isCard = variant === 'card';
   const showsArtwork = useShowsArtwork() && isCard;
   const cardHeight = Math.max(ROW_HEIGHT, SCALED_CARD_HEIGHT * useTextScale());
-  const hasNumberColumn = useEffectiveWidth() >= MIN_WIDTH_FOR_NUMBER_COLUMN;
+  const hasNumberColumn =
+    useEffectiveWidth() >=
+    (trailing ? MIN_WIDTH_FOR_NUMBER_COLUMN_WITH_TRAILING : MIN_WIDTH_FOR_NUMBER_COLUMN);
+  const openSongActions = useOpenSongActions();
+  // A checkbox or radio row is one target; its actions open by a long press.
+  const hasMenuButton = onPress !== undefined && touchableProps.role === undefined;
   const labelParts = [
     getMainTitle(song),
     song.versionLabel,
@@ -95,6 +113,11 @@ export function SongRow({
   const hasCaption = showsArtist || detail !== undefined;
   const star = isFavorite && <Star size={13} color={colors.primary} fill={colors.primary} />;
 
+  function openActions(): void {
+    onOpenActions?.();
+    openSongActions({ song, listItems });
+  }
+
   return (
     <View style={[styles.row, isCard && [surfaces.row, { minHeight: cardHeight }], style]}>
       <Touchable
@@ -103,11 +126,12 @@ export function SongRow({
         aria-label={labelParts.filter(Boolean).join(', ')}
         disabled={!onPress}
         onPress={onPress}
+        onLongPress={openActions}
         {...touchableProps}
         style={[
           styles.content,
           isCard && { paddingLeft: showsArtwork || leading ? spacing.md : spacing.lg },
-          isCard && !trailing && styles.cardContentWithoutTrailing,
+          isCard && !hasMenuButton && !trailing && styles.cardContentWithoutTrailing,
         ]}
       >
         {leading}
@@ -126,6 +150,7 @@ export function SongRow({
             </View>
             {hasCaption && (
               <View style={[styles.line, styles.captionLine]}>
+                {tag}
                 {star}
                 {showsArtist ? (
                   <SongCaption song={song} terms={terms} detail={detail} />
@@ -145,6 +170,13 @@ export function SongRow({
           )}
         </View>
       </Touchable>
+      {hasMenuButton && (
+        <SongMenuButton
+          song={song}
+          onPress={openActions}
+          style={trailing ? styles.menuBeforeTrailing : isCard && styles.cardMenu}
+        />
+      )}
       {trailing}
     </View>
   );
@@ -160,6 +192,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   cardContentWithoutTrailing: { paddingRight: spacing.lg },
+  cardMenu: { paddingRight: 6, marginLeft: -14 },
+  menuBeforeTrailing: { zIndex: 1, marginRight: -spacing.sm },
   flexible: { flex: 1, minWidth: 0 },
   horizontalColumns: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

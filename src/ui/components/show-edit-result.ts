@@ -3,21 +3,23 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 
 import type { CollectionEditResult } from '../../storage/collection-store';
 import type { StorageErrorCode } from '../../storage/edit-error';
-import { showToast } from './show-toast';
+import { showToast, type ToastContent } from './show-toast';
 
-/** Shows the failure of an edit or of its Undo, or else `undoableMessage` with Undo, in a toast. */
+export type ToastText = Pick<ToastContent, 'message' | 'detail'>;
+
+/** Shows the failure of an edit or of its Undo, or else `undoableText` with Undo, in a toast. */
 export function showEditResult<ErrorCode>(
   result: CollectionEditResult<ErrorCode>,
-  getErrorMessage: (errorCode: ErrorCode | StorageErrorCode) => string,
-  undoableMessage?: string,
+  getErrorText: (errorCode: ErrorCode | StorageErrorCode) => ToastText,
+  undoableText?: string | ToastText,
 ): void {
   if (result.status === 'failed') {
-    showToast({ icon: CircleAlert, message: getErrorMessage(result.errorCode) });
-  } else if (undoableMessage !== undefined) {
+    showToast({ icon: CircleAlert, ...getErrorText(result.errorCode) });
+  } else if (undoableText !== undefined) {
     showToast({
       icon: CircleCheck,
-      message: undoableMessage,
-      onUndo: async () => showEditResult(await result.undo(), getErrorMessage),
+      ...(typeof undoableText === 'string' ? { message: undoableText } : undoableText),
+      onUndo: async () => showEditResult(await result.undo(), getErrorText),
     });
   }
 }

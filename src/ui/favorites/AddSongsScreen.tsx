@@ -11,6 +11,7 @@ import { saveToFolder } from '../../favorites/folder-selection';
 import { generateRecordIdentity } from '../../favorites/record-identity';
 import type { Term } from '../../search/ranking';
 import { useBrandSearch } from '../../search/SearchProvider';
+import { useSettings } from '../../settings/SettingsProvider';
 import { getMainTitle, type SongSummary } from '../../songs/song';
 import { BrandSwitch } from '../components/BrandSwitch';
 import { CapsuleHeader } from '../components/CapsuleHeader';
@@ -70,6 +71,7 @@ function AddSongRow({ song, terms, folder }: AddSongRowProps): ReactNode {
   const { t } = useTranslation();
   const editCollection = useCollectionEdit();
   const favorite = useFavorite(song);
+  const updateSettings = useSettings(settings => settings.updateSettings);
   const isAdded = favorite?.folderIds.includes(folder.id) ?? false;
 
   function toggleSong(): void {
@@ -81,6 +83,7 @@ function AddSongRow({ song, terms, folder }: AddSongRowProps): ReactNode {
       );
     } else {
       const identity = generateRecordIdentity();
+      updateSettings({ lastFolderId: folder.id });
       editCollection(collection =>
         saveToFolder(collection, favorite?.songSnapshot ?? song, folder.id, identity),
       );

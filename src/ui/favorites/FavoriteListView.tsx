@@ -8,13 +8,12 @@ import { useTranslation } from 'react-i18next';
 import type { Favorite, Folder } from '../../favorites/collection';
 import { removeFromFolder } from '../../favorites/favorite-operations';
 import { getMainTitle } from '../../songs/song';
-import { BrandSwitch } from '../components/BrandSwitch';
+import { BrandSwitch, useHasHeaderSwitch } from '../components/BrandSwitch';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { EmptyState } from '../components/EmptyState';
 import { FilterBar } from '../components/FilterBar';
 import { RoundButton } from '../components/IconButton';
 import { NoFilterResults } from '../song/NoFilterResults';
-import { useEffectiveWidth } from '../theme/TextScaleProvider';
 import type { FavoritesNavigation } from './favorites-routes';
 import { FolderMenu, type MenuTarget } from './FolderMenu';
 import { FolderMenuButton } from './FolderMenuButton';
@@ -28,9 +27,6 @@ import { useCollectionEdit } from './use-collection-edit';
 import { useFavoriteList } from './use-favorite-list';
 import { useSelection } from './use-selection';
 
-// In a narrower header the brand switch would truncate even a short folder name.
-const MIN_WIDTH_FOR_HEADER_SWITCH = 295;
-
 /** The content of a screen that lists the songs of `folder`, or all favorites without it. */
 export function FavoriteListView({ folder }: { folder?: Folder }): ReactNode {
   const folderId = folder?.id;
@@ -38,7 +34,7 @@ export function FavoriteListView({ folder }: { folder?: Folder }): ReactNode {
   const navigation = useNavigation<FavoritesNavigation>();
   const editCollection = useCollectionEdit();
   const browseChartsAction = useBrowseChartsAction();
-  const hasHeaderSwitch = useEffectiveWidth() >= MIN_WIDTH_FOR_HEADER_SWITCH;
+  const hasHeaderSwitch = useHasHeaderSwitch();
   const { favorites, listedFavorites, filter, sortControl } = useFavoriteList(folderId);
   const selection = useSelection();
   const { selectedIds, endSelection } = selection;

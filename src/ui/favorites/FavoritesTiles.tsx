@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import Library from 'lucide-react-native/icons/library';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFavorites } from '../../favorites/FavoritesProvider';
+import { useHistory } from '../../history/HistoryProvider';
+import { listNights } from '../../history/summarize-history';
 import { AppText } from '../components/AppText';
 import { Touchable } from '../components/Touchable';
 import { colors } from '../theme/colors';
@@ -43,6 +46,22 @@ function Tile({ icon: Icon, title, detail, onPress }: TileProps): ReactNode {
   );
 }
 
+function HistoryTile(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const nightCount = useHistory(state => listNights(state.collection).length);
+  return (
+    <Tile
+      icon={History}
+      title={t('history.title')}
+      detail={
+        nightCount > 0 ? t('history.nightCount', { count: nightCount }) : t('history.tileHint')
+      }
+      onPress={() => navigation.navigate('History')}
+    />
+  );
+}
+
 /** The row of shortcuts above the folders. */
 export function FavoritesTiles(): ReactNode {
   const { t } = useTranslation();
@@ -56,6 +75,7 @@ export function FavoritesTiles(): ReactNode {
         detail={t('common.songCount', { count: favoriteCount })}
         onPress={() => navigation.navigate('AllSongs')}
       />
+      <HistoryTile />
     </View>
   );
 }

@@ -15,7 +15,8 @@ import { EmptyStateContent } from '../components/EmptyState';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { SectionLabel } from '../components/SectionLabel';
-import { DamageNotice } from './DamageNotice';
+import { DamageNotice } from '../components/StorageStates';
+import { QueueButton } from '../queue/QueueButton';
 import type { FavoritesScreenProps } from './favorites-routes';
 import { FavoritesTiles } from './FavoritesTiles';
 import { FolderMenu, type MenuTarget } from './FolderMenu';
@@ -75,6 +76,7 @@ export function FolderListScreen({ navigation }: FavoritesScreenProps<'FolderLis
   return (
     <Screen>
       <CapsuleHeader title={t('common.tabs.Favorites')}>
+        <QueueButton />
         <IconButton
           icon={FolderPlus}
           label={t('favorites.newFolder')}
@@ -90,7 +92,7 @@ export function FolderListScreen({ navigation }: FavoritesScreenProps<'FolderLis
         onReorder={moveFolder}
         header={
           <>
-            <DamageNotice />
+            <DamageNotice name="favorites" useCollection={useFavorites} />
             <FavoritesTiles />
             <SectionLabel text={t('favorites.folderCount', { count: folders.length })} />
           </>

@@ -6,6 +6,7 @@ import { useFavorites, useFavorite } from '../../favorites/FavoritesProvider';
 import { applyFolderSelection } from '../../favorites/folder-selection';
 import { generateRecordIdentity } from '../../favorites/record-identity';
 import type { VideoRef } from '../../services/video-search';
+import { useSettings } from '../../settings/SettingsProvider';
 import { getMainTitle, type SongSummary } from '../../songs/song';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
@@ -31,6 +32,7 @@ export function FolderPicker({ song, video, isVisible, onClose }: FolderPickerPr
   const favorite = useFavorite(song);
   const draft = usePickerDraft(folders, favorite);
   const { isSubmitting, submitEdit } = useEditSubmit(onClose);
+  const updateSettings = useSettings(settings => settings.updateSettings);
   const hasNoFolder = draft.folderIds.length === 0 && !draft.hasTypedName;
   const removesFavorite = hasNoFolder && favorite !== undefined;
   const needsFolder = hasNoFolder && video !== undefined;
@@ -47,6 +49,10 @@ export function FolderPicker({ song, video, isVisible, onClose }: FolderPickerPr
       video,
       favoriteIdentity: generateRecordIdentity(),
     };
+    const lastFolderId = selection.folderIds.filter(id => !favorite?.folderIds.includes(id)).at(-1);
+    if (lastFolderId !== undefined) {
+      updateSettings({ lastFolderId });
+    }
     submitEdit(
       collection => applyFolderSelection(collection, selection),
       removesFavorite

@@ -2,7 +2,7 @@ import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,7 +12,7 @@ import type { Term } from '../../search/ranking';
 import type { SavedSong } from '../../songs/saved-song';
 import { getMainTitle } from '../../songs/song';
 import { AppText } from '../components/AppText';
-import { MenuSheet, type MenuItem } from '../components/MenuSheet';
+import type { MenuItem } from '../components/MenuSheet';
 import { spacing } from '../theme/metrics';
 import { FolderSongRow, SelectableSongRow } from './FolderSongRow';
 import type { Transfer } from './MoveSongSheet';
@@ -54,7 +54,6 @@ export function FolderSongList({
   const { t } = useTranslation();
   const editCollection = useCollectionEdit();
   const openCardRef: OpenCardRef = useRef(null);
-  const [menuFavorite, setMenuFavorite] = useState<Favorite>();
 
   const reorderSong = useCallback(
     (favoriteId: string, targetIndex: number) =>
@@ -62,6 +61,32 @@ export function FolderSongList({
         reorderFavorite(collection, { favoriteId, folderId }, targetIndex),
       ),
     [editCollection, folderId],
+  );
+
+  const listMenuItems = useCallback(
+    (favorite: Favorite): MenuItem[] => {
+      const moveToTop = {
+        icon: ArrowUpToLine,
+        label: t('favorites.moveToTop'),
+        onPress: () => reorderSong(favorite.id, 0),
+      };
+      return [
+        { icon: ListChecks, label: t('favorites.select'), onPress: () => selectIds([favorite.id]) },
+        ...(isReorderable ? [moveToTop] : []),
+        {
+          icon: FolderInput,
+          label: t('favorites.moveToFolder'),
+          onPress: () => onTransfer({ kind: 'move', favorites: [favorite] }),
+        },
+        {
+          icon: Trash2,
+          label: t(folderId ? 'favorites.removeFromFolder' : 'favorites.removeFavorite'),
+          isDestructive: true,
+          onPress: () => onRemove([favorite]),
+        },
+      ];
+    },
+    [t, folderId, isReorderable, reorderSong, selectIds, onTransfer, onRemove],
   );
 
   const renderRow = useCallback(
@@ -81,61 +106,38 @@ export function FolderSongList({
           showsSungCount={showsSungCount}
           dragHandle={isReorderable && dragHandle}
           openCardRef={openCardRef}
+          listItems={listMenuItems(favorite)}
           onMove={() => onTransfer({ kind: 'move', favorites: [favorite] })}
           onRemove={() => onRemove([favorite])}
-          onOpenMenu={() => setMenuFavorite(favorite)}
         />
       ),
-    [selectedIds, termsBySong, showsSungCount, toggleId, isReorderable, onTransfer, onRemove],
+    [
+      selectedIds,
+      termsBySong,
+      showsSungCount,
+      toggleId,
+      isReorderable,
+      listMenuItems,
+      onTransfer,
+      onRemove,
+    ],
   );
 
-  function listMenuItems(favorite: Favorite): MenuItem[] {
-    const moveToTop = {
-      icon: ArrowUpToLine,
-      label: t('favorites.moveToTop'),
-      onPress: () => reorderSong(favorite.id, 0),
-    };
-    return [
-      { icon: ListChecks, label: t('favorites.select'), onPress: () => selectIds([favorite.id]) },
-      ...(isReorderable ? [moveToTop] : []),
-      {
-        icon: FolderInput,
-        label: t('favorites.moveToFolder'),
-        onPress: () => onTransfer({ kind: 'move', favorites: [favorite] }),
-      },
-      {
-        icon: Trash2,
-        label: t(folderId ? 'favorites.removeFromFolder' : 'favorites.removeFavorite'),
-        isDestructive: true,
-        onPress: () => onRemove([favorite]),
-      },
-    ];
-  }
-
   return (
-    <>
-      <ReorderableList
-        items={favorites}
-        contentKey={contentKey}
-        getItemName={getSongTitle}
-        renderRow={renderRow}
-        onReorder={reorderSong}
-        footer={
-          selectedIds ? null : (
-            <AppText variant="caption" color="textSecondary" isCentered style={styles.hint}>
-              {t('favorites.swipeHint')}
-            </AppText>
-          )
-        }
-      />
-      <MenuSheet
-        isVisible={menuFavorite !== undefined}
-        title={menuFavorite ? getSongTitle(menuFavorite) : ''}
-        subtitle={menuFavorite?.songSnapshot.artist}
-        items={menuFavorite ? listMenuItems(menuFavorite) : []}
-        onClose={() => setMenuFavorite(undefined)}
-      />
-    </>
+    <ReorderableList
+      items={favorites}
+      contentKey={contentKey}
+      getItemName={getSongTitle}
+      renderRow={renderRow}
+      onReorder={reorderSong}
+      footer={
+        selectedIds ? null : (
+          <AppText variant="caption" color="textSecondary" isCentered style={styles.hint}>
+            {t('favorites.swipeHint')}
+          </AppText>
+        )
+      }
+    />
   );
 }
 

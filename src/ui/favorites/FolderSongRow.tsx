@@ -7,6 +7,7 @@ import type { Favorite } from '../../favorites/collection';
 import { usePerformanceLookup } from '../../history/HistoryProvider';
 import type { Term } from '../../search/ranking';
 import { Checkbox } from '../components/Checkbox';
+import type { MenuItem } from '../components/MenuSheet';
 import { SavedSongRow, type SavedSongRowProps } from '../song/SavedSongRow';
 import { formatChangedKey } from './format-text';
 import { SwipeableCard, type OpenCardRef } from './SwipeableCard';
@@ -42,20 +43,17 @@ function FavoriteRow({
 interface FolderSongRowProps extends FavoriteProps {
   dragHandle: ReactNode;
   openCardRef: OpenCardRef;
+  listItems: MenuItem[];
   onMove: () => void;
   onRemove: () => void;
-  onOpenMenu: () => void;
 }
-
-/** The swipe that reveals the actions ends in a press of the card. */
-function ignorePress(): void {}
 
 export function FolderSongRow({
   dragHandle,
   openCardRef,
+  listItems,
   onMove,
   onRemove,
-  onOpenMenu,
   ...favoriteProps
 }: FolderSongRowProps): ReactNode {
   const { t } = useTranslation();
@@ -74,18 +72,8 @@ export function FolderSongRow({
     <SwipeableCard
       actions={actions}
       openCardRef={openCardRef}
-      renderCard={(cardStyle, isRevealed) => (
-        <FavoriteRow
-          {...favoriteProps}
-          trailing={dragHandle}
-          onPress={isRevealed ? ignorePress : undefined}
-          onLongPress={isRevealed ? ignorePress : onOpenMenu}
-          accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
-          onAccessibilityAction={({ nativeEvent }) =>
-            actions.find(({ name }) => name === nativeEvent.actionName)?.onPress()
-          }
-          style={cardStyle}
-        />
+      renderRow={rowProps => (
+        <FavoriteRow {...favoriteProps} {...rowProps} listItems={listItems} trailing={dragHandle} />
       )}
     />
   );

@@ -73,7 +73,7 @@ function RandomSongCard({ favorite }: { favorite: Favorite }): ReactNode {
         <AppText variant="label" color="textSecondary">
           {[getBrandName(song.brand), keyText].filter(Boolean).join(' · ')}
         </AppText>
-        <MachineNumber number={song.number} isLarge />
+        <MachineNumber number={song.number} size="large" />
         {notes.map(({ text, color }) => (
           <AppText key={color} color={color}>
             {text}

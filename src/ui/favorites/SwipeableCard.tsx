@@ -1,8 +1,9 @@
 import { useRef, useState, type ReactNode, type RefObject } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import type { MenuItem } from '../components/MenuSheet';
+import type { SongRowProps } from '../components/SongRow';
 import { MIN_TARGET_SIZE } from '../theme/metrics';
 import { CardActionButtons } from './CardActionButtons';
 
@@ -12,14 +13,22 @@ const HIT_SLOP = { right: -MIN_TARGET_SIZE };
 /** Shared by the cards of one list, so that opening a card closes the previous one. */
 export type OpenCardRef = RefObject<SwipeableMethods | null>;
 
+type SwipedRowProps = Pick<
+  SongRowProps,
+  'onPress' | 'onLongPress' | 'accessibilityActions' | 'onAccessibilityAction' | 'style'
+>;
+
 interface SwipeableCardProps {
-  actions: MenuItem[];
+  /** Each is also an accessibility action of that `name`. */
+  actions: (MenuItem & { name: string })[];
   openCardRef: OpenCardRef;
-  /** `cardStyle` joins the card to the actions while they are revealed. */
-  renderCard: (cardStyle: StyleProp<ViewStyle>, isRevealed: boolean) => ReactNode;
+  renderRow: (rowProps: SwipedRowProps) => ReactNode;
 }
 
-export function SwipeableCard({ actions, openCardRef, renderCard }: SwipeableCardProps): ReactNode {
+/** The swipe that reveals the actions ends in a press of the card. */
+function ignorePress(): void {}
+
+export function SwipeableCard({ actions, openCardRef, renderRow }: SwipeableCardProps): ReactNode {
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isRevealed, setIsRevealed] = useState(false);
 
@@ -56,7 +65,16 @@ export function SwipeableCard({ actions, openCardRef, renderCard }: SwipeableCar
       )}
       containerStyle={styles.container}
     >
-      {renderCard(isRevealed && styles.joinedCard, isRevealed)}
+      {renderRow({
+        accessibilityActions: actions.map(({ name, label }) => ({ name, label })),
+        onAccessibilityAction: ({ nativeEvent }) =>
+          actions.find(({ name }) => name === nativeEvent.actionName)?.onPress(),
+        ...(isRevealed && {
+          onPress: ignorePress,
+          onLongPress: ignorePress,
+          style: styles.joinedCard,
+        }),
+      })}
     </Swipeable>
   );
 }

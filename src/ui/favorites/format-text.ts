@@ -25,8 +25,12 @@ export function formatChangedKey(t: TFunction, keyOffset = 0): string | undefine
   return keyOffset === 0 ? undefined : formatKeyOffset(t, keyOffset);
 }
 
+/** Returns, for example, `소주 한잔 (MR)`. */
+export function formatSongTitle(song: SavedSong): string {
+  return getMainTitle(song) + (song.versionLabel ? ` (${song.versionLabel})` : '');
+}
+
 /** Returns, for example, `소주 한잔 (MR) · 임창정`. */
 export function formatSongName(song: SavedSong): string {
-  const title = getMainTitle(song) + (song.versionLabel ? ` (${song.versionLabel})` : '');
-  return [title, formatArtist(createSongSummary(song))].filter(Boolean).join(' · ');
+  return [formatSongTitle(song), formatArtist(createSongSummary(song))].filter(Boolean).join(' · ');
 }

@@ -1,6 +1,4 @@
 import type { TFunction } from 'i18next';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +11,7 @@ import type { FavoritesErrorCode } from '../../favorites/favorites-error';
 import type { EditResult, CollectionEdit } from '../../favorites/favorites-store';
 import { useFavorites } from '../../favorites/FavoritesProvider';
 import { MAX_FOLDER_NAME_LENGTH } from '../../favorites/folder-name';
-import { showToast, type ToastContent } from '../components/show-toast';
+import { showEditResult, type ToastText } from '../components/show-edit-result';
 
 const ERROR_MESSAGE_KEYS = {
   folder_limit: 'common.limitReached',
@@ -41,10 +39,7 @@ function getErrorDetail(t: TFunction, errorCode: FavoritesErrorCode): string | u
   }
 }
 
-function getErrorText(
-  t: TFunction,
-  errorCode: FavoritesErrorCode,
-): Pick<ToastContent, 'message' | 'detail'> {
+function getErrorText(t: TFunction, errorCode: FavoritesErrorCode): ToastText {
   const message = t(ERROR_MESSAGE_KEYS[errorCode], { maxLength: MAX_FOLDER_NAME_LENGTH });
   return { message, detail: getErrorDetail(t, errorCode) };
 }
@@ -59,17 +54,8 @@ export function getErrorMessage(t: TFunction, errorCode: FavoritesErrorCode): st
 export function useEditFeedback(): (result: EditResult, undoableMessage?: string) => void {
   const { t } = useTranslation();
   return useCallback(
-    function showEditResult(result: EditResult, undoableMessage?: string): void {
-      if (result.status === 'failed') {
-        showToast({ icon: CircleAlert, ...getErrorText(t, result.errorCode) });
-      } else if (undoableMessage !== undefined) {
-        showToast({
-          icon: CircleCheck,
-          message: undoableMessage,
-          onUndo: () => result.undo().then(showEditResult),
-        });
-      }
-    },
+    (result, undoableMessage) =>
+      showEditResult(result, errorCode => getErrorText(t, errorCode), undoableMessage),
     [t],
   );
 }
@@ -79,14 +65,14 @@ type EditCollection = (edit: CollectionEdit, undoableMessage?: string) => Promis
 
 export function useCollectionEdit(): EditCollection {
   const applyEdit = useFavorites(state => state.applyEdit);
-  const showEditResult = useEditFeedback();
+  const showResult = useEditFeedback();
   return useCallback(
     async (edit, undoableMessage) => {
       const result = await applyEdit(edit);
-      showEditResult(result, undoableMessage);
+      showResult(result, undoableMessage);
       return result.status === 'saved';
     },
-    [applyEdit, showEditResult],
+    [applyEdit, showResult],
   );
 }
 

@@ -13,11 +13,10 @@ interface ShareOptions {
   brand?: string;
 }
 
-/** Returns a function that opens the system share sheet with one line of text per song. */
-export function useShareSongs(): (songs: SavedSong[], options?: ShareOptions) => Promise<void> {
+/** Returns a function that gives, for example, `밤편지 · 아이유 (TJ 48879, KY 49496)`. */
+export function useFormatSongLine(): (song: SavedSong, firstBrand?: string) => string {
   const { t } = useTranslation();
   const getBrandName = useBrandName();
-  const shareText = useShareText();
   const resolveSong = useSongResolver();
   const resolveOnOtherBrands = useOtherBrandResolver();
 
@@ -25,15 +24,20 @@ export function useShareSongs(): (songs: SavedSong[], options?: ShareOptions) =>
     return `${getBrandName(brand)} ${number}`;
   }
 
-  function formatSongLine(savedSong: SavedSong, firstBrand: string | undefined): string {
+  return (savedSong, firstBrand) => {
     const { song, status } = resolveSong(savedSong, firstBrand);
     const warning = status === 'removed' ? `: ${t('favorites.notInCatalog')}` : '';
     const otherNumbers = resolveOnOtherBrands(song)
       .filter(result => isPlayableOn(result, result.brand))
       .map(result => formatNumber(result.song));
     return `${formatSongName(song)} (${[formatNumber(song) + warning, ...otherNumbers].join(', ')})`;
-  }
+  };
+}
 
+/** Returns a function that opens the system share sheet with one line of text per song. */
+export function useShareSongs(): (songs: SavedSong[], options?: ShareOptions) => Promise<void> {
+  const shareText = useShareText();
+  const formatSongLine = useFormatSongLine();
   return (songs, { heading, brand } = {}) => {
     const songLines = songs.map(song => formatSongLine(song, brand)).join('\n');
     return shareText(heading ? `${heading}\n\n${songLines}` : songLines);

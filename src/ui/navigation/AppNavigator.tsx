@@ -1,14 +1,18 @@
-import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { DarkTheme, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { HistoryScreen } from '../history/HistoryScreen';
 import { MatchSongScreen } from '../matches/MatchSongScreen';
 import { PlayerScreen } from '../player/PlayerScreen';
 import { VideoResultsScreen } from '../player/VideoResultsScreen';
+import { QueueScreen } from '../queue/QueueScreen';
+import { SongActionsProvider } from '../song-actions/SongActionsProvider';
 import { ArtistScreen } from '../song/ArtistScreen';
 import { SongDetailScreen } from '../song/SongDetailScreen';
 import { colors } from '../theme/colors';
 import { MainTabs } from './MainTabs';
+import { RestoredNavigationContainer } from './RestoredNavigationContainer';
 import type { RootStackParamList } from './routes';
 import { STACK_OPTIONS } from './stack-options';
 
@@ -21,17 +25,21 @@ const NAVIGATION_THEME: Theme = {
 
 export function AppNavigator(): ReactNode {
   return (
-    <NavigationContainer theme={NAVIGATION_THEME}>
-      <Stack.Navigator
-        screenOptions={{ ...STACK_OPTIONS, orientation: 'portrait_up', statusBarStyle: 'light' }}
-      >
-        <Stack.Screen name="Main" component={MainTabs} />
-        <Stack.Screen name="SongDetail" component={SongDetailScreen} />
-        <Stack.Screen name="MatchSong" component={MatchSongScreen} />
-        <Stack.Screen name="Artist" component={ArtistScreen} />
-        <Stack.Screen name="Player" component={PlayerScreen} />
-        <Stack.Screen name="VideoResults" component={VideoResultsScreen} />
-      </Stack.Navigator>
-    </NavigationContainer>
+    <RestoredNavigationContainer theme={NAVIGATION_THEME}>
+      <SongActionsProvider>
+        <Stack.Navigator
+          screenOptions={{ ...STACK_OPTIONS, orientation: 'portrait_up', statusBarStyle: 'light' }}
+        >
+          <Stack.Screen name="Main" component={MainTabs} />
+          <Stack.Screen name="SongDetail" component={SongDetailScreen} />
+          <Stack.Screen name="MatchSong" component={MatchSongScreen} />
+          <Stack.Screen name="Artist" component={ArtistScreen} />
+          <Stack.Screen name="Player" component={PlayerScreen} />
+          <Stack.Screen name="VideoResults" component={VideoResultsScreen} />
+          <Stack.Screen name="Queue" component={QueueScreen} />
+          <Stack.Screen name="History" component={HistoryScreen} />
+        </Stack.Navigator>
+      </SongActionsProvider>
+    </RestoredNavigationContainer>
   );
 }

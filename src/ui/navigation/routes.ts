@@ -23,6 +23,8 @@ export type RootStackParamList = {
   /** `video` plays even if the list of `source` lacks it. Without one, the Player selects a video. */
   Player: { source: VideoSource; video?: VideoRef };
   VideoResults: { query: string };
+  Queue: undefined;
+  History: undefined;
 };
 
 export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -2,22 +2,43 @@ import type { TFunction } from 'i18next';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_QUEUE_LENGTH, type Queue } from '../../queue/queue';
+import { useHistoryStore } from '../../history/HistoryProvider';
+import { MAX_QUEUE_LENGTH, type QueueEntry } from '../../queue/queue';
 import { addEntries, createQueueEntry } from '../../queue/queue-operations';
 import { useQueueStore } from '../../queue/QueueProvider';
-import { findRepeat } from '../../queue/repeats';
+import { listRepeats, type RepeatKind } from '../../queue/repeats';
+import { getNight } from '../../services/night';
 import type { SavedSong } from '../../songs/saved-song';
 import { getMainTitle } from '../../songs/song';
+import type { ToastText } from '../components/show-edit-result';
+import { listSungTonight } from './list-sung-tonight';
 import { useQueueEdit } from './use-queue-edit';
 
-function describeAddition(t: TFunction, queue: Queue, songs: SavedSong[]): string {
+function describeAddition(
+  t: TFunction,
+  songs: SavedSong[],
+  entries: QueueEntry[],
+  repeats: RepeatKind[],
+): ToastText {
   const [song] = songs;
-  const repeats = songs.flatMap(other => findRepeat(queue, other, Date.now()) ?? []);
-  if (song && songs.length === 1) {
-    return t(`queue.added.${repeats[0] ?? 'new'}`, { title: getMainTitle(song) });
+  const [repeat] = repeats;
+  if (entries.length < songs.length) {
+    return {
+      message: t('queue.addedPart', { addedCount: entries.length, count: songs.length }),
+      detail: t('queue.limit', { limit: MAX_QUEUE_LENGTH }),
+    };
   }
-  const message = t('queue.addedSongs', { count: songs.length });
-  return repeats.length > 0 ? t('queue.withRepeats', { message, count: repeats.length }) : message;
+  if (song && songs.length === 1) {
+    const name = entries[0]?.singerName;
+    return {
+      message: t(name ? 'queue.addedFor' : 'queue.added', { title: getMainTitle(song), name }),
+      detail: repeat && t(`queue.repeats.${repeat}`),
+    };
+  }
+  return {
+    message: t('queue.addedSongs', { count: songs.length }),
+    detail: repeat && t('queue.repeatCount', { count: repeats.length }),
+  };
 }
 
 /**
@@ -28,22 +49,26 @@ type AddToQueue = (songs: SavedSong[], singerName?: string) => Promise<boolean>;
 
 export function useAddToQueue(): AddToQueue {
   const { t } = useTranslation();
-  const store = useQueueStore();
+  const queueStore = useQueueStore();
+  const historyStore = useHistoryStore();
   const editQueue = useQueueEdit();
   return useCallback(
     (songs, singerName) => {
-      const queue = store.getState().collection;
+      const { entries, sungEntries } = queueStore.getState().collection;
+      const history = historyStore.getState().collection;
       // A full queue still gets one song, which `addEntries` refuses.
-      const addedSongs = songs.slice(0, Math.max(MAX_QUEUE_LENGTH - queue.entries.length, 1));
-      const entries = addedSongs.map(song => createQueueEntry(song, singerName));
-      const counts = { added: entries.length, total: songs.length, limit: MAX_QUEUE_LENGTH };
+      const newEntries = songs
+        .slice(0, Math.max(MAX_QUEUE_LENGTH - entries.length, 1))
+        .map(song => createQueueEntry(song, singerName));
+      const sungTonight = listSungTonight(sungEntries, history, getNight(Date.now()));
+      const repeats = listRepeats([...entries, ...newEntries], sungTonight)
+        .slice(entries.length)
+        .filter(repeat => repeat !== undefined);
       return editQueue(
-        current => addEntries(current, entries),
-        entries.length < songs.length
-          ? t('queue.addedPart', counts)
-          : describeAddition(t, queue, songs),
+        queue => addEntries(queue, newEntries),
+        describeAddition(t, songs, newEntries, repeats),
       );
     },
-    [t, store, editQueue],
+    [t, queueStore, historyStore, editQueue],
   );
 }

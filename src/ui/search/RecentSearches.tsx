@@ -1,47 +1,65 @@
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useRecentSongs } from '../../history/HistoryProvider';
 import { useSettings } from '../../settings/SettingsProvider';
-import { AppText } from '../components/AppText';
+import { Chip, ChipRow } from '../components/Chip';
 import { SectionLabel } from '../components/SectionLabel';
 import { TextButton } from '../components/TextButton';
-import { Touchable } from '../components/Touchable';
-import { colors } from '../theme/colors';
-import { radii, spacing } from '../theme/metrics';
-import { surfaces } from '../theme/surfaces';
+import { StarredSongRow } from '../song/StarredSongRow';
+import { ROW_GAP, SCREEN_MARGIN, spacing } from '../theme/metrics';
 
+const COLLAPSED_SONG_COUNT = 3;
+
+/** The recent queries, and under them the songs that were looked up. */
 export function RecentSearches({ onSelect }: { onSelect: (query: string) => void }): ReactNode {
   const { t } = useTranslation();
   const recentSearches = useSettings(settings => settings.recentSearches);
   const updateSettings = useSettings(settings => settings.updateSettings);
-  if (recentSearches.length === 0) {
+  const songs = useRecentSongs(state => state.collection.songs);
+  const editSongs = useRecentSongs(state => state.applyEdit);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const shownSongs = isExpanded ? songs : songs.slice(0, COLLAPSED_SONG_COUNT);
+  if (recentSearches.length === 0 && songs.length === 0) {
     return null;
+  }
+
+  function clearAll(): void {
+    updateSettings({ recentSearches: [] });
+    editSongs(() => ({ songs: [] }));
   }
 
   return (
     <View style={styles.section}>
       <SectionLabel text={t('search.recentSearches')}>
-        <TextButton
-          label={t('search.clearRecent')}
-          onPress={() => updateSettings({ recentSearches: [] })}
-        />
+        <TextButton label={t('search.clearRecent')} onPress={clearAll} />
       </SectionLabel>
-      <View style={styles.chips}>
-        {recentSearches.map(query => (
-          <Touchable
-            key={query}
-            testID="recent-search"
-            onPress={() => onSelect(query)}
-            style={[surfaces.translucent, styles.chip]}
-          >
-            <History size={16} color={colors.textSecondary} />
-            <AppText variant="bodyStrong" numberOfLines={1} style={styles.chipText}>
-              {query}
-            </AppText>
-          </Touchable>
+      <View style={styles.items}>
+        {recentSearches.length > 0 && (
+          <ChipRow margin={SCREEN_MARGIN}>
+            {recentSearches.map(query => (
+              <Chip
+                key={query}
+                testID="recent-search"
+                icon={History}
+                text={query}
+                onPress={() => onSelect(query)}
+              />
+            ))}
+          </ChipRow>
+        )}
+        {shownSongs.map(({ id, song }) => (
+          <StarredSongRow key={id} savedSong={song} />
         ))}
+        {shownSongs.length < songs.length && (
+          <TextButton
+            label={t('search.moreRecentSongs', { count: songs.length - shownSongs.length })}
+            onPress={() => setIsExpanded(true)}
+            style={styles.moreButton}
+          />
+        )}
       </View>
     </View>
   );
@@ -49,15 +67,7 @@ export function RecentSearches({ onSelect }: { onSelect: (query: string) => void
 
 const styles = StyleSheet.create({
   // The Clear button makes this label taller than the others; the margin aligns their text.
-  section: { marginTop: -6, marginBottom: spacing.xl },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  chip: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: 14,
-    borderRadius: radii.capsule,
-  },
-  chipText: { flexShrink: 1 },
+  section: { marginTop: -6, marginBottom: spacing.lg },
+  items: { gap: ROW_GAP },
+  moreButton: { marginTop: -ROW_GAP, marginBottom: -spacing.lg },
 });

@@ -5,10 +5,10 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { getRowSong } from '../../search/brand-index';
 import type { Match, Term } from '../../search/ranking';
 import type { BrandSearch } from '../../search/search-songs';
 import { useSongSearch } from '../../search/SearchProvider';
-import { useRecordSearch } from '../../settings/SettingsProvider';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { EmptyStateContent } from '../components/EmptyState';
@@ -20,6 +20,7 @@ import { ArtistResultCard } from './ArtistResultCard';
 import { OtherBrandCard } from './OtherBrandCard';
 import { SearchResultRow } from './SearchResultRow';
 import { SearchSummary } from './SearchSummary';
+import { useQueryRecorder } from './use-query-recorder';
 
 interface SearchResultListProps {
   search: BrandSearch;
@@ -57,8 +58,10 @@ export function SearchResultList({
   const otherBrandSong = isIncomplete ? undefined : response.otherBrandSong;
   const contentKey = `${search.brand}/${query}`;
   const [expandedRows, toggleRow] = useExpandedRows(contentKey);
-  const recordSearch = useRecordSearch();
-  const recordQuery = useCallback(() => recordSearch(query), [recordSearch, query]);
+  // A query for an artist does not say which of their songs was read.
+  const topMatch = artistCard ? undefined : results[0];
+  const topSong = topMatch && getRowSong(search, topMatch.row);
+  const recordQuery = useQueryRecorder({ query, song: topSong }, songCount > 0);
 
   function searchVideos(): void {
     Keyboard.dismiss();

@@ -9,6 +9,7 @@ import { BrandSwitch } from '../components/BrandSwitch';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { Screen } from '../components/Screen';
 import { ScreenScrollView } from '../components/ScreenScrollView';
+import { QueueButton } from '../queue/QueueButton';
 import { SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { VoiceSearchButton } from '../voice/VoiceSearchButton';
 import { RecentSearches } from './RecentSearches';
@@ -23,6 +24,7 @@ export function SearchScreen(): ReactNode {
   return (
     <Screen>
       <CapsuleHeader title={t('common.tabs.Search')}>
+        <QueueButton />
         <BrandSwitch />
       </CapsuleHeader>
       <SearchContent query={query} onSelectQuery={replaceText} />

@@ -21,8 +21,10 @@ export function TextSizeSection(): ReactNode {
   const sampleSong = useCharts().popular[0] ?? {
     title: t('settings.sampleSong.title'),
     artist: t('settings.sampleSong.artist'),
+    id: 'tj-12345',
     brand: 'TJ',
     number: '12345',
+    equivalentSongs: [],
   };
 
   return (

@@ -4,6 +4,8 @@ import { Keyboard } from 'react-native';
 
 import { useBrands } from '../../catalog/use-brands';
 import { useFavorite } from '../../favorites/FavoritesProvider';
+import { useRecentSongs } from '../../history/HistoryProvider';
+import { addRecentSong } from '../../history/recent-songs';
 import type { Song } from '../../songs/song';
 import { SongRow, type SongRowProps } from '../components/SongRow';
 import { formatChangedKey } from '../favorites/format-text';
@@ -11,9 +13,10 @@ import { usePushScreen } from '../navigation/use-push-screen';
 
 interface CatalogSongRowProps extends Omit<
   SongRowProps,
-  'onPress' | 'isFavorite' | 'showsBrand' | 'detail'
+  'onPress' | 'onOpenActions' | 'isFavorite' | 'showsBrand' | 'detail'
 > {
   song: Song;
+  /** Called when Song Detail or the song actions open. */
   onOpen?: () => void;
 }
 
@@ -23,10 +26,16 @@ export function CatalogSongRow({ song, onOpen, ...rowProps }: CatalogSongRowProp
   const pushScreen = usePushScreen();
   const { selectedBrand } = useBrands();
   const favorite = useFavorite(song);
+  const editRecentSongs = useRecentSongs(state => state.applyEdit);
+
+  function recordLookup(): void {
+    onOpen?.();
+    editRecentSongs(songs => addRecentSong(songs, song));
+  }
 
   function openSong(): void {
     Keyboard.dismiss();
-    onOpen?.();
+    recordLookup();
     pushScreen('SongDetail', { songId: song.id });
   }
 
@@ -37,6 +46,7 @@ export function CatalogSongRow({ song, onOpen, ...rowProps }: CatalogSongRowProp
       showsBrand={song.brand !== selectedBrand}
       detail={formatChangedKey(t, favorite?.keyOffset)}
       onPress={openSong}
+      onOpenActions={recordLookup}
       {...rowProps}
     />
   );

@@ -36,7 +36,7 @@ export function MachineNumberCard({ song, children }: MachineNumberCardProps): R
           {t('catalog.song.machineNumber', { brand: getBrandName(song.brand) })}
         </AppText>
         <View style={isOneRow && styles.numberRow}>
-          <MachineNumber number={song.number} isLarge />
+          <MachineNumber number={song.number} size="large" />
           {otherSongs.map(otherSong => (
             <BrandedNumber
               key={otherSong.id}

@@ -5,10 +5,7 @@ import { AppText } from '../components/AppText';
 import { SongRow, type SongRowProps } from '../components/SongRow';
 import { useDisplayedSong } from './use-displayed-song';
 
-export interface SavedSongRowProps extends Omit<
-  SongRowProps,
-  'song' | 'showsBrand' | 'accessibilityDetail' | 'children'
-> {
+export interface SavedSongRowProps extends Omit<SongRowProps, 'song' | 'showsBrand' | 'children'> {
   savedSong: SavedSong;
   memo?: string;
 }
@@ -17,6 +14,7 @@ export interface SavedSongRowProps extends Omit<
 export function SavedSongRow({
   savedSong,
   memo,
+  accessibilityDetail,
   onPress,
   ...rowProps
 }: SavedSongRowProps): ReactNode {
@@ -25,7 +23,9 @@ export function SavedSongRow({
     <SongRow
       song={song}
       showsBrand={needsBrandLabel}
-      accessibilityDetail={notes.map(note => note.text).join(', ')}
+      accessibilityDetail={[accessibilityDetail, ...notes.map(note => note.text)]
+        .filter(Boolean)
+        .join(', ')}
       onPress={onPress ?? openSong}
       {...rowProps}
     >

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { getMainTitle, type SongSummary } from '../../songs/song';
 import { CapsuleHeader } from '../components/CapsuleHeader';
@@ -11,6 +12,8 @@ import { ShareSongButton } from '../favorites/ShareSongButton';
 import { MatchSection } from '../matches/MatchSection';
 import { PlayVideoButton } from '../player/PlayVideoButton';
 import { SongVideoSection } from '../player/SongVideoSection';
+import { AddToQueueButton } from '../queue/AddToQueueButton';
+import { spacing } from '../theme/metrics';
 import { LyricsSection } from './LyricsSection';
 import { MachineNumberCard } from './MachineNumberCard';
 import { OtherVersionsSection } from './OtherVersionsSection';
@@ -50,7 +53,12 @@ export function SongDetail({ song, isRemoved = false }: SongDetailProps): ReactN
         <SongHeading song={song} />
         {isRemoved && <RemovedSongNotice />}
         <MachineNumberCard song={song}>
-          <PlayVideoButton song={song} />
+          <View style={styles.buttons}>
+            <View style={styles.playButton}>
+              <PlayVideoButton song={song} />
+            </View>
+            <AddToQueueButton song={song} />
+          </View>
         </MachineNumberCard>
         <MatchSection song={song} />
         <KeyAndMemoSection song={song} />
@@ -61,3 +69,8 @@ export function SongDetail({ song, isRemoved = false }: SongDetailProps): ReactN
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  playButton: { flex: 1 },
+});

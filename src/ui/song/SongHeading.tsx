@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useDateFormatter } from '../../i18n/use-date-formatter';
-import { getMainTitle } from '../../songs/song';
-import { getTitleReading, type DisplayedSong } from '../../songs/song-display';
+import { getMainTitle, type SongSummary } from '../../songs/song';
+import { getTitleReading } from '../../songs/song-display';
 import { AppText } from '../components/AppText';
 import { Artwork, useShowsArtwork } from '../components/Artwork';
 import { SongTitle } from '../components/SongTitle';
+import { SungLine } from '../history/SungLine';
 import { spacing } from '../theme/metrics';
 import { PerformerChips, PerformerLink } from './PerformerLinks';
 
@@ -15,7 +16,7 @@ const ARTWORK_SIZE = 88;
 const MAX_DISPLAY_TITLE_LENGTH = 16;
 const MAX_ALIAS_LINE_COUNT = 2;
 
-export function SongHeading({ song }: { song: DisplayedSong }): ReactNode {
+export function SongHeading({ song }: { song: SongSummary }): ReactNode {
   const { t, i18n } = useTranslation();
   const { formatDate } = useDateFormatter();
   const showsArtwork = useShowsArtwork();
@@ -53,6 +54,7 @@ export function SongHeading({ song }: { song: DisplayedSong }): ReactNode {
               {t('catalog.song.released', { date: formatDate(releaseDate) })}
             </AppText>
           ) : null}
+          <SungLine song={song} />
         </View>
       </View>
       {performers.length > 1 && <PerformerChips song={song} />}

@@ -14,6 +14,8 @@ interface SongListProps<Item> extends Pick<
   | 'data'
   | 'renderItem'
   | 'keyExtractor'
+  | 'getItemType'
+  | 'onEndReached'
   | 'refreshControl'
   | 'ListHeaderComponent'
   | 'ListFooterComponent'

@@ -18,6 +18,8 @@ export const colors = {
   onPrimary: '#241705',
   primaryContainer: 'rgba(255,160,40,0.14)',
   primaryContainerSubtle: 'rgba(255,160,40,0.06)',
+  /** The earlier bars of a chart. */
+  primaryMuted: 'rgba(255,160,40,0.42)',
   primaryOutline: 'rgba(255,160,40,0.55)',
   textPrimary: '#f4efe6',
   textSecondary: '#c4b9a5',
@@ -35,6 +37,9 @@ export type ColorName = keyof typeof colors;
 export const shadows = {
   elevated: '0 6px 18px rgba(0,0,0,0.35)',
 } as const;
+
+/** Backgrounds for the names of singers, in the order in which they are added. */
+export const SINGER_COLORS = ['#14606f', '#8a2a6b', '#3b3396', '#8a4a12', '#27632f', '#9a2f35'];
 
 export const ARTWORK_GRADIENTS = [
   ['#ff5c65', '#7a1f4a'],

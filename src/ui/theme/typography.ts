@@ -14,6 +14,7 @@ export const TEXT_SCALE_MULTIPLIERS: Record<TextScale, number> = { S: 0.9, M: 1,
 const numeric: TextStyle = { fontFamily: fontFamilies.extraBold, fontVariant: ['tabular-nums'] };
 
 const textVariants = {
+  numberHuge: { ...numeric, fontSize: 76, lineHeight: 84, letterSpacing: -1 },
   numberLarge: { ...numeric, fontSize: 56, lineHeight: 64, letterSpacing: -0.5 },
   display: {
     fontFamily: fontFamilies.extraBold,
@@ -27,6 +28,7 @@ const textVariants = {
     lineHeight: 28,
     letterSpacing: -0.3,
   },
+  numberMedium: { ...numeric, fontSize: 28, lineHeight: 35 },
   number: { ...numeric, fontSize: 20, lineHeight: 26 },
   title: { fontFamily: fontFamilies.bold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fontFamilies.medium, fontSize: 15, lineHeight: 22 },

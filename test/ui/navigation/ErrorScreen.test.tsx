@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { AppText } from '../../../src/ui/components/AppText';
+import { readOpenScreen, writeOpenScreen } from '../../../src/ui/navigation/open-screen';
 import { createTestEnvironment } from '../../support/create-test-environment';
 import { pressButton, renderWithProviders } from '../../support/render-app';
 
@@ -8,11 +9,11 @@ beforeEach(() => {
   jest.spyOn(console, 'error').mockImplementation();
 });
 
-async function renderFailingScreen() {
+async function renderFailingScreen(environment = createTestEnvironment()) {
   const FailingScreen = jest.fn().mockImplementation(() => {
     throw new Error('Rendering failed');
   });
-  const { services } = await renderWithProviders(<FailingScreen />);
+  const { services } = await renderWithProviders(<FailingScreen />, environment);
   return { FailingScreen, services };
 }
 
@@ -50,4 +51,14 @@ it('shares the logged error', async () => {
   expect(services.shareSheet.shareText).toHaveBeenCalledWith(
     expect.stringContaining('Rendering failed'),
   );
+});
+
+it('forgets the open screen, so that a relaunch does not fail on it again', async () => {
+  const environment = createTestEnvironment();
+  const storage = environment.services.keyValueStorage;
+  await writeOpenScreen(storage, { routes: [{ name: 'Main' }, { name: 'Queue' }] });
+
+  await renderFailingScreen(environment);
+
+  expect(await readOpenScreen(storage)).toBeUndefined();
 });

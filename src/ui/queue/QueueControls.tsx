@@ -1,0 +1,71 @@
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { QueueEntry } from '../../queue/queue';
+import { postponeEntry } from '../../queue/queue-operations';
+import { useQueue } from '../../queue/QueueProvider';
+import { getMainTitle } from '../../songs/song';
+import { Button } from '../components/Button';
+import { useDoubleTapGuard } from '../components/use-double-tap-guard';
+import { SCREEN_MARGIN, spacing } from '../theme/metrics';
+import { useMarkSung } from './use-mark-sung';
+import { useQueueEdit } from './use-queue-edit';
+
+/** The bar stays when the queue empties, so that a second tap cannot land on the toast's Undo. */
+export function QueueControls({ onAddSongs }: { onAddSongs: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const entries = useQueue(state => state.collection.entries);
+  const [nextEntry] = entries;
+  const editQueue = useQueueEdit();
+  const { markQueuedSong } = useMarkSung();
+  const runOnce = useDoubleTapGuard();
+
+  function postponeSong({ id, song }: QueueEntry): void {
+    editQueue(
+      queue => postponeEntry(queue, id),
+      t('queue.postponed', { title: getMainTitle(song) }),
+    );
+  }
+
+  return (
+    <View style={[styles.bar, { marginBottom: Math.max(insets.bottom, spacing.lg) }]}>
+      {nextEntry ? (
+        <>
+          <Button
+            icon={SkipForward}
+            label={t('queue.later')}
+            variant="secondary"
+            isDisabled={entries.length === 1}
+            onPress={() => runOnce(() => postponeSong(nextEntry))}
+            style={styles.laterButton}
+          />
+          <Button
+            icon={Check}
+            label={t('queue.sung')}
+            onPress={() => runOnce(() => markQueuedSong(nextEntry))}
+            style={styles.mainButton}
+          />
+        </>
+      ) : (
+        <Button
+          icon={Plus}
+          label={t('favorites.addSongs')}
+          onPress={() => runOnce(onAddSongs)}
+          style={styles.mainButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', gap: spacing.sm, marginHorizontal: SCREEN_MARGIN },
+  laterButton: { maxWidth: '50%' },
+  mainButton: { flex: 1, paddingHorizontal: spacing.md },
+});

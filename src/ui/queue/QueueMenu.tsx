@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ListX from 'lucide-react-native/icons/list-x';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import Share2 from 'lucide-react-native/icons/share-2';
+import Shuffle from 'lucide-react-native/icons/shuffle';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { clearEntries, shuffleEntries } from '../../queue/queue-operations';
+import { useQueue } from '../../queue/QueueProvider';
+import { IconButton } from '../components/IconButton';
+import { MenuSheet, type MenuItem } from '../components/MenuSheet';
+import { useShareText } from '../components/use-share-text';
+import { useFormatSongLine } from '../favorites/use-share-songs';
+import { SingersSheet } from './SingersSheet';
+import { useQueueEdit } from './use-queue-edit';
+
+/** The header's menu button, with the sheets that it opens. */
+export function QueueMenu(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { entries, singers } = useQueue(state => state.collection);
+  const editQueue = useQueueEdit();
+  const shareText = useShareText();
+  const formatSongLine = useFormatSongLine();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'singers'>();
+
+  function shareQueue(): void {
+    const lines = entries.map(({ song, singerName }, index) => {
+      const line = `${index + 1}. ${formatSongLine(song)}`;
+      return singerName ? `${line} – ${singerName}` : line;
+    });
+    shareText(`${t('queue.title')}\n\n${lines.join('\n')}`);
+  }
+
+  const items: (MenuItem | false)[] = [
+    {
+      icon: UsersRound,
+      label: t(singers.length > 0 ? 'queue.singers.title' : 'queue.singers.addFirst'),
+      onPress: () => setOpenSheet('singers'),
+    },
+    entries.length > 1 && {
+      icon: Shuffle,
+      label: t('queue.shuffle'),
+      onPress: () => editQueue(queue => shuffleEntries(queue, Math.random), t('queue.shuffled')),
+    },
+    entries.length > 0 && { icon: Share2, label: t('queue.share'), onPress: shareQueue },
+    { icon: History, label: t('history.title'), onPress: () => navigation.navigate('History') },
+    entries.length > 0 && {
+      icon: ListX,
+      label: t('queue.clear'),
+      isDestructive: true,
+      onPress: () => editQueue(clearEntries, t('queue.cleared')),
+    },
+  ];
+
+  return (
+    <>
+      <IconButton icon={Ellipsis} label={t('queue.options')} onPress={() => setOpenSheet('menu')} />
+      <MenuSheet
+        isVisible={openSheet === 'menu'}
+        title={t('queue.title')}
+        items={items.filter(item => item !== false)}
+        onClose={() => setOpenSheet(undefined)}
+      />
+      <SingersSheet isVisible={openSheet === 'singers'} onClose={() => setOpenSheet(undefined)} />
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useBrands } from '../../catalog/use-brands';
+import type { SongSummary } from '../../songs/song';
+import { formatArtist } from '../../songs/song-display';
+import { AppText } from '../components/AppText';
+import { Artwork, useShowsArtwork } from '../components/Artwork';
+import { BrandedNumber } from '../components/BrandedNumber';
+import { MachineNumber } from '../components/MachineNumber';
+import { formatSongTitle } from '../favorites/format-text';
+import { spacing } from '../theme/metrics';
+
+const ARTWORK_SIZE = 56;
+
+export function SongSheetHeading({ song }: { song: SongSummary }): ReactNode {
+  const { t } = useTranslation();
+  const showsArtwork = useShowsArtwork();
+  const { selectedBrand } = useBrands();
+  return (
+    <View style={styles.heading}>
+      {showsArtwork && <Artwork song={song} size={ARTWORK_SIZE} />}
+      <View style={styles.text}>
+        <AppText
+          role="heading"
+          variant={showsArtwork ? 'heading' : 'title'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+        >
+          {formatSongTitle(song)}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          {formatArtist(song) || t('catalog.unknownArtist')}
+        </AppText>
+      </View>
+      {song.brand === selectedBrand ? (
+        <MachineNumber number={song.number} size={showsArtwork ? 'medium' : 'small'} />
+      ) : (
+        <BrandedNumber song={song} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1, gap: 2 },
+});
