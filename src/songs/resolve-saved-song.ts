@@ -1,3 +1,4 @@
+import { normalizeText } from './normalize';
 import {
   createSavedSong,
   createSongSummary,
@@ -43,12 +44,26 @@ function findAtSavedNumber(
   return song && isSameWork(savedSong, song) ? song : undefined;
 }
 
-/** Finds a song under a new number. Other performers mean another recording, such as a duet. */
-function findByWork(savedSong: SavedSong, brand: string, catalog: SongLookup): Song | undefined {
-  const { workId, performers } = savedSong;
-  const songs = (workId === undefined ? [] : catalog.listWorkSongs(workId, brand)).filter(
-    song => isSameVersion(savedSong, song) && song.performers.length === performers?.length,
+/**
+ * Tells whether `song`, another listing of the work, is the saved recording. A brand can have
+ * several without a version label, such as `응급실(쾌걸춘향OST)`, `응급실(Original)` and a duet.
+ */
+function isSameRecording(savedSong: SavedSong, song: Song): boolean {
+  if (!isSameVersion(savedSong, song) || song.performers.length !== savedSong.performers?.length) {
+    return false;
+  }
+  const linkedIds = song.equivalentSongs.map(link => link.songId);
+  return (
+    song.brand !== savedSong.brand ||
+    normalizeText(song.title) === normalizeText(savedSong.title) ||
+    savedSong.equivalentSongs.some(link => linkedIds.includes(link.songId))
   );
+}
+
+function findByWork(savedSong: SavedSong, brand: string, catalog: SongLookup): Song | undefined {
+  const { workId } = savedSong;
+  const workSongs = workId === undefined ? [] : catalog.listWorkSongs(workId, brand);
+  const songs = workSongs.filter(song => isSameRecording(savedSong, song));
   return songs.find(song => song.workId === workId) ?? songs[0];
 }
 

@@ -82,6 +82,22 @@ describe.each([
     expect(describeResult(savedSong, 'TJ', songs)).toBe('removed tj-33962');
   });
 
+  it('follows a move that also shortens its title', () => {
+    const songs = [{ ...MOVED_SONG, title: '내 손을 잡아' }, linkSong(KY_SONG, MOVED_SONG)];
+
+    expect(describeResult(savedSong, 'TJ', songs)).toBe('available tj-90001');
+  });
+
+  it.each([
+    ['TJ', 'removed tj-33962'],
+    ['KY', 'available ky-58259'],
+  ])('is not replaced on %s by an unlabeled other recording', (brand, expectedResult) => {
+    const kySong = relistSong(KY_SONG, '22030', { title: '내 손을 잡아 (Original Version)' });
+    const tjSong = linkSong({ ...MOVED_SONG, title: '내손을잡아(Original)' }, kySong);
+
+    expect(describeResult(savedSong, brand, [tjSong, kySong, KY_SONG])).toBe(expectedResult);
+  });
+
   it('keeps its number beside a more popular duplicate', () => {
     const songs = [TJ_SONG, { ...MOVED_SONG, popularity: 900 }];
 
