@@ -82,6 +82,8 @@ export function createBackupClient({
     ) {
       return { status: 'confirmation_required', backup };
     }
+    // Repeats a read that failed at launch.
+    await matchesStore.getState().loadCollection();
     const body = convertToBackup(collection, matchesStore.getState().collection.matches);
     const { createdAt } = await sendAuthorized(options =>
       readResponse(putBackup({ ...options, body })),
@@ -93,6 +95,7 @@ export function createBackupClient({
   async function replaceFavorites(blob: BackupBlob): Promise<EditResult> {
     const collection = convertFromBackup(blob);
     const previousBackupAt = settingsStore.getState().lastBackupAt;
+    await matchesStore.getState().loadCollection();
     // The matches of other songs stay, because the backup has only those of favorites.
     const matchesResult = await matchesStore
       .getState()

@@ -52,12 +52,13 @@ function isSameRecording(savedSong: SavedSong, song: Song): boolean {
   if (!isSameVersion(savedSong, song) || song.performers.length !== savedSong.performers?.length) {
     return false;
   }
-  const linkedIds = song.equivalentSongs.map(link => link.songId);
-  return (
-    song.brand !== savedSong.brand ||
-    normalizeText(song.title) === normalizeText(savedSong.title) ||
-    savedSong.equivalentSongs.some(link => linkedIds.includes(link.songId))
-  );
+  if (song.brand !== savedSong.brand || song.number === savedSong.number) {
+    return true;
+  }
+  // A moved song can gain or lose an annotation, but another annotation marks another recording.
+  const savedTitle = normalizeText(savedSong.title);
+  const title = normalizeText(song.title);
+  return title.startsWith(savedTitle) || savedTitle.startsWith(title);
 }
 
 function findByWork(savedSong: SavedSong, brand: string, catalog: SongLookup): Song | undefined {

@@ -169,6 +169,16 @@ test.describe('an open folder', () => {
     await expect(app.getSongRows()).toContainText(['좋니', '야생화', '밤편지', '옛 노래']);
   });
 
+  test('a song can be dragged after a filter is cleared', async ({ app, page }) => {
+    await page.getByLabel('Filter songs', { exact: true }).fill('ㅇㅅㅎ');
+    await expect(app.getSongRows()).toHaveCount(1);
+    await getButton(page, 'Clear search').click();
+
+    await dragToRow(getButton(page, 'Reorder 야생화'), getRow(page, '좋니'));
+
+    await expect(app.getSongRows()).toContainText(['밤편지', '야생화', '좋니']);
+  });
+
   test('a song removed by a swipe stays removed after a restart', async ({ app, page }) => {
     await swipeLeft(getRow(page, '좋니'));
 

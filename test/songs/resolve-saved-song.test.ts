@@ -92,10 +92,15 @@ describe.each([
     ['TJ', 'removed tj-33962'],
     ['KY', 'available ky-58259'],
   ])('is not replaced on %s by an unlabeled other recording', (brand, expectedResult) => {
-    const kySong = relistSong(KY_SONG, '22030', { title: '내 손을 잡아 (Original Version)' });
-    const tjSong = linkSong({ ...MOVED_SONG, title: '내손을잡아(Original)' }, kySong);
+    const songs = [{ ...MOVED_SONG, title: '내손을잡아(Original)' }, linkSong(KY_SONG, MOVED_SONG)];
 
-    expect(describeResult(savedSong, brand, [tjSong, kySong, KY_SONG])).toBe(expectedResult);
+    expect(describeResult(savedSong, brand, songs)).toBe(expectedResult);
+  });
+
+  it('stays at its number under names that only the server can relate', () => {
+    const songs = [{ ...TJ_SONG, title: 'Hold My Hand', mainTitle: undefined }, KY_SONG];
+
+    expect(describeResult(savedSong, 'TJ', songs)).toBe('available tj-33962');
   });
 
   it('keeps its number beside a more popular duplicate', () => {

@@ -1,5 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,9 +8,8 @@ import type { SavedSong } from '../../songs/saved-song';
 import type { Song } from '../../songs/song';
 import { removeSongMatch, setSongMatch, type MatchCollection } from '../../songs/song-matches';
 import { useSongMatchesStore } from '../../songs/SongMatchesProvider';
-import type { CollectionEditResult } from '../../storage/collection-store';
 import type { StorageErrorCode } from '../../storage/edit-error';
-import { showToast } from '../components/show-toast';
+import { showEditResult, type ToastText } from '../components/show-edit-result';
 import { useBrandName } from '../components/use-brand-name';
 
 interface SongMatchEditor {
@@ -36,14 +33,10 @@ export function useSongMatch(song: SavedSong, brand: string): SongMatchEditor {
     [search, song],
   );
 
-  function showFailure(result: CollectionEditResult<StorageErrorCode>): void {
-    if (result.status === 'failed') {
-      const isNewer = result.errorCode === 'storage_newer';
-      showToast({
-        icon: CircleAlert,
-        message: t(isNewer ? 'common.updateToSave' : 'common.saveFailed'),
-      });
-    }
+  function getErrorText(errorCode: StorageErrorCode): ToastText {
+    return {
+      message: t(errorCode === 'storage_newer' ? 'common.updateToSave' : 'common.saveFailed'),
+    };
   }
 
   async function editMatches(
@@ -53,10 +46,7 @@ export function useSongMatch(song: SavedSong, brand: string): SongMatchEditor {
     // Repeats a read that failed at launch.
     await store.getState().loadCollection();
     const result = await store.getState().applyEdit(edit);
-    if (result.status === 'saved') {
-      showToast({ icon: CircleCheck, message, onUndo: () => result.undo().then(showFailure) });
-    }
-    showFailure(result);
+    showEditResult(result, getErrorText, message);
     return result.status === 'saved';
   }
 
