@@ -1,6 +1,7 @@
 """Loads the sample catalog through the importer."""
 
 from contextlib import redirect_stderr
+from dataclasses import replace
 from io import StringIO
 from pathlib import Path
 from uuid import uuid4
@@ -16,6 +17,7 @@ from hangok.importer.charts import import_charts
 from hangok.importer.lyrics import import_lyrics
 from hangok.importer.pipeline import ImportContext
 from hangok.importer.songs import import_songs
+from hangok.importer.tables.options import ReadOptions
 
 SAMPLE_DIRECTORY = Path(__file__).parent / "sample_data"
 
@@ -32,12 +34,17 @@ def load_sample_catalog(engine: Engine) -> None:
             _reset_catalog(database)
         if read_catalog_meta(database).song_count > 0:
             return
-    context = ImportContext(engine, SystemClock().get_current_time())
+    context = ImportContext(
+        engine, SystemClock().get_current_time(), description="import of the sample"
+    )
     print("Loading the sample catalog")
     # The importer reports each of its steps on stderr.
     with redirect_stderr(StringIO()):
-        import_songs(context, SAMPLE_DIRECTORY / "tj.csv", "TJ")
-        import_songs(context, SAMPLE_DIRECTORY / "ky.csv", "KY")
+        for brand in ("TJ", "KY"):
+            brand_context = replace(
+                context, read_options=ReadOptions(fixed_values={"brand": brand})
+            )
+            import_songs(brand_context, SAMPLE_DIRECTORY / f"{brand.lower()}.csv")
         import_charts(context, SAMPLE_DIRECTORY / "charts.csv")
         import_lyrics(context, SAMPLE_DIRECTORY / "lyrics.csv")
 

@@ -3,10 +3,10 @@ from typing import Annotated
 
 import typer
 
-from hangok.ads.cli import import_ads_file, print_ad_reports
+from hangok.ads.cli import print_ad_reports
 from hangok.cli_support import describe_database, exit_with_error, open_engine, refuse_newer_schema
 from hangok.clock import SystemClock
-from hangok.importer.cli import import_app, print_version
+from hangok.importer.cli import export_files, import_app, print_version, revert_import
 from hangok.importer.errors import ImportRefusedError
 from hangok.importer.pipeline import ImportContext, update_derived_fields
 from hangok.migrations.runner import apply_migrations, hold_migration_lock
@@ -17,7 +17,8 @@ app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_
 app.command("serve")(serve_api)
 app.command("status")(print_status)
 app.command("ad-reports")(print_ad_reports)
-import_app.command("ads")(import_ads_file)
+app.command("revert")(revert_import)
+app.command("export")(export_files)
 app.add_typer(import_app, name="import")
 
 

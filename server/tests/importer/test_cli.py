@@ -1,15 +1,12 @@
 import pytest
-from typer.testing import CliRunner
 
-from hangok.cli import app
 from tests.support.import_driver import SONG_HEADER, build_song_rows
 
 
 @pytest.fixture
-def run_command(importer, database_url):
+def run_command(importer, run_hangok):
     def run(command, header, rows, *options):
-        arguments = ["import", command, str(importer.write_table(header, rows)), *options]
-        return CliRunner().invoke(app, arguments, env={"HANGOK_DATABASE_URL": database_url})
+        return run_hangok("import", command, importer.write_table(header, rows), *options)
 
     return run
 
@@ -51,6 +48,12 @@ def test_dry_run_prints_the_summary(run_command):
     result = run_command("songs", SONG_HEADER, build_song_rows(2), "--brand", "TJ", "--dry-run")
 
     assert result.stdout.startswith("TJ songs: 2 added, 0 changed, 0 removed. Dry run")
+
+
+def test_dry_run_prints_examples(run_command):
+    result = run_command("songs", SONG_HEADER, [(1, "가시", "버즈")], "--brand", "TJ", "--dry-run")
+
+    assert "Added songs: 1\n  TJ 1 가시 / 버즈\n" in result.stdout
 
 
 def test_dry_run_writes_nothing(run_command, importer):

@@ -1,7 +1,7 @@
 import pytest
 
 from hangok.importer.errors import ImportRefusedError
-from hangok.importer.notes import parse_note
+from hangok.importer.tables.notes import parse_note
 
 HEADER = "number,title,artist,최고음"
 

@@ -8,10 +8,10 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from hangok.importer import grids, table
 from hangok.importer.errors import ImportRefusedError
 from hangok.importer.songs import SongRow
-from hangok.importer.table import read_table
+from hangok.importer.tables import decoding, delimited, grids, table
+from hangok.importer.tables.table import read_table
 
 HEADER = "number,title,artist,release_date\n"
 BODY = "48879,밤편지,아이유,2017-03-24\n1102,사랑했지만,김광석,\n"
@@ -71,6 +71,11 @@ def test_reads_encoding(tmp_path, encoding):
         pytest.param(CLEAN_TEXT.replace("1102", "01102"), id="leading zero"),
         pytest.param(CLEAN_TEXT.replace("아이유", "\xa0아이유\u200b"), id="invisible characters"),
         pytest.param(CLEAN_TEXT.replace("아이유", "아이유\ufe0f"), id="variation selector"),
+        pytest.param(CLEAN_TEXT.replace("밤편지", "\u202a밤\xad편지\u3164"), id="format marks"),
+        pytest.param(CLEAN_TEXT.replace("밤편지", '"밤편지" '), id="space after a quoted cell"),
+        pytest.param("no,song,singer,date\n" + BODY, id="common names"),
+        pytest.param("No.," + HEADER + "1," + BODY.replace("\n1", "\n2,1"), id="row counter"),
+        pytest.param(CLEAN_TEXT.removesuffix(",\n"), id="last row without its empty cell"),
         pytest.param(unicodedata.normalize("NFD", "곡번호,제목,가수,발매일\n" + BODY), id="NFD"),
         pytest.param(
             "가수,발매일,곡번호,제목\n아이유,2017-03-24,48879,밤편지\n김광석,,1102,사랑했지만",
@@ -94,8 +99,8 @@ def test_reads_date_format(tmp_path, date_text):
 
 @given(
     title=st.text("가똠A1,;|\"'()", min_size=1, max_size=20),
-    delimiter=st.sampled_from(grids.DELIMITERS),
-    encoding=st.sampled_from(grids.ENCODINGS),
+    delimiter=st.sampled_from(delimited.DELIMITERS),
+    encoding=st.sampled_from(decoding.ENCODINGS),
 )
 def test_title_survives_any_delimiter_and_encoding(tmp_path_factory, title, delimiter, encoding):
     buffer = io.StringIO()
@@ -176,9 +181,70 @@ def test_refuses_two_columns_for_one_field(tmp_path):
         read_rows(write_text(tmp_path, "곡번호,제목,곡명\n1,가시,겁쟁이\n"))
 
 
-def test_refuses_unsupported_encoding(tmp_path):
-    with pytest.raises(ImportRefusedError, match="not UTF-8, CP949 or UTF-16"):
-        read_rows(write_text(tmp_path, HEADER + "1,Halo,Beyoncé,\n", "latin-1"))
+@pytest.mark.parametrize(
+    ("row", "encoding"),
+    [
+        ("1,Halo,Beyoncé,", "latin-1"),
+        ("1,CORAÇÃO,Alcione,", "cp1252"),
+        ("1,さくら,森山直太朗,", "shift_jis"),
+        ("1,さくら,いきものがかり,", "euc_jp"),
+        ("1,月亮代表我的心,邓丽君,", "gbk"),
+    ],
+)
+def test_refuses_another_encoding(tmp_path, row, encoding):
+    with pytest.raises(ImportRefusedError, match=r"not UTF-8, CP949 or UTF-16.*--encoding"):
+        read_rows(write_text(tmp_path, f"{HEADER}{row}\n", encoding))
+
+
+@pytest.mark.parametrize("title", ["さくら", "雪の華", "똠방각하", "ㅋㅋㅋ"])
+def test_reads_cp949_with_japanese_or_rare_letters(tmp_path, title):
+    rows = read_rows(write_text(tmp_path, f"{CLEAN_TEXT}3,{title},,\n", "cp949"))
+
+    assert rows[-1][1] == title
+
+
+@pytest.mark.parametrize(
+    "title", ['"0"번의 사랑', '"넌 할 수 있어, 넌"라고 말해 주세요', "'99 서울"]
+)
+def test_quotation_marks_within_a_title_stay_text(tmp_path, title):
+    assert read_rows(write_text(tmp_path, f'{HEADER}1,{title},"A,B",\n')) == [
+        (1, title, "A,B", None)
+    ]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        pytest.param("number,title,artist\n1,가시,버즈\n8890,너를", id="within the title"),
+        pytest.param("number,title,artist\n8890,너를", id="only row"),
+        pytest.param(CLEAN_TEXT + "8890,너를 위해,임재", id="other rows have their empty cells"),
+        pytest.param(HEADER + "1,가시,버즈,2005-03-03\n" * 20 + "2,너,임재", id="long file"),
+        pytest.param(CLEAN_TEXT + '8890,"너를, ', id="within quotation marks"),
+    ],
+)
+def test_refuses_a_file_that_is_cut_in_its_last_row(tmp_path, text):
+    with pytest.raises(ImportRefusedError, match="cut off"):
+        read_rows(write_text(tmp_path, text))
+
+
+@pytest.mark.parametrize("text", ["1,아리랑\n", "2,도라지\n1,아리랑"])
+def test_last_row_may_omit_an_empty_artist(tmp_path, text):
+    assert read_rows(write_text(tmp_path, HEADER + text))[-1] == (1, "아리랑", "", None)
+
+
+@pytest.mark.parametrize("numbers", [[1, 2, 3], [3, 2, 1], [0, 1, 2], [*range(1, 30), 31]])
+def test_refuses_a_row_counter_as_the_number(tmp_path, numbers):
+    text = "no,title,artist\n" + "".join(f"{number},가시,버즈\n" for number in numbers)
+
+    with pytest.raises(ImportRefusedError, match=r"(?s)counts the rows.*--columns number,title"):
+        read_rows(write_text(tmp_path, text))
+
+
+@pytest.mark.parametrize("numbers", [[101, 102, 103], [1, 2, 3, 615]])
+def test_reads_machine_numbers_in_a_column_named_no(tmp_path, numbers):
+    text = "no,title,artist\n" + "".join(f"{number},가시,버즈\n" for number in numbers)
+
+    assert [row[0] for row in read_rows(write_text(tmp_path, text))] == numbers
 
 
 def test_refuses_title_that_the_spreadsheet_converted_to_a_time(tmp_path):

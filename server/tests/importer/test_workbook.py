@@ -1,3 +1,4 @@
+import tracemalloc
 import zipfile
 from contextlib import contextmanager
 
@@ -6,7 +7,7 @@ import pytest
 
 from hangok.importer.errors import ImportRefusedError
 from hangok.importer.songs import SongRow
-from hangok.importer.table import read_table
+from hangok.importer.tables.table import read_table
 
 
 def write_song(directory, title, title_format="General", number_format="General"):
@@ -103,3 +104,30 @@ def test_refuses_a_workbook_with_malformed_xml(tmp_path):
 
     with pytest.raises(ImportRefusedError, match="is damaged"):
         read_song(file_path)
+
+
+@pytest.mark.parametrize("reference", ["Z1048576", "XFD4"])
+def test_distant_cell_takes_little_memory(tmp_path, reference):
+    file_path = write_song(tmp_path, "밤편지")
+    with edit_worksheet(file_path) as worksheet:
+        worksheet[reference] = " "
+
+    assert measure_peak_bytes(file_path) < 50_000_000
+
+
+def test_merged_columns_take_little_memory(tmp_path):
+    file_path = write_song(tmp_path, "밤편지")
+    with edit_members(file_path) as members:
+        merged_range = '<mergeCells><mergeCell ref="E1:Z1048576"/></mergeCells>'
+        name = "xl/worksheets/sheet2.xml"
+        members[name] = members[name].replace("</sheetData>", f"</sheetData>{merged_range}")
+
+    assert measure_peak_bytes(file_path) < 50_000_000
+
+
+def measure_peak_bytes(file_path):
+    tracemalloc.start()
+    read_song(file_path)
+    _, peak_bytes = tracemalloc.get_traced_memory()
+    tracemalloc.stop()
+    return peak_bytes

@@ -6,20 +6,25 @@ from typing import Annotated, Any
 
 from pydantic import BaseModel, BeforeValidator, Field, ValidationInfo, field_validator
 from sqlalchemy import delete, insert, select
+from sqlalchemy.orm import Session
 
 from hangok.ads.models import StoredCampaign
 from hangok.ads.schemas import MAX_CAMPAIGN_ID_LENGTH, Placement
-from hangok.importer.cells import (
+from hangok.catalog.models import CatalogState
+from hangok.importer.errors import ImportRefusedError, InvalidCellError
+from hangok.importer.pipeline import ImportContext
+from hangok.importer.summary import ImportSummary, count_changes, group_changes
+from hangok.importer.tables.cells import (
     DateCell,
+    format_cell,
     parse_https_url,
     parse_optional_https_url,
     parse_optional_text,
     parse_text,
 )
-from hangok.importer.errors import ImportRefusedError, InvalidCellError
-from hangok.importer.pipeline import ImportContext
-from hangok.importer.summary import ChangeCounts, count_changes
-from hangok.importer.table import read_table
+from hangok.importer.tables.table import read_table
+from hangok.importer.undo import UndoRecord, push_undo_record
+from hangok.importer.writer import count_import
 from hangok.schemas import Language
 
 # GET /ads is not paged.
@@ -59,24 +64,48 @@ class CampaignRow(BaseModel):
 
 def import_campaigns(
     context: ImportContext, file_path: Path, *, remove_missing: bool = False
-) -> ChangeCounts:
+) -> ImportSummary:
     """Add and update campaigns by `id`. A field whose column is absent keeps its stored value."""
-    with context.engine.begin() as connection:
-        stored_rows = connection.execute(select(StoredCampaign)).mappings()
-        stored_campaigns = {row["id"]: dict(row) for row in stored_rows}
-        file_campaigns = _read_campaigns(file_path, stored_campaigns)
-        campaigns = file_campaigns if remove_missing else stored_campaigns | file_campaigns
-        _check_campaign_count(len(campaigns))
-        if not context.is_dry_run:
-            connection.execute(delete(StoredCampaign))
-            if campaigns:
-                connection.execute(insert(StoredCampaign), list(campaigns.values()))
-    return count_changes(stored_campaigns, campaigns)
+    with Session(context.engine) as database:
+        state = database.scalars(select(CatalogState)).one()
+        stored_campaigns = read_campaigns(database)
+    file_campaigns = _read_file(context, file_path, stored_campaigns)
+    campaigns = file_campaigns if remove_missing else stored_campaigns | file_campaigns
+    _check_campaign_count(len(campaigns))
+    if campaigns != stored_campaigns and not context.is_dry_run:
+        stored_cells = [
+            {column: format_cell(value) for column, value in campaign.items()}
+            for campaign in stored_campaigns.values()
+        ]
+        with Session(context.engine) as database, database.begin():
+            count_import(database, state.import_count)
+            write_campaigns(database, campaigns)
+            record = UndoRecord(campaigns=stored_cells)
+            push_undo_record(database, record, context.description, context.current_time)
+    groups = group_changes("campaigns", stored_campaigns, campaigns)
+    return ImportSummary(count_changes(stored_campaigns, campaigns), groups, state.version)
 
 
-def _read_campaigns(file_path: Path, stored_campaigns: CampaignsById) -> CampaignsById:
+def read_campaigns(database: Session) -> CampaignsById:
+    rows = database.execute(select(StoredCampaign.__table__).order_by(StoredCampaign.id))
+    return {row.id: row._asdict() for row in rows}
+
+
+def write_campaigns(database: Session, campaigns: CampaignsById) -> None:
+    database.execute(delete(StoredCampaign))
+    if campaigns:
+        database.connection().execute(insert(StoredCampaign), list(campaigns.values()))
+
+
+def parse_campaigns(rows: list[dict[str, str]]) -> CampaignsById:
+    return {cells["id"]: CampaignRow.model_validate(cells).model_dump() for cells in rows}
+
+
+def _read_file(
+    context: ImportContext, file_path: Path, stored_campaigns: CampaignsById
+) -> CampaignsById:
     campaigns: CampaignsById = {}
-    for row_number, row in read_table(file_path, CampaignRow):
+    for row_number, row in read_table(file_path, CampaignRow, context.read_options):
         if row.id in campaigns:
             raise InvalidCellError(row_number, "id", row.id, "an earlier row has the same id")
         campaign = stored_campaigns.get(row.id, row.model_dump())

@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import date, datetime
+from typing import Literal
 
 from sqlalchemy import JSON, ForeignKey, Index, String
 from sqlalchemy.orm import Mapped, mapped_column
@@ -7,6 +8,10 @@ from sqlalchemy.orm import Mapped, mapped_column
 from hangok.catalog.column_types import JsonText, TextLines
 from hangok.catalog.schemas import Chart
 from hangok.database import Base
+
+CorrectionAction = Literal[
+    "link", "unlink", "remove_alias", "remove_title_alias", "remove_series_alias"
+]
 
 
 @dataclass(frozen=True, slots=True)
@@ -96,7 +101,8 @@ class StoredSong(Base):
     # The catalog version that last changed or removed the song.
     version: Mapped[int]
     updated_at: Mapped[datetime]
-    # A removed song stays as a tombstone, from which a delta reports the removal.
+    # A removed song stays as a tombstone, from which a delta reports the removal. The
+    # tombstone of a song whose addition was reverted has no title, and imports ignore it.
     is_removed: Mapped[bool]
 
 
@@ -135,6 +141,26 @@ class ImportedArtistAlias(Base):
 
     artist: Mapped[str] = mapped_column(primary_key=True)
     alias: Mapped[str] = mapped_column(primary_key=True)
+
+
+class StoredCorrection(Base):
+    __tablename__ = "corrections"
+
+    action: Mapped[CorrectionAction] = mapped_column(String, primary_key=True)
+    subject: Mapped[str] = mapped_column(primary_key=True)
+    value: Mapped[str] = mapped_column(primary_key=True)
+
+
+class ImportRecord(Base):
+    """One of the latest imports that changed something."""
+
+    __tablename__ = "import_records"
+
+    id: Mapped[int] = mapped_column(primary_key=True)
+    description: Mapped[str]
+    imported_at: Mapped[datetime]
+    # An `UndoRecord` as JSON in gzip.
+    undo_data: Mapped[bytes]
 
 
 class StoredLyrics(Base):

@@ -7,11 +7,11 @@ from typing import Annotated
 from pydantic import BaseModel, BeforeValidator, Field
 
 from hangok.catalog.schemas import Artist
-from hangok.importer.cells import AliasesCell, parse_text
 from hangok.importer.pipeline import ImportContext, run_import
 from hangok.importer.records import CatalogEdit, StoredCatalog
 from hangok.importer.summary import ChangeCounts, ImportSummary
-from hangok.importer.table import read_table
+from hangok.importer.tables.cells import AliasesCell, parse_text
+from hangok.importer.tables.table import read_table
 
 
 class AliasRow(BaseModel):
@@ -24,7 +24,7 @@ def import_aliases(
 ) -> ImportSummary:
     file_aliases = frozenset(
         (row.artist, alias)
-        for _, row in read_table(file_path, AliasRow)
+        for _, row in read_table(file_path, AliasRow, context.read_options)
         for alias in row.artist_aliases
     )
 

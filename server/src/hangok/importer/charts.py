@@ -8,7 +8,6 @@ from typing import Annotated
 from pydantic import BeforeValidator
 
 from hangok.catalog.schemas import Chart
-from hangok.importer.cells import PositiveIntegerCell, parse_text
 from hangok.importer.errors import InvalidCellError
 from hangok.importer.pipeline import ImportContext, run_import
 from hangok.importer.records import (
@@ -18,9 +17,9 @@ from hangok.importer.records import (
     RanksBySongId,
     StoredCatalog,
 )
-from hangok.importer.song_reference import SongReferenceRow, resolve_song_id
+from hangok.importer.song_reference import SongReferenceRow, read_song_rows
 from hangok.importer.summary import ImportSummary, count_changes
-from hangok.importer.table import read_table
+from hangok.importer.tables.cells import PositiveIntegerCell, parse_text
 
 CHARTS_BY_SYNONYM = {
     "신곡": "new",
@@ -47,10 +46,13 @@ def import_charts(
 
     def edit_catalog(catalog: StoredCatalog) -> CatalogEdit:
         imported = catalog.imported
-        file_charts = _read_charts(file_path, imported.songs)
+        file_charts = _read_charts(context, file_path, imported.songs)
         charts = file_charts if remove_missing else {**imported.charts, **file_charts}
         history = _extend_history(imported.chart_history, file_charts)
-        changes = count_changes(_flatten_charts(imported.charts), _flatten_charts(charts))
+        previous_entries, entries = (
+            {key: rank for key, rank in _flatten_charts(value).items() if key[0] in imported.songs}
+            for value in (imported.charts, charts)
+        )
         import_dates = {
             key: context.current_time.date()
             if key in file_charts
@@ -60,18 +62,17 @@ def import_charts(
         edited = replace(
             imported, charts=charts, chart_history=history, chart_import_dates=import_dates
         )
-        return CatalogEdit(edited, changes)
+        return CatalogEdit(edited, count_changes(previous_entries, entries))
 
     return run_import(context, edit_catalog)
 
 
-def _read_charts(file_path: Path, song_ids: Container[str]) -> ChartsByKey:
+def _read_charts(context: ImportContext, file_path: Path, song_ids: Container[str]) -> ChartsByKey:
     charts: dict[tuple[str, Chart], RanksBySongId] = {}
-    for row_number, row in read_table(file_path, ChartRow):
-        song_id = resolve_song_id(row_number, row, song_ids)
+    for row_number, row in read_song_rows(file_path, ChartRow, context.read_options, song_ids):
         ranks = charts.setdefault((row.brand, row.chart), {})
-        if ranks.setdefault(song_id, row.rank) != row.rank:
-            reason = f"the song already has rank {ranks[song_id]} in this chart"
+        if ranks.setdefault(row.song_id, row.rank) != row.rank:
+            reason = f"the song already has rank {ranks[row.song_id]} in this chart"
             raise InvalidCellError(row_number, "number", row.number, reason)
     return charts
 

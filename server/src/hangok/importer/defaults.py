@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from pathlib import Path
 from typing import NamedTuple
 
-from hangok.importer.cells import parse_aliases
+from hangok.importer.tables.cells import parse_aliases
 
 DEFAULT_DATA_DIRECTORY = Path(__file__).parent / "default_data"
 

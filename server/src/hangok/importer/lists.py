@@ -9,13 +9,12 @@ from typing import Annotated
 from pydantic import BeforeValidator, Field
 
 from hangok.catalog.schemas import LIST_ID_PATTERN, MAX_LIST_NAME_LENGTH
-from hangok.importer.cells import PositiveIntegerCell, parse_text
 from hangok.importer.errors import ImportRefusedError, InvalidCellError
 from hangok.importer.pipeline import ImportContext, run_import
 from hangok.importer.records import CatalogEdit, ImportedCatalog, ImportedList, StoredCatalog
-from hangok.importer.song_reference import SongReferenceRow, resolve_song_id
+from hangok.importer.song_reference import SongReferenceRow, read_song_rows
 from hangok.importer.summary import ImportSummary, count_changes
-from hangok.importer.table import read_table
+from hangok.importer.tables.cells import PositiveIntegerCell, parse_text
 
 # GET /catalog/lists is not paged.
 MAX_LIST_COUNT = 50
@@ -45,23 +44,28 @@ def import_lists(
 
     def edit_catalog(catalog: StoredCatalog) -> CatalogEdit:
         imported = catalog.imported
-        file_lists = _read_lists(file_path, imported)
+        file_lists = _read_lists(context, file_path, imported)
         lists = file_lists if remove_missing else {**imported.lists, **file_lists}
         _check_lists(lists)
-        changes = count_changes(imported.lists, lists)
+        previous_lists, current_lists = (
+            {key: entry.filter_songs(imported.songs.__contains__) for key, entry in value.items()}
+            for value in (imported.lists, lists)
+        )
+        changes = count_changes(previous_lists, current_lists)
         return CatalogEdit(replace(imported, lists=lists), changes)
 
     return run_import(context, edit_catalog)
 
 
-def _read_lists(file_path: Path, catalog: ImportedCatalog) -> dict[str, ImportedList]:
+def _read_lists(
+    context: ImportContext, file_path: Path, catalog: ImportedCatalog
+) -> dict[str, ImportedList]:
     """A list's names may be in any of its rows. Without them it keeps its stored names."""
     lists: dict[str, ImportedList] = {}
-    for row_number, row in read_table(file_path, ListRow):
+    for row_number, row in read_song_rows(file_path, ListRow, context.read_options, catalog.songs):
         name_ko, name_en, ranks = lists.get(row.list, ImportedList("", "", {}))
-        song_id = resolve_song_id(row_number, row, catalog.songs)
-        if ranks.setdefault(song_id, row.rank) != row.rank:
-            reason = f"the song already has rank {ranks[song_id]} in this list"
+        if ranks.setdefault(row.song_id, row.rank) != row.rank:
+            reason = f"the song already has rank {ranks[row.song_id]} in this list"
             raise InvalidCellError(row_number, "number", row.number, reason)
         for column, name, row_name in [
             ("name_ko", name_ko, row.name_ko),

@@ -11,10 +11,12 @@ from hangok.catalog.models import (
     ChartHistoryEntry,
     ImportedArtistAlias,
     ImportedChart,
+    StoredCorrection,
     StoredImportedList,
     StoredSong,
 )
 from hangok.importer.records import (
+    Correction,
     DerivedSong,
     ImportedCatalog,
     ImportedList,
@@ -27,7 +29,7 @@ READ_BATCH_SIZE = 1000
 
 def load_catalog(database: Session) -> StoredCatalog:
     # The state is read first. If another import commits during the later reads, `import_count` is
-    # outdated, and `write_state` refuses to write.
+    # outdated, and `count_import` refuses to write.
     state = database.scalars(select(CatalogState)).one()
     songs: dict[str, ImportedSong] = {}
     removed_songs: dict[str, ImportedSong] = {}
@@ -39,6 +41,7 @@ def load_catalog(database: Session) -> StoredCatalog:
     history = database.scalars(select(ChartHistoryEntry)).all()
     aliases = database.scalars(select(ImportedArtistAlias)).all()
     lists = database.scalars(select(StoredImportedList).order_by(StoredImportedList.position)).all()
+    corrections = database.scalars(select(StoredCorrection)).all()
     return StoredCatalog(
         version=state.version,
         import_count=state.import_count,
@@ -54,6 +57,9 @@ def load_catalog(database: Session) -> StoredCatalog:
                 row.id: ImportedList(row.name_ko, row.name_en, row.ranks_by_song_id)
                 for row in lists
             },
+            corrections=frozenset(
+                Correction(row.action, row.subject, row.value) for row in corrections
+            ),
         ),
         derived_songs={song_id: DerivedSong(*values) for song_id, *values in derived_rows},
         browse_lists=state.browse_lists,
@@ -62,7 +68,9 @@ def load_catalog(database: Session) -> StoredCatalog:
 
 def _read_song_columns(database: Session, column_names: Sequence[str]) -> Iterator[list[Any]]:
     """Yield each song's values. Equal values, such as an artist's performers, share one object."""
-    query = select(*(StoredSong.__table__.columns[name] for name in column_names))
+    query = select(*(StoredSong.__table__.columns[name] for name in column_names)).where(
+        StoredSong.title != ""
+    )
     unique_values: dict[object, object] = {}
     for row in database.execute(query.execution_options(yield_per=READ_BATCH_SIZE)):
         yield [unique_values.setdefault(value, value) for value in row]

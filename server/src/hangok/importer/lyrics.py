@@ -1,21 +1,24 @@
 """Imports lyrics. The app fetches them per song, so they do not affect the catalog version."""
 
-from collections.abc import Container, Mapping
+from collections.abc import Container
 from pathlib import Path
 from typing import Annotated
 
 from pydantic import BeforeValidator
-from sqlalchemy import Connection, bindparam, delete, insert, select
+from sqlalchemy import select
+from sqlalchemy.orm import Session
 
-from hangok.catalog.lyrics_text import normalize_lyrics
-from hangok.catalog.models import StoredLyrics, StoredSong
+from hangok.catalog.models import CatalogState, StoredLyrics, StoredSong
 from hangok.catalog.schemas import LyricsText
-from hangok.importer.cells import parse_multiline_text
+from hangok.catalog.song_ids import format_song_id
 from hangok.importer.errors import InvalidCellError
+from hangok.importer.losses import Loss, check_losses
 from hangok.importer.pipeline import ImportContext
-from hangok.importer.song_reference import SongReferenceRow, resolve_song_id
-from hangok.importer.summary import ChangeCounts, count_changes
-from hangok.importer.table import read_table
+from hangok.importer.song_reference import SongReferenceRow, read_song_rows
+from hangok.importer.summary import ImportSummary, count_changes, group_changes
+from hangok.importer.tables.cells import parse_multiline_text
+from hangok.importer.undo import UndoRecord, push_undo_record
+from hangok.importer.writer import count_import, write_lyrics
 
 
 class LyricsRow(SongReferenceRow):
@@ -24,36 +27,37 @@ class LyricsRow(SongReferenceRow):
 
 def import_lyrics(
     context: ImportContext, file_path: Path, *, remove_missing: bool = False
-) -> ChangeCounts:
-    with context.engine.begin() as connection:
-        song_ids = set(connection.scalars(select(StoredSong.id)))
-        file_lyrics = _read_lyrics(file_path, song_ids)
-        stored_lyrics = {row.song_id: row.text for row in connection.execute(select(StoredLyrics))}
-        lyrics = file_lyrics if remove_missing else stored_lyrics | file_lyrics
-        if not context.is_dry_run:
-            _write_lyrics(connection, stored_lyrics, lyrics)
-    return count_changes(stored_lyrics, lyrics)
+) -> ImportSummary:
+    with Session(context.engine) as database:
+        state = database.scalars(select(CatalogState)).one()
+        song_ids = set(database.scalars(select(StoredSong.id).where(StoredSong.title != "")))
+        stored_rows = database.execute(select(StoredLyrics.song_id, StoredLyrics.text))
+        stored_lyrics: dict[str, str] = dict(iter(stored_rows))
+    file_lyrics = _read_lyrics(context, file_path, song_ids)
+    lyrics = file_lyrics if remove_missing else stored_lyrics | file_lyrics
+    changes = count_changes(stored_lyrics, lyrics)
+    groups = group_changes("lyrics", stored_lyrics, lyrics, format_song_id)
+    if not context.is_forced:
+        check_losses([Loss("lyrics", changes.removed_count, len(stored_lyrics))], groups)
+
+    changed_ids = [
+        key for key in stored_lyrics | lyrics if stored_lyrics.get(key) != lyrics.get(key)
+    ]
+    if changed_ids and not context.is_dry_run:
+        with Session(context.engine) as database, database.begin():
+            count_import(database, state.import_count)
+            write_lyrics(database, {song_id: lyrics.get(song_id) for song_id in changed_ids})
+            record = UndoRecord(lyrics={key: stored_lyrics.get(key) for key in changed_ids})
+            push_undo_record(database, record, context.description, context.current_time)
+    return ImportSummary(changes, groups, state.version)
 
 
-def _read_lyrics(file_path: Path, song_ids: Container[str]) -> dict[str, str]:
+def _read_lyrics(
+    context: ImportContext, file_path: Path, song_ids: Container[str]
+) -> dict[str, str]:
     lyrics: dict[str, str] = {}
-    for row_number, row in read_table(file_path, LyricsRow):
-        if lyrics.setdefault(resolve_song_id(row_number, row, song_ids), row.lyrics) != row.lyrics:
+    for row_number, row in read_song_rows(file_path, LyricsRow, context.read_options, song_ids):
+        if lyrics.setdefault(row.song_id, row.lyrics) != row.lyrics:
             reason = "an earlier row has different lyrics for this song"
             raise InvalidCellError(row_number, "number", row.number, reason)
     return lyrics
-
-
-def _write_lyrics(
-    connection: Connection, previous: Mapping[str, str], current: Mapping[str, str]
-) -> None:
-    old_rows = [{"id": song_id} for song_id, _ in previous.items() - current.items()]
-    new_rows = [
-        {"song_id": song_id, "text": text, "search_text": normalize_lyrics(text)}
-        for song_id, text in current.items() - previous.items()
-    ]
-    if old_rows:
-        statement = delete(StoredLyrics).where(StoredLyrics.song_id == bindparam("id"))
-        connection.execute(statement, old_rows)
-    if new_rows:
-        connection.execute(insert(StoredLyrics), new_rows)

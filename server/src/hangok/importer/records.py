@@ -1,22 +1,35 @@
 """The catalog in memory: what the operator imported, and what is derived from that.
 
 Each field of `ImportedSong` and `DerivedSong` is stored in the `StoredSong` column of its name.
+Undo records store `ImportedSong` by position, so a new field goes last and has a default.
 """
 
-from collections.abc import Mapping
+from collections.abc import Callable, Mapping
 from dataclasses import dataclass, field
 from datetime import date
-from typing import NamedTuple
+from typing import Annotated, Any, NamedTuple
 
-from hangok.catalog.models import BrowseListRecord, PerformerRecord
+from pydantic import BeforeValidator, PlainSerializer
+
+from hangok.catalog.models import BrowseListRecord, CorrectionAction, PerformerRecord
 from hangok.catalog.schemas import Chart
+from hangok.catalog.song_ids import format_song_id
 from hangok.importer.summary import ChangeCounts
+
+
+def _parse_items(items: list[Any]) -> dict[Any, Any]:
+    return {tuple(key): value for key, value in items}
+
+
+# JSON has no tuple keys, so an undo record stores such a mapping as a list of its items.
+AS_ITEMS = (BeforeValidator(_parse_items), PlainSerializer(lambda mapping: list(mapping.items())))
 
 RanksBySongId = dict[str, int]
 # Keyed by brand and chart.
-ChartsByKey = Mapping[tuple[str, Chart], RanksBySongId]
+ChartsByKey = Annotated[Mapping[tuple[str, Chart], RanksBySongId], *AS_ITEMS]
 # The best rank that a song ever had in an imported chart, keyed by song ID and chart.
-ChartHistory = Mapping[tuple[str, Chart], int]
+ChartHistory = Annotated[Mapping[tuple[str, Chart], int], *AS_ITEMS]
+ChartDates = Annotated[Mapping[tuple[str, Chart], date | None], *AS_ITEMS]
 
 
 class ImportedSong(NamedTuple):
@@ -60,6 +73,31 @@ class ImportedList(NamedTuple):
     name_en: str
     ranks_by_song_id: RanksBySongId
 
+    def filter_songs(self, is_kept: Callable[[str], bool]) -> "ImportedList":
+        ranks = {key: rank for key, rank in self.ranks_by_song_id.items() if is_kept(key)}
+        return self._replace(ranks_by_song_id=ranks)
+
+
+class Correction(NamedTuple):
+    action: CorrectionAction
+    # A song ID, or the name of an artist or a series.
+    subject: str
+    # The other song's ID, or the alias.
+    value: str
+
+    @property
+    def song_ids(self) -> tuple[str, ...]:
+        if self.action in {"link", "unlink"}:
+            return self.subject, self.value
+        return (self.subject,) if self.action == "remove_title_alias" else ()
+
+    def format_cells(self) -> list[str]:
+        songs = [format_song_id(song_id) for song_id in self.song_ids]
+        return [self.action, *songs, *self[1 + len(songs) :]]
+
+    def __str__(self) -> str:
+        return ", ".join(self.format_cells())
+
 
 @dataclass(frozen=True)
 class ImportedCatalog:
@@ -74,9 +112,19 @@ class ImportedCatalog:
     # Pairs of artist and alias, from `hangok import aliases`.
     artist_aliases: frozenset[tuple[str, str]]
     # Has the keys of `charts`.
-    chart_import_dates: Mapping[tuple[str, Chart], date | None] = field(default_factory=dict)
+    chart_import_dates: ChartDates = field(default_factory=dict)
     # The operator's browse lists by ID, in display order.
     lists: Mapping[str, ImportedList] = field(default_factory=dict)
+    corrections: frozenset[Correction] = frozenset()
+
+    def list_corrections(self, action: CorrectionAction) -> list[tuple[str, str]]:
+        """Return each subject and value, except those of a removed song."""
+        return sorted(
+            (correction.subject, correction.value)
+            for correction in self.corrections
+            if correction.action == action
+            and all(map(self.songs.__contains__, correction.song_ids))
+        )
 
     def find_song(self, song_id: str) -> ImportedSong | None:
         """Return the song that has the number, or that had it until its removal."""
@@ -102,3 +150,10 @@ class CatalogEdit:
     # The IDs whose numbers now belong to other songs.
     reassigned_ids: frozenset[str] = frozenset()
     warnings: tuple[str, ...] = ()
+
+
+class CatalogUpdate(NamedTuple):
+    previous: StoredCatalog
+    current: StoredCatalog
+    # The songs whose rows differ.
+    changed_ids: list[str]

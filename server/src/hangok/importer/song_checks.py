@@ -1,18 +1,51 @@
 """Refuses changes to stored songs that are probably mistakes."""
 
-import re
-from collections.abc import Collection, Container
+from collections.abc import Collection, Container, Sequence
+from pathlib import Path
 
 from hangok.catalog.song_ids import build_song_id
-from hangok.importer.errors import ImportRefusedError, InvalidCellError
+from hangok.importer.errors import ImportRefusedError, InvalidCellError, refuse_all
 from hangok.importer.records import ImportedCatalog, ImportedSong
+from hangok.importer.tables.escaping import CONVERTIBLE_TEXT_PATTERN
+from hangok.importer.tables.grids import ends_within_line
 from hangok.importer.text import normalize_text
 
 # A file may reassign this many numbers, or this share of the existing numbers that it lists.
 MAX_REASSIGNED_COUNT = 2
 MAX_REASSIGNED_SHARE = 0.1
-# Text that a spreadsheet reads as a number, date or time and saves differently: 0310, +82, 24/7.
-CONVERTIBLE_TEXT_PATTERN = re.compile(r"[0+]\d+|\d+\.\d*0|\d{1,4}(?:[-/:]\d{1,4}){1,2}")
+# A file without titles, such as one of highest notes, may have this share of unknown numbers.
+MAX_SKIPPED_SHARE = 0.05
+MAX_LISTED_ERROR_COUNT = 1000
+
+
+def check_skipped_rows(errors: Sequence[InvalidCellError], song_count: int) -> None:
+    if len(errors) > MAX_SKIPPED_SHARE * (song_count + len(errors)):
+        advice = (
+            f"{len(errors):,} of {song_count + len(errors):,} numbers are not in the catalog. "
+            "Check --brand, or pass --force to skip them."
+        )
+        refuse_all([*errors[:MAX_LISTED_ERROR_COUNT], advice])
+
+
+def check_last_song(file_path: Path, song: ImportedSong, catalog: ImportedCatalog) -> None:
+    """Refuse a last row that has only the start of its stored title or artist."""
+    stored_song = catalog.songs.get(song.id, song)
+    is_title_cut, is_artist_cut = (
+        text != stored_text and stored_text.startswith(text)
+        for text, stored_text in [
+            (song.title, stored_song.title),
+            (song.artist, stored_song.artist),
+        ]
+    )
+    is_artist_erased = is_artist_cut and not song.artist
+    if (is_title_cut and is_artist_erased) or (
+        (is_title_cut or is_artist_cut) and ends_within_line(file_path)
+    ):
+        raise ImportRefusedError(
+            f"The last row would change {song.number} from {_describe_song(stored_song)} to "
+            f"{_describe_song(song)}. The file is probably cut off. "
+            "If the change is intended, pass --force."
+        )
 
 
 def check_song_list(

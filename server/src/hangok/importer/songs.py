@@ -4,13 +4,30 @@ from collections.abc import Collection, Mapping
 from dataclasses import replace
 from datetime import date
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, NamedTuple
 
 from pydantic import BaseModel, BeforeValidator, Field
 
 from hangok.catalog.schemas import MAX_BRAND_COUNT, Artist, ArtworkUrl, Title
 from hangok.catalog.song_ids import build_song_id
-from hangok.importer.cells import (
+from hangok.importer.derivation.release_dates import find_stray_dated_songs
+from hangok.importer.errors import ImportRefusedError, InvalidCellError
+from hangok.importer.pipeline import ImportContext, run_import
+from hangok.importer.records import (
+    CatalogEdit,
+    ImportedCatalog,
+    ImportedSong,
+    StoredCatalog,
+)
+from hangok.importer.respelling import is_same_song, keep_omitted_facts
+from hangok.importer.song_checks import (
+    check_converted_text,
+    check_last_song,
+    check_skipped_rows,
+    check_song_list,
+)
+from hangok.importer.summary import ImportSummary, count_changes
+from hangok.importer.tables.cells import (
     AliasesCell,
     BrandCell,
     DateCell,
@@ -18,21 +35,8 @@ from hangok.importer.cells import (
     parse_optional_https_url,
     parse_text,
 )
-from hangok.importer.derivation.release_dates import find_stray_dated_songs
-from hangok.importer.errors import ImportRefusedError, InvalidCellError
-from hangok.importer.notes import parse_note
-from hangok.importer.pipeline import ImportContext, run_import
-from hangok.importer.records import (
-    CatalogEdit,
-    ImportedCatalog,
-    ImportedSong,
-    RanksBySongId,
-    StoredCatalog,
-)
-from hangok.importer.respelling import is_same_song, keep_omitted_facts
-from hangok.importer.song_checks import check_converted_text, check_song_list
-from hangok.importer.summary import ImportSummary, count_changes
-from hangok.importer.table import read_table
+from hangok.importer.tables.notes import parse_note
+from hangok.importer.tables.table import read_table
 
 # A brand releases 200 to 400 songs a month. A file that adds more catches up with a longer period,
 # so the date of its import says nothing about when its songs were released.
@@ -50,25 +54,32 @@ class SongRow(BaseModel):
     highest_note: Annotated[int | None, BeforeValidator(parse_note)] = Field(
         default=None, serialization_alias="imported_highest_note"
     )
-    brand: BrandCell | None = Field(default=None, exclude=True)
+    brand: BrandCell = Field(default="", exclude=True)
+
+
+class SongFile(NamedTuple):
+    # In the order of the rows.
+    songs: dict[str, ImportedSong]
+    # The IDs of those with a new or reassigned number.
+    new_ids: set[str]
+    # For the new numbers that the file cannot add, since it lacks the title or artist column.
+    errors: list[InvalidCellError]
 
 
 def import_songs(
-    context: ImportContext,
-    file_path: Path,
-    brand: str,
-    *,
-    remove_missing: bool = False,
-    force: bool = False,
+    context: ImportContext, file_path: Path, *, remove_missing: bool = False
 ) -> ImportSummary:
-    """Add and update the songs of `brand`. `force` skips the checks for a mistaken file."""
+    """Add and update the songs of the brand in `context.read_options.fixed_values`."""
+    brand = context.read_options.fixed_values["brand"]
 
     def edit_catalog(catalog: StoredCatalog) -> CatalogEdit:
         previous = catalog.imported
-        file_songs, new_ids = _read_songs(file_path, brand, catalog, force=force)
+        file_songs, new_ids, errors = _read_songs(context, file_path, catalog)
         reassigned_ids = frozenset(filter(previous.find_song, new_ids))
-        if not force:
+        if not context.is_forced:
+            check_skipped_rows(errors, len(file_songs))
             check_song_list(file_songs.values(), reassigned_ids, brand, previous)
+            check_last_song(file_path, list(file_songs.values())[-1], previous)
         if brand in previous.brands and len(new_ids) <= MAX_MONTHLY_ADDITION_COUNT:
             file_songs |= _set_added_date(file_songs, new_ids, context.current_time.date())
         retained_songs = {
@@ -78,37 +89,37 @@ def import_songs(
         }
         edited = _replace_songs(previous, retained_songs | file_songs, brand)
         return CatalogEdit(
-            imported=_remove_ranks(edited, reassigned_ids),
+            imported=_remove_references(edited, reassigned_ids),
             file_changes=count_changes(previous.songs, edited.songs),
             reassigned_ids=reassigned_ids,
-            warnings=_describe_stray_dates(edited, brand),
+            warnings=(
+                *(f"{error}. Skipped." for error in errors),
+                *_describe_stray_dates(edited, brand),
+            ),
         )
 
     return run_import(context, edit_catalog)
 
 
-def _read_songs(
-    file_path: Path, brand: str, catalog: StoredCatalog, *, force: bool
-) -> tuple[dict[str, ImportedSong], set[str]]:
-    """Return the file's songs, and the IDs of those with a new or reassigned number."""
-    songs: dict[str, ImportedSong] = {}
-    new_ids: set[str] = set()
+def _read_songs(context: ImportContext, file_path: Path, catalog: StoredCatalog) -> SongFile:
+    file = SongFile({}, set(), [])
     row_numbers: dict[str, int] = {}
-    for row_number, row in read_table(file_path, SongRow):
-        if row.brand not in (None, brand):
-            raise InvalidCellError(row_number, "brand", row.brand, f"--brand is {brand}")
-        song_id = build_song_id(brand, row.number)
-        if song_id not in catalog.imported.songs:
-            _check_new_song(row_number, row)
-        song = _update_stored_song(row_number, row, song_id, catalog, force=force)
+    for row_number, row in read_table(file_path, SongRow, context.read_options):
+        song_id = build_song_id(row.brand, row.number)
+        absent_fields = [name for name in ("title", "artist") if name not in row.model_fields_set]
+        if absent_fields and song_id not in catalog.imported.songs:
+            reason = f"the number is new, so the file needs the column {absent_fields[0]!r}"
+            file.errors.append(InvalidCellError(row_number, "number", row.number, reason))
+            continue
+        song = _update_stored_song(row_number, row, song_id, catalog, force=context.is_forced)
         if song is None:
-            song = _build_new_song(row, song_id, brand, catalog.imported)
-            new_ids.add(song_id)
-        if songs.setdefault(song_id, song) != song:
+            song = _build_new_song(row, song_id, catalog.imported)
+            file.new_ids.add(song_id)
+        if file.songs.setdefault(song_id, song) != song:
             reason = f"row {row_numbers[song_id]} has this number with different values"
             raise InvalidCellError(row_number, "number", row.number, reason)
         row_numbers[song_id] = row_number
-    return songs, new_ids
+    return file
 
 
 def _update_stored_song(
@@ -129,21 +140,12 @@ def _update_stored_song(
     return keep_omitted_facts(stored_song, song, has_alias_column=has_alias_column)
 
 
-def _build_new_song(
-    row: SongRow, song_id: str, brand: str, catalog: ImportedCatalog
-) -> ImportedSong:
+def _build_new_song(row: SongRow, song_id: str, catalog: ImportedCatalog) -> ImportedSong:
     """A reassigned number keeps only the title or artist for which the file has no column."""
     stored_song = catalog.find_song(song_id)
     values = {"title": stored_song.title, "artist": stored_song.artist} if stored_song else {}
     values |= row.model_dump(exclude_unset=True, by_alias=True)
-    return ImportedSong(id=song_id, brand=brand, **values)  # type: ignore[arg-type]
-
-
-def _check_new_song(row_number: int, row: SongRow) -> None:
-    for field in ("title", "artist"):
-        if field not in row.model_fields_set:
-            reason = f"the number is new, so the file needs the column {field!r}"
-            raise InvalidCellError(row_number, "number", row.number, reason)
+    return ImportedSong(id=song_id, brand=row.brand, **values)  # type: ignore[arg-type]
 
 
 def _set_added_date(
@@ -167,21 +169,20 @@ def _replace_songs(
     )
 
 
-def _remove_ranks(catalog: ImportedCatalog, song_ids: Collection[str]) -> ImportedCatalog:
-    def filter_ranks(ranks: RanksBySongId) -> RanksBySongId:
-        return {song_id: rank for song_id, rank in ranks.items() if song_id not in song_ids}
-
-    charts = {key: filter_ranks(ranks) for key, ranks in catalog.charts.items()}
+def _remove_references(catalog: ImportedCatalog, song_ids: frozenset[str]) -> ImportedCatalog:
+    charts = {
+        key: {song_id: rank for song_id, rank in ranks.items() if song_id not in song_ids}
+        for key, ranks in catalog.charts.items()
+    }
+    history = {key: rank for key, rank in catalog.chart_history.items() if key[0] not in song_ids}
     lists = {
-        list_id: entry._replace(ranks_by_song_id=filter_ranks(entry.ranks_by_song_id))
+        list_id: entry.filter_songs(lambda song_id: song_id not in song_ids)
         for list_id, entry in catalog.lists.items()
     }
-    history = {
-        (song_id, chart): rank
-        for (song_id, chart), rank in catalog.chart_history.items()
-        if song_id not in song_ids
-    }
-    return replace(catalog, charts=charts, chart_history=history, lists=lists)
+    corrections = frozenset(row for row in catalog.corrections if song_ids.isdisjoint(row.song_ids))
+    return replace(
+        catalog, charts=charts, chart_history=history, lists=lists, corrections=corrections
+    )
 
 
 def _describe_stray_dates(catalog: ImportedCatalog, brand: str) -> tuple[str, ...]:

@@ -1,8 +1,11 @@
-"""Counts of what an import added, changed and removed."""
+"""What an import changed, as counts and examples."""
 
-from collections.abc import Hashable, Mapping
+from collections.abc import Callable, Collection, Hashable, Iterable, Mapping
 from dataclasses import dataclass
-from typing import TypeVar
+from itertools import islice
+from typing import NamedTuple, TypeVar
+
+MAX_EXAMPLE_COUNT = 3
 
 KeyT = TypeVar("KeyT", bound=Hashable)
 
@@ -20,20 +23,61 @@ class ChangeCounts:
         )
 
 
+class ChangeGroup(NamedTuple):
+    """All changes of one kind."""
+
+    label: str
+    change_count: int
+    examples: tuple[str, ...]
+
+
 @dataclass(frozen=True)
 class ImportSummary:
     file_changes: ChangeCounts
-    # Includes the songs of which only derived fields changed.
-    affected_song_count: int
+    groups: tuple[ChangeGroup, ...]
     version: int
-    is_new_version: bool
+    is_new_version: bool = False
+    # Includes the songs of which only derived fields changed.
+    affected_song_count: int = 0
     # Accepted data that the operator should check.
     warnings: tuple[str, ...] = ()
 
 
 def count_changes(previous: Mapping[KeyT, object], current: Mapping[KeyT, object]) -> ChangeCounts:
-    return ChangeCounts(
-        added_count=len(current.keys() - previous.keys()),
-        changed_count=sum(previous[key] != current[key] for key in previous if key in current),
-        removed_count=len(previous.keys() - current.keys()),
+    return ChangeCounts(*map(len, _compare_keys(previous, current)))
+
+
+def build_group(label: str, keys: Collection[KeyT], describe: Callable[[KeyT], str]) -> ChangeGroup:
+    return ChangeGroup(label, len(keys), tuple(map(describe, islice(keys, MAX_EXAMPLE_COUNT))))
+
+
+def group_changes(
+    noun: str,
+    previous: Mapping[KeyT, object],
+    current: Mapping[KeyT, object],
+    describe: Callable[[KeyT], str] = str,
+) -> tuple[ChangeGroup, ...]:
+    """Return the groups `Added NOUN`, `Changed NOUN` and `Removed NOUN`."""
+    pairs = zip(["Added", "Changed", "Removed"], _compare_keys(previous, current), strict=True)
+    return tuple(build_group(f"{verb} {noun}", keys, describe) for verb, keys in pairs)
+
+
+def format_groups(groups: Iterable[ChangeGroup]) -> list[str]:
+    """Return the lines for the groups that are not empty."""
+    return [
+        line
+        for label, change_count, examples in groups
+        if change_count
+        for line in [f"{label}: {change_count:,}", *(f"  {example}" for example in examples)]
+    ]
+
+
+def _compare_keys(
+    previous: Mapping[KeyT, object], current: Mapping[KeyT, object]
+) -> tuple[list[KeyT], list[KeyT], list[KeyT]]:
+    """Return the added, the changed and the removed keys."""
+    return (
+        [key for key in current if key not in previous],
+        [key for key in current if key in previous and previous[key] != current[key]],
+        [key for key in previous if key not in current],
     )

@@ -27,7 +27,11 @@ class ArtistBuilder:
     """A root is the key that represents a group of names in `groups`."""
 
     def __init__(
-        self, pairs: Iterable[NamePair], nicknames: Iterable[AliasedName], groups: DisjointSets[str]
+        self,
+        pairs: Iterable[NamePair],
+        nicknames: Iterable[AliasedName],
+        removed_aliases: Iterable[tuple[str, str]],
+        groups: DisjointSets[str],
     ) -> None:
         self._groups = groups
         self._usual_names_by_root: dict[str, str] = {}
@@ -40,6 +44,9 @@ class ArtistBuilder:
         self._nicknames_by_root: defaultdict[str, list[str]] = defaultdict(list)
         for name, aliases in nicknames:
             self._nicknames_by_root[self._find_root(name)] += aliases
+        self._removed_keys_by_root: defaultdict[str, set[str]] = defaultdict(set)
+        for name, alias in removed_aliases:
+            self._removed_keys_by_root[self._find_root(name)].add(normalize_name(alias))
 
     def build_artist(self, root: str, namesake: Namesake) -> Artist:
         credited_names = self._list_credited_names(root, namesake)
@@ -51,6 +58,11 @@ class ArtistBuilder:
             # The files mean the best-known artist of a name: not every 박정현 is Lena Park.
             name, stated_names, nicknames = credited_names[0], [], []
         names = _add_distinct_names(remove_duplicate_texts([name, *stated_names]), credited_names)
+        if removed_keys := self._removed_keys_by_root.get(root):
+            names[1:], nicknames = (
+                [text for text in texts if normalize_name(text) not in removed_keys]
+                for texts in (names[1:], nicknames)
+            )
         return Artist(
             id=f"{name}({namesake.suffix})" if namesake.suffix else name,
             name=name,

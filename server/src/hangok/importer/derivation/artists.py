@@ -6,7 +6,7 @@ from collections.abc import Mapping, Sequence
 from hangok.importer.defaults import DefaultData
 from hangok.importer.derivation.artist_names import Artist, ArtistBuilder
 from hangok.importer.derivation.listings import Listing
-from hangok.importer.derivation.name_groups import group_names
+from hangok.importer.derivation.name_groups import group_names, remove_alias_pairs
 from hangok.importer.derivation.name_index import NameIndex
 from hangok.importer.derivation.name_pairs import collect_name_pairs
 from hangok.importer.derivation.namesakes import Appearance, separate_namesakes
@@ -22,8 +22,10 @@ def identify_artists(
     """Join the names of one artist into a group, then split each group into its namesakes."""
     index = NameIndex(listings)
     pairs = collect_name_pairs(catalog, default_data, listings, index)
+    removed_aliases = catalog.list_corrections("remove_alias")
+    pairs = remove_alias_pairs(pairs, removed_aliases, index)
     groups = group_names(pairs, index)
-    builder = ArtistBuilder(pairs, default_data.artist_nicknames, groups)
+    builder = ArtistBuilder(pairs, default_data.artist_nicknames, removed_aliases, groups)
 
     appearances_by_root: defaultdict[str, list[Appearance]] = defaultdict(list)
     for listing in listings:

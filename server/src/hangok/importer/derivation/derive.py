@@ -43,7 +43,7 @@ def derive_catalog(
     catalog = edit.imported
     listings = parse_listings(catalog, default_data)
     artists = identify_artists(catalog, default_data, listings)
-    works = group_works(listings, artists)
+    works = group_works(listings, artists, catalog)
     repertoires = classify_artists(works, classify_listings(listings))
     work_ids = assign_work_ids(works, edit, previous)
     links = link_songs(works, artists, catalog, previous.derived_songs)
@@ -56,7 +56,7 @@ def derive_catalog(
         links=links,
         ranks=derive_chart_ranks(catalog, links),
         popularity=popularity,
-        title_builder=TitleFieldBuilder(listings, work_finder, default_data),
+        title_builder=TitleFieldBuilder(listings, work_finder, default_data, catalog),
         performer_builder=PerformerBuilder(artists),
         reading_builder=ReadingBuilder(listings),
     )

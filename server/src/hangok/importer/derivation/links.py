@@ -32,6 +32,12 @@ def link_songs(
                 _choose_best(listing, candidates, artists, charted_ids, linked_ids).song.id
                 for candidates in candidate_lists
             )
+    # A song may be the value of several rows, but the subject of only one per brand.
+    pairs = catalog.list_corrections("link")
+    for song_id, other_id in [*(pair[::-1] for pair in pairs), *pairs]:
+        brand = catalog.songs[other_id].brand
+        other_ids = [key for key in links[song_id] if catalog.songs[key].brand != brand]
+        links[song_id] = tuple(sorted([*other_ids, other_id]))
     return links
 
 

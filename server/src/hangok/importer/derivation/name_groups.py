@@ -34,6 +34,23 @@ def group_names(pairs: Sequence[NamePair], index: NameIndex) -> DisjointSets[str
     return groups
 
 
+def remove_alias_pairs(
+    pairs: list[NamePair], removed_aliases: Sequence[tuple[str, str]], index: NameIndex
+) -> list[NamePair]:
+    """Drop each pair that ties a removed alias to any name of its artist."""
+    if not removed_aliases:
+        return pairs
+    groups = group_names(pairs, index)
+    removed_key_pairs = {
+        frozenset([key, normalize_name(alias)])
+        for artist, alias in removed_aliases
+        for key in groups.list_members(normalize_name(artist))
+    }
+    return [
+        pair for pair in pairs if frozenset(map(normalize_name, pair[1:])) not in removed_key_pairs
+    ]
+
+
 def _is_contradicted(
     source: Source, key: str, alias_key: str, groups: DisjointSets[str], index: NameIndex
 ) -> bool:

@@ -19,7 +19,13 @@ SEASON_PATTERN = re.compile(
 
 
 class SeriesNames:
-    def __init__(self, listings: Sequence[Listing], default_aliases: Iterable[AliasedName]) -> None:
+    def __init__(
+        self,
+        listings: Sequence[Listing],
+        default_aliases: Iterable[AliasedName],
+        removed_aliases: Iterable[tuple[str, str]],
+    ) -> None:
+        self._removed_key_pairs = [tuple(map(normalize_text, pair)) for pair in removed_aliases]
         name_counts: Counter[str] = Counter()
         self._aliases_by_key: defaultdict[str, list[str]] = defaultdict(list)
         for listing in listings:
@@ -45,6 +51,9 @@ class SeriesNames:
     def _list_names(self, name: str) -> tuple[str, tuple[str, ...]]:
         keys = (normalize_text(name), normalize_text(SEASON_PATTERN.sub("", name)))
         aliases = [alias for key in keys for alias in self._aliases_by_key.get(key, ())]
+        all_keys = {*keys, *map(normalize_text, aliases)}
+        removed_keys = {alias_key for key, alias_key in self._removed_key_pairs if key in all_keys}
+        aliases = [alias for alias in aliases if normalize_text(alias) not in removed_keys]
         return name, remove_duplicate_texts([name, *aliases])[1 : MAX_ALIAS_COUNT + 1]
 
 

@@ -12,6 +12,7 @@ from hangok.importer.derivation.series_names import SeriesNames
 from hangok.importer.derivation.titles import ParsedTitle, parse_title
 from hangok.importer.derivation.work_finder import WorkFinder
 from hangok.importer.derivation.works import Work
+from hangok.importer.records import ImportedCatalog
 from hangok.importer.text import (
     are_spelling_variants,
     contains_hangul,
@@ -36,9 +37,18 @@ class TitleFields(NamedTuple):
 
 class TitleFieldBuilder:
     def __init__(
-        self, listings: Sequence[Listing], work_finder: WorkFinder, default_data: DefaultData
+        self,
+        listings: Sequence[Listing],
+        work_finder: WorkFinder,
+        default_data: DefaultData,
+        catalog: ImportedCatalog,
     ) -> None:
-        self._series_names = SeriesNames(listings, default_data.series_aliases)
+        self._series_names = SeriesNames(
+            listings, default_data.series_aliases, catalog.list_corrections("remove_series_alias")
+        )
+        self._removed_keys_by_song_id: defaultdict[str, set[str]] = defaultdict(set)
+        for song_id, alias in catalog.list_corrections("remove_title_alias"):
+            self._removed_keys_by_song_id[song_id].add(normalize_text(alias))
         self._default_aliases: defaultdict[Work, list[str]] = defaultdict(list)
         for title, artist, aliases in default_data.title_aliases:
             for work in work_finder.find_works(title, artist):
@@ -58,6 +68,12 @@ class TitleFieldBuilder:
         aliases = remove_duplicate_texts(
             [*_parse_imported_aliases(work.listings), *self._default_aliases.get(work, ())]
         )
+        removed_keys = [
+            key
+            for listing in work.listings
+            for key in self._removed_keys_by_song_id.get(listing.song.id, ())
+        ]
+        aliases = _remove_titles(aliases, *removed_keys)
         subtitled = next((title for title in titles if title.subtitles), titles[0])
         with_series = next((title for title in titles if title.series_names), titles[0])
         for listing in work.listings:
@@ -67,13 +83,13 @@ class TitleFieldBuilder:
                 main_title = _add_spaces(_complete_title(title, titles), titles)
             series_names = title.series_names or with_series.series_names
             series, series_aliases = self._series_names.find_names(series_names)
-            subtitles = _remove_title(title.subtitles or subtitled.subtitles, title.key)
+            subtitles = _remove_titles(title.subtitles or subtitled.subtitles, title.key)
             if series:
-                subtitles = _remove_title(subtitles, normalize_text(series))
+                subtitles = _remove_titles(subtitles, normalize_text(series))
             yield TitleFields(
                 main_title=main_title,
                 subtitle=subtitles[0] if subtitles else None,
-                title_aliases=_list_aliases(title, aliases, titles),
+                title_aliases=_remove_titles(_list_aliases(title, aliases, titles), *removed_keys),
                 korean_title=self._find_korean_title(title, aliases),
                 series=series,
                 series_aliases=series_aliases,
@@ -86,7 +102,7 @@ class TitleFieldBuilder:
 
 
 def _list_aliases(
-    title: ParsedTitle, aliases: Sequence[str], work_titles: Iterable[ParsedTitle]
+    title: ParsedTitle, aliases: tuple[str, ...], work_titles: Iterable[ParsedTitle]
 ) -> tuple[str, ...]:
     """Add the work's other titles, such as 레드썬 for Red Sun, but not their misspellings."""
     other_titles = [
@@ -96,11 +112,11 @@ def _list_aliases(
         and not (title.is_cut or other.is_cut or are_spelling_variants(title.key, other.key))
     ]
     all_aliases = remove_duplicate_texts([*aliases, *other_titles]) if other_titles else aliases
-    return _remove_title(all_aliases, title.key)[:MAX_ALIAS_COUNT]
+    return _remove_titles(all_aliases, title.key)[:MAX_ALIAS_COUNT]
 
 
-def _remove_title(texts: Iterable[str], title_key: str) -> tuple[str, ...]:
-    return tuple(text for text in texts if normalize_text(text) != title_key)
+def _remove_titles(texts: tuple[str, ...], *keys: str) -> tuple[str, ...]:
+    return tuple(text for text in texts if normalize_text(text) not in keys) if keys else texts
 
 
 def _complete_title(title: ParsedTitle, work_titles: Iterable[ParsedTitle]) -> ParsedTitle:

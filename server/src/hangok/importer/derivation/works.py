@@ -6,10 +6,12 @@ from dataclasses import dataclass
 
 from hangok.importer.derivation.artist_names import Artist
 from hangok.importer.derivation.artists import ArtistsByListing
+from hangok.importer.derivation.corrections import correct_groups
 from hangok.importer.derivation.credits import Role
 from hangok.importer.derivation.disjoint_sets import DisjointSets
 from hangok.importer.derivation.listings import Listing
 from hangok.importer.derivation.work_matching import match_across_brands
+from hangok.importer.records import ImportedCatalog
 
 
 @dataclass(frozen=True, slots=True, eq=False)
@@ -21,7 +23,9 @@ class Work:
     leads: tuple[Artist, ...]
 
 
-def group_works(listings: Sequence[Listing], artists: ArtistsByListing) -> list[Work]:
+def group_works(
+    listings: Sequence[Listing], artists: ArtistsByListing, catalog: ImportedCatalog
+) -> list[Work]:
     """Group equal titles by equal leads, then join the groups that brands only word differently."""
     listings_by_key: defaultdict[object, list[Listing]] = defaultdict(list)
     for listing in listings:
@@ -36,7 +40,8 @@ def group_works(listings: Sequence[Listing], artists: ArtistsByListing) -> list[
     listings_by_root: defaultdict[int, list[Listing]] = defaultdict(list)
     for index, group in enumerate(groups):
         listings_by_root[joined_indexes.find_root(index)] += group
-    return [_build_work(group, artists) for group in listings_by_root.values()]
+    corrected_groups = correct_groups(list(listings_by_root.values()), catalog)
+    return [_build_work(group, artists) for group in corrected_groups]
 
 
 def _list_leads(listing: Listing, artists: ArtistsByListing) -> list[Artist]:

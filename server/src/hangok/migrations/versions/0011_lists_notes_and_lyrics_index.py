@@ -27,10 +27,9 @@ SQLITE_INDEX_STATEMENTS = [
     END""",
 ]
 # pg_trgm would need the right to create an extension, and ignores Hangul in the C locale.
-# The cost keeps the planner from calling the function on every row instead of using the index.
 POSTGRESQL_INDEX_STATEMENTS = [
     """CREATE FUNCTION lyrics_trigrams(text) RETURNS tsvector
-    LANGUAGE sql IMMUTABLE STRICT COST 100000
+    LANGUAGE sql IMMUTABLE STRICT
     AS $$ SELECT array_to_tsvector(ARRAY(
         SELECT (regexp_matches(substr($1, start), '...', 'g'))[1] FROM generate_series(1, 3) start
     )) $$""",

@@ -2,13 +2,14 @@
 
 import re
 import unicodedata
-from datetime import date, datetime
+from datetime import date, datetime, time, timedelta
 from typing import Annotated
 
+import regex
 from pydantic import BeforeValidator, Field, HttpUrl, ValidationError
 
 from hangok.catalog.schemas import BRAND_PATTERN, MAX_ALIAS_COUNT, Alias
-from hangok.importer.numeric_cell import NumericCell
+from hangok.importer.tables.numeric_cell import NumericCell
 
 ALIAS_SEPARATOR = "|"
 
@@ -20,10 +21,11 @@ SEPARATED_DATE_PATTERN = re.compile(
 )
 COMPACT_DATE_PATTERN = re.compile(r"(\d{4})(\d\d)(\d\d)(?:\.0)?")
 YEAR_RANGE = range(1800, 2100)
-ZERO_WIDTH_PATTERN = re.compile("[\u200b\u2060\ufe0f\ufeff]")
+# Zero-width spaces, variation selectors, direction marks, soft hyphens and the Hangul filler.
+INVISIBLE_PATTERN = regex.compile(r"\p{Default_Ignorable_Code_Point}")
 # KY lists write We've as `We&#39ve`.
 ESCAPED_APOSTROPHE_PATTERN = re.compile("&#39;?")
-CONTROL_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0e-\x1f\x7f]")
+CONTROL_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0e-\x1f\x7f-\x84\x86-\x9f\ud800-\udfff]")
 # Excel evaluates a title such as -ing as a formula and saves the error in its place.
 FORMULA_ERRORS = {"#NAME?", "#N/A", "#REF!", "#VALUE!", "#DIV/0!", "#NUM!"}
 
@@ -32,14 +34,23 @@ def parse_text(cell: object) -> str:
     """Return `cell` as one line of NFC text with single spaces."""
     if isinstance(cell, NumericCell):
         return cell.restore_text()
-    if not isinstance(cell, str):
+    if isinstance(cell, date | time | timedelta):
         raise ValueError("the spreadsheet stored a date or time; format the column as text")
+    if not isinstance(cell, str):
+        raise ValueError("expected text or a number")
     if cell in FORMULA_ERRORS:
         raise ValueError("the spreadsheet stored a formula error; format the column as text")
     if match := CONTROL_CHARACTER_PATTERN.search(cell):
         raise ValueError(f"the text contains the control character U+{ord(match[0]):04X}")
-    text = ESCAPED_APOSTROPHE_PATTERN.sub("'", ZERO_WIDTH_PATTERN.sub("", cell))
+    text = ESCAPED_APOSTROPHE_PATTERN.sub("'", INVISIBLE_PATTERN.sub("", cell))
     return " ".join(unicodedata.normalize("NFC", text).split())
+
+
+def format_cell(value: object) -> str:
+    """Return the text from which the functions of this module parse `value`."""
+    if isinstance(value, tuple):
+        return ALIAS_SEPARATOR.join(value)
+    return "" if value is None else str(value)
 
 
 def parse_optional_text(cell: object) -> str | None:

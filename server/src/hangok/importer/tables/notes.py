@@ -2,7 +2,7 @@
 
 import re
 
-from hangok.importer.cells import parse_text
+from hangok.importer.tables.cells import parse_text
 
 SEMITONES_BY_LETTER = {"C": 0, "D": 2, "E": 4, "F": 5, "G": 7, "A": 9, "B": 11}
 LETTERS_BY_SYLLABLE = dict(zip("도레미파솔라시", SEMITONES_BY_LETTER, strict=True))
@@ -32,3 +32,10 @@ def parse_note(cell: object) -> int | None:
     if note not in NOTE_RANGE:
         raise ValueError("expected a note from C2 (0옥타브 도) to C8 (6옥타브 도)")
     return note
+
+
+def format_note(note: int) -> str:
+    """Return `A#4` for 70."""
+    octave, semitone = divmod(note - 12, 12)
+    letter = [letter for letter, value in SEMITONES_BY_LETTER.items() if value <= semitone][-1]
+    return f"{letter}{'#' * (semitone - SEMITONES_BY_LETTER[letter])}{octave}"
