@@ -1,5 +1,7 @@
 import pytest
+from typer.testing import CliRunner
 
+from hangok.cli import app
 from tests.support.import_driver import SONG_HEADER, build_song_rows
 
 
@@ -92,3 +94,12 @@ def test_imports_other_tables(run_command, importer, command, header, row, expec
     importer.import_songs("TJ", build_song_rows(1))
 
     assert run_command(command, header, [row]).stdout.startswith(expected_output)
+
+
+def test_summary_fits_a_terminal_that_lacks_a_letter(importer, database_url):
+    file_path = importer.write_table(SONG_HEADER, [(1, "가시", "버즈")])
+    arguments = ["import", "songs", str(file_path), "--brand", "TJ"]
+
+    result = CliRunner("latin-1").invoke(app, arguments, env={"HANGOK_DATABASE_URL": database_url})
+
+    assert result.exit_code == 0

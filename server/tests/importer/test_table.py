@@ -110,6 +110,12 @@ def test_title_survives_any_delimiter_and_encoding(tmp_path_factory, title, deli
     assert read_rows(file_path) == [(1, title, "", None)]
 
 
+def test_keeps_the_joiner_of_an_emoji(tmp_path):
+    [(_, title, *_)] = read_rows(write_text(tmp_path, HEADER + "1,👩\u200d🎤,가수,"))
+
+    assert title == "👩\u200d🎤"
+
+
 def test_reads_an_escaped_apostrophe(tmp_path):
     [(_, _, artist, _)] = read_rows(write_text(tmp_path, HEADER + "1,Returns,Poppin&#39Party,"))
 

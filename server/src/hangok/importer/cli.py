@@ -1,8 +1,10 @@
 """The commands `hangok import`, `hangok revert` and `hangok export`."""
 
 import shlex
+import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
+from io import TextIOWrapper
 from pathlib import Path
 from typing import Annotated, Protocol
 
@@ -182,6 +184,9 @@ def report_refusal(headline: str) -> Iterator[None]:
 
 
 def print_summary(headline: str, summary: ImportSummary, *, is_dry_run: bool) -> None:
+    # The examples can have letters that the terminal's encoding, such as CP949, lacks.
+    if isinstance(sys.stdout, TextIOWrapper):
+        sys.stdout.reconfigure(errors="backslashreplace")
     typer.echo(headline + DRY_RUN_NOTICE if is_dry_run else headline)
     for line in format_groups(summary.groups):
         typer.echo(line)

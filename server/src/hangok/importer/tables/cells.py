@@ -21,8 +21,11 @@ SEPARATED_DATE_PATTERN = re.compile(
 )
 COMPACT_DATE_PATTERN = re.compile(r"(\d{4})(\d\d)(\d\d)(?:\.0)?")
 YEAR_RANGE = range(1800, 2100)
-# Zero-width spaces, variation selectors, direction marks, soft hyphens and the Hangul filler.
-INVISIBLE_PATTERN = regex.compile(r"\p{Default_Ignorable_Code_Point}")
+# Zero-width spaces, variation selectors, direction marks, soft hyphens and the Hangul filler,
+# but not the joiner within an emoji.
+INVISIBLE_PATTERN = regex.compile(
+    r"(?!\u200d\p{Extended_Pictographic})\p{Default_Ignorable_Code_Point}"
+)
 # KY lists write We've as `We&#39ve`.
 ESCAPED_APOSTROPHE_PATTERN = re.compile("&#39;?")
 CONTROL_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0e-\x1f\x7f-\x84\x86-\x9f\ud800-\udfff]")

@@ -99,7 +99,7 @@ def _describe_missing_header(
     if first_row is None:
         return "The file has no rows."
     cells = [repr(shorten_text(str(cell))) for cell in first_row[:MAX_DISPLAYED_CELL_COUNT]]
-    advice = [f"Name the file's columns in their order with --columns {_list_example(row_model)}."]
+    advice = [f"Name the columns in the file's order, as in --columns {_list_example(row_model)}."]
     if len(cells) == 1:
         advice.insert(0, "If the row has several cells, pass their --delimiter.")
     option_fields = sorted({"brand", "chart"} & _list_required_fields(row_model, options))
