@@ -76,7 +76,10 @@ export function CatalogProvider({ children }: { children: ReactNode }): ReactNod
     const { refreshCatalogIf } = store.getState();
     refreshCatalogIf(catalog => isRefreshDue(catalog, launchedAtMs, Date.now()));
     return services.catalogUpdates.subscribe(meta =>
-      refreshCatalogIf(catalog => !isCatalogCurrent(catalog, meta)),
+      refreshCatalogIf(
+        catalog =>
+          !isCatalogCurrent(catalog, meta) || catalog?.summary.hasLyrics !== meta.hasLyrics,
+      ),
     );
   }, [store, services, canRefresh, launchedAtMs]);
 

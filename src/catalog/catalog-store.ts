@@ -6,7 +6,7 @@ import { createTaskQueue } from '../storage/task-queue';
 import { needsReplacement, type Catalog } from './catalog';
 import { classifyFailure, type CatalogFailure } from './catalog-failure';
 import { downloadCatalog, type DownloadProgress } from './download-catalog';
-import { MANIFEST_KEY, type KeysByShard } from './manifest';
+import { MANIFEST_KEY, type KeysByPart } from './manifest';
 import { readCatalog } from './read-catalog';
 import { writeCatalog } from './write-catalog';
 
@@ -44,7 +44,7 @@ export function createCatalogStore({
   keyValueStorage: storage,
 }: Pick<Services, 'apiClient' | 'keyValueStorage'>): StoreApi<CatalogState> {
   const enqueueTask = createTaskQueue();
-  let keysByShard: KeysByShard = new Map();
+  let keysByPart: KeysByPart = new Map();
   // The pages of an interrupted download that is to replace the catalog in use.
   let partialReplacement: Catalog | null = null;
   let runningRefresh: { result: Promise<RefreshResult>; controller: AbortController } | null = null;
@@ -64,7 +64,7 @@ export function createCatalogStore({
   }));
 
   async function commitCatalog(catalog: Catalog): Promise<void> {
-    keysByShard = await writeCatalog(storage, catalog, keysByShard);
+    keysByPart = await writeCatalog(storage, catalog, keysByPart);
     store.setState({ catalog, isUnreadable: false });
   }
 
@@ -73,7 +73,7 @@ export function createCatalogStore({
       preferredBrand,
       onPartRead: part => store.setState({ catalog: part, isLoading: true }),
     });
-    keysByShard = result.keysByShard;
+    keysByPart = result.keysByPart;
     store.setState({ catalog, isLoading: false, isUnreadable: false });
     // A manifest cannot record damage, so a damaged catalog stays in its old format until replaced.
     if (catalog && isConverted && !catalog.isDamaged) {
@@ -160,7 +160,7 @@ export function createCatalogStore({
     cancelRefresh();
     return enqueueTask(async () => {
       await storage.removeItem(MANIFEST_KEY);
-      keysByShard = new Map();
+      keysByPart = new Map();
       partialReplacement = null;
       store.setState({ catalog: null, isUnreadable: false, progress: null });
     });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { parseSongId, type Song, type SongLookup } from '../songs/song';
+import type { BrandLists } from './browse-lists';
 import { findShardSong, listShardWorkSongs, type Shard } from './shard';
 import { SONG_FIELDS_VERSION } from './song-record';
 
@@ -12,6 +13,8 @@ export const catalogSummarySchema = z.object({
   version: z.int(),
   songCount: z.int(),
   brands: z.array(z.string()),
+  /** The server has lyrics to search. This can change within one `version`. */
+  hasLyrics: z.boolean(),
   songFieldsVersion: z.int(),
   downloadedAt: z.iso.datetime(),
   /** When the server last confirmed that `version` is current. */
@@ -35,7 +38,9 @@ export interface CatalogSongs {
 
 export interface Catalog extends CatalogSongs {
   summary: CatalogSummary;
-  /** A stored shard was missing or invalid, so its songs are absent. */
+  /** Empty until the last page is downloaded, and in a catalog that release 1.0.0 stored. */
+  listsByBrand: ReadonlyMap<string, BrandLists>;
+  /** A stored value was missing or invalid, so its songs or lists are absent. */
   isDamaged: boolean;
 }
 

@@ -1,10 +1,11 @@
 import type { ApiClient } from '../api/api-client';
 import { hasHttpStatus } from '../api/api-error';
-import { getCatalogMeta } from '../api/generated/sdk.gen';
+import { getBrowseLists, getCatalogMeta } from '../api/generated/sdk.gen';
 import type { CatalogMeta } from '../api/generated/types.gen';
 import { readResponse } from '../api/read-response';
 import { runInTimeSlices } from '../services/time-slice';
 import { applyChanges } from './apply-changes';
+import { createBrandLists } from './browse-lists';
 import { countSongs, isCatalogComplete, needsReplacement, NO_SONGS, type Catalog } from './catalog';
 import { fetchDeltaPage } from './fetch-delta-page';
 import { isCatalogCurrent } from './refresh-policy';
@@ -24,11 +25,17 @@ interface DownloadOptions {
   onPage: (progress: DownloadProgress, partialCatalog: Catalog | null) => Promise<void>;
 }
 
-/** An import was published between the request for the meta and the request for a page. */
+/** An import was published between the request for the meta and a later request. */
 class VersionChangedError extends Error {}
 
 /** The pages did not produce the number of songs that the server has. */
 class SongCountError extends Error {}
+
+function assertVersion(meta: CatalogMeta, version: number): void {
+  if (version !== meta.version) {
+    throw new VersionChangedError(`Expected version=${meta.version}, received ${version}`);
+  }
+}
 
 /** A complete catalog can take a delta, and an incomplete one can resume its own version. */
 function canExtendCatalog(catalog: Catalog, meta: CatalogMeta): boolean {
@@ -52,9 +59,7 @@ async function downloadPages(
 
   while (true) {
     const page = await fetchDeltaPage(apiClient, { since, cursor }, signal);
-    if (page.version !== meta.version) {
-      throw new VersionChangedError(`Expected version=${meta.version}, received ${page.version}`);
-    }
+    assertVersion(meta, page.version);
     songs = await runInTimeSlices(applyChanges(songs, page));
 
     const now = new Date().toISOString();
@@ -65,7 +70,7 @@ async function downloadPages(
       checkedAt: now,
       nextCursor: page.nextCursor,
     };
-    const catalog = { ...songs, summary, isDamaged: false };
+    const catalog = { ...songs, summary, listsByBrand: new Map(), isDamaged: false };
     if (page.nextCursor === null) {
       return catalog;
     }
@@ -78,6 +83,15 @@ async function downloadPages(
   }
 }
 
+async function downloadLists(
+  meta: CatalogMeta,
+  { apiClient, signal }: DownloadOptions,
+): Promise<Catalog['listsByBrand']> {
+  const response = await readResponse(getBrowseLists({ client: apiClient, signal }));
+  assertVersion(meta, response.version);
+  return new Map(meta.brands.map(brand => [brand, createBrandLists(response, brand)]));
+}
+
 async function downloadCurrentVersion(
   cached: Catalog | null,
   options: DownloadOptions,
@@ -86,7 +100,8 @@ async function downloadCurrentVersion(
     getCatalogMeta({ client: options.apiClient, signal: options.signal }),
   );
   if (cached !== null && isCatalogCurrent(cached, meta)) {
-    return { ...cached, summary: { ...cached.summary, checkedAt: new Date().toISOString() } };
+    const checkedAt = new Date().toISOString();
+    return { ...cached, summary: { ...cached.summary, hasLyrics: meta.hasLyrics, checkedAt } };
   }
   const base = cached !== null && canExtendCatalog(cached, meta) ? cached : null;
   const catalog = await downloadPages(base, meta, options);
@@ -94,7 +109,7 @@ async function downloadCurrentVersion(
   if (songCount !== meta.songCount) {
     throw new SongCountError(`Expected songCount=${meta.songCount}, received ${songCount}`);
   }
-  return catalog;
+  return { ...catalog, listsByBrand: await downloadLists(meta, options) };
 }
 
 /** Returns the server's complete catalog, downloading only what `cached` lacks. Stores nothing. */

@@ -14,7 +14,7 @@ const textReferenceSchema = z.object({ key: z.string(), chunkCount: z.int() });
 const manifestSchema = z.object({
   schemaVersion: z.literal(1),
   value: z.object({
-    summary: catalogSummarySchema.omit({ songFieldsVersion: true }),
+    summary: catalogSummarySchema.omit({ hasLyrics: true, songFieldsVersion: true }),
     charts: textReferenceSchema,
     shardTable: textReferenceSchema,
   }),
@@ -117,7 +117,7 @@ export async function readVersion1Catalog(
   if (!manifest) {
     return null;
   }
-  const summary = { ...manifest.summary, songFieldsVersion: 1 };
+  const summary = { ...manifest.summary, hasLyrics: false, songFieldsVersion: 1 };
   let isDamaged = false;
 
   async function readItems<Item>(
@@ -134,7 +134,7 @@ export async function readVersion1Catalog(
   const { chartsByBrand } = await runInTimeSlices(
     applyChanges(NO_SONGS, { songs: chartSongs, removedSongIds: [] }),
   );
-  onChartsRead({ ...NO_SONGS, chartsByBrand, summary, isDamaged });
+  onChartsRead({ ...NO_SONGS, chartsByBrand, summary, listsByBrand: new Map(), isDamaged });
 
   let catalogSongs = { ...NO_SONGS, chartsByBrand };
   const shardReferences = await readItems(
@@ -145,5 +145,5 @@ export async function readVersion1Catalog(
     const songs = await readItems(reference, parseShard);
     catalogSongs = await runInTimeSlices(applyChanges(catalogSongs, { songs, removedSongIds: [] }));
   }
-  return { ...catalogSongs, summary, isDamaged };
+  return { ...catalogSongs, summary, listsByBrand: new Map(), isDamaged };
 }

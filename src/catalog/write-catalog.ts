@@ -9,10 +9,10 @@ import {
   CATALOG_KEY_PREFIX,
   MANIFEST_FORMAT,
   MANIFEST_KEY,
-  type KeysByShard,
+  type CatalogPart,
+  type KeysByPart,
   type Manifest,
 } from './manifest';
-import type { Shard } from './shard';
 
 /** Returns a prefix such as `cache/catalog/7/` that no stored key has. */
 async function findUnusedKeyPrefix(storage: KeyValueStorage): Promise<string> {
@@ -25,15 +25,15 @@ async function findUnusedKeyPrefix(storage: KeyValueStorage): Promise<string> {
 async function commitCatalog(
   storage: KeyValueStorage,
   catalog: Catalog,
-  previousKeys: KeysByShard,
-): Promise<KeysByShard> {
+  previousKeys: KeysByPart,
+): Promise<KeysByPart> {
   const keyPrefix = await findUnusedKeyPrefix(storage);
-  const keysByShard = new Map<Shard, string>();
+  const keysByPart = new Map<CatalogPart, string>();
 
-  function assignKeys<Name>(shards: ReadonlyMap<Name, Shard>): [Name, string][] {
-    return [...shards].map(([name, shard]) => {
-      const key = previousKeys.get(shard) ?? keyPrefix + keysByShard.size;
-      keysByShard.set(shard, key);
+  function assignKeys<Name>(parts: ReadonlyMap<Name, CatalogPart>): [Name, string][] {
+    return [...parts].map(([name, part]) => {
+      const key = previousKeys.get(part) ?? keyPrefix + keysByPart.size;
+      keysByPart.set(part, key);
       return [name, key];
     });
   }
@@ -41,42 +41,43 @@ async function commitCatalog(
   const manifest: Manifest = {
     summary: catalog.summary,
     chartKeys: assignKeys(catalog.chartsByBrand),
+    listKeys: assignKeys(catalog.listsByBrand),
     shardKeys: Object.fromEntries(
       [...catalog.shardsByBrand].map(([brand, shards]) => [brand, assignKeys(shards)]),
     ),
   };
-  const newShards = [...keysByShard].filter(([shard]) => !previousKeys.has(shard));
+  const newParts = [...keysByPart].filter(([part]) => !previousKeys.has(part));
   try {
     await writeLargeValues(
       storage,
-      newShards.map(([shard, key]) => [key, shard.text]),
+      newParts.map(([part, key]) => [key, part.text]),
     );
     await writeDocument(storage, MANIFEST_KEY, MANIFEST_FORMAT, manifest);
   } catch (error) {
     await removeKeys(storage, key => key.startsWith(keyPrefix)).catch(logError);
     throw error;
   }
-  return keysByShard;
+  return keysByPart;
 }
 
 /**
- * Replaces the stored catalog, whose shards have `previousKeys`. New shards go under unused keys,
+ * Replaces the stored catalog, whose parts have `previousKeys`. New parts go under unused keys,
  * and the manifest write is the only step that a reader can observe, so a failure or process
  * termination at any point leaves one of the two catalogs whole.
  */
 export async function writeCatalog(
   storage: KeyValueStorage,
   catalog: Catalog,
-  previousKeys: KeysByShard,
-): Promise<KeysByShard> {
-  const keysByShard = await commitCatalog(storage, catalog, previousKeys).catch(error => {
+  previousKeys: KeysByPart,
+): Promise<KeysByPart> {
+  const keysByPart = await commitCatalog(storage, catalog, previousKeys).catch(error => {
     throw new CatalogStorageError(
       `Writing version=${catalog.summary.version} failed: ${String(error)}`,
     );
   });
-  const usedKeys = new Set([MANIFEST_KEY, ...keysByShard.values()]);
+  const usedKeys = new Set([MANIFEST_KEY, ...keysByPart.values()]);
   await removeKeys(storage, key => key.startsWith(CATALOG_KEY_PREFIX) && !usedKeys.has(key)).catch(
     logError,
   );
-  return keysByShard;
+  return keysByPart;
 }

@@ -63,7 +63,11 @@ describe('the first download', () => {
 
     await Promise.all([refreshCatalog(), refreshCatalog()]);
 
-    expect(api.requests.map(({ path }) => path)).toEqual(['/catalog/meta', '/catalog/delta']);
+    expect(api.requests.map(({ path }) => path)).toEqual([
+      '/catalog/meta',
+      '/catalog/delta',
+      '/catalog/lists',
+    ]);
   });
 
   it('restarts when an import invalidates its cursor', async () => {

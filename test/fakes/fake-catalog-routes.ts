@@ -1,8 +1,18 @@
-import type { CatalogDelta, CatalogMeta, Lyrics, Song } from '../../src/api/generated/types.gen';
+import type {
+  BrowseList,
+  BrowseLists,
+  CatalogDelta,
+  CatalogMeta,
+  Lyrics,
+  LyricsMatches,
+  LyricsQuery,
+  Song,
+} from '../../src/api/generated/types.gen';
 import { createErrorResponse, createJsonResponse, type FakeApi } from './fake-api';
 
 interface FakeCatalogOptions {
   songs: Song[];
+  lists?: BrowseList[];
   lyricsBySongId?: Record<string, string>;
   pageSize?: number;
   catalogId?: string;
@@ -11,8 +21,8 @@ interface FakeCatalogOptions {
 export interface FakeCatalog {
   lyricsBySongId: Record<string, string>;
   getMeta(): CatalogMeta;
-  /** Makes `songs` the whole catalog of the next version. */
-  publishSongs(songs: Song[]): void;
+  /** Makes `songs` the whole catalog of the next version. Its lists stay, unless `lists` is given. */
+  publishSongs(songs: Song[], lists?: BrowseList[]): void;
 }
 
 /** Returns the changes from `oldSongs` to `newSongs`, chart songs first. */
@@ -37,6 +47,7 @@ export function addFakeCatalogRoutes(
   api: FakeApi,
   {
     songs: initialSongs,
+    lists: initialLists = [],
     lyricsBySongId = {},
     pageSize = 2_000,
     catalogId = 'catalog-1',
@@ -44,6 +55,7 @@ export function addFakeCatalogRoutes(
 ): FakeCatalog {
   const songsByVersion = [[], initialSongs];
   let currentSongs = initialSongs;
+  let currentLists = initialLists;
 
   function getMeta(): CatalogMeta {
     return {
@@ -75,6 +87,19 @@ export function addFakeCatalogRoutes(
     });
   });
 
+  api.addRoute('GET', '/catalog/lists', () =>
+    createJsonResponse<BrowseLists>({ catalogId, version: getMeta().version, lists: currentLists }),
+  );
+
+  api.addRoute('POST', '/catalog/lyrics-search', ({ body }) => {
+    const { query } = body as LyricsQuery;
+    const matches = Object.entries(lyricsBySongId).flatMap(([songId, lyrics]) => {
+      const line = lyrics.split('\n').find(candidate => candidate.includes(query));
+      return line === undefined ? [] : { songId, line, matchedText: query };
+    });
+    return createJsonResponse<LyricsMatches>({ matches });
+  });
+
   api.addRoute('GET', '/lyrics/:songId', ({ pathParameters: { songId = '' } }) => {
     const lyrics = lyricsBySongId[songId];
     return lyrics === undefined
@@ -85,9 +110,10 @@ export function addFakeCatalogRoutes(
   return {
     lyricsBySongId,
     getMeta,
-    publishSongs(songs) {
+    publishSongs(songs, lists = currentLists) {
       songsByVersion.push(songs);
       currentSongs = songs;
+      currentLists = lists;
     },
   };
 }

@@ -1,5 +1,5 @@
 import { createApiAdProvider } from '../../src/ads/api-ad-provider';
-import type { Song } from '../../src/api/generated/types.gen';
+import type { BrowseList, Song } from '../../src/api/generated/types.gen';
 import type { Services } from '../../src/services/services';
 import { createVideoSearch } from '../../src/videos/create-video-search';
 import { addFakeAccountRoutes } from '../fakes/fake-account-routes';
@@ -21,6 +21,7 @@ import { SAMPLE_SONGS } from './sample-songs';
 
 interface TestEnvironmentOptions {
   songs?: Song[];
+  lists?: BrowseList[];
   lyricsBySongId?: Record<string, string>;
   pageSize?: number;
   deviceLocale?: string;

@@ -19,6 +19,7 @@ interface Row extends Record<NameField, FieldNames> {
   songKey: number;
   number: string;
   workId: string | undefined;
+  highestNote: number | undefined;
   performerIds: string[];
 }
 
@@ -55,6 +56,7 @@ function* readRows<Song extends SearchableSong>(
       songKey: getSongKey(song),
       number: song.number,
       workId: song.workId,
+      highestNote: song.highestNote,
       performerIds,
       title: normalizeNames(listNames(song, 'title'), song.title),
       artist,
@@ -145,6 +147,19 @@ function* buildRelations(
   };
 }
 
+function* buildHighestNotes(rows: readonly Row[]): Steps<SearchIndex['highestNotes']> {
+  const blocks = new Array<string>(Math.ceil(rows.length / ROWS_PER_BLOCK)).fill('');
+  const visitedWorkIds = new Set<string | undefined>();
+  yield* visitRows(rows, ({ workId, highestNote }, rowIndex) => {
+    if (highestNote !== undefined && !visitedWorkIds.has(workId)) {
+      visitedWorkIds.add(workId);
+      blocks[Math.floor(rowIndex / ROWS_PER_BLOCK)] +=
+        encodeInteger(rowIndex) + encodeInteger(highestNote);
+    }
+  });
+  return blocks;
+}
+
 /**
  * Indexes the songs of `songBatches`. Songs of equal rank and popularity keep their order.
  * `getSongKey` returns the integer below 2^30 by which results identify a song.
@@ -163,6 +178,7 @@ export function* buildIndex<Song extends SearchableSong>(
       artist: yield* buildColumn(rows.map(row => row.artist.text)),
       series: yield* buildColumn(rows.map(row => row.series.text)),
     },
+    highestNotes: yield* buildHighestNotes(rows),
     sounds: yield* buildSounds(rows),
     ...(yield* buildRelations(rows)),
   };

@@ -4,7 +4,7 @@ import type { Column } from './column';
 import type { SearchIndex } from './search-index';
 
 /** Raise this when the layout, the names, the normalization or the sound keys change. */
-export const INDEX_VERSION = 1;
+export const INDEX_VERSION = 2;
 
 const ITEM_SEPARATOR = '\f';
 // A UTF-16 code unit takes at most 3 bytes in UTF-8, so a value stays under 1 MB.
@@ -49,6 +49,7 @@ export function serializeIndex({
     ]),
     index.songKeys,
     index.originalRows,
+    index.highestNotes,
     index.versionRows,
     index.performerRows,
     index.sounds,
@@ -87,6 +88,7 @@ export function openIndex({ layout, values }: SerializedIndex): SearchIndex {
     },
     songKeys: readList(),
     originalRows: readList(),
+    highestNotes: readList(),
     versionRows: readList(),
     performerRows: readList(),
     sounds: readList(),

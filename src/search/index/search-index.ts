@@ -13,6 +13,8 @@ export interface SearchIndex {
   songKeys: readonly string[];
   /** For each block, the first row of the work of each row. */
   originalRows: readonly string[];
+  /** For each block, pairs of a row and its highest note. A work has only its first such row. */
+  highestNotes: readonly string[];
   /** By the first row of a work, its other rows. */
   versionRows: Dictionary;
   /** By performer ID, the rows that credit the performer. */
@@ -37,6 +39,12 @@ export function getOriginalRow(index: SearchIndex, row: number): number {
 export function listWorkRows(index: SearchIndex, row: number): number[] {
   const originalRow = getOriginalRow(index, row);
   return [originalRow, ...readIntegers(getValue(index.versionRows, String(originalRow)))];
+}
+
+/** Returns the rows of `highestNotes` whose note is at most `maxNote`, in ascending order. */
+export function listRowsUpToNote(index: SearchIndex, maxNote: number): number[] {
+  const integers = readIntegers(index.highestNotes.join(''));
+  return integers.filter((_, offset) => offset % 2 === 0 && integers[offset + 1]! <= maxNote);
 }
 
 export function listPerformerRows(index: SearchIndex, performerId: string): number[] {
