@@ -10,7 +10,7 @@ const SOURCE_EXTENSIONS = ['.ts', '.tsx'];
 // lower layers, types included. Every directory must be listed.
 const LAYERS = [
   ['ui', 'platform'],
-  ['ads', 'backup', 'list-import', 'lyrics', 'purchase', 'videos', 'voice'],
+  ['ads', 'backup', 'browse', 'list-import', 'lyrics', 'purchase', 'videos', 'voice'],
   ['account', 'favorites', 'history', 'queue'],
   ['search'],
   ['catalog'],

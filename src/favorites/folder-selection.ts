@@ -1,8 +1,8 @@
 import type { VideoRef } from '../services/video-search';
 import { createSavedSong, getSongId, type SavedSong } from '../songs/saved-song';
-import { type Favorite, type FavoritesCollection } from './collection';
+import { type Favorite, type FavoritesCollection, getDefaultFolderId } from './collection';
 import { findFavorite } from './favorite-lookup';
-import { saveVideo, updateFolderIds } from './favorite-operations';
+import { saveVideo, shiftKeyOffset, updateFolderIds } from './favorite-operations';
 import { assertWithinLimit } from './favorites-error';
 import { createFolder, type NewFolder } from './folder-operations';
 import type { RecordIdentity } from './record-identity';
@@ -42,6 +42,22 @@ export function saveToFolder(
 ): FavoritesCollection {
   const folderIds = [...(findFavorite(collection.favorites, song)?.folderIds ?? []), folderId];
   return applyFolderSelection(collection, { song, folderIds, newFolders: [], favoriteIdentity });
+}
+
+/** Sets the key of the favorite of `song`. A song that is not a favorite is saved to Unsorted. */
+export function saveKeyOffset(
+  collection: FavoritesCollection,
+  song: SavedSong,
+  keyOffset: number,
+  favoriteIdentity: RecordIdentity,
+): FavoritesCollection {
+  const favorite = findFavorite(collection.favorites, song);
+  if (favorite) {
+    return shiftKeyOffset(collection, favorite.id, keyOffset - favorite.keyOffset);
+  }
+  const folderId = getDefaultFolderId(collection.folders);
+  const withFavorite = saveToFolder(collection, song, folderId, favoriteIdentity);
+  return shiftKeyOffset(withFavorite, favoriteIdentity.id, keyOffset);
 }
 
 function createFavorite(

@@ -18,6 +18,11 @@ const settingsSchema = z.object({
   highestNote: z.int().min(0).max(127).nullable().catch(null),
   /** The folder to which the song actions save. */
   lastFolderId: z.string().nullable().catch(null),
+  /** The songs that random picks have suggested on `night`, as song IDs and work IDs. */
+  nightPicks: z
+    .object({ night: z.iso.date(), songKeys: z.array(z.string()) })
+    .nullable()
+    .catch(null),
   adsRemoved: z.boolean().catch(false),
   userId: z.string().nullable().catch(null),
   userEmail: z.string().nullable().catch(null),

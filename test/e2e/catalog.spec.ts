@@ -36,7 +36,7 @@ test('acceptance 4: spacing does not change the results', async ({ app, page }) 
   await app.getSongRows('사랑했지만').first().waitFor();
   const spacedResults = await app.getSongRows().allTextContents();
   await page.getByRole('button', { name: 'Clear search' }).click();
-  await page.getByText('Ways to search').waitFor();
+  await page.getByTestId('browse-tile').first().waitFor();
 
   await app.searchSongs('사랑했지만');
 

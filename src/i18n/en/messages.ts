@@ -1,11 +1,13 @@
 import { account } from './account';
 import { ads } from './ads';
+import { browse } from './browse';
 import { catalog } from './catalog';
 import { common } from './common';
 import { favorites } from './favorites';
 import { history } from './history';
 import { matches } from './matches';
 import { queue } from './queue';
+import { range } from './range';
 import { search } from './search';
 import { settings } from './settings';
 import { songActions } from './song-actions';
@@ -15,12 +17,14 @@ import { voice } from './voice';
 export const en = {
   account,
   ads,
+  browse,
   catalog,
   common,
   favorites,
   history,
   matches,
   queue,
+  range,
   search,
   settings,
   songActions,

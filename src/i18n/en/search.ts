@@ -22,10 +22,19 @@ export const search = {
     title: 'No songs found',
     message: 'Try the initials, or fewer words.',
   },
-  hints: {
-    heading: 'Ways to search',
-    initials: { title: 'Just the initials', detail: 'Finds 밤편지' },
-    alias: { title: 'Either artist name', detail: 'Also finds 아이유' },
-    combined: { title: 'Artist and title together', detail: 'In any order' },
+  lyrics: {
+    action: 'Search lyrics',
+    title: 'Lyric search',
+    empty: {
+      title: 'No matching lyrics',
+      message: "Try just the words that you're sure of. Not every song has lyrics here.",
+    },
+    invalid: { title: 'Type part of a line', message: 'Lyric search takes 3 to 100 characters.' },
+    offline: {
+      title: 'Lyric search needs a connection',
+      message: "It runs as soon as you're back online.",
+    },
+    limited: { title: 'Too many lyric searches', message: 'Wait a minute, then retry.' },
+    failed: { title: "Couldn't search the lyrics", message: 'Check your connection, then retry.' },
   },
 };

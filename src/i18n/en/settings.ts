@@ -29,7 +29,11 @@ export const settings = {
     title: 'How your data is used',
     policy: 'Privacy policy',
     summary: 'Hangok has no analytics and no ad tracking.',
-    search: { title: 'Song searches', detail: 'They stay on this phone.' },
+    search: {
+      title: 'Song searches',
+      detail:
+        "They stay on this phone. Only a tap on “Search lyrics” sends the text to our server, without your account, and we don't keep it.",
+    },
     backup: {
       title: 'Account and backup',
       detail: 'We keep your email address and your latest backup until you delete your account.',

@@ -23,10 +23,22 @@ export const search: Translation<typeof english> = {
     title: '검색 결과가 없어요',
     message: '초성이나 더 짧은 단어로 찾아보세요.',
   },
-  hints: {
-    heading: '이렇게 찾아보세요',
-    initials: { title: '초성만 입력', detail: '밤편지를 찾아요' },
-    alias: { title: '한글·영문 이름 모두', detail: '아이유도 함께 찾아요' },
-    combined: { title: '가수와 제목을 함께', detail: '순서는 상관없어요' },
+  lyrics: {
+    action: '가사로 찾아보기',
+    title: '가사 검색',
+    empty: {
+      title: '맞는 가사가 없어요',
+      message: '확실한 부분만 입력해 보세요. 가사가 없는 곡도 있어요.',
+    },
+    invalid: {
+      title: '가사 한 소절을 입력해 주세요',
+      message: '3자부터 100자까지 찾을 수 있어요.',
+    },
+    offline: { title: '가사 검색은 인터넷이 필요해요', message: '연결되면 바로 찾아 드려요.' },
+    limited: { title: '가사 검색을 너무 많이 했어요', message: '1분 뒤에 다시 시도해 주세요.' },
+    failed: {
+      title: '가사를 검색하지 못했어요',
+      message: '인터넷 연결을 확인하고 다시 시도해 주세요.',
+    },
   },
 };

@@ -32,7 +32,11 @@ export const settings: Translation<typeof english> = {
     title: '개인정보 이용 안내',
     policy: '개인정보 처리방침',
     summary: '한곡은 이용 기록을 분석하거나 광고 추적을 하지 않아요.',
-    search: { title: '노래 검색', detail: '검색어는 이 휴대폰에만 남아요.' },
+    search: {
+      title: '노래 검색',
+      detail:
+        '검색어는 이 휴대폰에만 남아요. ‘가사로 찾아보기’를 누를 때만 계정 정보 없이 한곡 서버로 보내고, 서버는 보관하지 않아요.',
+    },
     backup: {
       title: '계정과 백업',
       detail: '이메일 주소와 마지막 백업을 계정을 삭제할 때까지 보관해요.',

@@ -27,6 +27,11 @@ function readRowInteger(blocks: readonly string[], row: number): number {
   return readInteger(blocks[Math.floor(row / ROWS_PER_BLOCK)] ?? '', row % ROWS_PER_BLOCK);
 }
 
+export function countRows({ songKeys }: SearchIndex): number {
+  const fullBlockCount = Math.max(songKeys.length - 1, 0);
+  return fullBlockCount * ROWS_PER_BLOCK + readIntegers(songKeys[fullBlockCount] ?? '').length;
+}
+
 export function getSongKey(index: SearchIndex, row: number): number {
   return readRowInteger(index.songKeys, row);
 }
@@ -39,6 +44,10 @@ export function getOriginalRow(index: SearchIndex, row: number): number {
 export function listWorkRows(index: SearchIndex, row: number): number[] {
   const originalRow = getOriginalRow(index, row);
   return [originalRow, ...readIntegers(getValue(index.versionRows, String(originalRow)))];
+}
+
+export function hasHighestNotes(index: SearchIndex): boolean {
+  return index.highestNotes.some(block => block !== '');
 }
 
 /** Returns the rows of `highestNotes` whose note is at most `maxNote`, in ascending order. */

@@ -6,17 +6,19 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { createListPicker } from '../../browse/random-pick';
 import { useBrands } from '../../catalog/use-brands';
 import { useSongResolver } from '../../catalog/use-saved-song';
 import type { Favorite, Folder } from '../../favorites/collection';
 import { deleteFolder } from '../../favorites/folder-operations';
-import { listRandomCandidates, pickRandomFavorite } from '../../favorites/pick-random-favorite';
 import { isPlayableOn } from '../../songs/resolve-saved-song';
+import type { SavedSong } from '../../songs/saved-song';
+import { RandomSongSheet } from '../browse/RandomSongSheet';
+import { useRandomPick } from '../browse/use-random-pick';
 import { MenuSheet, type MenuItem } from '../components/MenuSheet';
 import { useAddToQueue } from '../queue/use-add-to-queue';
 import { FolderNameSheet } from './FolderNameSheet';
 import { formatFolderName } from './format-text';
-import { RandomSongSheet } from './RandomSongSheet';
 import { useCollectionEdit } from './use-collection-edit';
 import { useShareSongs } from './use-share-songs';
 
@@ -42,14 +44,16 @@ export function FolderMenu({ target, onClose }: FolderMenuProps): ReactNode {
   const addToQueue = useAddToQueue();
   const shareSongs = useShareSongs();
   const [renamedFolder, setRenamedFolder] = useState<Folder>();
-  const [randomPick, setRandomPick] = useState<{ candidates: Favorite[]; favorite?: Favorite }>();
+  const randomPick = useRandomPick();
 
-  function isPlayable({ songSnapshot }: Favorite): boolean {
-    return isPlayableOn(resolveSong(songSnapshot), selectedBrand);
-  }
-
-  function pickSong(candidates: Favorite[]): void {
-    setRandomPick({ candidates, favorite: pickRandomFavorite(candidates, randomPick?.favorite) });
+  /** Picks among the songs that the selected brand has, or among all if it has none. */
+  function pickSong(songs: SavedSong[]): void {
+    const playableSongs = songs.filter(song => isPlayableOn(resolveSong(song), selectedBrand));
+    const candidates = playableSongs.length > 0 ? playableSongs : songs;
+    randomPick.startPicking(
+      createListPicker(candidates, song => song),
+      candidates.length,
+    );
   }
 
   function deleteWithUndo({ id, name }: Folder, favorites: Favorite[]): void {
@@ -68,8 +72,8 @@ export function FolderMenu({ target, onClose }: FolderMenuProps): ReactNode {
       { icon: ListPlus, label: t('favorites.queueAll'), onPress: () => addToQueue(songs) },
       {
         icon: Dices,
-        label: t('favorites.pickRandomSong'),
-        onPress: () => pickSong(listRandomCandidates(favorites, isPlayable)),
+        label: t('browse.pick.randomSong'),
+        onPress: () => pickSong(songs),
       },
       {
         icon: Share2,
@@ -109,15 +113,7 @@ export function FolderMenu({ target, onClose }: FolderMenuProps): ReactNode {
         folder={renamedFolder}
         onClose={() => setRenamedFolder(undefined)}
       />
-      <RandomSongSheet
-        favorite={randomPick?.favorite}
-        onPickAgain={
-          randomPick && randomPick.candidates.length > 1
-            ? () => pickSong(randomPick.candidates)
-            : undefined
-        }
-        onClose={() => setRandomPick(undefined)}
-      />
+      <RandomSongSheet {...randomPick} />
     </>
   );
 }

@@ -2,11 +2,15 @@ import { DarkTheme, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { BrowseListScreen } from '../browse/BrowseListScreen';
 import { HistoryScreen } from '../history/HistoryScreen';
 import { MatchSongScreen } from '../matches/MatchSongScreen';
 import { PlayerScreen } from '../player/PlayerScreen';
 import { VideoResultsScreen } from '../player/VideoResultsScreen';
 import { QueueScreen } from '../queue/QueueScreen';
+import { InMyRangeScreen } from '../range/InMyRangeScreen';
+import { NoteFromSongScreen } from '../range/NoteFromSongScreen';
+import { LyricsResultsScreen } from '../search/LyricsResultsScreen';
 import { SongActionsProvider } from '../song-actions/SongActionsProvider';
 import { ArtistScreen } from '../song/ArtistScreen';
 import { SongDetailScreen } from '../song/SongDetailScreen';
@@ -38,6 +42,10 @@ export function AppNavigator(): ReactNode {
           <Stack.Screen name="VideoResults" component={VideoResultsScreen} />
           <Stack.Screen name="Queue" component={QueueScreen} />
           <Stack.Screen name="History" component={HistoryScreen} />
+          <Stack.Screen name="LyricsResults" component={LyricsResultsScreen} />
+          <Stack.Screen name="BrowseList" component={BrowseListScreen} />
+          <Stack.Screen name="InMyRange" component={InMyRangeScreen} />
+          <Stack.Screen name="NoteFromSong" component={NoteFromSongScreen} />
         </Stack.Navigator>
       </SongActionsProvider>
     </RestoredNavigationContainer>

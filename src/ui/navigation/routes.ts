@@ -25,6 +25,11 @@ export type RootStackParamList = {
   VideoResults: { query: string };
   Queue: undefined;
   History: undefined;
+  /** Opening it sends `query` to the server. */
+  LyricsResults: { query: string };
+  BrowseList: { listId: string };
+  InMyRange: undefined;
+  NoteFromSong: undefined;
 };
 
 export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<

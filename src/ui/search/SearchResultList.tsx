@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import MonitorPlay from 'lucide-react-native/icons/monitor-play';
 import SearchX from 'lucide-react-native/icons/search-x';
+import TextSearch from 'lucide-react-native/icons/text-search';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { useCatalog } from '../../catalog/CatalogProvider';
 import { getRowSong } from '../../search/brand-index';
 import type { Match, Term } from '../../search/ranking';
 import type { BrandSearch } from '../../search/search-songs';
@@ -62,11 +64,33 @@ export function SearchResultList({
   const topMatch = artistCard ? undefined : results[0];
   const topSong = topMatch && getRowSong(search, topMatch.row);
   const recordQuery = useQueryRecorder({ query, song: topSong }, songCount > 0);
+  const hasLyrics = useCatalog(state => state.catalog?.summary.hasLyrics ?? false);
 
-  function searchVideos(): void {
+  function openResults(routeName: 'VideoResults' | 'LyricsResults'): void {
     Keyboard.dismiss();
     recordQuery();
-    navigation.navigate('VideoResults', { query });
+    navigation.navigate(routeName, { query });
+  }
+
+  function renderActions(videosVariant: 'primary' | 'secondary'): ReactNode {
+    return (
+      <View style={styles.actions}>
+        <Button
+          label={t('search.searchVideos')}
+          icon={MonitorPlay}
+          variant={videosVariant}
+          onPress={() => openResults('VideoResults')}
+        />
+        {hasLyrics && (
+          <Button
+            label={t('search.lyrics.action')}
+            icon={TextSearch}
+            variant="secondary"
+            onPress={() => openResults('LyricsResults')}
+          />
+        )}
+      </View>
+    );
   }
 
   /** The card shows how the query names its artist, so the rows of that artist do not repeat it. */
@@ -99,8 +123,9 @@ export function SearchResultList({
           icon={SearchX}
           title={t('search.noResults.title')}
           message={otherBrandSong ? undefined : t('search.noResults.message')}
-          action={{ label: t('search.searchVideos'), onPress: searchVideos }}
-        />
+        >
+          {renderActions('primary')}
+        </EmptyStateContent>
       </ScreenScrollView>
     );
   }
@@ -124,16 +149,11 @@ export function SearchResultList({
       ListFooterComponent={
         <View style={styles.footer}>
           {isTruncated && (
-            <AppText variant="caption" color="textSecondary" isCentered>
+            <AppText variant="caption" color="textSecondary" isCentered style={styles.truncation}>
               {t('search.truncated')}
             </AppText>
           )}
-          <Button
-            label={t('search.searchVideos')}
-            icon={MonitorPlay}
-            variant="secondary"
-            onPress={searchVideos}
-          />
+          {renderActions('secondary')}
         </View>
       }
     />
@@ -143,5 +163,7 @@ export function SearchResultList({
 const styles = StyleSheet.create({
   emptyContent: { flexGrow: 1 },
   moreSongsLabel: { marginTop: spacing.md, marginBottom: 2 },
-  footer: { gap: spacing.md, marginTop: spacing.lg },
+  footer: { marginTop: spacing.xs },
+  truncation: { marginTop: spacing.md },
+  actions: { gap: spacing.sm, marginTop: spacing.md },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AdBanner } from '../ads/AdBanner';
+import { BrowseSection } from '../browse/BrowseSection';
 import { MissingCatalogState } from '../charts/MissingCatalogState';
 import { useIsCatalogMissing } from '../charts/use-is-catalog-missing';
 import { BrandSwitch } from '../components/BrandSwitch';
@@ -14,7 +15,6 @@ import { SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { VoiceSearchButton } from '../voice/VoiceSearchButton';
 import { RecentSearches } from './RecentSearches';
 import { SearchField } from './SearchField';
-import { SearchHints } from './SearchHints';
 import { SearchResults } from './SearchResults';
 import { useSearchQuery } from './use-search-query';
 
@@ -58,7 +58,7 @@ function SearchContent({ query, onSelectQuery }: SearchContentProps): ReactNode 
   return (
     <ScreenScrollView>
       <RecentSearches onSelect={onSelectQuery} />
-      <SearchHints onSelect={onSelectQuery} />
+      <BrowseSection />
     </ScreenScrollView>
   );
 }

@@ -6,6 +6,7 @@ import { CapsuleHeader } from '../components/CapsuleHeader';
 import { Screen } from '../components/Screen';
 import { ScreenScrollView } from '../components/ScreenScrollView';
 import { PurchaseSection } from '../purchase/PurchaseSection';
+import { VocalRangeSection } from '../range/VocalRangeSection';
 import { PrivacySection } from './PrivacySection';
 import { StorageSection } from './StorageSection';
 import { TextSizeSection } from './TextSizeSection';
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactNode {
       <ScreenScrollView>
         <TextSizeSection />
         <AccountSection />
+        <VocalRangeSection />
         <PurchaseSection />
         <StorageSection />
         <PrivacySection />

@@ -11,7 +11,7 @@ import { Screen } from '../components/Screen';
 import { SongListSkeleton } from '../components/SongListSkeleton';
 import { useBrandName } from '../components/use-brand-name';
 import type { RootScreenProps } from '../navigation/routes';
-import { FilteredSongList } from './FilteredSongList';
+import { FilteredSongList, getDecodedSong } from './FilteredSongList';
 import { IncompleteListNotice } from './IncompleteListNotice';
 
 export function ArtistScreen({ navigation, route }: RootScreenProps<'Artist'>): ReactNode {
@@ -38,7 +38,7 @@ export function ArtistScreen({ navigation, route }: RootScreenProps<'Artist'>): 
         }}
       />
     ) : (
-      <FilteredSongList songs={performerSongs} />
+      <FilteredSongList items={performerSongs} getSong={getDecodedSong} />
     );
   }
 

@@ -13,7 +13,7 @@ import { usePushScreen } from '../navigation/use-push-screen';
 
 interface CatalogSongRowProps extends Omit<
   SongRowProps,
-  'onPress' | 'onOpenActions' | 'isFavorite' | 'showsBrand' | 'detail'
+  'onPress' | 'onOpenActions' | 'isFavorite' | 'showsBrand'
 > {
   song: Song;
   /** Called when Song Detail or the song actions open. */
@@ -21,11 +21,17 @@ interface CatalogSongRowProps extends Omit<
 }
 
 /** A `SongRow` that shows the user's star and key, and opens Song Detail. */
-export function CatalogSongRow({ song, onOpen, ...rowProps }: CatalogSongRowProps): ReactNode {
+export function CatalogSongRow({
+  song,
+  detail,
+  onOpen,
+  ...rowProps
+}: CatalogSongRowProps): ReactNode {
   const { t } = useTranslation();
   const pushScreen = usePushScreen();
   const { selectedBrand } = useBrands();
   const favorite = useFavorite(song);
+  const details = [detail, formatChangedKey(t, favorite?.keyOffset)].filter(Boolean);
   const editRecentSongs = useRecentSongs(state => state.applyEdit);
 
   function recordLookup(): void {
@@ -44,7 +50,7 @@ export function CatalogSongRow({ song, onOpen, ...rowProps }: CatalogSongRowProp
       song={song}
       isFavorite={favorite !== undefined}
       showsBrand={song.brand !== selectedBrand}
-      detail={formatChangedKey(t, favorite?.keyOffset)}
+      detail={details.join(' · ') || undefined}
       onPress={openSong}
       onOpenActions={recordLookup}
       {...rowProps}

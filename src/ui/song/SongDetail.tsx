@@ -13,6 +13,7 @@ import { MatchSection } from '../matches/MatchSection';
 import { PlayVideoButton } from '../player/PlayVideoButton';
 import { SongVideoSection } from '../player/SongVideoSection';
 import { AddToQueueButton } from '../queue/AddToQueueButton';
+import { HighestNoteSection } from '../range/HighestNoteSection';
 import { spacing } from '../theme/metrics';
 import { LyricsSection } from './LyricsSection';
 import { MachineNumberCard } from './MachineNumberCard';
@@ -61,6 +62,7 @@ export function SongDetail({ song, isRemoved = false }: SongDetailProps): ReactN
           </View>
         </MachineNumberCard>
         <MatchSection song={song} />
+        <HighestNoteSection song={song} />
         <KeyAndMemoSection song={song} />
         <OtherVersionsSection song={song} />
         <LyricsSection song={song} isRemoved={isRemoved} />

@@ -28,6 +28,12 @@ export const colors = {
   scrim: 'rgba(0,0,0,0.62)',
   /** Matches the letterbox of an embedded player. */
   videoBackground: '#000000',
+  pianoWhiteKey: '#f4efe6',
+  /** A white key above the song's highest note. */
+  pianoDimmedKey: '#6f6759',
+  /** The key of the user's highest note, beside the song's in `primary`. */
+  pianoUserKey: '#ffd9a6',
+  pianoBlackKey: '#16130f',
   onArtwork: '#ffffff',
   transparent: 'transparent',
 } as const;

@@ -123,7 +123,7 @@ defineFolderScene('folder-song-removed', async ({ page, t }) => {
 
 defineFolderScene('folder-random-song', async ({ page, t }) => {
   await pressButton(page, t('favorites.folderOptions', { name: 'Ballads' }));
-  await pressButton(page, t('favorites.pickRandomSong'));
+  await pressButton(page, t('browse.pick.randomSong'));
 });
 
 function filterSongs({ page, t }: SceneContext, query: string): Promise<void> {

@@ -1,0 +1,48 @@
+import { useMemo } from 'react';
+
+import type { BrowseList } from '../catalog/browse-lists';
+import { findSong, putBrandFirst } from '../catalog/catalog';
+import { useCatalog } from '../catalog/CatalogProvider';
+import { useBrands } from '../catalog/use-brands';
+import { useCatalogStatus } from '../catalog/use-catalog-status';
+import type { BrandIndex } from '../search/brand-index';
+import { useBrandIndex } from '../search/SearchProvider';
+import type { Song } from '../songs/song';
+
+/** Returns the selected brand's lists, or `undefined` while the catalog has none stored. */
+export function useBrowseLists(): BrowseList[] | undefined {
+  const { selectedBrand } = useBrands();
+  return useCatalog(({ catalog }) => catalog?.listsByBrand.get(selectedBrand ?? '')?.lists);
+}
+
+interface BrowseListState {
+  /** That of another brand if the selected one lacks it, so that its name is still known. */
+  list: BrowseList | undefined;
+  /** The selected brand's songs. Undefined while they are read from storage. */
+  songs: Song[] | undefined;
+}
+
+export function useBrowseList(listId: string): BrowseListState {
+  const { brands, selectedBrand } = useBrands();
+  const isRequestedList = ({ id }: BrowseList) => id === listId;
+  const brandList = useBrowseLists()?.find(isRequestedList);
+  const list = useCatalog(({ catalog }) =>
+    putBrandFirst(brands, selectedBrand)
+      .flatMap(brand => catalog?.listsByBrand.get(brand)?.lists ?? [])
+      .find(isRequestedList),
+  );
+  const shards = useCatalog(({ catalog }) => catalog?.shardsByBrand.get(selectedBrand ?? ''));
+  const isLoading = useCatalog(state => state.isLoading && shards === undefined);
+  const songs = useMemo(
+    () => brandList?.numbers.flatMap(number => (shards && findSong(shards, number)) ?? []) ?? [],
+    [brandList, shards],
+  );
+  return { list, songs: isLoading ? undefined : songs };
+}
+
+/** Returns `null` for an incomplete catalog, each page of which would rebuild a requested index. */
+export function useCompleteIndex(): BrandIndex | null {
+  const { selectedBrand } = useBrands();
+  const { availability } = useCatalogStatus();
+  return useBrandIndex(availability === 'complete' ? selectedBrand : null);
+}
