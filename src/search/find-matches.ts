@@ -1,4 +1,5 @@
 import { composeText, normalizeText } from '../songs/normalize';
+import { getRowText, NAME_SEPARATOR } from './index/column';
 import { findAbbreviationMatches } from './matchers/abbreviation';
 import { findCompletionMatches, findDirectMatches, findTermMatches } from './matchers/direct';
 import { findEdgeNames } from './matchers/fragment-candidates';
@@ -61,7 +62,9 @@ function findNameMatches(context: SearchContext, text: string): Match[] {
 function findSpellingMatches(context: SearchContext, text: string): Match[] {
   const edgeNames = findEdgeNames(context.index, text);
   const pairMatches = findNamePairMatches(context.index, edgeNames);
-  return pairMatches.length > 0 ? pairMatches : findFragmentMatches(context, text, edgeNames);
+  return pairMatches.length > 0 || context.skipsFragments
+    ? pairMatches
+    : findFragmentMatches(context, text, edgeNames);
 }
 
 /** Finds the songs that `text` may mean although no name contains it. */
@@ -95,11 +98,20 @@ function findWholeMatches(context: SearchContext, text: string): Match[] {
   );
 }
 
+/** In `남행열차김수희`, the listed title `남행 열차(김수희)` goes on after its title proper. */
+function isAnnotatedTitle({ index }: SearchContext, { row }: Match, text: string): boolean {
+  return getRowText(index.columns.title, row)
+    .split(NAME_SEPARATOR)
+    .some(name => name !== '' && name !== text && text.startsWith(name));
+}
+
 /** A few songs that only contain `text`, or only sound like it, may do so by coincidence. */
 function addOtherMeanings(context: SearchContext, text: string, matches: Match[]): Match[] {
   if (
     matches.length >= SCREEN_MATCH_COUNT ||
-    matches.some(match => match.isWhole && match.cost === 0)
+    matches.some(
+      match => match.isWhole && match.cost === 0 && !isAnnotatedTitle(context, match, text),
+    )
   ) {
     return matches;
   }

@@ -37,6 +37,8 @@ export interface SearchContext {
   /** Its `exemptRows` are the user's own songs. */
   limit: ScanLimit;
   ownRows: ReadonlySet<number>;
+  /** Leaves out the fragment matcher, which takes most of the time of a query that names no song. */
+  skipsFragments?: boolean;
 }
 
 /** Among the best-known songs, a difference of a few rows says little about what is meant. */

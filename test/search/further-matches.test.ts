@@ -36,6 +36,12 @@ describe('artist with title', () => {
     },
   ];
 
+  it('finds the song although a cover has the artist in its title', () => {
+    const cover = { title: '봄날(방탄소년단)', mainTitle: '봄날', artist: '무명' };
+
+    expect(searchTitles([...songs, cover], '봄날 방탄소년단')).toContain('봄날');
+  });
+
   it.each([
     '아이유 좋은날',
     '좋은날아이유',
