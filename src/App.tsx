@@ -12,6 +12,7 @@ import { CatalogProvider } from './catalog/CatalogProvider';
 import { FavoritesProvider } from './favorites/FavoritesProvider';
 import { HistoryProvider } from './history/HistoryProvider';
 import { createI18n } from './i18n/create-i18n';
+import { ListDraftProvider } from './list-import/ListDraftProvider';
 import { logError } from './logging/logger';
 import { FavoriteLyricsPinner } from './lyrics/FavoriteLyricsPinner';
 import { PurchaseProvider } from './purchase/PurchaseProvider';
@@ -68,7 +69,9 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
               <LaunchStateProvider>
                 <DomainProviders>
                   <TextScaleProvider>
-                    <ModalQueueProvider>{children}</ModalQueueProvider>
+                    <ModalQueueProvider>
+                      <ListDraftProvider>{children}</ListDraftProvider>
+                    </ModalQueueProvider>
                     <ToastHost />
                   </TextScaleProvider>
                 </DomainProviders>

@@ -172,12 +172,8 @@ export function shiftKeyOffset(
   });
 }
 
-/** Stores the longest run of whole grapheme clusters of `input` that fits `MAX_MEMO_LENGTH`. */
-export function setMemo(
-  collection: FavoritesCollection,
-  favoriteId: string,
-  input: string,
-): FavoritesCollection {
+/** Returns the longest run of whole grapheme clusters of `input` that fits `MAX_MEMO_LENGTH`. */
+export function truncateMemo(input: string): string {
   let memo = '';
   for (const grapheme of splitGraphemes(input.trim())) {
     if (memo.length + grapheme.length > MAX_MEMO_LENGTH) {
@@ -185,5 +181,14 @@ export function setMemo(
     }
     memo += grapheme;
   }
+  return memo;
+}
+
+export function setMemo(
+  collection: FavoritesCollection,
+  favoriteId: string,
+  input: string,
+): FavoritesCollection {
+  const memo = truncateMemo(input);
   return updateFavorite(collection, favoriteId, favorite => ({ ...favorite, memo }));
 }

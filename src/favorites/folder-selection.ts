@@ -25,7 +25,8 @@ export function applyFolderSelection(
 ): FavoritesCollection {
   const { folders } = newFolders.reduce(createFolder, collection);
   const existingFavorite = findFavorite(collection.favorites, song);
-  const favorite = existingFavorite ?? createFavorite(collection, song, favoriteIdentity);
+  const sortOrder = getNextSortOrder(collection.favorites.map(other => other.sortOrder));
+  const favorite = existingFavorite ?? createFavorite(song, favoriteIdentity, sortOrder);
   const favorites = existingFavorite ? collection.favorites : [...collection.favorites, favorite];
 
   const nextCollection = updateFolderIds({ folders, favorites }, [favorite.id], () => folderIds);
@@ -60,10 +61,11 @@ export function saveKeyOffset(
   return shiftKeyOffset(withFavorite, favoriteIdentity.id, keyOffset);
 }
 
-function createFavorite(
-  collection: FavoritesCollection,
+/** Returns a favorite that is in no folder yet. */
+export function createFavorite(
   song: SavedSong,
   { id, createdAt }: RecordIdentity,
+  sortOrder: number,
 ): Favorite {
   const songSnapshot = createSavedSong(song);
   return {
@@ -73,7 +75,7 @@ function createFavorite(
     folderIds: [],
     folderSortOrders: {},
     savedVideos: [],
-    sortOrder: getNextSortOrder(collection.favorites.map(favorite => favorite.sortOrder)),
+    sortOrder,
     addedAt: createdAt,
     keyOffset: 0,
     memo: '',

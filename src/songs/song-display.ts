@@ -1,9 +1,11 @@
 import { romanize } from 'es-hangul';
 
 import { normalizeText } from './normalize';
+import { createSongSummary, type SavedSong } from './saved-song';
 import { getMainTitle, type Performer, type Song } from './song';
 
 const HANGUL_SYLLABLE = /[가-힣]/;
+export const SONG_NAME_SEPARATOR = ' · ';
 
 /** A saved song that has left the catalog has only the required fields. */
 export type DisplayedSong = Pick<Song, 'brand' | 'number' | 'title' | 'artist'> & Partial<Song>;
@@ -49,4 +51,16 @@ export function getTitleReading(song: DisplayedSong, language: string): string |
 /** Returns the subtitle, unless it only repeats the series. */
 export function getDistinctSubtitle({ subtitle, series }: DisplayedSong): string | undefined {
   return subtitle && normalizeText(subtitle) !== normalizeText(series ?? '') ? subtitle : undefined;
+}
+
+/** Returns, for example, `소주 한잔 (MR)`. */
+export function formatSongTitle(song: SavedSong): string {
+  return getMainTitle(song) + (song.versionLabel ? ` (${song.versionLabel})` : '');
+}
+
+/** Returns, for example, `소주 한잔 (MR) · 임창정`. */
+export function formatSongName(song: SavedSong): string {
+  return [formatSongTitle(song), formatArtist(createSongSummary(song))]
+    .filter(Boolean)
+    .join(SONG_NAME_SEPARATOR);
 }

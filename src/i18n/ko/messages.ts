@@ -5,6 +5,7 @@ import { catalog } from './catalog';
 import { common } from './common';
 import { favorites } from './favorites';
 import { history } from './history';
+import { listImport } from './list-import';
 import { matches } from './matches';
 import { queue } from './queue';
 import { range } from './range';
@@ -22,6 +23,7 @@ export const ko = {
   common,
   favorites,
   history,
+  listImport,
   matches,
   queue,
   range,

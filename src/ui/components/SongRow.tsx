@@ -39,9 +39,10 @@ export interface SongRowProps extends Pick<
   song: SongSummary;
   /**
    * `compact` and `version` are rows of a `RowCard`, without artwork. `version` shows the song's
-   * version label, if it has one, instead of its title.
+   * version label, if it has one, instead of its title. `inline` has the artist beside the title, and
+   * only `detail` below.
    */
-  variant?: 'card' | 'compact' | 'version';
+  variant?: 'card' | 'compact' | 'version' | 'inline';
   /** Without it the row is not interactive. */
   onPress?: () => void;
   /** Called when the menu button or a long press opens the song actions. */
@@ -76,7 +77,7 @@ export function SongRow({
   onOpenActions,
   listItems,
   isFavorite = false,
-  showsArtist = true,
+  showsArtist = variant !== 'inline',
   showsBrand = false,
   terms = [],
   tag,
@@ -91,11 +92,14 @@ export function SongRow({
   const { t } = useTranslation();
   const brandName = useBrandName()(song.brand);
   const isCard = variant === 'card';
+  const isInline = variant === 'inline';
   const showsArtwork = useShowsArtwork() && isCard;
   const cardHeight = Math.max(ROW_HEIGHT, SCALED_CARD_HEIGHT * useTextScale());
   const hasNumberColumn =
     useEffectiveWidth() >=
-    (trailing ? MIN_WIDTH_FOR_NUMBER_COLUMN_WITH_TRAILING : MIN_WIDTH_FOR_NUMBER_COLUMN);
+    (trailing || isInline
+      ? MIN_WIDTH_FOR_NUMBER_COLUMN_WITH_TRAILING
+      : MIN_WIDTH_FOR_NUMBER_COLUMN);
   const openSongActions = useOpenSongActions();
   // A checkbox or radio row is one target; its actions open by a long press.
   const hasMenuButton = onPress !== undefined && touchableProps.role === undefined;
@@ -144,7 +148,11 @@ export function SongRow({
                 {variant === 'version' && song.versionLabel ? (
                   <AppText variant="title">{song.versionLabel}</AppText>
                 ) : (
-                  <SongTitle song={song} terms={terms} />
+                  <SongTitle
+                    song={song}
+                    terms={terms}
+                    annotation={isInline ? formatArtist(song) : undefined}
+                  />
                 )}
               </View>
             </View>
@@ -155,7 +163,12 @@ export function SongRow({
                 {showsArtist ? (
                   <SongCaption song={song} terms={terms} detail={detail} />
                 ) : (
-                  <AppText variant="caption" color="textSecondary">
+                  <AppText
+                    variant="caption"
+                    color="textSecondary"
+                    numberOfLines={isInline ? 2 : undefined}
+                    style={styles.flexible}
+                  >
                     {detail}
                   </AppText>
                 )}

@@ -19,6 +19,8 @@ interface SongTitleProps {
   isHeading?: boolean;
   /** What a query matched, to highlight. */
   terms?: readonly Term[];
+  /** Replaces the reading and the subtitle. */
+  annotation?: string;
 }
 
 /** The title proper, then in smaller type its version label, reading and subtitle. */
@@ -27,6 +29,7 @@ export function SongTitle({
   variant = 'title',
   isHeading = false,
   terms = [],
+  annotation,
 }: SongTitleProps): ReactNode {
   const { i18n } = useTranslation();
   const title = getMainTitle(song);
@@ -61,8 +64,8 @@ export function SongTitle({
           <AppText variant="badge">{song.versionLabel}</AppText>
         </View>
       ) : null}
-      {renderAnnotation(matchedTitle ?? reading)}
-      {renderAnnotation(subtitle && `(${subtitle})`)}
+      {renderAnnotation(annotation ?? matchedTitle ?? reading)}
+      {annotation === undefined && renderAnnotation(subtitle && `(${subtitle})`)}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import {
   View,
   type StyleProp,
   type TextInputProps,
+  type TextStyle,
   type ViewStyle,
 } from 'react-native';
 
@@ -24,6 +25,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'value' | 'maxLength' | 's
   leading?: ReactNode;
   trailing?: ReactNode;
   frameStyle?: StyleProp<ViewStyle>;
+  inputStyle?: StyleProp<TextStyle>;
   ref?: RefObject<TextInput | null>;
 }
 
@@ -33,6 +35,7 @@ export function TextField({
   leading,
   trailing,
   frameStyle,
+  inputStyle,
   ref,
   autoFocus = false,
   onFocus,
@@ -87,6 +90,7 @@ export function TextField({
             styles.input,
             inputProps.multiline && styles.multilineInput,
             { fontFamily, fontSize },
+            inputStyle,
           ]}
         />
         {trailing}

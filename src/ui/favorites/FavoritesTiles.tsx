@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Library from 'lucide-react-native/icons/library';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactNode } from 'react';
@@ -11,6 +12,7 @@ import { useHistory } from '../../history/HistoryProvider';
 import { listNights } from '../../history/summarize-history';
 import { AppText } from '../components/AppText';
 import { Touchable } from '../components/Touchable';
+import { usePushScreen } from '../navigation/use-push-screen';
 import { colors } from '../theme/colors';
 import { radii, spacing } from '../theme/metrics';
 import { surfaces } from '../theme/surfaces';
@@ -66,6 +68,7 @@ function HistoryTile(): ReactNode {
 export function FavoritesTiles(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<FavoritesNavigation>();
+  const pushScreen = usePushScreen();
   const favoriteCount = useFavorites(state => state.collection.favorites.length);
   return (
     <View style={styles.tiles}>
@@ -76,6 +79,12 @@ export function FavoritesTiles(): ReactNode {
         onPress={() => navigation.navigate('AllSongs')}
       />
       <HistoryTile />
+      <Tile
+        icon={ClipboardPaste}
+        title={t('listImport.paste')}
+        detail={t('listImport.tileDetail')}
+        onPress={() => pushScreen('PasteList', undefined)}
+      />
     </View>
   );
 }

@@ -15,6 +15,8 @@ import { EmptyStateContent } from '../components/EmptyState';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { SectionLabel } from '../components/SectionLabel';
+import { TextButton } from '../components/TextButton';
+import { usePushScreen } from '../navigation/use-push-screen';
 import { DamageNotice } from '../components/StorageStates';
 import { QueueButton } from '../queue/QueueButton';
 import type { FavoritesScreenProps } from './favorites-routes';
@@ -34,6 +36,7 @@ export function FolderListScreen({ navigation }: FavoritesScreenProps<'FolderLis
   const favoriteCount = useFavorites(state => state.collection.favorites.length);
   const editCollection = useCollectionEdit();
   const browseChartsAction = useBrowseChartsAction();
+  const pushScreen = usePushScreen();
   const [menuTarget, setMenuTarget] = useState<MenuTarget>();
   const listRef = useRef<ReorderableListHandle>(null);
   const [isCreatingFolder, setIsCreatingFolder] = useState(false);
@@ -70,7 +73,12 @@ export function FolderListScreen({ navigation }: FavoritesScreenProps<'FolderLis
       title={t('favorites.emptyTitle')}
       message={t('favorites.emptyMessage')}
       action={browseChartsAction}
-    />
+    >
+      <TextButton
+        label={t('listImport.paste')}
+        onPress={() => pushScreen('PasteList', undefined)}
+      />
+    </EmptyStateContent>
   );
 
   return (

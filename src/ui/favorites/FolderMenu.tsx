@@ -19,8 +19,8 @@ import { MenuSheet, type MenuItem } from '../components/MenuSheet';
 import { useAddToQueue } from '../queue/use-add-to-queue';
 import { FolderNameSheet } from './FolderNameSheet';
 import { formatFolderName } from './format-text';
+import { ShareFolderSheet } from './ShareFolderSheet';
 import { useCollectionEdit } from './use-collection-edit';
-import { useShareSongs } from './use-share-songs';
 
 export interface MenuTarget {
   /** Undefined for All songs. */
@@ -42,7 +42,7 @@ export function FolderMenu({ target, onClose }: FolderMenuProps): ReactNode {
   const resolveSong = useSongResolver();
   const editCollection = useCollectionEdit();
   const addToQueue = useAddToQueue();
-  const shareSongs = useShareSongs();
+  const [sharedTarget, setSharedTarget] = useState<MenuTarget>();
   const [renamedFolder, setRenamedFolder] = useState<Folder>();
   const randomPick = useRandomPick();
 
@@ -78,7 +78,7 @@ export function FolderMenu({ target, onClose }: FolderMenuProps): ReactNode {
       {
         icon: Share2,
         label: t(folder ? 'favorites.shareFolder' : 'favorites.shareSongs'),
-        onPress: () => shareSongs(songs, { heading: formatFolderName(t, folder) }),
+        onPress: () => setSharedTarget({ folder, favorites }),
       },
     ];
     return songs.length > 0 ? items : [];
@@ -113,6 +113,7 @@ export function FolderMenu({ target, onClose }: FolderMenuProps): ReactNode {
         folder={renamedFolder}
         onClose={() => setRenamedFolder(undefined)}
       />
+      <ShareFolderSheet target={sharedTarget} onClose={() => setSharedTarget(undefined)} />
       <RandomSongSheet {...randomPick} />
     </>
   );

@@ -8,13 +8,13 @@ import { generateRecordIdentity } from '../../favorites/record-identity';
 import type { VideoRef } from '../../services/video-search';
 import { useSettings } from '../../settings/SettingsProvider';
 import { getMainTitle, type SongSummary } from '../../songs/song';
+import { formatSongName } from '../../songs/song-display';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { IconButton } from '../components/IconButton';
 import { Sheet } from '../components/Sheet';
 import { TextField } from '../components/TextField';
 import { FolderCheckboxList } from './FolderCheckboxList';
-import { formatSongName } from './format-text';
 import { useEditSubmit, getErrorMessage } from './use-collection-edit';
 import { usePickerDraft } from './use-picker-draft';
 

@@ -6,13 +6,14 @@ import { StyleSheet, View } from 'react-native';
 import type { Favorite, Folder } from '../../favorites/collection';
 import { copyToFolder, moveToFolder } from '../../favorites/favorite-operations';
 import { useFolderSummaries } from '../../favorites/FavoritesProvider';
+import { formatSongName } from '../../songs/song-display';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Sheet } from '../components/Sheet';
 import { ROW_GAP } from '../theme/metrics';
 import { FolderNameSheet } from './FolderNameSheet';
 import { FolderRow } from './FolderRow';
-import { formatFolderName, formatSongName } from './format-text';
+import { formatFolderName } from './format-text';
 import { useCollectionEdit } from './use-collection-edit';
 
 export interface Transfer {

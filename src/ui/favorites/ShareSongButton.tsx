@@ -4,16 +4,18 @@ import { useTranslation } from 'react-i18next';
 
 import type { SongSummary } from '../../songs/song';
 import { IconButton } from '../components/IconButton';
-import { useShareSongs } from './use-share-songs';
+import { useShareText } from '../components/use-share-text';
+import { useFormatSongLine } from './use-format-song-line';
 
 export function ShareSongButton({ song }: { song: SongSummary }): ReactNode {
   const { t } = useTranslation();
-  const shareSongs = useShareSongs();
+  const shareText = useShareText();
+  const formatSongLine = useFormatSongLine();
   return (
     <IconButton
       icon={Share2}
       label={t('favorites.shareSong')}
-      onPress={() => shareSongs([song], { brand: song.brand })}
+      onPress={() => shareText(formatSongLine(song, { brand: song.brand }))}
     />
   );
 }

@@ -1,9 +1,6 @@
 import type { TFunction } from 'i18next';
 
 import type { Folder } from '../../favorites/collection';
-import { createSongSummary, type SavedSong } from '../../songs/saved-song';
-import { getMainTitle } from '../../songs/song';
-import { formatArtist } from '../../songs/song-display';
 
 /** Without `folder` it names the list of all songs. */
 export function formatFolderName(t: TFunction, folder: Folder | undefined): string {
@@ -23,14 +20,4 @@ export function formatKeyOffset(t: TFunction, keyOffset: number): string {
 /** Returns undefined for the original key, which a row does not mention. */
 export function formatChangedKey(t: TFunction, keyOffset = 0): string | undefined {
   return keyOffset === 0 ? undefined : formatKeyOffset(t, keyOffset);
-}
-
-/** Returns, for example, `소주 한잔 (MR)`. */
-export function formatSongTitle(song: SavedSong): string {
-  return getMainTitle(song) + (song.versionLabel ? ` (${song.versionLabel})` : '');
-}
-
-/** Returns, for example, `소주 한잔 (MR) · 임창정`. */
-export function formatSongName(song: SavedSong): string {
-  return [formatSongTitle(song), formatArtist(createSongSummary(song))].filter(Boolean).join(' · ');
 }

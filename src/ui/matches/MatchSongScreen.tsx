@@ -4,12 +4,12 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useResolvedSong } from '../../catalog/use-saved-song';
+import { formatSongName } from '../../songs/song-display';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { EmptyState } from '../components/EmptyState';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { useBrandName } from '../components/use-brand-name';
-import { formatSongName } from '../favorites/format-text';
 import type { RootScreenProps } from '../navigation/routes';
 import { SongChooser } from '../song/SongChooser';
 import { MatchRow } from './MatchRow';

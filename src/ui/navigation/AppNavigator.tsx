@@ -4,6 +4,9 @@ import type { ReactNode } from 'react';
 
 import { BrowseListScreen } from '../browse/BrowseListScreen';
 import { HistoryScreen } from '../history/HistoryScreen';
+import { ListLineScreen } from '../list-import/ListLineScreen';
+import { ListReviewScreen } from '../list-import/ListReviewScreen';
+import { PasteListScreen } from '../list-import/PasteListScreen';
 import { MatchSongScreen } from '../matches/MatchSongScreen';
 import { PlayerScreen } from '../player/PlayerScreen';
 import { VideoResultsScreen } from '../player/VideoResultsScreen';
@@ -46,6 +49,9 @@ export function AppNavigator(): ReactNode {
           <Stack.Screen name="BrowseList" component={BrowseListScreen} />
           <Stack.Screen name="InMyRange" component={InMyRangeScreen} />
           <Stack.Screen name="NoteFromSong" component={NoteFromSongScreen} />
+          <Stack.Screen name="PasteList" component={PasteListScreen} />
+          <Stack.Screen name="ListReview" component={ListReviewScreen} />
+          <Stack.Screen name="ListLine" component={ListLineScreen} />
         </Stack.Navigator>
       </SongActionsProvider>
     </RestoredNavigationContainer>

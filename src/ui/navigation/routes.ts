@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ReviewItem } from '../../list-import/review';
 import type { VideoRef } from '../../services/video-search';
 import type { SavedSong } from '../../songs/saved-song';
 import type { VideoSource } from '../../videos/video-source';
@@ -23,6 +24,10 @@ export type RootStackParamList = {
   /** `video` plays even if the list of `source` lacks it. Without one, the Player selects a video. */
   Player: { source: VideoSource; video?: VideoRef };
   VideoResults: { query: string };
+  PasteList: undefined;
+  /** Matches the text of the list draft. */
+  ListReview: undefined;
+  ListLine: { item: ReviewItem };
   Queue: undefined;
   History: undefined;
   /** Opening it sends `query` to the server. */

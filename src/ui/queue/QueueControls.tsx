@@ -3,23 +3,22 @@ import Plus from 'lucide-react-native/icons/plus';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 
 import type { QueueEntry } from '../../queue/queue';
 import { postponeEntry } from '../../queue/queue-operations';
 import { useQueue } from '../../queue/QueueProvider';
 import { getMainTitle } from '../../songs/song';
+import { BottomBar } from '../components/BottomBar';
 import { Button } from '../components/Button';
 import { useDoubleTapGuard } from '../components/use-double-tap-guard';
-import { SCREEN_MARGIN, spacing } from '../theme/metrics';
+import { spacing } from '../theme/metrics';
 import { useMarkSung } from './use-mark-sung';
 import { useQueueEdit } from './use-queue-edit';
 
 /** The bar stays when the queue empties, so that a second tap cannot land on the toast's Undo. */
 export function QueueControls({ onAddSongs }: { onAddSongs: () => void }): ReactNode {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const entries = useQueue(state => state.collection.entries);
   const [nextEntry] = entries;
   const editQueue = useQueueEdit();
@@ -34,7 +33,7 @@ export function QueueControls({ onAddSongs }: { onAddSongs: () => void }): React
   }
 
   return (
-    <View style={[styles.bar, { marginBottom: Math.max(insets.bottom, spacing.lg) }]}>
+    <BottomBar>
       {nextEntry ? (
         <>
           <Button
@@ -60,12 +59,11 @@ export function QueueControls({ onAddSongs }: { onAddSongs: () => void }): React
           style={styles.mainButton}
         />
       )}
-    </View>
+    </BottomBar>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: spacing.sm, marginHorizontal: SCREEN_MARGIN },
   laterButton: { maxWidth: '50%' },
   mainButton: { flex: 1, paddingHorizontal: spacing.md },
 });

@@ -8,12 +8,13 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatQueue } from '../../list-import/shared-text';
 import { clearEntries, shuffleEntries } from '../../queue/queue-operations';
 import { useQueue } from '../../queue/QueueProvider';
 import { IconButton } from '../components/IconButton';
 import { MenuSheet, type MenuItem } from '../components/MenuSheet';
 import { useShareText } from '../components/use-share-text';
-import { useFormatSongLine } from '../favorites/use-share-songs';
+import { useFormatSongLine } from '../favorites/use-format-song-line';
 import { SingersSheet } from './SingersSheet';
 import { useQueueEdit } from './use-queue-edit';
 
@@ -28,11 +29,11 @@ export function QueueMenu(): ReactNode {
   const [openSheet, setOpenSheet] = useState<'menu' | 'singers'>();
 
   function shareQueue(): void {
-    const lines = entries.map(({ song, singerName }, index) => {
-      const line = `${index + 1}. ${formatSongLine(song)}`;
-      return singerName ? `${line} – ${singerName}` : line;
-    });
-    shareText(`${t('queue.title')}\n\n${lines.join('\n')}`);
+    const lines = entries.map(({ song, singerName }) => ({
+      songLine: formatSongLine(song),
+      singerName,
+    }));
+    shareText(formatQueue(t, lines));
   }
 
   const items: (MenuItem | false)[] = [

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useQueue } from '../../queue/QueueProvider';
 import type { SavedSong } from '../../songs/saved-song';
+import { formatSongName } from '../../songs/song-display';
 import { MenuSheet } from '../components/MenuSheet';
-import { formatSongName } from '../favorites/format-text';
 
 interface SingerMenuProps {
   /** Undefined while the menu is closed. */

@@ -11,6 +11,7 @@ import { CapsuleHeader } from '../components/CapsuleHeader';
 import { Screen } from '../components/Screen';
 import { ScreenScrollView } from '../components/ScreenScrollView';
 import { QueueButton } from '../queue/QueueButton';
+import { PastedListOffer, usePastedText } from '../list-import/PastedListOffer';
 import { SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { VoiceSearchButton } from '../voice/VoiceSearchButton';
 import { RecentSearches } from './RecentSearches';
@@ -21,18 +22,23 @@ import { useSearchQuery } from './use-search-query';
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation();
   const { query, replacement, changeText, submitText, replaceText } = useSearchQuery();
+  const [pastedText, trackText] = usePastedText(query);
   return (
     <Screen>
       <CapsuleHeader title={t('common.tabs.Search')}>
         <QueueButton />
         <BrandSwitch />
       </CapsuleHeader>
+      {pastedText !== '' && <PastedListOffer pastedText={pastedText} />}
       <SearchContent query={query} onSelectQuery={replaceText} />
       <View style={styles.searchBar}>
         <SearchField
           key={replacement.revision}
           initialText={replacement.text}
-          onChangeText={changeText}
+          onChangeText={text => {
+            trackText(text);
+            changeText(text);
+          }}
           onSubmit={submitText}
         />
         <VoiceSearchButton onTranscript={replaceText} />

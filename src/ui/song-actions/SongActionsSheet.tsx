@@ -16,7 +16,7 @@ import type { MenuItem } from '../components/MenuSheet';
 import { Sheet } from '../components/Sheet';
 import { showToast } from '../components/show-toast';
 import type { SongActionsTarget } from '../components/song-actions-context';
-import { useFormatSongLine } from '../favorites/use-share-songs';
+import { useFormatSongLine } from '../favorites/use-format-song-line';
 import { SingerChips } from '../queue/SingerChips';
 import { useAddToQueue } from '../queue/use-add-to-queue';
 import { useMarkSung } from '../queue/use-mark-sung';
@@ -45,7 +45,7 @@ export function SongActionsSheet({
   const { markSongSung } = useMarkSung();
 
   function copySong(): void {
-    const text = formatSongLine(song, song.brand);
+    const text = formatSongLine(song, { brand: song.brand });
     clipboard.writeText(text);
     showToast({ icon: Copy, message: t('songActions.copied'), detail: text });
   }

@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useBrands } from '../../catalog/use-brands';
 import type { SongSummary } from '../../songs/song';
-import { formatArtist } from '../../songs/song-display';
+import { formatArtist, formatSongTitle } from '../../songs/song-display';
 import { AppText } from '../components/AppText';
 import { Artwork, useShowsArtwork } from '../components/Artwork';
 import { BrandedNumber } from '../components/BrandedNumber';
 import { MachineNumber } from '../components/MachineNumber';
-import { formatSongTitle } from '../favorites/format-text';
 import { spacing } from '../theme/metrics';
 
 const ARTWORK_SIZE = 56;

@@ -105,6 +105,7 @@ describe('the folder menu', () => {
     const { services } = await renderFolder('Ballads');
 
     await selectMenuItem('Share folder');
+    await pressButton('Share');
 
     expect(services.shareSheet.shareText).toHaveBeenCalledWith(
       [
@@ -124,6 +125,7 @@ describe('the folder menu', () => {
 
     await pressButton('Options for Unsorted');
     await pressButton('Share folder');
+    await pressButton('Share');
 
     expect(services.shareSheet.shareText).toHaveBeenCalledWith(
       'Unsorted\n\n체념 · 빅마마 (TJ 11019: no longer in catalog)',
@@ -135,6 +137,7 @@ describe('the folder menu', () => {
     services.shareSheet.shareText.mockRejectedValue(new Error('No activity'));
 
     await selectMenuItem('Share folder');
+    await pressButton('Share');
 
     expect(screen.getByText("Couldn't open sharing")).toBeOnTheScreen();
   });

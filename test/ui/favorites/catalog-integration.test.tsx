@@ -109,6 +109,7 @@ describe('brands', () => {
 
     await pressButton('Options for Unsorted');
     await pressButton('Share folder');
+    await pressButton('Share');
 
     expect(services.shareSheet.shareText).toHaveBeenCalledWith(
       `Unsorted\n\n내 손을 잡아 · 아이유 ${numbers}`,

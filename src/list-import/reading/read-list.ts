@@ -1,0 +1,128 @@
+import type { Steps } from '../../services/time-slice';
+import type { ListEntry, PastedList } from '../list-entry';
+import { groupSharedLines, isFolderOrMemoLine, parseSharedLine, unwrapQueue } from '../shared-text';
+import { isChatNotice, removeMessagePrefix, unwrapChatTable } from './chat';
+import { removeNumbering } from './numbering';
+import { readTable, type TableContext } from './table';
+
+export const MAX_LINE_COUNT = 2_000;
+/** Fits `MAX_LINE_COUNT` rows of a playlist export, which has some twenty columns. */
+export const MAX_TEXT_LENGTH = 1_000_000;
+/** No table has more columns than this, so each item of a line with more commas counts as a line. */
+const MAX_COLUMN_COUNT = 50;
+/** A longer line is neither a heading nor a notice, and is not tested for them. */
+const MAX_HEADING_LENGTH = 120;
+
+const LINE_BREAK = /\r\n?|[\u2028\u2029]/g;
+/** The byte order mark, and the direction mark that WhatsApp inserts. */
+const MARKS = /[\ufeff\u200e]/g;
+const SPECIAL_SPACES = /[\u00a0\u202f\u3000]/g;
+const LINK = /(?:https?:\/\/|www\.|youtu\.be\/|spotify:)[^\s)]+/gi;
+const LETTER_OR_DIGIT = /[\da-z\u00c0-\u1fff\u3040-\u30ff\u3400-\ud7a3\uff10-\uff9f]/i;
+/** `# 발라드`, `발라드:`, `[발라드]`, `== 발라드 ==` and `🎤 발라드 🎤`. */
+const HEADING =
+  /^#{1,6} |^```|:$|^[[<【〈《][^\]>】〉》]*[\]>】〉》]$|^([-=*~★☆■◆♡♥]|[\ud83c-\ud83e][\udc00-\udfff]).*\1$/;
+/** `내 애창곡`, or the column names `번호 제목 가수`. */
+const LIST_NAME =
+  /^[^-/]*(?:애창곡|리스트|목록|모음|플리|18번|(?:play|set|song) ?list|songs)[^a-z가-힣]*$|^(?:[ /|-]*(?:번호|제목|곡명|가수|title|artist))+$/i;
+
+function cleanText(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(MARKS, '')
+    .replace(SPECIAL_SPACES, ' ')
+    .replace(LINE_BREAK, '\n');
+}
+
+function listFilledLines(text: string): string[] {
+  return cleanText(text)
+    .split('\n')
+    .map(line => line.trim())
+    .filter(Boolean);
+}
+
+/** Returns the count of lines that are not blank. */
+export function countLines(text: string): number {
+  return listFilledLines(text).length;
+}
+
+function countItems(line: string): number {
+  const itemCount = line.split(',').length;
+  return itemCount > MAX_COLUMN_COUNT ? itemCount : 1;
+}
+
+/**
+ * Returns whether `text` is too long to read. Shared text counts by its distinct songs, so that a
+ * full collection fits with its folders and memos.
+ */
+export function isListTooLong(text: string, brands: readonly string[]): boolean {
+  if (text.length > MAX_TEXT_LENGTH) {
+    return true;
+  }
+  const lines = listFilledLines(text);
+  if (lines.length <= MAX_LINE_COUNT) {
+    return lines.reduce((itemCount, line) => itemCount + countItems(line), 0) > MAX_LINE_COUNT;
+  }
+  const [firstLine = ''] = lines;
+  const isSongLine = (line: string): boolean => parseSharedLine(line, brands) !== undefined;
+  // The first line can be the name of a folder.
+  const songLines = lines
+    .slice(isSongLine(firstLine) ? 0 : 1)
+    .filter(line => !isFolderOrMemoLine(line));
+  const distinctLines = [...new Set(songLines)];
+  return (
+    distinctLines.length > MAX_LINE_COUNT ||
+    distinctLines.length === 0 ||
+    !distinctLines.every(isSongLine)
+  );
+}
+
+function readLine(line: string, lineIndex: number, brands: readonly string[]): ListEntry {
+  const text = removeMessagePrefix(line);
+  const songText = text.replace(LINK, '');
+  const isShort = text.length <= MAX_HEADING_LENGTH;
+  const isSong = LETTER_OR_DIGIT.test(songText) && !(isShort && isChatNotice(line, text));
+  const isHeading = isShort && (HEADING.test(text) || LIST_NAME.test(text));
+  return {
+    lineIndex,
+    text,
+    songText: isSong ? songText : '',
+    isHeading,
+    ...parseSharedLine(text, brands),
+  };
+}
+
+/** Splits pasted text into entries, and removes what belongs to the list and not to a song. */
+export function* readList(pastedText: string, context: TableContext): Steps<PastedList> {
+  const text = unwrapQueue(unwrapChatTable(cleanText(pastedText)));
+  const lineEntries: ListEntry[] = [];
+  let canBeTable = true;
+  for (const rawLine of text.split('\n')) {
+    const line = rawLine.trim();
+    const entry = readLine(line, lineEntries.length, context.brands);
+    lineEntries.push(entry);
+    canBeTable &&= entry.text === line && !entry.sharedSong;
+    yield;
+  }
+  const tableEntries = canBeTable ? yield* readTable(text, context) : undefined;
+  if (tableEntries) {
+    const entries = tableEntries.map(entry =>
+      LETTER_OR_DIGIT.test(entry.songText) ? entry : { ...entry, songText: '' },
+    );
+    return { entries, folderNames: [] };
+  }
+  const { entries, folderNames } = groupSharedLines(
+    lineEntries.slice(lineEntries.findIndex(entry => entry.text !== '')),
+  );
+  const songTexts = removeNumbering(entries.map(entry => entry.songText));
+  // A form that every line has, such as `[밤편지]`, does not mark headings.
+  const hasHeadings = entries.some(entry => !entry.isHeading);
+  return {
+    entries: entries.map((entry, index) => ({
+      ...entry,
+      songText: songTexts[index] ?? '',
+      isHeading: hasHeadings && entry.isHeading,
+    })),
+    folderNames,
+  };
+}
