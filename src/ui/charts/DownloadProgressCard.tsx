@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Card } from '../components/Card';
-import { colors } from '../theme/colors';
+import { ProgressBar } from '../components/ProgressBar';
 import { radii, spacing } from '../theme/metrics';
 
 interface DownloadProgressCardProps {
@@ -22,17 +22,7 @@ export function DownloadProgressCard({ percent, style }: DownloadProgressCardPro
         </AppText>
         <AppText variant="caption" color="textSecondary">{`${percent}%`}</AppText>
       </View>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t('catalog.downloading')}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={styles.track}
-      >
-        <View style={[styles.fill, { width: `${percent}%` }]} />
-      </View>
+      <ProgressBar label={t('catalog.downloading')} percent={percent} />
     </Card>
   );
 }
@@ -41,6 +31,4 @@ const styles = StyleSheet.create({
   card: { gap: 10, paddingVertical: spacing.md, borderRadius: radii.row },
   labels: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
-  track: { borderRadius: radii.capsule, backgroundColor: colors.outlineStrong },
-  fill: { height: 6, borderRadius: radii.capsule, backgroundColor: colors.primary },
 });

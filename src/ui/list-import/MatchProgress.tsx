@@ -1,14 +1,14 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Progress } from '../../list-import/match-list';
 import { BottomBar } from '../components/BottomBar';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
-import { colors } from '../theme/colors';
-import { radii, spacing } from '../theme/metrics';
+import { ProgressBar } from '../components/ProgressBar';
+import { spacing } from '../theme/metrics';
 
 interface MatchProgressProps {
   /** Undefined until the lines are counted. */
@@ -18,7 +18,7 @@ interface MatchProgressProps {
 
 export function MatchProgress({ progress, onCancel }: MatchProgressProps): ReactNode {
   const { t } = useTranslation();
-  const percentage = progress ? Math.floor((100 * progress.matchedCount) / progress.entryCount) : 0;
+  const percent = progress ? Math.floor((100 * progress.matchedCount) / progress.entryCount) : 0;
   return (
     <>
       <EmptyState
@@ -26,17 +26,7 @@ export function MatchProgress({ progress, onCancel }: MatchProgressProps): React
         title={t('listImport.finding')}
         message={progress ? t('listImport.progress', { ...progress }) : t('common.loading')}
       >
-        <View
-          accessible
-          role="progressbar"
-          aria-label={t('listImport.finding')}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percentage}
-          style={styles.track}
-        >
-          <View style={[styles.fill, { width: `${percentage}%` }]} />
-        </View>
+        <ProgressBar label={t('listImport.finding')} percent={percent} style={styles.bar} />
       </EmptyState>
       <BottomBar>
         <Button
@@ -51,14 +41,6 @@ export function MatchProgress({ progress, onCancel }: MatchProgressProps): React
 }
 
 const styles = StyleSheet.create({
-  track: {
-    width: 220,
-    height: 6,
-    marginTop: spacing.md,
-    overflow: 'hidden',
-    borderRadius: radii.capsule,
-    backgroundColor: colors.outlineStrong,
-  },
-  fill: { flex: 1, backgroundColor: colors.primary },
+  bar: { width: 220, marginTop: spacing.md },
   button: { flex: 1 },
 });
