@@ -57,6 +57,8 @@ async function openBallads(app: AppDriver, page: Page): Promise<void> {
   await app.open({ storageEntries: SAMPLE_FAVORITES_ENTRIES });
   await app.openTab('Favorites');
   await getRow(page, 'Ballads').click();
+  // While the page stores the catalog, a swipe can be delayed into a long press.
+  await app.getSongRows(/no longer in catalog/).waitFor();
 }
 
 test.describe('empty favorites', () => {

@@ -8,6 +8,6 @@ export const matches = {
   noneClose: 'No close songs',
   noneCloseDetail: 'Search {{brand}} for another spelling of the title or artist.',
   saved: 'Matched with {{brand}} {{number}}',
-  remove: 'Remove match',
+  remove: 'Remove',
   removed: 'Match removed',
 };

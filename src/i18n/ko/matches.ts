@@ -11,6 +11,6 @@ export const matches: Translation<typeof english> = {
   noneClose: '비슷한 노래를 찾지 못했어요',
   noneCloseDetail: '{{brand}}에서 제목이나 가수를 다른 표기로 검색해 보세요.',
   saved: '{{brand}} {{number}}번으로 연결했어요',
-  remove: '연결 해제',
+  remove: '해제',
   removed: '연결을 해제했어요',
 };

@@ -1,17 +1,18 @@
 import Search from 'lucide-react-native/icons/search';
-import Unlink from 'lucide-react-native/icons/unlink';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useResolvedSong } from '../../catalog/use-saved-song';
 import { formatSongName } from '../../songs/song-display';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { EmptyState } from '../components/EmptyState';
-import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
+import { TextButton } from '../components/TextButton';
 import { useBrandName } from '../components/use-brand-name';
 import type { RootScreenProps } from '../navigation/routes';
 import { SongChooser } from '../song/SongChooser';
+import { spacing } from '../theme/metrics';
 import { MatchRow } from './MatchRow';
 import { useSongMatch } from './use-song-match';
 
@@ -45,11 +46,11 @@ export function MatchSongScreen({ navigation, route }: RootScreenProps<'MatchSon
         onBack={navigation.goBack}
       >
         {isUserMatch && (
-          <IconButton
-            icon={Unlink}
-            label={t('matches.remove')}
-            onPress={() => removeMatch().then(closeIfSaved)}
-          />
+          <TextButton
+ label={t('matches.remove')}
+ onPress={() => removeMatch().then(closeIfSaved)}
+ style={styles.removeButton}
+ />
         )}
       </CapsuleHeader>
       <SongChooser
@@ -75,3 +76,7 @@ export function MatchSongScreen({ navigation, route }: RootScreenProps<'MatchSon
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  removeButton: { paddingHorizontal: spacing.sm },
+});

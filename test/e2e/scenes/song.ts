@@ -33,6 +33,13 @@ defineScene('artist', async ({ app, page }) => {
   await page.getByTestId('artist-link').click();
 });
 
+defineScene('artist-filtered', async ({ app, page, t }) => {
+  await app.open();
+  await app.openSong('밤편지');
+  await page.getByTestId('artist-link').click();
+  await page.getByLabel(t('search.filterLabel'), { exact: true }).fill('ㅈㅇㄴ');
+});
+
 defineScene('song-performers', async ({ app }) => {
   await app.open();
   await app.openSong('우산');

@@ -64,10 +64,10 @@ describe('a favorite that is not matched on the selected brand', () => {
     expect(screen.getByText('You matched it with KY 7001')).toBeOnTheScreen();
   });
 
-  it('is not matched again after Remove match', async () => {
+  it('is not matched again after Remove', async () => {
     await pressButton(/You matched it with KY 7002/);
 
-    await pressButton('Remove match');
+    await pressButton('Remove');
 
     expect(screen.getByText('Not matched on KY')).toBeOnTheScreen();
   });
