@@ -47,10 +47,10 @@ export function MatchSongScreen({ navigation, route }: RootScreenProps<'MatchSon
       >
         {isUserMatch && (
           <TextButton
- label={t('matches.remove')}
- onPress={() => removeMatch().then(closeIfSaved)}
- style={styles.removeButton}
- />
+            label={t('matches.remove')}
+            onPress={() => removeMatch().then(closeIfSaved)}
+            style={styles.removeButton}
+          />
         )}
       </CapsuleHeader>
       <SongChooser
