@@ -16,7 +16,7 @@ export interface RecentSongs {
   songs: z.infer<typeof recentSongSchema>[];
 }
 
-export const RECENT_SONGS_FORMAT: CollectionFormat<RecentSongs> = {
+const RECENT_SONGS_FORMAT: CollectionFormat<RecentSongs> = {
   tables: { songs: defineListTable('recent-songs/list', recentSongSchema) },
   damageNoticeKey: 'recent-songs/damage-notice',
 };

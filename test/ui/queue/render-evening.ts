@@ -11,7 +11,7 @@ import type { TestEnvironment } from '../../support/create-test-environment';
 import { pressButton, renderApp } from '../../support/render-app';
 import { createFavoritesEnvironment } from '../favorites/render-favorites';
 
-export const EVENING = new Date(2027, 0, 10, 21);
+const EVENING = new Date(2027, 0, 10, 21);
 
 type EveningOptions = Parameters<typeof createFavoritesEnvironment>[0] & {
   /** Each is the user's own song, or a song with its singer. */
