@@ -91,6 +91,16 @@ test('a double tap on a row opens one Song Detail', async ({ app, page }) => {
   await expect(page.getByRole('radio', { name: 'Popular' })).toBeVisible();
 });
 
+test('the second tap on a row presses nothing on Song Detail', async ({ app, page }) => {
+  await app.openSong('사랑했지만');
+  const link = (await page.getByTestId('artist-link').boundingBox())!;
+  await app.pressButton('Back');
+
+  await page.mouse.dblclick(link.x + 10, link.y + link.height / 2, { delay: 100 });
+
+  await expect(page.getByTestId('song-detail')).toBeVisible();
+});
+
 test('another chart opens at its first row', async ({ app, page }) => {
   await app.getSongRows().first().hover();
   await page.mouse.wheel(0, 1500);

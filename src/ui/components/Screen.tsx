@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '../theme/colors';
 import { BACKGROUND_GRADIENT_HEIGHT, MAX_CONTENT_WIDTH, spacing } from '../theme/metrics';
+import { DoubleTapBlocker } from './DoubleTapBlocker';
 import { Gradient } from './Gradient';
 
 interface ScreenProps {
@@ -29,6 +30,7 @@ export function Screen({ isFullScreen = false, children }: ScreenProps): ReactNo
         style={styles.gradient}
       />
       <View style={[styles.content, !isFullScreen && insetStyle]}>{children}</View>
+      <DoubleTapBlocker />
     </KeyboardAvoidingView>
   );
 }

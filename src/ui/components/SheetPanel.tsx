@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -8,12 +8,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../theme/colors';
 import { MAX_CONTENT_WIDTH, radii, spacing } from '../theme/metrics';
 import { AppText } from './AppText';
+import { DoubleTapBlocker } from './DoubleTapBlocker';
 import { Gradient } from './Gradient';
 import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 import { useSheetMotion } from './use-sheet-motion';
-
-// The scrim ignores taps for this long, or a double tap would open the sheet and close it again.
-const DOUBLE_TAP_TIMEOUT_MS = 350;
 
 export interface SheetPanelProps {
   isVisible: boolean;
@@ -50,17 +48,11 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const { dragGesture, scrimStyle, panelStyle, measurePanel } = useSheetMotion(isVisible, onClose);
-  const [isScrimEnabled, setIsScrimEnabled] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
   const insetStyle = {
     marginTop: insets.top + spacing.lg,
     paddingBottom: Math.max(isKeyboardVisible ? 0 : insets.bottom + spacing.xs, spacing.lg),
   };
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsScrimEnabled(true), DOUBLE_TAP_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.container, !isVisible && styles.inert]}>
@@ -68,7 +60,6 @@ export function SheetPanel({
         <Pressable
           role="button"
           aria-label={t('common.close')}
-          disabled={!isScrimEnabled}
           onPress={() => onClose()}
           style={styles.container}
         />
@@ -119,6 +110,7 @@ export function SheetPanel({
           ) : null}
         </Freezable>
       </Animated.View>
+      <DoubleTapBlocker />
     </KeyboardAvoidingView>
   );
 }
