@@ -10,11 +10,11 @@ import type { PickReason } from '../../browse/random-pick';
 import { useFavorite } from '../../favorites/FavoritesProvider';
 import { useDateFormatter } from '../../i18n/use-date-formatter';
 import type { SavedSong } from '../../songs/saved-song';
-import { formatArtist } from '../../songs/song-display';
 import { AppText } from '../components/AppText';
 import { Artwork, useShowsArtwork } from '../components/Artwork';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
+import { formatCredit, joinCaption } from '../components/format-caption';
 import { MachineNumber } from '../components/MachineNumber';
 import { Notice } from '../components/Notice';
 import { Sheet } from '../components/Sheet';
@@ -127,13 +127,13 @@ function PickedSongCard({ savedSong, onOpen }: PickedSongCardProps): ReactNode {
         <View style={styles.flexible}>
           <SongTitle song={song} variant={showsArtwork ? 'heading' : 'title'} />
           <AppText color="textSecondary" numberOfLines={1}>
-            {formatArtist(song)}
+            {formatCredit(t, song)}
           </AppText>
         </View>
       </View>
       <View style={styles.numberLabel}>
         <AppText variant="label" color="textSecondary" style={styles.flexible}>
-          {[getBrandName(song.brand), keyText].filter(Boolean).join(' · ')}
+          {joinCaption(getBrandName(song.brand), keyText)}
         </AppText>
         <TextButton label={t('browse.pick.openSong')} onPress={closeAndOpenSong} />
       </View>

@@ -2,13 +2,11 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useCatalogStatus } from '../../catalog/use-catalog-status';
 import { useDateFormatter } from '../../i18n/use-date-formatter';
 import { useIsOnline } from '../../services/device-status';
 import { Notice } from '../components/Notice';
-import { SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { DownloadProgressCard } from './DownloadProgressCard';
 import { useManualRefresh } from './use-manual-refresh';
 
@@ -23,27 +21,22 @@ export function CatalogStatusBanner(): ReactNode {
   if (availability === 'partial' && !isRefreshing && (failure !== null || !isOnline)) {
     return (
       <Notice
-        variant="strip"
+        variant="banner"
         icon={CloudOff}
         message={
           failure === 'storage' ? t('catalog.storageFull.title') : t('catalog.downloadPaused')
         }
         action={{ label: t('common.retry'), onPress: startRefresh }}
-        style={styles.banner}
       />
     );
   }
   if (availability === 'partial' || availability === 'missing') {
     const fraction = progress?.totalCount ? progress.downloadedCount / progress.totalCount : 0;
-    return <DownloadProgressCard percent={Math.floor(fraction * 100)} style={styles.banner} />;
+    return <DownloadProgressCard percent={Math.floor(fraction * 100)} />;
   }
   if (!isOnline && checkedAt !== null) {
     const message = t('catalog.offline', { date: formatMonthAndDay(checkedAt) });
-    return <Notice variant="strip" icon={WifiOff} message={message} style={styles.banner} />;
+    return <Notice variant="banner" icon={WifiOff} message={message} />;
   }
   return null;
 }
-
-const styles = StyleSheet.create({
-  banner: { marginTop: spacing.md, marginHorizontal: SCREEN_MARGIN },
-});

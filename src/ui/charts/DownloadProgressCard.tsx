@@ -1,21 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Card } from '../components/Card';
 import { ProgressBar } from '../components/ProgressBar';
-import { radii, spacing } from '../theme/metrics';
+import { radii, SCREEN_MARGIN, spacing } from '../theme/metrics';
 
-interface DownloadProgressCardProps {
-  percent: number;
-  style: StyleProp<ViewStyle>;
-}
-
-export function DownloadProgressCard({ percent, style }: DownloadProgressCardProps): ReactNode {
+export function DownloadProgressCard({ percent }: { percent: number }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       <View style={styles.labels}>
         <AppText variant="button" style={styles.title}>
           {t('catalog.downloading')}
@@ -28,7 +23,13 @@ export function DownloadProgressCard({ percent, style }: DownloadProgressCardPro
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10, paddingVertical: spacing.md, borderRadius: radii.row },
+  card: {
+    gap: 10,
+    marginTop: spacing.md,
+    marginHorizontal: SCREEN_MARGIN,
+    paddingVertical: spacing.md,
+    borderRadius: radii.row,
+  },
   labels: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
 });

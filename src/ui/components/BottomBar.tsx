@@ -1,14 +1,17 @@
-import type { ReactNode } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 
-/** The row of main actions at the bottom of a screen that has no tab bar. */
+/** The row of controls under the body of a `Screen`. It clears the home indicator if it is above it. */
 export function BottomBar({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
-  const marginBottom = useIsKeyboardVisible() ? spacing.sm : Math.max(insets.bottom, spacing.lg);
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const isAtWindowBottom = !useIsKeyboardVisible() && !isAboveTabBar;
+  const marginBottom = isAtWindowBottom ? Math.max(insets.bottom, spacing.lg) : spacing.sm;
   return <View style={[styles.bar, { marginBottom }]}>{children}</View>;
 }
 

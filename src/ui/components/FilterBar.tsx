@@ -1,13 +1,9 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCREEN_MARGIN, spacing } from '../theme/metrics';
+import { BottomBar } from './BottomBar';
 import { QueryField } from './QueryField';
 import { useDebouncedQuery } from './use-debounced-query';
-import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 
 interface FilterBarProps {
   /** The placeholder and accessibility label. It defaults to "Filter songs". */
@@ -30,14 +26,10 @@ export function FilterBar({
 }: FilterBarProps): ReactNode {
   const { t } = useTranslation();
   const { changeText, applyText } = useDebouncedQuery(onChangeQuery);
-  const insets = useSafeAreaInsets();
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const isAtWindowBottom = !useIsKeyboardVisible() && !isAboveTabBar;
-  const marginBottom = isAtWindowBottom ? Math.max(insets.bottom, spacing.lg) : spacing.sm;
   const fieldLabel = label ?? t('search.filterLabel');
 
   return (
-    <View style={[styles.bar, { marginBottom }]}>
+    <BottomBar>
       <QueryField
         label={fieldLabel}
         placeholder={fieldLabel}
@@ -47,15 +39,6 @@ export function FilterBar({
         onFocus={onFocus}
       />
       {children}
-    </View>
+    </BottomBar>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginHorizontal: SCREEN_MARGIN,
-  },
-});

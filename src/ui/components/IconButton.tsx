@@ -37,6 +37,7 @@ export function RoundButton(props: Pick<IconButtonProps, 'icon' | 'label' | 'onP
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center' },
   roundButton: {
+    alignSelf: 'center',
     width: CONTROL_HEIGHT,
     height: CONTROL_HEIGHT,
     borderRadius: radii.capsule,

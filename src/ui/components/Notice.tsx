@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors } from '../theme/colors';
-import { CONTROL_HEIGHT, radii, spacing } from '../theme/metrics';
+import { CONTROL_HEIGHT, radii, SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { surfaces } from '../theme/surfaces';
 import { AppText } from './AppText';
 import type { LabeledAction } from './labeled-action';
@@ -14,8 +14,11 @@ interface NoticeProps {
   message: string;
   detail?: string;
   action?: LabeledAction;
-  /** `row` replaces a section's missing content; `strip` reports a status above a list. */
-  variant?: 'row' | 'strip';
+  /**
+   * `row` replaces a section's missing content, and `strip` reports a status inside a list.
+   * `banner` is a strip between a screen's header and its body, with the screen's margins.
+   */
+  variant?: 'row' | 'strip' | 'banner';
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,11 +30,16 @@ export function Notice({
   variant = 'row',
   style,
 }: NoticeProps): ReactNode {
-  const isStrip = variant === 'strip';
+  const isStrip = variant !== 'row';
   return (
     <View
       aria-live="polite"
-      style={[styles.notice, isStrip ? styles.strip : [surfaces.row, styles.row], style]}
+      style={[
+        styles.notice,
+        isStrip ? styles.strip : [surfaces.row, styles.row],
+        variant === 'banner' && styles.banner,
+        style,
+      ]}
     >
       <Icon size={18} color={isStrip ? colors.primary : colors.textSecondary} />
       <View style={styles.text}>
@@ -60,5 +68,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.segment,
     backgroundColor: colors.surfaceTranslucent,
   },
+  banner: { marginTop: spacing.md, marginHorizontal: SCREEN_MARGIN },
   text: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { findMatchedName, findRanges, findSeriesRanges } from '../../search/highlights';
 import type { Term } from '../../search/ranking';
-import { formatArtist, type DisplayedSong } from '../../songs/song-display';
+import { type DisplayedSong } from '../../songs/song-display';
+import { formatCredit, joinCaption } from './format-caption';
 import { HighlightedText } from './HighlightedText';
 
 const CAPTION = { variant: 'caption', color: 'textSecondary' } as const;
@@ -19,9 +20,9 @@ interface SongCaptionProps {
 /** The artist, their alias that matched, `detail` and the series. Only the series is shortened. */
 export function SongCaption({ song, terms, detail }: SongCaptionProps): ReactNode {
   const { t } = useTranslation();
-  const artist = formatArtist(song) || t('catalog.unknownArtist');
+  const artist = formatCredit(t, song);
   const matchedAlias = findMatchedName(song, terms, 'artist', [artist]);
-  const artistText = [artist, matchedAlias, detail].filter(Boolean).join(' · ');
+  const artistText = joinCaption(artist, matchedAlias, detail) ?? artist;
   const series = findMatchedName(song, terms, 'series', [song.series]) ?? song.series;
   const seriesText = series && `· ${t('catalog.song.series', { series })}`;
 

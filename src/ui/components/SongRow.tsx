@@ -13,6 +13,7 @@ import { useEffectiveWidth, useTextScale } from '../theme/TextScaleProvider';
 import { AppText } from './AppText';
 import { Artwork, useShowsArtwork } from './Artwork';
 import { BrandedNumber } from './BrandedNumber';
+import { formatCredit } from './format-caption';
 import { MachineNumber } from './MachineNumber';
 import type { MenuItem } from './MenuSheet';
 import { useOpenSongActions } from './song-actions-context';
@@ -108,7 +109,7 @@ export function SongRow({
     song.versionLabel,
     getDistinctSubtitle(song),
     song.series && t('catalog.song.series', { series: song.series }),
-    formatArtist(song) || t('catalog.unknownArtist'),
+    formatCredit(t, song),
     `${brandName} ${song.number}`,
     isFavorite && t('catalog.favorite'),
     detail,

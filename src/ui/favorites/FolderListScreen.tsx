@@ -13,6 +13,7 @@ import { reorderFolder } from '../../favorites/folder-operations';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { EmptyStateContent } from '../components/EmptyState';
 import { IconButton } from '../components/IconButton';
+import { ReorderableList, type ReorderableListHandle } from '../components/ReorderableList';
 import { Screen } from '../components/Screen';
 import { SectionLabel } from '../components/SectionLabel';
 import { TextButton } from '../components/TextButton';
@@ -26,7 +27,6 @@ import { FolderMenuButton } from './FolderMenuButton';
 import { FolderNameSheet } from './FolderNameSheet';
 import { FolderRow } from './FolderRow';
 import { formatFolderName } from './format-text';
-import { ReorderableList, type ReorderableListHandle } from './ReorderableList';
 import { useBrowseChartsAction } from './use-browse-charts-action';
 import { useCollectionEdit } from './use-collection-edit';
 

@@ -13,11 +13,11 @@ import type { SavedSong } from '../../songs/saved-song';
 import { getMainTitle } from '../../songs/song';
 import { AppText } from '../components/AppText';
 import type { MenuItem } from '../components/MenuSheet';
+import { ReorderableList } from '../components/ReorderableList';
+import type { OpenCardRef } from '../components/SwipeableCard';
 import { spacing } from '../theme/metrics';
 import { FolderSongRow, SelectableSongRow } from './FolderSongRow';
 import type { Transfer } from './MoveSongSheet';
-import { ReorderableList } from './ReorderableList';
-import type { OpenCardRef } from './SwipeableCard';
 import { useCollectionEdit } from './use-collection-edit';
 import type { Selection } from './use-selection';
 

@@ -7,10 +7,11 @@ import type { Favorite } from '../../favorites/collection';
 import { usePerformanceLookup } from '../../history/HistoryProvider';
 import type { Term } from '../../search/ranking';
 import { Checkbox } from '../components/Checkbox';
+import { joinCaption } from '../components/format-caption';
 import type { MenuItem } from '../components/MenuSheet';
+import { SwipeableCard, type OpenCardRef } from '../components/SwipeableCard';
 import { SavedSongRow, type SavedSongRowProps } from '../song/SavedSongRow';
 import { formatChangedKey } from './format-text';
-import { SwipeableCard, type OpenCardRef } from './SwipeableCard';
 
 interface FavoriteProps {
   favorite: Favorite;
@@ -26,15 +27,15 @@ function FavoriteRow({
   const { t } = useTranslation();
   const listPerformances = usePerformanceLookup();
   const sungCount = showsSungCount ? listPerformances(favorite.songSnapshot).length : 0;
-  const details = [
+  const detail = joinCaption(
     formatChangedKey(t, favorite.keyOffset),
     sungCount > 0 && t('favorites.sungCount', { count: sungCount }),
-  ];
+  );
   return (
     <SavedSongRow
       savedSong={favorite.songSnapshot}
       memo={favorite.memo}
-      detail={details.filter(Boolean).join(' · ') || undefined}
+      detail={detail}
       {...rowProps}
     />
   );

@@ -6,42 +6,40 @@ import {
   MAX_FAVORITE_COUNT,
   MAX_FOLDER_COUNT,
   MAX_SAVED_VIDEO_COUNT,
+  type FavoritesCollection,
 } from '../../favorites/collection';
 import type { FavoritesErrorCode } from '../../favorites/favorites-error';
 import type { EditResult, CollectionEdit } from '../../favorites/favorites-store';
 import { useFavorites } from '../../favorites/FavoritesProvider';
 import { MAX_FOLDER_NAME_LENGTH } from '../../favorites/folder-name';
-import { showEditResult, type ToastText } from '../components/show-edit-result';
-
-const ERROR_MESSAGE_KEYS = {
-  folder_limit: 'common.limitReached',
-  favorite_limit: 'common.limitReached',
-  video_limit: 'common.limitReached',
-  name_empty: 'favorites.nameEmpty',
-  name_too_long: 'favorites.nameTooLong',
-  name_duplicate: 'favorites.nameDuplicate',
-  default_folder_immutable: 'favorites.unsortedIsFixed',
-  storage_unreadable: 'favorites.unreadableTitle',
-  storage_newer: 'common.updateToSave',
-  write_failed: 'common.saveFailed',
-} as const satisfies Record<FavoritesErrorCode, string>;
-
-function getErrorDetail(t: TFunction, errorCode: FavoritesErrorCode): string | undefined {
-  switch (errorCode) {
-    case 'folder_limit':
-      return t('favorites.folderLimit', { limit: MAX_FOLDER_COUNT });
-    case 'favorite_limit':
-      return t('favorites.favoriteLimit', { limit: MAX_FAVORITE_COUNT });
-    case 'video_limit':
-      return t('favorites.videoLimit', { limit: MAX_SAVED_VIDEO_COUNT });
-    default:
-      return undefined;
-  }
-}
+import {
+  getStorageErrorText,
+  showEditResult,
+  useEditWithFeedback,
+  type EditWithFeedback,
+  type ToastText,
+} from '../components/edit-feedback';
 
 function getErrorText(t: TFunction, errorCode: FavoritesErrorCode): ToastText {
-  const message = t(ERROR_MESSAGE_KEYS[errorCode], { maxLength: MAX_FOLDER_NAME_LENGTH });
-  return { message, detail: getErrorDetail(t, errorCode) };
+  const message = t('common.limitReached');
+  switch (errorCode) {
+    case 'folder_limit':
+      return { message, detail: t('favorites.folderLimit', { limit: MAX_FOLDER_COUNT }) };
+    case 'favorite_limit':
+      return { message, detail: t('favorites.favoriteLimit', { limit: MAX_FAVORITE_COUNT }) };
+    case 'video_limit':
+      return { message, detail: t('favorites.videoLimit', { limit: MAX_SAVED_VIDEO_COUNT }) };
+    case 'name_empty':
+      return { message: t('favorites.nameEmpty') };
+    case 'name_too_long':
+      return { message: t('favorites.nameTooLong', { maxLength: MAX_FOLDER_NAME_LENGTH }) };
+    case 'name_duplicate':
+      return { message: t('favorites.nameDuplicate') };
+    case 'default_folder_immutable':
+      return { message: t('favorites.unsortedIsFixed') };
+    default:
+      return getStorageErrorText(t, errorCode, 'favorites');
+  }
 }
 
 /** Returns the whole text of an error, for a field. */
@@ -54,26 +52,14 @@ export function getErrorMessage(t: TFunction, errorCode: FavoritesErrorCode): st
 export function useEditFeedback(): (result: EditResult, undoableMessage?: string) => void {
   const { t } = useTranslation();
   return useCallback(
-    (result, undoableMessage) =>
-      showEditResult(result, errorCode => getErrorText(t, errorCode), undoableMessage),
+    (result, undoableMessage) => showEditResult(t, result, getErrorText, undoableMessage),
     [t],
   );
 }
 
-/** Applies `edit`, reports its result in a toast, and resolves to whether it was saved. */
-type EditCollection = (edit: CollectionEdit, undoableMessage?: string) => Promise<boolean>;
-
-export function useCollectionEdit(): EditCollection {
+export function useCollectionEdit(): EditWithFeedback<FavoritesCollection> {
   const applyEdit = useFavorites(state => state.applyEdit);
-  const showResult = useEditFeedback();
-  return useCallback(
-    async (edit, undoableMessage) => {
-      const result = await applyEdit(edit);
-      showResult(result, undoableMessage);
-      return result.status === 'saved';
-    },
-    [applyEdit, showResult],
-  );
+  return useEditWithFeedback(applyEdit, getErrorText);
 }
 
 interface EditSubmit {

@@ -1,7 +1,7 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { useBrands } from '../../catalog/use-brands';
 import { useListDraft } from '../../list-import/ListDraftProvider';
@@ -12,7 +12,6 @@ import { useBrandIndex } from '../../search/SearchProvider';
 import { Notice } from '../components/Notice';
 import { showToast } from '../components/show-toast';
 import { usePushScreen } from '../navigation/use-push-screen';
-import { SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { formatLengthLimit, useReadClipboard } from './pasted-text';
 
 const WHITESPACE = /\s+/g;
@@ -84,16 +83,11 @@ export function PastedListOffer({ pastedText }: { pastedText: string }): ReactNo
   return (
     !isQuery && (
       <Notice
-        variant="strip"
+        variant="banner"
         icon={ClipboardPaste}
         message={t('listImport.offer')}
         action={{ label: t('listImport.paste'), onPress: reviewList }}
-        style={styles.notice}
       />
     )
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { marginTop: spacing.md, marginHorizontal: SCREEN_MARGIN },
-});

@@ -11,6 +11,7 @@ import type { SavedSong } from '../../songs/saved-song';
 import { formatSongName } from '../../songs/song-display';
 import { AppText } from '../components/AppText';
 import { Checkbox } from '../components/Checkbox';
+import { joinCaption } from '../components/format-caption';
 import { Touchable } from '../components/Touchable';
 import { formatChangedKey } from '../favorites/format-text';
 import { SavedSongRow } from '../song/SavedSongRow';
@@ -56,7 +57,7 @@ export function ReviewSongRow({
         variant="inline"
         role="button"
         isFavorite={isFavorite}
-        detail={[formatChangedKey(t, keyOffset), line].filter(Boolean).join(' · ')}
+        detail={joinCaption(formatChangedKey(t, keyOffset), line)}
         memo={memo}
         onPress={onOpen}
         style={styles.flexible}

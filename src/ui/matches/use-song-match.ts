@@ -8,8 +8,7 @@ import type { SavedSong } from '../../songs/saved-song';
 import type { Song } from '../../songs/song';
 import { removeSongMatch, setSongMatch, type MatchCollection } from '../../songs/song-matches';
 import { useSongMatchesStore } from '../../songs/SongMatchesProvider';
-import type { StorageErrorCode } from '../../storage/edit-error';
-import { showEditResult, type ToastText } from '../components/show-edit-result';
+import { getStorageErrorText, useEditWithFeedback } from '../components/edit-feedback';
 import { useBrandName } from '../components/use-brand-name';
 
 interface SongMatchEditor {
@@ -26,6 +25,7 @@ export function useSongMatch(song: SavedSong, brand: string): SongMatchEditor {
   const { t } = useTranslation();
   const brandName = useBrandName()(brand);
   const store = useSongMatchesStore();
+  const editWithFeedback = useEditWithFeedback(store.getState().applyEdit, getStorageErrorText);
   const brandIndex = useBrandIndex(brand);
   const search = useMemo(() => brandIndex && createBrandSearch(brandIndex), [brandIndex]);
   const closestSongs = useMemo(
@@ -33,21 +33,13 @@ export function useSongMatch(song: SavedSong, brand: string): SongMatchEditor {
     [search, song],
   );
 
-  function getErrorText(errorCode: StorageErrorCode): ToastText {
-    return {
-      message: t(errorCode === 'storage_newer' ? 'common.updateToSave' : 'common.saveFailed'),
-    };
-  }
-
   async function editMatches(
     edit: (matches: MatchCollection) => MatchCollection,
     message: string,
   ): Promise<boolean> {
     // Repeats a read that failed at launch.
     await store.getState().loadCollection();
-    const result = await store.getState().applyEdit(edit);
-    showEditResult(result, getErrorText, message);
-    return result.status === 'saved';
+    return editWithFeedback(edit, message);
   }
 
   return {

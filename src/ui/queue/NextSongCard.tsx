@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { useFavorite } from '../../favorites/FavoritesProvider';
 import type { QueueEntry } from '../../queue/queue';
 import type { RepeatKind } from '../../queue/repeats';
-import { formatArtist, formatSongName } from '../../songs/song-display';
+import { formatSongName } from '../../songs/song-display';
 import { AppText } from '../components/AppText';
 import { Artwork, useShowsArtwork } from '../components/Artwork';
 import { Card } from '../components/Card';
+import { formatCredit } from '../components/format-caption';
 import { MachineNumber } from '../components/MachineNumber';
 import type { MenuItem } from '../components/MenuSheet';
 import { useOpenSongActions } from '../components/song-actions-context';
@@ -84,7 +85,7 @@ export function NextSongCard({ entry, repeat, listItems }: NextSongCardProps): R
           <View style={showsArtwork && styles.flexible}>
             <SongTitle song={song} variant="heading" />
             <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-              {formatArtist(song) || t('catalog.unknownArtist')}
+              {formatCredit(t, song)}
             </AppText>
           </View>
           {keyBadge}

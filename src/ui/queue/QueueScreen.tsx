@@ -10,6 +10,7 @@ import { BrandSwitch, BrandSwitchRow, useHasHeaderSwitch } from '../components/B
 import { Button } from '../components/Button';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { EmptyStateContent } from '../components/EmptyState';
+import { joinCaption } from '../components/format-caption';
 import { Screen } from '../components/Screen';
 import { DamageNotice, UnloadedState } from '../components/StorageStates';
 import { useCurrentNight } from '../history/use-night';
@@ -26,16 +27,16 @@ export function QueueScreen({ navigation }: RootScreenProps<'Queue'>): ReactNode
   const { entries, singers } = useQueue(state => state.collection);
   const hasHeaderSwitch = useHasHeaderSwitch();
   const singerCount = new Set(entries.map(entry => entry.singerName)).size;
-  const subtitles = [
+  const subtitle = joinCaption(
     t('queue.toSing', { count: entries.length }),
     singers.length > 0 && t('queue.singerCount', { count: singerCount }),
-  ];
+  );
 
   return (
     <Screen>
       <CapsuleHeader
         title={t('queue.title')}
-        subtitle={entries.length > 0 ? subtitles.filter(Boolean).join(' · ') : undefined}
+        subtitle={entries.length > 0 ? subtitle : undefined}
         onBack={navigation.goBack}
       >
         {hasHeaderSwitch && <BrandSwitch />}

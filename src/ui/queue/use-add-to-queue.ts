@@ -10,7 +10,7 @@ import { listRepeats, type RepeatKind } from '../../queue/repeats';
 import { getNight } from '../../services/night';
 import type { SavedSong } from '../../songs/saved-song';
 import { getMainTitle } from '../../songs/song';
-import type { ToastText } from '../components/show-edit-result';
+import type { ToastText } from '../components/edit-feedback';
 import { listSungTonight } from './list-sung-tonight';
 import { useQueueEdit } from './use-queue-edit';
 

@@ -8,7 +8,7 @@ import { useQueueStore } from '../../queue/QueueProvider';
 import { getSourceSong, type SavedSong } from '../../songs/saved-song';
 import { getMainTitle } from '../../songs/song';
 import { isSameSong } from '../../songs/song-identity';
-import { showEditResult } from '../components/show-edit-result';
+import { showEditResult } from '../components/edit-feedback';
 import { getHistoryErrorText, useHistoryEdit } from '../history/use-history-edit';
 import { getQueueErrorText } from './use-queue-edit';
 
@@ -32,7 +32,7 @@ export function useMarkSung(): MarkSung {
       .getState()
       .applyEdit(queue => markEntrySung(queue, entry, sungAt));
     if (result.status === 'failed' || entry.singerName !== undefined) {
-      showEditResult(result, errorCode => getQueueErrorText(t, errorCode), message);
+      showEditResult(t, result, getQueueErrorText, message);
       return;
     }
 
@@ -42,11 +42,11 @@ export function useMarkSung(): MarkSung {
     const undo: typeof result.undo = async () => {
       const undoResult = await result.undo();
       if (undoResult.status === 'saved' && historyResult.status === 'saved') {
-        showEditResult(await historyResult.undo(), errorCode => getHistoryErrorText(t, errorCode));
+        showEditResult(t, await historyResult.undo(), getHistoryErrorText);
       }
       return undoResult;
     };
-    showEditResult({ ...result, undo }, errorCode => getQueueErrorText(t, errorCode), {
+    showEditResult(t, { ...result, undo }, getQueueErrorText, {
       message,
       detail: historyResult.status === 'failed' ? t('history.notRecorded') : undefined,
     });

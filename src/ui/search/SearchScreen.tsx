@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AdBanner } from '../ads/AdBanner';
 import { BrowseSection } from '../browse/BrowseSection';
 import { MissingCatalogState } from '../charts/MissingCatalogState';
 import { useIsCatalogMissing } from '../charts/use-is-catalog-missing';
+import { BottomBar } from '../components/BottomBar';
 import { BrandSwitch } from '../components/BrandSwitch';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { Screen } from '../components/Screen';
 import { ScreenScrollView } from '../components/ScreenScrollView';
 import { QueueButton } from '../queue/QueueButton';
 import { PastedListOffer, usePastedText } from '../list-import/PastedListOffer';
-import { SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { VoiceSearchButton } from '../voice/VoiceSearchButton';
 import { RecentSearches } from './RecentSearches';
 import { SearchField } from './SearchField';
@@ -31,7 +30,7 @@ export function SearchScreen(): ReactNode {
       </CapsuleHeader>
       {pastedText !== '' && <PastedListOffer pastedText={pastedText} />}
       <SearchContent query={query} onSelectQuery={replaceText} />
-      <View style={styles.searchBar}>
+      <BottomBar>
         <SearchField
           key={replacement.revision}
           initialText={replacement.text}
@@ -42,7 +41,7 @@ export function SearchScreen(): ReactNode {
           onSubmit={submitText}
         />
         <VoiceSearchButton onTranscript={replaceText} />
-      </View>
+      </BottomBar>
       <AdBanner />
     </Screen>
   );
@@ -68,13 +67,3 @@ function SearchContent({ query, onSelectQuery }: SearchContentProps): ReactNode 
     </ScreenScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  searchBar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginHorizontal: SCREEN_MARGIN,
-    marginBottom: spacing.sm,
-  },
-});

@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useBrands } from '../../catalog/use-brands';
 import type { SongSummary } from '../../songs/song';
-import { formatArtist, formatSongTitle } from '../../songs/song-display';
+import { formatSongTitle } from '../../songs/song-display';
 import { AppText } from '../components/AppText';
 import { Artwork, useShowsArtwork } from '../components/Artwork';
 import { BrandedNumber } from '../components/BrandedNumber';
+import { formatCredit } from '../components/format-caption';
 import { MachineNumber } from '../components/MachineNumber';
 import { spacing } from '../theme/metrics';
 
@@ -30,7 +31,7 @@ export function SongSheetHeading({ song }: { song: SongSummary }): ReactNode {
           {formatSongTitle(song)}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-          {formatArtist(song) || t('catalog.unknownArtist')}
+          {formatCredit(t, song)}
         </AppText>
       </View>
       {song.brand === selectedBrand ? (

@@ -7,6 +7,7 @@ import { useFavorite } from '../../favorites/FavoritesProvider';
 import { useRecentSongs } from '../../history/HistoryProvider';
 import { addRecentSong } from '../../history/recent-songs';
 import type { Song } from '../../songs/song';
+import { joinCaption } from '../components/format-caption';
 import { SongRow, type SongRowProps } from '../components/SongRow';
 import { formatChangedKey } from '../favorites/format-text';
 import { usePushScreen } from '../navigation/use-push-screen';
@@ -31,7 +32,6 @@ export function CatalogSongRow({
   const pushScreen = usePushScreen();
   const { selectedBrand } = useBrands();
   const favorite = useFavorite(song);
-  const details = [detail, formatChangedKey(t, favorite?.keyOffset)].filter(Boolean);
   const editRecentSongs = useRecentSongs(state => state.applyEdit);
 
   function recordLookup(): void {
@@ -50,7 +50,7 @@ export function CatalogSongRow({
       song={song}
       isFavorite={favorite !== undefined}
       showsBrand={song.brand !== selectedBrand}
-      detail={details.join(' · ') || undefined}
+      detail={joinCaption(detail, formatChangedKey(t, favorite?.keyOffset))}
       onPress={openSong}
       onOpenActions={recordLookup}
       {...rowProps}

@@ -7,6 +7,7 @@ import { getMainTitle, type SongSummary } from '../../songs/song';
 import { getTitleReading } from '../../songs/song-display';
 import { AppText } from '../components/AppText';
 import { Artwork, useShowsArtwork } from '../components/Artwork';
+import { formatCredit } from '../components/format-caption';
 import { SongTitle } from '../components/SongTitle';
 import { SungLine } from '../history/SungLine';
 import { spacing } from '../theme/metrics';
@@ -20,7 +21,7 @@ export function SongHeading({ song }: { song: SongSummary }): ReactNode {
   const { t, i18n } = useTranslation();
   const { formatDate } = useDateFormatter();
   const showsArtwork = useShowsArtwork();
-  const { artist, performers = [], titleAliases = [], series, releaseDate } = song;
+  const { performers = [], titleAliases = [], series, releaseDate } = song;
   const [firstPerformer] = performers;
   const displayedTitles = [song.subtitle, getTitleReading(song, i18n.language)];
   const otherTitles = titleAliases.filter(alias => !displayedTitles.includes(alias));
@@ -43,9 +44,7 @@ export function SongHeading({ song }: { song: SongSummary }): ReactNode {
               {otherTitles.join(' · ')}
             </AppText>
           )}
-          {!firstPerformer && (
-            <AppText variant="bodyStrong">{artist || t('catalog.unknownArtist')}</AppText>
-          )}
+          {!firstPerformer && <AppText variant="bodyStrong">{formatCredit(t, song)}</AppText>}
           {firstPerformer && performers.length === 1 && (
             <PerformerLink performer={firstPerformer} song={song} style={styles.performerLink} />
           )}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFavorite } from '../../favorites/FavoritesProvider';
+import { joinCaption } from '../components/format-caption';
 import { formatChangedKey } from '../favorites/format-text';
 import { SavedSongRow, type SavedSongRowProps } from './SavedSongRow';
 
@@ -9,12 +10,11 @@ import { SavedSongRow, type SavedSongRowProps } from './SavedSongRow';
 export function StarredSongRow({ detail, ...rowProps }: SavedSongRowProps): ReactNode {
   const { t } = useTranslation();
   const favorite = useFavorite(rowProps.savedSong);
-  const details = [formatChangedKey(t, favorite?.keyOffset), detail].filter(Boolean);
   return (
     <SavedSongRow
       {...rowProps}
       isFavorite={favorite !== undefined}
-      detail={details.join(' · ') || undefined}
+      detail={joinCaption(formatChangedKey(t, favorite?.keyOffset), detail)}
     />
   );
 }

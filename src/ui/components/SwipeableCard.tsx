@@ -2,8 +2,8 @@ import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import type { MenuItem } from '../components/MenuSheet';
-import type { SongRowProps } from '../components/SongRow';
+import type { MenuItem } from './MenuSheet';
+import type { SongRowProps } from './SongRow';
 import { MIN_TARGET_SIZE } from '../theme/metrics';
 import { CardActionButtons } from './CardActionButtons';
 

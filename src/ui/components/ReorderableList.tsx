@@ -16,9 +16,9 @@ import DraggableFlatList, {
 } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 
-import { FadingEdges } from '../components/FadingEdges';
-import { IconButton } from '../components/IconButton';
-import { useScrollContentStyle } from '../components/use-scroll-content-style';
+import { FadingEdges } from './FadingEdges';
+import { IconButton } from './IconButton';
+import { useScrollContentStyle } from './use-scroll-content-style';
 import { colors, shadows } from '../theme/colors';
 import { radii, ROW_GAP } from '../theme/metrics';
 import { useDragController } from './use-drag-controller';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { AppText } from '../components/AppText';
-import type { MenuItem } from '../components/MenuSheet';
-import { Touchable } from '../components/Touchable';
+import { AppText } from './AppText';
+import type { MenuItem } from './MenuSheet';
+import { Touchable } from './Touchable';
 import { colors } from '../theme/colors';
 import { radii, spacing } from '../theme/metrics';
 import { useTextScale } from '../theme/TextScaleProvider';
