@@ -35,6 +35,10 @@ function getPinKey(song: SongSummary): string {
   return `${song.id}/${getSongKey(song)}`;
 }
 
+function listSongs(results: ResolvedSong[], status: ResolvedSong['status']): SongSummary[] {
+  return results.filter(result => result.status === status).map(({ song }) => song);
+}
+
 export function createLyricsPinner({
   apiClient,
   keyValueStorage: storage,
@@ -53,20 +57,25 @@ export function createLyricsPinner({
     }
   }
 
-  async function downloadLyrics(songs: readonly SongSummary[], signal: AbortSignal): Promise<void> {
+  async function downloadLyrics(results: ResolvedSong[], signal: AbortSignal): Promise<void> {
+    const removedSongIds = new Set(listSongs(results, 'removed').map(song => song.id));
+    const songs = listSongs(results, 'available').filter(song => !checkedKeys.has(getPinKey(song)));
     let isFirstRequest = true;
-    for (const song of songs.filter(other => !checkedKeys.has(getPinKey(other)))) {
+    for (const song of songs) {
       if (signal.aborted) {
         return;
       }
+      // A number has one pinned value. If two favorites share a reassigned number, the removed song
+      // keeps it, because only the lyrics of the other can be downloaded again.
+      const canPin = !removedSongIds.has(song.id);
       const storedEntry = await readSongLyrics(storage, song);
-      if (!storedEntry?.isPinned || areLyricsExpired(storedEntry)) {
+      if (!storedEntry || areLyricsExpired(storedEntry) || (canPin && !storedEntry.isPinned)) {
         if (!isFirstRequest) {
           await waitForDelay(REQUEST_INTERVAL_MS);
         }
         isFirstRequest = false;
         const entry = updateEntry(storedEntry, await fetchLyrics(apiClient, song, signal));
-        await writeLyricsEntry(storage, song.id, { ...entry, isPinned: true });
+        await writeLyricsEntry(storage, song.id, { ...entry, isPinned: entry.isPinned || canPin });
       }
       checkedKeys.add(getPinKey(song));
     }
@@ -78,11 +87,7 @@ export function createLyricsPinner({
         const results = await runInTimeSlices(resolveSongs, signal);
         await updateStorage(results.map(({ song }) => song));
         if (canDownload) {
-          const listedResults = results.filter(({ status }) => status === 'available');
-          await downloadLyrics(
-            listedResults.map(({ song }) => song),
-            signal,
-          );
+          await downloadLyrics(results, signal);
         }
       } catch (error) {
         if (!signal.aborted) {

@@ -38,7 +38,7 @@ export interface LyricsEntry extends StoredLyrics {
   isPinned: boolean;
 }
 
-async function listSongIds(storage: KeyValueStorage, keyPrefix: string): Promise<string[]> {
+async function listStoredSongIds(storage: KeyValueStorage, keyPrefix: string): Promise<string[]> {
   const keys = await storage.getAllKeys();
   return keys.filter(key => key.startsWith(keyPrefix)).map(key => key.slice(keyPrefix.length));
 }
@@ -106,8 +106,8 @@ export async function updatePins(
   songs: readonly SongSummary[],
 ): Promise<void> {
   const songIds = new Set(songs.map(song => song.id));
-  const pinnedSongIds = new Set(await listSongIds(storage, PINNED_KEY_PREFIX));
-  const cachedSongIds = new Set(await listSongIds(storage, CACHED_KEY_PREFIX));
+  const pinnedSongIds = new Set(await listStoredSongIds(storage, PINNED_KEY_PREFIX));
+  const cachedSongIds = new Set(await listStoredSongIds(storage, CACHED_KEY_PREFIX));
   const unpinnedSongs = songs.filter(song => !pinnedSongIds.has(song.id));
   for (const { id } of unpinnedSongs.filter(song => cachedSongIds.has(song.id))) {
     await moveValue(storage, CACHED_KEY_PREFIX + id, PINNED_KEY_PREFIX + id);

@@ -117,6 +117,34 @@ describe('pinned lyrics', () => {
 
       expect(await loadLyrics(fixture, ARIRANG, { isRemoved: true })).toBe('아리랑');
     });
+
+    function* buildBothFavorites(): Steps<ResolvedSong[]> {
+      yield;
+      return [
+        { status: 'removed', song: ARIRANG, isUserMatch: false },
+        { status: 'available', song: newSong, isUserMatch: false },
+      ];
+    }
+
+    async function starNewSong(): Promise<LyricsFixture> {
+      const fixture = await createPinnedFixture();
+      fixture.lyricsBySongId['tj-1'] = '도라지';
+      await createLyricsPinner(fixture)(buildBothFavorites(), ONLINE);
+      return fixture;
+    }
+
+    it('stay when that song becomes a favorite too', async () => {
+      const fixture = await starNewSong();
+
+      expect(await loadLyrics(fixture, ARIRANG, { isRemoved: true })).toBe('아리랑');
+    });
+
+    it("do not keep that song's lyrics from being available offline", async () => {
+      const fixture = await starNewSong();
+      fixture.api.setReachable(false);
+
+      expect(await loadLyrics(fixture, newSong)).toBe('도라지');
+    });
   });
 
   it("of release 1.0.0 are available offline under another brand's spelling", async () => {
