@@ -2,6 +2,7 @@
 
 import { screen, within } from '@testing-library/react-native';
 
+import { zBackupBlob } from '../src/api/generated/zod.gen';
 import { EMAIL } from './account/create-account-fixture';
 import backup from './fixtures/release-1.0.0/backup.json';
 import phoneStorage from './fixtures/release-1.0.0/phone-storage.json';
@@ -150,7 +151,7 @@ describe('the settings', () => {
 
 it('restores the backup whole on a new phone', async () => {
   const environment = await renderApp(createTestEnvironment({ songs: [] }));
-  environment.accounts.backupsByEmail.set(EMAIL, backup);
+  environment.accounts.backupsByEmail.set(EMAIL, zBackupBlob.parse(backup));
   await openTab('Settings');
   await pressButton('Restore');
   await completeSignIn(environment);

@@ -1,9 +1,10 @@
+import type { Song } from '../../src/api/generated/types.gen';
 import { getSongLookup } from '../../src/catalog/catalog';
 import { matchList, type ListItem, type MatchedList } from '../../src/list-import/match-list';
 import type { MatchContext } from '../../src/list-import/matching/match-line';
 import { createBrandSearch } from '../../src/search/search-songs';
 import { runToCompletion } from '../../src/services/time-slice';
-import { buildSongId, type Song } from '../../src/songs/song';
+import { buildSongId } from '../../src/songs/song';
 import { buildIndex } from '../search/build-index';
 import { buildSong } from '../support/build-song';
 

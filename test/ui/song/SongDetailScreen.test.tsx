@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import type { Song } from '../../../src/songs/song';
+import type { Song } from '../../../src/api/generated/types.gen';
 import { createErrorResponse } from '../../fakes/fake-api';
 import { addFakeVideoRoutes } from '../../fakes/fake-video-routes';
 import { createTestEnvironment, type TestEnvironment } from '../../support/create-test-environment';
