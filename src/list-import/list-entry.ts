@@ -16,6 +16,8 @@ export interface ListEntry {
   isHeading?: boolean;
   /** A row names one song, whatever separators it has. */
   isTableRow?: boolean;
+  /** The brand of a number that stands alone, if a heading above it or its own line names one. */
+  brand?: string;
   keyOffset?: number;
   memo?: string;
   /** Set for a line of the app's own shared text. */

@@ -5,8 +5,13 @@ import { normalizeText } from '../songs/normalize';
 import type { SavedSong } from '../songs/saved-song';
 import type { SongMatch } from '../songs/song-matches';
 import type { ListEntry } from './list-entry';
-import { matchLine, type LineMatch, type MatchContext } from './matching/match-line';
-import { createSnapshot, matchSharedSong } from './matching/match-shared-song';
+import { createArtistLineLinker } from './matching/artist-lines';
+import type { LineMatch, MatchContext } from './matching/match-line';
+import {
+  createSnapshot,
+  matchSharedSong,
+  type SharedSongMatch,
+} from './matching/match-shared-song';
 import { matchEntrySongs, type MatchedEntry } from './matching/split-line';
 import { readList } from './reading/read-list';
 import type { TableContext } from './reading/table';
@@ -39,6 +44,13 @@ export interface Progress {
   entryCount: number;
 }
 
+interface EntryResult extends MatchedEntry {
+  /** Set for a line of shared text that needs no search. */
+  sharedMatch?: SharedSongMatch;
+}
+
+const NO_MATCH: LineMatch = { candidates: [], isComplete: false, isArtistName: false };
+
 function createTableContext({ search, brands }: MatchContext): TableContext {
   return {
     brands,
@@ -49,10 +61,10 @@ function createTableContext({ search, brands }: MatchContext): TableContext {
   };
 }
 
-function getStatus({ entry, match }: MatchedEntry, brand: string): ItemStatus {
+function getStatus({ entry, match, isLinkedArtist }: MatchedEntry, brand: string): ItemStatus {
   const [song] = match.candidates;
   const isOnBrand = song && [song, ...song.equivalentSongs].some(other => other.brand === brand);
-  if (entry.isHeading && match.evidence === undefined) {
+  if (isLinkedArtist || entry.songText === '' || (entry.isHeading && !match.evidence)) {
     return 'skipped';
   }
   if (match.evidence && isOnBrand && !(entry.isHeading && match.evidence === 'title')) {
@@ -61,32 +73,23 @@ function getStatus({ entry, match }: MatchedEntry, brand: string): ItemStatus {
   return song ? 'doubtful' : 'notFound';
 }
 
-function createItem(matchedEntry: MatchedEntry, brand: string): ListItem {
-  const { entry, match } = matchedEntry;
-  const status = getStatus(matchedEntry, brand);
+function createItem(result: EntryResult, brand: string): ListItem {
+  const { entry, match, sharedMatch } = result;
+  if (sharedMatch) {
+    const { song, songMatches } = sharedMatch;
+    return { entry, status: 'found', candidates: [song], songMatches };
+  }
+  const status = getStatus(result, brand);
   return status === 'notFound' && entry.sharedSong
     ? { entry, status: 'doubtful', candidates: [createSnapshot(entry.sharedSong)] }
     : { entry, status, candidates: status === 'skipped' ? [] : match.candidates };
 }
 
-function isTitleAlone({ evidence, isComplete }: LineMatch): boolean {
-  return isComplete && (evidence === undefined || evidence === 'title');
-}
-
-/** Returns the item of a title with the artist of another line, if the artist has that title. */
-function* matchWithArtist(
-  { entry, match }: MatchedEntry,
-  artistEntry: ListEntry,
-  context: MatchContext,
-): Steps<ListItem | undefined> {
-  if (!isTitleAlone(match)) {
-    return undefined;
-  }
-  const { evidence, candidates } = yield* matchLine(
-    `${artistEntry.songText}\t${entry.songText}`,
-    context,
-  );
-  return evidence === 'titleAndArtist' ? { entry, status: 'found', candidates } : undefined;
+function* matchEntry(entry: ListEntry, context: MatchContext): Steps<EntryResult[]> {
+  const sharedMatch = entry.sharedSong && matchSharedSong(entry.sharedSong, context.catalog);
+  return sharedMatch || entry.songText === ''
+    ? [{ entry, match: NO_MATCH, sharedMatch }]
+    : yield* matchEntrySongs(entry, context);
 }
 
 /**
@@ -99,49 +102,15 @@ export function* matchList(
   onProgress?: (progress: Progress) => void,
 ): Steps<MatchedList> {
   const { entries, folderNames } = yield* readList(text, createTableContext(context));
-  const items: ListItem[] = [];
-  // An artist's own line is a heading for the titles below it, or follows the title above it.
-  let artistIndex = -1;
-  let titleAbove: MatchedEntry | undefined;
-
-  /** Replaces the item at `index`, a title alone, if the artist's line completes it. */
-  function* applyArtist(title: MatchedEntry, index: number): Steps<boolean> {
-    const artistEntry = items[artistIndex]?.entry;
-    const item = artistEntry && (yield* matchWithArtist(title, artistEntry, context));
-    if (item) {
-      items[index] = item;
-      items[artistIndex] = { entry: artistEntry, status: 'skipped', candidates: [] };
-    }
-    return item !== undefined;
-  }
-
-  function* addMatchedEntry(current: MatchedEntry): Steps<void> {
-    const index = items.push(createItem(current, context.search.brand)) - 1;
-    if (current.match.isArtistName) {
-      artistIndex = index;
-      if (titleAbove) {
-        yield* applyArtist(titleAbove, index - 1);
-      }
-      titleAbove = undefined;
-    } else {
-      titleAbove = (yield* applyArtist(current, index)) ? undefined : current;
-    }
-  }
-
+  const linkArtistLine = createArtistLineLinker(context);
+  const results: EntryResult[] = [];
   for (const [index, entry] of entries.entries()) {
     onProgress?.({ matchedCount: index, entryCount: entries.length });
-    const shared = entry.sharedSong && matchSharedSong(entry.sharedSong, context.catalog);
-    if (shared || entry.songText === '') {
-      const candidates = shared ? [shared.song] : [];
-      const status = shared ? 'found' : 'skipped';
-      items.push({ entry, status, candidates, songMatches: shared?.songMatches });
-      titleAbove = undefined;
-    } else {
-      for (const matchedEntry of yield* matchEntrySongs(entry, context)) {
-        yield* addMatchedEntry(matchedEntry);
-      }
+    for (const result of yield* matchEntry(entry, context)) {
+      yield* linkArtistLine(result);
+      results.push(result);
     }
     yield;
   }
-  return { items, folderNames };
+  return { items: results.map(result => createItem(result, context.search.brand)), folderNames };
 }

@@ -2,7 +2,7 @@ import type { SavedSong } from '../songs/saved-song';
 import type { ItemStatus, ListItem } from './match-list';
 import type { ListSong } from './save-list';
 
-/** What the user decided for one item. It outlasts a change of the brand. */
+/** What the user decided for one item. It is kept after a change of the brand. */
 export interface Choice {
   song: SavedSong;
   isSelected: boolean;
@@ -37,7 +37,7 @@ export function applyChoices(items: readonly ListItem[], choices: Choices): Revi
   });
 }
 
-/** An item stays in its section whatever the user chooses, so that no row moves under a finger. */
+/** An item stays in its section whatever the user chooses, so that a tap moves no row. */
 export function listSections(items: readonly ReviewItem[]): ReviewSection[] {
   return SECTION_ORDER.map(status => ({
     status,

@@ -10,7 +10,7 @@ import { matchList, type MatchedList, type Progress } from './match-list';
 const NO_OWN_SONG_IDS: string[] = [];
 
 export type MatchState =
-  /** In part of the catalog, a line would match a song that it does not mean. */
+  /** With an incomplete catalog, a line whose song is missing could match another song. */
   | { status: 'waitingForCatalog' }
   | { status: 'matching'; progress?: Progress }
   | { status: 'matched'; list: MatchedList };

@@ -29,6 +29,33 @@ describe("a list's numbering", () => {
   });
 });
 
+describe('a time', () => {
+  it.each([
+    ['before each song', ['15:20 밤편지', '[1:02:11] 고해']],
+    ['after each song', ['밤편지 4:13', '고해 (5:03)']],
+  ])('is removed %s', (_description, lines) => {
+    expect(matchLines(...lines)).toEqual([NIGHT_LETTER, CONFESSION]);
+  });
+
+  it('stays as the title of a single line', () => {
+    expect(matchLines('11:11 태연', '고해')).toEqual(['found TJ 70002', CONFESSION]);
+  });
+});
+
+describe('a number alone', () => {
+  it.each(['금영', '[KY]', '금영 애창곡'])('belongs to the brand of the heading %s', heading => {
+    expect(matchLines(heading, '8282')).toEqual(['skipped', 'doubtful KY 8282']);
+  });
+
+  it('belongs to the brand that starts its line', () => {
+    expect(matchLines('금영 9431, 49492')).toEqual(['found KY 9431', 'found KY 49492']);
+  });
+
+  it("does not take the brand of another song's line", () => {
+    expect(matchLines('금영 9431', '48879')).toEqual(['found KY 9431', NIGHT_LETTER]);
+  });
+});
+
 describe('a chat export', () => {
   it.each([
     '[민수] [오후 9:41] 밤편지',
@@ -78,13 +105,34 @@ describe('the lines between songs', () => {
   it('reads the song beside a link', () => {
     expect(matchLines('밤편지 https://youtu.be/abc')).toEqual([NIGHT_LETTER]);
   });
+});
 
-  it('gives a title the artist of the heading above it', () => {
+describe("an artist's own line", () => {
+  it('applies to the titles below it', () => {
     expect(matchLines('델리스파이스', '- 고백')).toEqual(['skipped', 'found TJ 10821']);
   });
 
-  it('gives a title the artist on the line below it', () => {
+  it('applies to the title above it', () => {
     expect(matchLines('가시', '이수')).toEqual(['found TJ 19517', 'skipped']);
+  });
+
+  it('can have two names of the artist', () => {
+    expect(matchLines('Good Day', '아이유 (IU)')).toEqual(['found TJ 33393', 'skipped']);
+  });
+
+  it('does not also apply to the title of the next artist', () => {
+    expect(matchLines('가시', '이수', '가시', '버즈')[2]).toBe(THORN);
+  });
+
+  it('leaves the album after it to the user', () => {
+    expect(matchLines('밤편지', '아이유', 'Palette')[2]).toBe('doubtful TJ 70001');
+  });
+
+  it.each([
+    ['a blank line', ''],
+    ['a heading', '[발라드]'],
+  ])('does not apply beyond %s', (_description, line) => {
+    expect(matchLines('델리스파이스', '고백', line, '고백').at(-1)).toBe('doubtful TJ 80256');
   });
 });
 
@@ -92,9 +140,19 @@ describe('a line of several songs', () => {
   it.each([
     '밤편지, 고해, 가시',
     '밤편지 / 고해 / 가시',
+    '1. 밤편지 2. 고해 3. 가시',
     '아이유 - 밤편지, 임재범 - 고해, 버즈 - 가시',
   ])('is split: %s', line => {
     expect(matchLines(line)).toEqual([NIGHT_LETTER, CONFESSION, THORN]);
+  });
+
+  it.each([
+    '아이유 - 밤편지, Good Day',
+    '아이유: 밤편지, Good Day',
+    '아이유 (밤편지, Good Day)',
+    '밤편지, Good Day - 아이유',
+  ])('gives each title the one artist of %s', line => {
+    expect(matchLines(line)).toEqual([NIGHT_LETTER, 'found TJ 33393']);
   });
 
   it('keeps a title that has a comma', () => {
@@ -162,6 +220,14 @@ describe('a table', () => {
 
     expect(items[0]?.entry).toMatchObject({ keyOffset: -2, memo: '2절은\n점프' });
   });
+
+  it.each([
+    ['a key that lost its plus sign', '제목,키\n밤편지,2', 2],
+    ['such a key beside a lowered one', 'Title,Key\n밤편지,2\n고해,-1', 2],
+    ["no key from a playlist's pitch class", 'Title,Key\n밤편지,2\n고해,11', undefined],
+  ])('gives %s', (_description, text, keyOffset) => {
+    expect(matchText(text).items[0]?.entry.keyOffset).toBe(keyOffset);
+  });
 });
 
 describe('matchList', () => {
@@ -203,6 +269,7 @@ describe('isListTooLong', () => {
     ['2,000 lines with blank lines between them', '밤편지\n\n'.repeat(2_000), false],
     ['2,001 lines', '밤편지\n'.repeat(2_001), true],
     ['2,001 titles on one line', '밤편지, '.repeat(2_001), true],
+    ['2,001 titles between slashes', '밤편지 / '.repeat(2_001), true],
     ['a line of a million characters', '가'.repeat(1_000_001), true],
     ['2,000 shared songs in two folders', `📁 A\n${listSharedLines(2_000)}`.repeat(2), false],
     ['2,001 shared songs', listSharedLines(2_001), true],

@@ -1,4 +1,4 @@
-// When a song is preselected. A wrong number in a folder is worse than a question.
+// The rules for preselecting a song. They favor precision: the user decides every unclear line.
 
 import { getWeight } from '../../search/matchers/fragment-candidates';
 import { normalizeText } from '../../songs/normalize';
@@ -21,7 +21,7 @@ const PAIR_POPULARITY_FACTOR = 1.1;
 const SAME_SCORE_DIFFERENCE = 0.05;
 const YEAR = /^(?:19[5-9]|20[0-4])\d$/;
 
-/** What identifies a song beyond doubt. */
+/** What in a line identifies its song well enough to preselect it. */
 export type Evidence = 'number' | 'titleAndArtist' | 'title';
 
 /** False for a rank or a year. */
@@ -50,8 +50,8 @@ export function isConfirmedByWords(comparison: Comparison): boolean {
   );
 }
 
-function isMorePopular(best: Comparison, rivals: Comparison[], factor: number): boolean {
-  return rivals.every(
+function isMorePopular(best: Comparison, alternatives: Comparison[], factor: number): boolean {
+  return alternatives.every(
     ({ song }) =>
       song.workId === best.song.workId || best.song.popularity > song.popularity * factor,
   );
@@ -79,8 +79,8 @@ export function findNameEvidence([best, ...others]: readonly Comparison[]): Evid
     return undefined;
   }
   if (hasTitleAndArtist(best)) {
-    const rivals = others.filter(({ score }) => score > best.score - SAME_SCORE_DIFFERENCE);
-    return isMorePopular(best, rivals, PAIR_POPULARITY_FACTOR) ? 'titleAndArtist' : undefined;
+    const alternatives = others.filter(({ score }) => score > best.score - SAME_SCORE_DIFFERENCE);
+    return isMorePopular(best, alternatives, PAIR_POPULARITY_FACTOR) ? 'titleAndArtist' : undefined;
   }
   const isCertain =
     hasSameTitle(best) &&

@@ -14,7 +14,7 @@ import {
 
 /** A word that joins or labels names, or that says how the song is sung. */
 const FILLER =
-  /^(?:by|x|and|with|의|제목|곡명|가수|노래방?|가사|[원남여]키|title|artist|official|mv|lyrics?|ost|ver|version)$/;
+  /^(?:by|x|and|with|의|제목|곡명|가수|노래방?|가사|(?:원|[남여]자?)키|title|artist|official|mv|lyrics?|ost|ver|version)$/;
 /** `Part 2` after a title makes it another song. */
 const SEQUEL = /^(?:part|pt|vol|파트)(?:\d+|i+|two)$|^i{2,3}$/;
 const POSSESSIVE_PARTICLE = '의';
@@ -55,7 +55,7 @@ function isOverlapping(first: Span, second: Span): boolean {
 }
 
 /** The length of an occurrence, less twice the characters that differ. */
-function getStrength({ start, end, difference }: Occurrence): number {
+function getMatchedLength({ start, end, difference }: Occurrence): number {
   return (end - start) * (1 - 2 * difference);
 }
 
@@ -65,7 +65,7 @@ function findSongOccurrences(line: SongLine, song: Song, findName: NameFinder): 
   function findNames(names: string[], isForeign = false): Occurrence[] {
     return [...new Set(names.map(normalizeText))]
       .flatMap(name => findName(name, isForeign && getScript(name) === 'hangul'))
-      .sort((first, second) => getStrength(second) - getStrength(first));
+      .sort((first, second) => getMatchedLength(second) - getMatchedLength(first));
   }
 
   const leads = song.performers.filter(({ isGuest }) => !isGuest);
@@ -131,7 +131,7 @@ function createCoverage(line: SongLine, title: Span | undefined): Coverage {
   };
 }
 
-/** An integer that can be a machine number, a year or a rank. The 2 of `소주 한잔 2` is none. */
+/** True for an integer that can be a machine number, a year or a rank, unlike the 2 of `소주 한잔 2`. */
 function isDetachedNumber(word: Word, segment: Segment): boolean {
   return (
     word.number !== undefined &&
@@ -161,7 +161,7 @@ function findRemainder(line: SongLine, coverage: Coverage): Remainder {
 }
 
 /** Returns whether the words of `remainder` leave no doubt that `title` is the line's whole title. */
-function isUncontested(
+function isCompleteTitle(
   line: SongLine,
   title: Span,
   isSecondaryName: boolean,
@@ -211,7 +211,7 @@ function compareWithTitle(
     ({ start, end }) => start === title?.start && end === title.end,
   );
   const isWholeTitle =
-    title !== undefined && isUncontested(line, title, isSecondaryName, remainder);
+    title !== undefined && isCompleteTitle(line, title, isSecondaryName, remainder);
   const artistDifference =
     otherWordCount === 0 ? Math.min(leadDifference, seriesDifference) : leadDifference;
   const titleScore = title

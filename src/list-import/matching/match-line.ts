@@ -1,3 +1,4 @@
+import { putBrandFirst } from '../../catalog/catalog';
 import {
   findNumberRow,
   getRowSong,
@@ -6,8 +7,10 @@ import {
 } from '../../search/brand-index';
 import { MAX_QUERY_LENGTH } from '../../search/find-matches';
 import { searchSongs, type BrandSearch } from '../../search/search-songs';
+import { listPerformerNames } from '../../search/song-names';
 import type { Steps } from '../../services/time-slice';
-import { buildSongId, type Song, type SongLookup } from '../../songs/song';
+import { normalizeText } from '../../songs/normalize';
+import { buildSongId, type Performer, type Song, type SongLookup } from '../../songs/song';
 import type { ListedNumber } from '../list-entry';
 import {
   findNameEvidence,
@@ -20,7 +23,7 @@ import {
 import { compareSong, type Comparison } from './compare-song';
 import { createNameFinder } from './find-name';
 import { listQueries } from './queries';
-import { listNumberWords, parseSongLine, type SongLine } from './song-line';
+import { getSpanText, listNumberWords, parseSongLine, type SongLine } from './song-line';
 
 const WHOLE_RESULT_COUNT = 6;
 const LEADING_RESULT_COUNT = 3;
@@ -58,7 +61,7 @@ function getRank({ score, song }: Comparison): number {
 }
 
 /** A title that is only similar, by an artist whom the line does not name, is a coincidence. */
-function isWorthOffering(comparison: Comparison): boolean {
+function isCandidate(comparison: Comparison): boolean {
   const { isWholeTitle, titleDifference, artistDifference, otherWordCount } = comparison;
   return artistDifference < Infinity
     ? titleDifference < Infinity
@@ -70,11 +73,17 @@ function listVersions(brandIndex: BrandIndex, song: Song | undefined): Song[] {
   return row === undefined ? [] : listOtherVersions(brandIndex, row);
 }
 
+/** True for a line such as `윤하 (YOUNHA)`. */
+function hasOnlyNamesOf(line: SongLine, performer: Performer): boolean {
+  const names = listPerformerNames(performer).map(normalizeText);
+  return line.segments.every(segment => names.includes(getSpanText(line, segment)));
+}
+
 /** Searches for the parts of `line` until a song has both its title and its artist. */
 function* searchNames(line: SongLine, search: BrandSearch, compare: Compare): Steps<NameResults> {
   const isOneName = line.segments.filter(({ kind }) => kind === 'main').length === 1;
   const queries = listQueries(line);
-  const offered = new Set<Comparison>();
+  const candidates = new Set<Comparison>();
   let isArtistName = false;
   let isIdentified = false;
 
@@ -83,7 +92,9 @@ function* searchNames(line: SongLine, search: BrandSearch, compare: Compare): St
       { ...search, skipsFragments },
       query,
     );
-    isArtistName ||= query === line.text && artistCard !== undefined && !isApproximate;
+    if (artistCard && !isApproximate) {
+      isArtistName ||= query === line.text || hasOnlyNamesOf(line, artistCard.performer);
+    }
     const wholeResults = results.filter(({ isWhole }) => isWhole).slice(0, WHOLE_RESULT_COUNT);
     for (const { row, terms } of wholeResults.concat(results.slice(0, LEADING_RESULT_COUNT))) {
       const comparison = compare(getRowSong(search, row));
@@ -93,15 +104,15 @@ function* searchNames(line: SongLine, search: BrandSearch, compare: Compare): St
         (comparison.artistDifference < Infinity
           ? terms.length > 1
           : isOneName && query === queries[0]);
-      if (isGuess || isWorthOffering(comparison)) {
-        offered.add(comparison);
+      if (isGuess || isCandidate(comparison)) {
+        candidates.add(comparison);
       }
       isIdentified ||= hasTitleAndArtist(comparison) && hasSameTitle(comparison);
     }
   }
 
-  function sortOffered(): Comparison[] {
-    return [...offered].sort((first, second) => getRank(second) - getRank(first));
+  function sortCandidates(): Comparison[] {
+    return [...candidates].sort((first, second) => getRank(second) - getRank(first));
   }
 
   for (const query of queries) {
@@ -110,20 +121,20 @@ function* searchNames(line: SongLine, search: BrandSearch, compare: Compare): St
       yield;
     }
   }
-  const [best] = sortOffered();
+  const [best] = sortCandidates();
   if (queries[0] && !isIdentified && !(best?.otherWordCount === 0 && hasSameTitle(best))) {
     runQuery(queries[0], false);
     yield;
   }
   // The search folds the versions of a work, and the line can name one.
-  listVersions(search, sortOffered()[0]?.song).forEach(song => offered.add(compare(song)));
-  return { comparisons: sortOffered(), isArtistName };
+  listVersions(search, sortCandidates()[0]?.song).forEach(song => candidates.add(compare(song)));
+  return { comparisons: sortCandidates(), isArtistName };
 }
 
 /** Returns the songs that have one of `numbers`, those of the selected brand first. */
 function listNumberSongs(numbers: readonly ListedNumber[], context: MatchContext): Song[] {
   const { search, catalog, brands } = context;
-  return [search.brand, ...brands.filter(brand => brand !== search.brand)].flatMap(brand =>
+  return putBrandFirst(brands, search.brand).flatMap(brand =>
     numbers
       .filter(listed => (listed.brand ?? brand) === brand)
       .flatMap(({ number }) => catalog.findSong(buildSongId(brand, number)) ?? []),

@@ -28,7 +28,7 @@ export function createSnapshot({ name, numbers: [first, ...others] }: SharedSong
   };
 }
 
-/** Returns the song of a shared line, or `undefined` if its first number has since changed hands. */
+/** Returns the song of a shared line, or `undefined` if its first number was reassigned since. */
 export function matchSharedSong(
   sharedSong: SharedSong,
   catalog: SongLookup,

@@ -9,18 +9,18 @@ const BRAND_THEN_NUMBER =
   /([a-z]+|[가-힣]+)( ?노래방)?( ?번호| no)?[ .:#)\]-]{0,3}(\d{1,9})(?:번|(?![\da-z가-힣]))/gi;
 const NUMBER_THEN_BRAND = /(\d{1,9})번? ?[([]?([a-z]+|[가-힣]+)[)\]]?/gi;
 
-/** Capitals are left out, for FT Island. */
+/** `FT` in capitals is excluded, because it starts the name FT Island. */
 const GUEST_MARKER = '(?:[Ff]eat|FEAT|[Ff]t|[Pp]rod|PROD)(?:uring|uced)?[. ]';
 const GUEST_NOTE = new RegExp(`^${GUEST_MARKER}`);
 
 const OPENING_BRACKETS = '([{<【〈《';
 const CLOSING_BRACKETS = ')]}>】〉》';
-/** A hyphen, an apostrophe or a colon inside a word, as in `T-ara`, `Don't` and `ZE:A`, is not one. */
+/** A hyphen, an apostrophe or a colon inside a word, as in `T-ara`, `Don't` and `ZE:A`, is no delimiter. */
 const DELIMITER = new RegExp(
   `(${[
     '[()[\\]{}<>【】〈〉《》]',
-    '[\\t|_;~=·•–—―→"“”‘「」『』]',
-    "(?:^| )[-'/]|[-'’:/](?= |$)| ㅡ |  ",
+    '[\\t|_;~=·•–—―→←※"“”‘「」『』]',
+    "(?:^| )[-'/]|[-'’:/](?= |$)| ㅡ |  | (?=#)",
     '(?<=[^ -~])[-:/]|[-:/](?=[^ -~])',
     ` (?=${GUEST_MARKER})`,
   ].join('|')})`,
@@ -29,14 +29,14 @@ const DELIMITER = new RegExp(
 /** A segment that is about the recording or the singing, and not a name of the song. */
 const NOTE = new RegExp(
   [
-    '^(?:[\\d .:,/-]+[년번위]?|mr|inst\\.?|live(?: (?:at|in|from) .*)?|topic|mv|mono|stereo|가사|[원남여]키)$',
+    '^(?:[\\d .:,/-]+[년번위]?|mr|inst\\.?|live(?: (?:at|in|from) .*)?|topic|mv|mono|stereo|가사|(?:원|[남여]자?)키)$',
     'remaster|리마스터|^official ',
   ].join('|'),
   'i',
 );
 /** A note only where it cannot be the title: in brackets, or after the artist and the title. */
 const TRAILING_NOTE =
-  /^(?:with|duet|from|song by|vocal|narr)\b|\b(?:ver|version|remix|mix|edit|ost|live|audio|video|lyrics?|karaoke|explicit)\b|^(?:드라마|영화|웹툰|애니|뮤지컬)|노래방|라이브|가사|버전/i;
+  /^(?:with|duet|from|song by|vocal|narr)\b|\b(?:ver|version|remix|mix|edit|ost|live|audio|video|lyrics?|karaoke|explicit)\b|^(?:드라마|영화|웹툰|애니|뮤지컬)|(?:노래방|라이브|가사|버전)(?![가-힣])/i;
 /** A number with fewer digits than this belongs to a title, or to the list's numbering. */
 export const MIN_NUMBER_LENGTH = 3;
 const HANGUL = /[가-힣]/;
@@ -121,8 +121,8 @@ export function parseSongLine(songText: string, brands: readonly string[]): Song
     brands,
   );
   const line: SongLine = { text: '', segments: [], wordBoundaries: new Set([0]), brandNumbers };
-  /** For each open bracket, whether it has become a note. The rest of that bracket then is one too. */
-  const openBrackets: boolean[] = [];
+  // Once a bracket has a note, the rest of that bracket is a note too.
+  const openBrackets: { hasNote: boolean }[] = [];
 
   function addSegment(part: string): void {
     const start = line.text.length;
@@ -134,18 +134,20 @@ export function parseSongLine(songText: string, brands: readonly string[]): Song
       return { start: end - word.length, end, number: digits && String(Number(digits)) };
     });
     if (words.length > 0) {
-      const isBracketed = openBrackets.length > 0;
-      const kind = openBrackets.includes(true)
+      const bracket = openBrackets[openBrackets.length - 1];
+      const kind = openBrackets.some(({ hasNote }) => hasNote)
         ? 'note'
-        : getSegmentKind(part.trim(), isBracketed, line.segments);
-      openBrackets.fill(kind === 'note', -1);
+        : getSegmentKind(part.trim(), bracket !== undefined, line.segments);
+      if (bracket) {
+        bracket.hasNote = kind === 'note';
+      }
       line.segments.push({ start, end: line.text.length, kind, words });
     }
   }
 
   for (const part of remainder.split(DELIMITER).filter(Boolean)) {
     if (OPENING_BRACKETS.includes(part)) {
-      openBrackets.push(false);
+      openBrackets.push({ hasNote: false });
     } else if (CLOSING_BRACKETS.includes(part)) {
       openBrackets.pop();
     } else {

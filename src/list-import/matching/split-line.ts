@@ -1,27 +1,44 @@
 import type { Steps } from '../../services/time-slice';
 import type { ListEntry } from '../list-entry';
 import { extractKeyOffset } from '../reading/key-offset';
+import { findNamedBrand } from '../reading/named-brand';
 import { removeNumbering } from '../reading/numbering';
 import { matchLine, type LineMatch, type MatchContext } from './match-line';
 
-/** Each is a separator outside brackets. Only a comma separates as few as two songs. */
+/** Each is a separator outside brackets. Those that also separate a title from its artist need 3 items. */
 const ITEM_SEPARATORS = [
+  // The space before the `2.` of `1. 밤편지 2. 고해`.
+  { pattern: / (?=\d{1,3}[.)] ?[^\d\s])(?![^([]{0,80}\])/, minItemCount: 3 },
   { pattern: /[,，、](?![^([]{0,80}[)\]])/, minItemCount: 2 },
   { pattern: /[/;|·\t](?![^([]{0,80}[)\]])/, minItemCount: 3 },
 ];
+const COMMA = /[,，、]/;
+/** `버즈 - 가시, 겁쟁이` or `버즈: 가시, 겁쟁이`. */
+const ARTIST_THEN_TITLES = /^([^,，、]{1,60}?)(?: [-–—] |:)(.+)$/;
+/** `버즈 (가시, 겁쟁이)`. */
+const ARTIST_THEN_BRACKET = /^([^,，、(]{1,60})\(([^()]+)\)$/;
+/** `가시, 겁쟁이 - 버즈`. */
+const TITLES_THEN_ARTIST = /^(.+) [-–—] ([^,，、]{1,60})$/;
+const BARE_NUMBER = /^\s*\d{3,9}번?\s*$/;
 const ARTIST_SEPARATOR = / [-–—] /;
 const MAX_ARTIST_COUNT = 3;
 
 export interface MatchedEntry {
   entry: ListEntry;
   match: LineMatch;
+  /** The line is the artist of a title on another line. */
+  isLinkedArtist?: boolean;
 }
 
 function* matchEntry(entry: ListEntry, context: MatchContext): Steps<MatchedEntry> {
   const { keyOffset, remainder } = extractKeyOffset(entry.songText);
+  const isBrandKnown = entry.brand !== undefined && BARE_NUMBER.test(remainder);
   return {
     entry: { ...entry, keyOffset: entry.keyOffset ?? keyOffset },
-    match: yield* matchLine(remainder, context),
+    match: yield* matchLine(
+      isBrandKnown ? `${entry.brand} ${remainder.trim()}` : remainder,
+      context,
+    ),
   };
 }
 
@@ -43,16 +60,32 @@ function splitItems(songText: string): string[] {
   return [];
 }
 
-/** Matches each item of `entry`, and joins two that are one song, such as `스물다섯, 스물하나`. */
-function* matchItems(entry: ListEntry, context: MatchContext): Steps<MatchedEntry[]> {
+/** Reads `songText` as one artist with several titles. It can also be a title with several artists. */
+function splitTitles(songText: string): { artist: string; titles: string[] } | undefined {
+  const leading = ARTIST_THEN_TITLES.exec(songText) ?? ARTIST_THEN_BRACKET.exec(songText);
+  const trailing = TITLES_THEN_ARTIST.exec(songText);
+  const [artist, titlesText = ''] = leading
+    ? [leading[1], leading[2]]
+    : [trailing?.[2], trailing?.[1]];
+  const titles = titlesText.split(COMMA).flatMap(title => title.trim() || []);
+  return artist && titles.length > 1 && !ARTIST_SEPARATOR.test(titlesText)
+    ? { artist, titles }
+    : undefined;
+}
+
+/** Matches each of `texts`, and joins two that are one song, such as `스물다섯, 스물하나`. */
+function* matchItems(
+  texts: readonly string[],
+  createEntry: (text: string) => ListEntry,
+  context: MatchContext,
+): Steps<MatchedEntry[]> {
   const results: MatchedEntry[] = [];
-  for (const text of splitItems(entry.songText)) {
+  for (const text of texts) {
     const previous = results[results.length - 1];
-    const result = yield* matchEntry({ ...entry, text, songText: text }, context);
-    const joinedText = `${previous?.entry.text}, ${text}`;
+    const result = yield* matchEntry(createEntry(text), context);
     const joined =
       previous && !(previous.match.evidence && result.match.evidence)
-        ? yield* matchEntry({ ...entry, text: joinedText, songText: joinedText }, context)
+        ? yield* matchEntry(createEntry(`${previous.entry.text}, ${text}`), context)
         : undefined;
     if (joined && isOneSong(joined.match)) {
       results[results.length - 1] = joined;
@@ -63,13 +96,53 @@ function* matchItems(entry: ListEntry, context: MatchContext): Steps<MatchedEntr
   return results;
 }
 
+/** Returns `items` if two or more, and at least half, of them are songs. */
+function acceptItems(
+  items: MatchedEntry[],
+  isSong: (match: LineMatch) => boolean,
+): MatchedEntry[] | undefined {
+  const songCount = items.filter(({ match }) => isSong(match)).length;
+  return songCount >= Math.max(2, items.length / 2) ? items : undefined;
+}
+
+function* matchTitlesOfArtist(
+  entry: ListEntry,
+  context: MatchContext,
+): Steps<MatchedEntry[] | undefined> {
+  const { artist, titles = [] } = splitTitles(entry.songText) ?? {};
+  const items = yield* matchItems(
+    titles,
+    text => ({ ...entry, text, songText: `${artist}\t${text}` }),
+    context,
+  );
+  return acceptItems(items, ({ evidence }) => evidence === 'titleAndArtist');
+}
+
+function* matchSeparateSongs(
+  entry: ListEntry,
+  context: MatchContext,
+): Steps<MatchedEntry[] | undefined> {
+  const brand = findNamedBrand(entry.songText, context.brands) ?? entry.brand;
+  const items = yield* matchItems(
+    splitItems(entry.songText),
+    text => ({ ...entry, text, songText: text, brand }),
+    context,
+  );
+  return acceptItems(
+    items,
+    ({ evidence, isComplete, isArtistName }) =>
+      evidence !== undefined || (isComplete && !isArtistName),
+  );
+}
+
 /** Matches `entry` as one song, or else as several if most of its items are songs. */
 export function* matchEntrySongs(entry: ListEntry, context: MatchContext): Steps<MatchedEntry[]> {
   const whole = yield* matchEntry(entry, context);
-  const isSplittable = !isOneSong(whole.match) && !entry.isTableRow;
-  const items = isSplittable ? yield* matchItems(entry, context) : [];
-  const songCount = items.filter(
-    ({ match }) => match.evidence || (match.isComplete && !match.isArtistName),
-  ).length;
-  return songCount >= Math.max(2, items.length / 2) ? items : [whole];
+  if (isOneSong(whole.match) || entry.isTableRow) {
+    return [whole];
+  }
+  return (
+    (yield* matchTitlesOfArtist(entry, context)) ??
+    (yield* matchSeparateSongs(entry, context)) ?? [whole]
+  );
 }

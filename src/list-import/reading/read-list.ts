@@ -1,15 +1,20 @@
+import { parseBrandName } from '../../search/query/brand-number';
 import type { Steps } from '../../services/time-slice';
+import { normalizeText } from '../../songs/normalize';
 import type { ListEntry, PastedList } from '../list-entry';
 import { groupSharedLines, isFolderOrMemoLine, parseSharedLine, unwrapQueue } from '../shared-text';
 import { isChatNotice, removeMessagePrefix, unwrapChatTable } from './chat';
+import { findNamedBrand } from './named-brand';
 import { removeNumbering } from './numbering';
 import { readTable, type TableContext } from './table';
+import { removeTimestamps } from './timestamps';
 
 export const MAX_LINE_COUNT = 2_000;
 /** Fits `MAX_LINE_COUNT` rows of a playlist export, which has some twenty columns. */
 export const MAX_TEXT_LENGTH = 1_000_000;
-/** No table has more columns than this, so each item of a line with more commas counts as a line. */
+/** No table has more columns than this, so each item of a line with more separators counts as a line. */
 const MAX_COLUMN_COUNT = 50;
+const ITEM_SEPARATOR = /[,，、/;|·\t]| \d{1,4}[.)]/;
 /** A longer line is neither a heading nor a notice, and is not tested for them. */
 const MAX_HEADING_LENGTH = 120;
 
@@ -34,7 +39,7 @@ function cleanText(text: string): string {
     .replace(LINE_BREAK, '\n');
 }
 
-function listFilledLines(text: string): string[] {
+function listNonBlankLines(text: string): string[] {
   return cleanText(text)
     .split('\n')
     .map(line => line.trim())
@@ -43,11 +48,11 @@ function listFilledLines(text: string): string[] {
 
 /** Returns the count of lines that are not blank. */
 export function countLines(text: string): number {
-  return listFilledLines(text).length;
+  return listNonBlankLines(text).length;
 }
 
 function countItems(line: string): number {
-  const itemCount = line.split(',').length;
+  const itemCount = line.split(ITEM_SEPARATOR).length;
   return itemCount > MAX_COLUMN_COUNT ? itemCount : 1;
 }
 
@@ -59,7 +64,7 @@ export function isListTooLong(text: string, brands: readonly string[]): boolean 
   if (text.length > MAX_TEXT_LENGTH) {
     return true;
   }
-  const lines = listFilledLines(text);
+  const lines = listNonBlankLines(text);
   if (lines.length <= MAX_LINE_COUNT) {
     return lines.reduce((itemCount, line) => itemCount + countItems(line), 0) > MAX_LINE_COUNT;
   }
@@ -81,8 +86,10 @@ function readLine(line: string, lineIndex: number, brands: readonly string[]): L
   const text = removeMessagePrefix(line);
   const songText = text.replace(LINK, '');
   const isShort = text.length <= MAX_HEADING_LENGTH;
-  const isSong = LETTER_OR_DIGIT.test(songText) && !(isShort && isChatNotice(line, text));
-  const isHeading = isShort && (HEADING.test(text) || LIST_NAME.test(text));
+  const isBrandName = isShort && parseBrandName(normalizeText(text), brands) !== undefined;
+  const isSong =
+    LETTER_OR_DIGIT.test(songText) && !isBrandName && !(isShort && isChatNotice(line, text));
+  const isHeading = isBrandName || (isShort && (HEADING.test(text) || LIST_NAME.test(text)));
   return {
     lineIndex,
     text,
@@ -90,6 +97,17 @@ function readLine(line: string, lineIndex: number, brands: readonly string[]): L
     isHeading,
     ...parseSharedLine(text, brands),
   };
+}
+
+/** Gives each of `entries` the brand of the last heading above it that names one. */
+function assignBrands(entries: readonly ListEntry[], brands: readonly string[]): ListEntry[] {
+  let brand: string | undefined;
+  return entries.map(entry => {
+    if (entry.isHeading) {
+      brand = findNamedBrand(entry.text, brands) ?? brand;
+    }
+    return { ...entry, brand };
+  });
 }
 
 /** Splits pasted text into entries, and removes what belongs to the list and not to a song. */
@@ -114,11 +132,11 @@ export function* readList(pastedText: string, context: TableContext): Steps<Past
   const { entries, folderNames } = groupSharedLines(
     lineEntries.slice(lineEntries.findIndex(entry => entry.text !== '')),
   );
-  const songTexts = removeNumbering(entries.map(entry => entry.songText));
+  const songTexts = removeTimestamps(removeNumbering(entries.map(entry => entry.songText)));
   // A form that every line has, such as `[밤편지]`, does not mark headings.
   const hasHeadings = entries.some(entry => !entry.isHeading);
   return {
-    entries: entries.map((entry, index) => ({
+    entries: assignBrands(entries, context.brands).map((entry, index) => ({
       ...entry,
       songText: songTexts[index] ?? '',
       isHeading: hasHeadings && entry.isHeading,

@@ -20,6 +20,7 @@ const MIN_REGULAR_FRACTION = 0.7;
 const MIN_NAME_FRACTION = 0.4;
 const INTEGER = /^\d{1,3}(?:,?\d{3})?(?:\.0)?$/;
 const MACHINE_NUMBER = /^\d{3,5}$/;
+const UNSIGNED_KEY = /^\d(?:\.0)?$/;
 
 /** Each is tested against a normalized header cell. */
 const HEADERS = {
@@ -41,6 +42,7 @@ type Row = readonly string[];
 interface Columns extends Partial<Record<keyof typeof HEADERS, number>> {
   /** The columns that can hold a machine number, with the brand that their header names. */
   numbers: { index: number; brand?: string }[];
+  isKeySignOptional?: boolean;
 }
 
 export interface TableContext {
@@ -137,6 +139,20 @@ function formatRow(row: Row): string {
   return row.filter(Boolean).join(', ');
 }
 
+/**
+ * A spreadsheet drops the sign of `+2`. In a playlist export, however, `Key` is the pitch class of
+ * the recording, from 0 to 11, so under that header some cell must have a sign.
+ */
+function canOmitKeySign(rows: readonly Row[], headerIndex: number, keyIndex = -1): boolean {
+  const header = normalizeText(rows[headerIndex]?.[keyIndex] ?? '');
+  return header !== 'key' || rows.some(row => isKeyCell(row[keyIndex] ?? ''));
+}
+
+function readKeyOffset(cell: string, isSignOptional: boolean): number | undefined {
+  const keyText = isSignOptional && UNSIGNED_KEY.test(cell) ? `+${Number(cell)}` : cell;
+  return extractKeyOffset(keyText).keyOffset;
+}
+
 function readRow(row: Row, lineIndex: number, columns: Columns): ListEntry {
   const getCell = (index: number | undefined): string => row[index ?? -1] ?? '';
   const names = [columns.title, columns.artist].map(getCell).filter(Boolean);
@@ -149,7 +165,7 @@ function readRow(row: Row, lineIndex: number, columns: Columns): ListEntry {
     text: formatRow(cells.length > 0 ? cells : row),
     songText: cells.join('\t'),
     isTableRow: true,
-    keyOffset: extractKeyOffset(getCell(columns.key)).keyOffset,
+    keyOffset: readKeyOffset(getCell(columns.key), columns.isKeySignOptional ?? false),
     memo: getCell(columns.memo) || undefined,
   };
 }
@@ -161,10 +177,11 @@ function* readRows(
   columns: Columns,
 ): Steps<ListEntry[]> {
   const numbers = columns.numbers.filter(({ index, brand }) => brand || !isNumbering(rows, index));
+  const isKeySignOptional = canOmitKeySign(rows, headerIndex, columns.key);
   const entries: ListEntry[] = [];
   for (const [lineIndex, row] of rows.entries()) {
     if (lineIndex > headerIndex) {
-      entries.push(readRow(row, lineIndex, { ...columns, numbers }));
+      entries.push(readRow(row, lineIndex, { ...columns, numbers, isKeySignOptional }));
     } else if (lineIndex < headerIndex) {
       entries.push({ lineIndex, text: formatRow(row), songText: row.join('\t'), isHeading: true });
     }
@@ -180,7 +197,7 @@ function parseRows(text: string, delimiter: string, rowCount?: number): Row[] {
     newline: '\n',
     preview: rowCount,
   });
-  // A cell that merely starts with a quotation mark would swallow the rows after it.
+  // After an unpaired quotation mark, the parser returns all later rows as one cell.
   const rows =
     errors.length > 0 ? text.split('\n', rowCount).map(line => line.split(delimiter)) : data;
   return rows.map(row => row.map(cell => cell.trim()));
