@@ -65,12 +65,31 @@ def build_favorite(index: int = 0, **overrides: object) -> JsonObject:
     } | overrides
 
 
+def build_sung_song(performance_count: int = 1, **overrides: object) -> JsonObject:
+    performances = [
+        {"sungAt": 1_798_113_600_000 + index, "night": "2026-12-24"}
+        for index in range(performance_count)
+    ]
+    return {"song": build_snapshot(), "performances": performances} | overrides
+
+
+def build_full_history() -> list[JsonObject]:
+    """Return a history with the most songs and performances, and with the derived fields."""
+    performers = [{"name": "아이유", "id": "아이유", "aliases": ["IU"]}]
+    song = build_snapshot(workId="vpj2hrj", mainTitle="밤 편지", performers=performers)
+    quotient, remainder = divmod(backup.MAX_PERFORMANCE_COUNT, backup.MAX_SUNG_SONG_COUNT)
+    return [
+        build_sung_song(quotient + (index < remainder), song=song)
+        for index in range(backup.MAX_SUNG_SONG_COUNT)
+    ]
+
+
 def build_document(**overrides: object) -> JsonObject:
     return {"version": 1, "folders": [build_folder()], "favorites": [build_favorite()]} | overrides
 
 
 def build_full_document() -> JsonObject:
-    """Return a document with the most folders, favorites and saved videos, in ordinary text."""
+    """Return a document with every count at its limit, in ordinary text."""
     saved_videos = [build_video()] * backup.MAX_SAVED_VIDEO_COUNT
     return build_document(
         folders=[build_folder(index) for index in range(backup.MAX_FOLDER_COUNT)],
@@ -78,6 +97,7 @@ def build_full_document() -> JsonObject:
             build_favorite(index, savedVideos=saved_videos)
             for index in range(backup.MAX_FAVORITE_COUNT)
         ],
+        history=build_full_history(),
     )
 
 

@@ -11,6 +11,7 @@ from tests.backup.documents import (
     build_id,
     build_longest_document,
     build_snapshot,
+    build_sung_song,
     build_video,
 )
 
@@ -46,6 +47,14 @@ INVALID_DOCUMENTS = {
     "key out of range": (build_with_favorite(keyOffset=7), "keyOffset"),
     "key as text": (build_with_favorite(keyOffset="1"), "keyOffset"),
     "time without offset": (build_with_favorite(addedAt="2026-12-24T12:00:00"), "addedAt"),
+    "25001 performances": (
+        build_document(history=[build_sung_song(25_000), build_sung_song()]),
+        "got 25001",
+    ),
+    "8001 sung songs": (build_document(history=[build_sung_song()] * 8001), "at most 8000"),
+    "song never sung": (build_document(history=[build_sung_song(0)]), "history"),
+    "note out of range": (build_document(history=[], highestNote=128), "highestNote"),
+    "note without history": (build_document(highestNote=69), "requires history"),
 }
 
 

@@ -15,11 +15,13 @@ from hangok.errors import BodyTooLargeError, InvalidRequestError, describe_valid
 
 # The parser builds every value before any is validated, so its memory and time follow these counts
 # and not the size in bytes. 2,000 favorites with 5 videos and 50 folders each have about
-# 45,000 and 390,000.
+# 45,000 and 390,000, and the longest history adds about 90,000 and 150,000.
 MAX_OPENING_BRACKET_COUNT = 300_000
 MAX_COMMA_COUNT = 1_500_000
 # Level 9 is several times slower on repetitive text.
 GZIP_LEVEL = 6
+# It cannot match inside a string, where JSON escapes the quotation marks.
+HISTORY_FIELD_START = b',"history":['
 
 
 def encode_backup(file: IO[bytes], user_id: UUID, now: datetime) -> Backup:
@@ -39,6 +41,21 @@ def encode_backup(file: IO[bytes], user_id: UUID, now: datetime) -> Backup:
         size_bytes=blob.size_bytes,
         compressed_blob=gzip.compress(blob_json, GZIP_LEVEL),
     )
+
+
+def copy_history(source: Backup, target: Backup) -> None:
+    """Give `target` the history and highest note of `source`, unless it has a history.
+
+    The fields are copied as text, because parsing `source` would need many times its size.
+    """
+    target_json = gzip.decompress(target.compressed_blob)
+    if HISTORY_FIELD_START in target_json:
+        return
+    source_json = gzip.decompress(source.compressed_blob)
+    history_index = source_json.find(HISTORY_FIELD_START)
+    if history_index != -1:
+        blob_json = target_json.removesuffix(b"}") + source_json[history_index:]
+        target.compressed_blob = gzip.compress(blob_json, GZIP_LEVEL)
 
 
 def _check_value_count(document: bytes) -> None:

@@ -1,5 +1,6 @@
 import unicodedata
 from collections.abc import Sequence
+from datetime import date
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
@@ -33,6 +34,11 @@ MAX_SORT_ORDER = 2**31 - 1
 MAX_PERFORMER_COUNT = 16
 MAX_PERFORMER_ALIAS_COUNT = 3
 MAX_DERIVED_ID_LENGTH = 500
+MAX_PERFORMANCE_COUNT = 25_000
+MAX_SUNG_SONG_COUNT = 8_000
+# The last instant that a JavaScript `Date` can hold.
+MAX_TIMESTAMP_MS = 8_640_000_000_000_000
+MAX_MIDI_NOTE = 127
 
 # A string, not a `UUID`, so that it compares equal to a folder reference without conversion.
 EntityId = Annotated[str, Field(pattern=r"^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$")]
@@ -116,6 +122,22 @@ class Favorite(ApiModel):
         return self
 
 
+class Performance(ApiModel):
+    sung_at: StrictInt = Field(ge=0, le=MAX_TIMESTAMP_MS, description="Milliseconds since 1970.")
+    night: date = Field(description="The local date on which that night began.")
+
+
+class SungSong(ApiModel):
+    song: SongSnapshot
+    performances: list[Performance] = Field(
+        min_length=1, max_length=MAX_PERFORMANCE_COUNT, fail_fast=True
+    )
+
+
+History = Annotated[list[SungSong], Field(max_length=MAX_SUNG_SONG_COUNT, fail_fast=True)]
+MidiNote = Annotated[StrictInt, Field(ge=0, le=MAX_MIDI_NOTE)]
+
+
 class FavoritesCollection(ApiModel):
     folders: list[Folder] = Field(min_length=1, max_length=MAX_FOLDER_COUNT, fail_fast=True)
     favorites: list[Favorite] = Field(min_length=1, max_length=MAX_FAVORITE_COUNT, fail_fast=True)
@@ -125,6 +147,12 @@ class BackupUpload(FavoritesCollection):
     """A backup to store. Any userId, createdAt and sizeBytes in it are ignored."""
 
     version: Literal[1]
+    history: Omittable[History] = Field(
+        default=None,
+        description=f"At most {MAX_PERFORMANCE_COUNT} performances in all. "
+        "An upload without it keeps the stored history and highestNote.",
+    )
+    highest_note: Omittable[MidiNote] = Field(default=None, description="Requires history.")
 
     @model_validator(mode="after")
     def check_folders(self) -> Self:
@@ -148,12 +176,30 @@ class BackupUpload(FavoritesCollection):
                 raise ValueError(f"folderIds of favorite id={favorite.id} names a missing folder")
         return self
 
+    @model_validator(mode="after")
+    def check_history(self) -> Self:
+        if self.history is None and self.highest_note is not None:
+            raise ValueError("highestNote requires history, which may be empty")
+        performance_count = sum(len(song.performances) for song in self.history or [])
+        if performance_count > MAX_PERFORMANCE_COUNT:
+            raise ValueError(
+                f"expected at most {MAX_PERFORMANCE_COUNT} performances, got {performance_count}"
+            )
+        return self
+
 
 class BackupBlob(FavoritesCollection):
     user_id: UUID
     version: int
     created_at: AwareDatetime
     size_bytes: int = Field(description="Size of the uploaded JSON document.")
+    # `copy_history` requires these two fields to be the last.
+    history: Omittable[History] = Field(
+        default=None, description="Absent if only release 1.0.0 of the app has uploaded."
+    )
+    highest_note: Omittable[MidiNote] = Field(
+        default=None, description="The user's highest note, as a MIDI note number."
+    )
 
 
 class BackupMeta(ApiModel):

@@ -5,6 +5,7 @@ from sqlalchemy.orm import Session, undefer
 
 from hangok.auth.models import User
 from hangok.auth.sessions import InvalidTokenError
+from hangok.backup.encoding import copy_history
 from hangok.backup.models import Backup
 from hangok.backup.preconditions import Preconditions
 from hangok.errors import NotFoundError
@@ -22,6 +23,9 @@ def save_backup(database: Session, backup: Backup, preconditions: Preconditions)
     _lock_user(database, backup.user_id)
     stored_backup = database.get(Backup, backup.user_id)
     preconditions.check_etag(stored_backup.etag if stored_backup else None)
+    if stored_backup:
+        # Release 1.0.0 of the app uploads no history, and must not erase that of another phone.
+        copy_history(stored_backup, backup)
     database.merge(backup)
 
 

@@ -15,8 +15,9 @@
   </dd>
   <dt>Backup</dt>
   <dd>
-    If you back up, we keep what the backup holds, such as your folders, favorites, keys, memos and
-    saved videos, until your next backup or until you delete your account.
+    If you back up, we keep what the backup holds, such as your folders, favorites, keys, memos, saved
+    videos, the songs you sang and when, and your highest note, until your next backup or until you
+    delete your account. If you turn on automatic backup, the app sends them after each change.
   </dd>
   <dt>Lyrics and videos</dt>
   <dd>
