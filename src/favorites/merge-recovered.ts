@@ -2,38 +2,22 @@ import {
   getDefaultFolderId,
   getSortOrderInFolder,
   MAX_FAVORITE_COUNT,
-  MAX_FOLDER_COUNT,
   type Favorite,
   type FavoritesCollection,
   type Folder,
 } from './collection';
 import { findFavorite } from './favorite-lookup';
 import { assignFolders, repairFolderReferences } from './folder-membership';
-import { isSameFolderName } from './folder-name';
+import { mergeFolders } from './merge-folders';
 
-interface MergedFolders {
-  folders: Folder[];
-  /** Maps each recovered folder that was missing to its ID in `folders`. */
-  restoredFolderIds: Map<string, string>;
-}
-
-/** A recovered folder whose name the user has taken again is merged into that newer folder. */
-function mergeFolders(currentFolders: Folder[], recoveredFolders: Folder[]): MergedFolders {
-  const folders = [...currentFolders];
-  const restoredFolderIds = new Map<string, string>();
-  for (const folder of recoveredFolders) {
-    if (folder.isDefault || folders.some(({ id }) => id === folder.id)) {
-      continue;
-    }
-    const sameNameFolder = folders.find(({ name }) => isSameFolderName(name, folder.name));
-    if (sameNameFolder) {
-      restoredFolderIds.set(folder.id, sameNameFolder.id);
-    } else if (folders.length < MAX_FOLDER_COUNT) {
-      restoredFolderIds.set(folder.id, folder.id);
-      folders.push(folder);
-    }
-  }
-  return { folders, restoredFolderIds };
+/** Returns the first of `recoveredFolders` with each ID that `currentFolders` lacks. */
+function listMissingFolders(currentFolders: Folder[], recoveredFolders: Folder[]): Folder[] {
+  const allFolders = [...currentFolders, ...recoveredFolders];
+  return recoveredFolders.filter(
+    (folder, index) =>
+      !folder.isDefault &&
+      allFolders.findIndex(({ id }) => id === folder.id) === currentFolders.length + index,
+  );
 }
 
 function replaceFolderIds(favorite: Favorite, replacementIds: Map<string, string>): Favorite {
@@ -66,7 +50,11 @@ export function mergeRecovered(
   collection: FavoritesCollection,
   recovered: FavoritesCollection,
 ): FavoritesCollection {
-  const { folders, restoredFolderIds } = mergeFolders(collection.folders, recovered.folders);
+  // A recovered folder whose name the user has taken again is merged into that newer folder.
+  const { folders, mergedIds: restoredFolderIds } = mergeFolders(
+    collection.folders,
+    listMissingFolders(collection.folders, recovered.folders),
+  );
   const restoredIds = new Set(restoredFolderIds.values());
   const defaultFolderId = getDefaultFolderId(folders);
   const favoritesById = new Map(collection.favorites.map(favorite => [favorite.id, favorite]));

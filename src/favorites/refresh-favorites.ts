@@ -6,16 +6,11 @@ import { isLinkedTo, isSameNumber } from '../songs/song-identity';
 import {
   compareFavorites,
   getSortOrderInFolder,
-  MAX_MEMO_LENGTH,
-  MAX_SAVED_VIDEO_COUNT,
   type Favorite,
   type FavoritesCollection,
 } from './collection';
 import { listSongFavorites } from './favorite-lookup';
-import { hasSavedVideo } from './favorite-operations';
-import { assignFolders } from './folder-membership';
-
-const MEMO_SEPARATOR = ' / ';
+import { mergeFavorite } from './merge-favorite';
 
 /** Maps each snapshot of `favorites` that the catalog has changed to its replacement. */
 export function* findSnapshotUpdates(
@@ -33,16 +28,8 @@ export function* findSnapshotUpdates(
   return updates;
 }
 
-/** A second key has no field, so it goes into the memo, such as `KY +1`. */
-function joinMemos(older: Favorite, newer: Favorite): string {
-  const { keyOffset, songSnapshot } = newer;
-  const hasSecondKey = older.keyOffset !== 0 && keyOffset !== 0 && keyOffset !== older.keyOffset;
-  const keyText = hasSecondKey && `${songSnapshot.brand} ${keyOffset > 0 ? '+' : ''}${keyOffset}`;
-  return [...new Set([older.memo, newer.memo, keyText])].filter(Boolean).join(MEMO_SEPARATOR);
-}
-
 /** Returns undefined if one favorite cannot hold the numbers, memos and videos of both. */
-function mergeFavorites(older: Favorite, newer: Favorite): Favorite | undefined {
+function mergePair(older: Favorite, newer: Favorite): Favorite | undefined {
   // The remaining song must resolve to the other's number, so that neither saved number changes.
   const source = [older, newer].find(({ songSnapshot }) =>
     [older, newer].every(
@@ -51,23 +38,13 @@ function mergeFavorites(older: Favorite, newer: Favorite): Favorite | undefined 
         isLinkedTo(songSnapshot, other.songSnapshot),
     ),
   );
-  const memo = joinMemos(older, newer);
-  const savedVideos = older.savedVideos.concat(
-    newer.savedVideos.filter(video => !hasSavedVideo(older, video.videoId)),
+  const { favorite, omittedMemos, omittedVideos } = mergeFavorite(older, newer, folderId =>
+    getSortOrderInFolder(newer, folderId),
   );
-  if (!source || memo.length > MAX_MEMO_LENGTH || savedVideos.length > MAX_SAVED_VIDEO_COUNT) {
+  if (!source || omittedMemos.length > 0 || omittedVideos.length > 0) {
     return undefined;
   }
-  return {
-    ...assignFolders(older, [...older.folderIds, ...newer.folderIds], folderId =>
-      getSortOrderInFolder(newer, folderId),
-    ),
-    songId: source.songId,
-    songSnapshot: source.songSnapshot,
-    keyOffset: older.keyOffset || newer.keyOffset,
-    memo,
-    savedVideos,
-  };
+  return { ...favorite, songId: source.songId, songSnapshot: source.songSnapshot };
 }
 
 function mergeLinkedFavorites(favorites: Favorite[]): Favorite[] {
@@ -77,7 +54,7 @@ function mergeLinkedFavorites(favorites: Favorite[]): Favorite[] {
       const older = favoritesById.get(id);
       const newer = favoritesById.get(other.id);
       const isPair = older && newer && older !== newer && compareFavorites(older, newer) < 0;
-      const merged = isPair && mergeFavorites(older, newer);
+      const merged = isPair && mergePair(older, newer);
       if (merged) {
         favoritesById.set(id, merged);
         favoritesById.delete(other.id);
