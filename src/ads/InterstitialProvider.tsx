@@ -50,3 +50,21 @@ export function useVideoPlayAds(): { recordPlay: () => void; revokePlay: () => v
     revokePlay: () => areAdsEnabled && revokeVideoPlay(),
   };
 }
+
+/**
+ * Shows a due interstitial whenever `breakId` changes. Returns true from that change until the ad
+ * is closed, or until it is known that none is due.
+ */
+export function useAdBreak(breakId: number): boolean {
+  const { isVisible, startAdBreak } = useInterstitial(state => state);
+  const [startedBreakId, setStartedBreakId] = useState(breakId);
+  const isStarting = breakId !== startedBreakId;
+
+  useEffect(() => {
+    if (isStarting) {
+      startAdBreak().then(() => setStartedBreakId(breakId));
+    }
+  }, [breakId, isStarting, startAdBreak]);
+
+  return isStarting || isVisible;
+}

@@ -14,10 +14,12 @@ export interface InterstitialState {
   isVisible: boolean;
   enterPlayer: () => void;
   recordVideoPlay: () => Promise<void>;
-  /** Takes back the last play, whose video the platform then blocked. */
+  /** Subtracts the last play, whose video the platform then blocked. */
   revokeVideoPlay: () => Promise<void>;
   /** Shows an ad after `PLAY_COUNT_PER_INTERSTITIAL` plays, unless the ad is still loading. */
   leavePlayer: () => Promise<void>;
+  /** Shows the same ad while the Player stays open, with no video playing. */
+  startAdBreak: () => Promise<void>;
   hideInterstitial: () => void;
 }
 
@@ -47,7 +49,7 @@ export function createInterstitialStore({
     }
   }
 
-  async function showDueAd(): Promise<void> {
+  async function showDueAd(canShow: () => boolean): Promise<void> {
     const ad = preloadedAd;
     preloadedAd = null;
     if (ad === null || (await readPlayCount(storage)) < PLAY_COUNT_PER_INTERSTITIAL) {
@@ -55,7 +57,7 @@ export function createInterstitialStore({
     }
     // The count is reset first, so a restart or a failed write cannot cause a second ad.
     await writePlayCount(storage, 0);
-    store.setState({ ad, isVisible: !isPlayerOpen });
+    store.setState({ ad, isVisible: canShow() });
   }
 
   const store = createStore<InterstitialState>(set => ({
@@ -71,8 +73,9 @@ export function createInterstitialStore({
     },
     leavePlayer: () => {
       isPlayerOpen = false;
-      return enqueueWrite(showDueAd).catch(logError);
+      return enqueueWrite(() => showDueAd(() => !isPlayerOpen)).catch(logError);
     },
+    startAdBreak: () => enqueueWrite(() => showDueAd(() => true)).catch(logError),
     hideInterstitial: () => set({ isVisible: false }),
   }));
   return store;

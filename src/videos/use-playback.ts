@@ -22,11 +22,19 @@ export interface Playback {
   video?: VideoRef;
   /** An `offline` video loads by itself when the connection returns. */
   status: PlayerStatus | 'offline';
+  isSuspended: boolean;
   /** The next video of the list that is not known to be blocked. */
   nextVideo?: VideoRef;
   /** Passing the current video retries it after a failure. */
   playVideo: (video: VideoRef) => void;
   handleStatusChange: (status: PlayerStatus) => void;
+}
+
+interface PlaybackOptions {
+  initialVideo?: VideoRef;
+  playCounter: PlayCounter;
+  /** The video player is unmounted, as under another screen or an interstitial. */
+  isSuspended: boolean;
 }
 
 /**
@@ -35,15 +43,14 @@ export interface Playback {
  */
 export function usePlayback(
   { videos, status: listStatus }: Pick<VideoList, 'videos' | 'status'>,
-  initialVideo: VideoRef | undefined,
-  playCounter: PlayCounter,
+  { initialVideo, playCounter, isSuspended }: PlaybackOptions,
 ): Playback {
   const [video, setVideo] = useState(initialVideo);
   const [playerStatus, setPlayerStatus] = useState<PlayerStatus>('loading');
   const [isUserSelection, setIsUserSelection] = useState(initialVideo !== undefined);
   const { blockedVideos, setVideoBlocked } = useVideos(state => state);
   const isOnline = useIsOnline();
-  const isForeground = useIsForeground();
+  const isActive = useIsForeground() && !isSuspended;
   const nextVideo = findPlayableVideo(videos, blockedVideos, video?.videoId);
   // A mark can be outdated, and the error of a blocked video offers to open it outside the app.
   const firstVideo = nextVideo ?? (listStatus === 'pending' ? undefined : videos[0]);
@@ -64,17 +71,17 @@ export function usePlayback(
 
   // An embedded player that cannot be reached reports nothing, and none loads in the background.
   useEffect(() => {
-    if (!video || status !== 'loading' || !isForeground) {
+    if (!video || status !== 'loading' || !isActive) {
       return undefined;
     }
     const timer = setTimeout(() => setPlayerStatus('failed'), LOAD_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [status, video, isForeground]);
+  }, [status, video, isActive]);
 
   const countedVideo = useRef<VideoRef>(undefined);
   const recordPlay = useEffectEvent(playCounter.recordPlay);
   useEffect(() => {
-    if (status !== 'ready' || !isForeground || countedVideo.current === video) {
+    if (status !== 'ready' || !isActive || countedVideo.current === video) {
       return undefined;
     }
     const timer = setTimeout(() => {
@@ -82,7 +89,7 @@ export function usePlayback(
       recordPlay();
     }, MIN_PLAY_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [status, video, isForeground]);
+  }, [status, video, isActive]);
 
   function handleStatusChange(nextStatus: PlayerStatus): void {
     setPlayerStatus(nextStatus);
@@ -100,5 +107,5 @@ export function usePlayback(
     loadVideo(selectedVideo);
   }
 
-  return { video, status, nextVideo, playVideo, handleStatusChange };
+  return { video, status, isSuspended, nextVideo, playVideo, handleStatusChange };
 }

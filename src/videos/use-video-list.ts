@@ -9,9 +9,10 @@ import type { VideoRef } from '../services/video-search';
 import { useSavedVideoRefresh } from './use-saved-video-refresh';
 import { useVideoQuery } from './use-video-query';
 import { loadSongVideos } from './video-cache';
-import { mergeVideos } from './video-list';
+import { findPlayableVideo, mergeVideos } from './video-list';
 import { useVideoPlatform } from './video-platform';
 import { getKaraokeSong, type VideoSource } from './video-source';
+import { useVideos } from './VideosProvider';
 
 // Applies to results in memory. `loadSongVideos` applies the stored cache's 7 days.
 const STALE_TIME_MS = 5 * 60 * 1000;
@@ -41,10 +42,19 @@ function classifyError(error: Error): SearchFailure {
   return error.status === 429 ? 'limited' : 'down';
 }
 
-/** `isAutomatic` means that the user did not ask for these videos. Remount for another `source`. */
+interface VideoListOptions {
+  /** The user did not ask for these videos. */
+  isAutomatic: boolean;
+  /** Searches only if no saved video can play. */
+  isSearchOptional?: boolean;
+  /** Delays the search. */
+  isSuspended?: boolean;
+}
+
+/** The caller must remount for another `source`. */
 export function useVideoList(
   source: VideoSource,
-  { isAutomatic }: { isAutomatic: boolean },
+  { isAutomatic, isSearchOptional = false, isSuspended = false }: VideoListOptions,
 ): VideoList {
   const { keyValueStorage, videoSearch } = useServices();
   const queryClient = useQueryClient();
@@ -56,6 +66,10 @@ export function useVideoList(
   const [pinnedVideos] = useState(savedVideos);
   const { query, isQueryFinal } = useVideoQuery(source);
   const queryKey = ['videos', query];
+  const isSearchSkipped = useVideos(
+    ({ blockedVideos }) =>
+      isSearchOptional && findPlayableVideo(pinnedVideos, blockedVideos) !== undefined,
+  );
 
   function loadVideos(options: { isAutomatic: boolean }): Promise<VideoRef[]> {
     const searchVideos = () => videoSearch.search(query, options);
@@ -76,7 +90,7 @@ export function useVideoList(
   } = useQuery({
     queryKey,
     queryFn: () => loadVideos({ isAutomatic }),
-    enabled: isQueryFinal,
+    enabled: isQueryFinal && !isSearchSkipped && !isSuspended,
     staleTime: ({ state }) => (state.data?.length ? STALE_TIME_MS : 0),
     refetchOnReconnect: ({ state }) => !state.data?.length,
   });
@@ -85,11 +99,11 @@ export function useVideoList(
     if (!isOnline) {
       return 'offline';
     }
-    // Loaded results outlast a failed refetch.
-    if (results?.length) {
+    // A failed refetch does not hide loaded results.
+    if (results?.length || isSearchSkipped) {
       return 'success';
     }
-    if (isFetching) {
+    if (isFetching || isSuspended) {
       return 'pending';
     }
     if (error) {
@@ -104,10 +118,10 @@ export function useVideoList(
   // A tap can join the automatic search of another screen, which the server then refuses.
   const repeatDeferredSearch = useEffectEvent(searchOnTap);
   useEffect(() => {
-    if (status === 'deferred' && !isAutomatic) {
+    if (status === 'deferred' && !isAutomatic && !isSuspended) {
       repeatDeferredSearch();
     }
-  }, [status, isAutomatic]);
+  }, [status, isAutomatic, isSuspended]);
 
   // Results are withheld offline, because none of them can play.
   const videos = mergeVideos(pinnedVideos, (isOnline && results) || [], savedVideos);

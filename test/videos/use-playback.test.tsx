@@ -18,7 +18,11 @@ function renderPlayback() {
     revokePlay: () => counter.playCount--,
   };
   const { result } = renderHook(
-    () => usePlayback({ videos: [], status: 'success' }, buildVideo('a'), playCounter),
+    () =>
+      usePlayback(
+        { videos: [], status: 'success' },
+        { initialVideo: buildVideo('a'), playCounter, isSuspended: false },
+      ),
     {
       wrapper: ({ children }) => (
         <ServicesContext value={services}>

@@ -8,11 +8,13 @@ import { useTranslation } from 'react-i18next';
 import type { Favorite, Folder } from '../../favorites/collection';
 import { removeFromFolder } from '../../favorites/favorite-operations';
 import { getMainTitle } from '../../songs/song';
+import { createFavoritesPlaylist } from '../../videos/playlist';
 import { BrandSwitch, useHasHeaderSwitch } from '../components/BrandSwitch';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { EmptyState } from '../components/EmptyState';
 import { FilterBar } from '../components/FilterBar';
 import { RoundButton } from '../components/IconButton';
+import { usePracticeAction } from '../player/use-practice-action';
 import { NoFilterResults } from '../song/NoFilterResults';
 import type { FavoritesNavigation } from './favorites-routes';
 import { FolderMenu, type MenuTarget } from './FolderMenu';
@@ -34,6 +36,7 @@ export function FavoriteListView({ folder }: { folder?: Folder }): ReactNode {
   const navigation = useNavigation<FavoritesNavigation>();
   const editCollection = useCollectionEdit();
   const browseChartsAction = useBrowseChartsAction();
+  const buildPracticeAction = usePracticeAction();
   const hasHeaderSwitch = useHasHeaderSwitch();
   const { favorites, listedFavorites, filter, sortControl } = useFavoriteList(folderId);
   const selection = useSelection();
@@ -118,6 +121,9 @@ export function FavoriteListView({ folder }: { folder?: Folder }): ReactNode {
           sortControl={sortControl}
           selection={selection}
           listedFavorites={listedFavorites}
+          practiceAction={buildPracticeAction(
+            createFavoritesPlaylist(formatFolderName(t, folder), listedFavorites),
+          )}
           showsBrandSwitch={!hasHeaderSwitch}
         />
       )}

@@ -13,9 +13,11 @@ import type { Favorite, Folder } from '../../favorites/collection';
 import { deleteFolder } from '../../favorites/folder-operations';
 import { isPlayableOn } from '../../songs/resolve-saved-song';
 import type { SavedSong } from '../../songs/saved-song';
+import { createFavoritesPlaylist } from '../../videos/playlist';
 import { RandomSongSheet } from '../browse/RandomSongSheet';
 import { useRandomPick } from '../browse/use-random-pick';
 import { MenuSheet, type MenuItem } from '../components/MenuSheet';
+import { usePracticeAction } from '../player/use-practice-action';
 import { useAddToQueue } from '../queue/use-add-to-queue';
 import { FolderNameSheet } from './FolderNameSheet';
 import { formatFolderName } from './format-text';
@@ -42,6 +44,7 @@ export function FolderMenu({ target, onClose }: FolderMenuProps): ReactNode {
   const resolveSong = useSongResolver();
   const editCollection = useCollectionEdit();
   const addToQueue = useAddToQueue();
+  const buildPracticeAction = usePracticeAction();
   const [sharedTarget, setSharedTarget] = useState<MenuTarget>();
   const [renamedFolder, setRenamedFolder] = useState<Folder>();
   const randomPick = useRandomPick();
@@ -69,6 +72,7 @@ export function FolderMenu({ target, onClose }: FolderMenuProps): ReactNode {
   function listSongItems({ folder, favorites }: MenuTarget): MenuItem[] {
     const songs = favorites.map(favorite => favorite.songSnapshot);
     const items = [
+      buildPracticeAction(createFavoritesPlaylist(formatFolderName(t, folder), favorites)),
       { icon: ListPlus, label: t('favorites.queueAll'), onPress: () => addToQueue(songs) },
       {
         icon: Dices,

@@ -15,7 +15,7 @@ import type { FavoriteSort } from '../../settings/settings';
 import { AppText } from '../components/AppText';
 import { BrandSwitch } from '../components/BrandSwitch';
 import { IconButton } from '../components/IconButton';
-import { MenuSheet } from '../components/MenuSheet';
+import { MenuSheet, type MenuItem } from '../components/MenuSheet';
 import { TextButton } from '../components/TextButton';
 import { Touchable } from '../components/Touchable';
 import { colors } from '../theme/colors';
@@ -36,6 +36,7 @@ interface ListToolbarProps {
   selection: Selection;
   /** What "Select all" selects. */
   listedFavorites: Favorite[];
+  practiceAction: MenuItem;
   showsBrandSwitch: boolean;
 }
 
@@ -43,6 +44,7 @@ export function ListToolbar({
   sortControl,
   selection: { selectedIds, selectIds },
   listedFavorites,
+  practiceAction,
   showsBrandSwitch,
 }: ListToolbarProps): ReactNode {
   const { t } = useTranslation();
@@ -74,6 +76,9 @@ export function ListToolbar({
   return (
     <View style={styles.toolbar}>
       <SortButton {...sortControl} />
+      {!selectedIds && !showsBrandSwitch && listedFavorites.length > 0 && (
+        <TextButton label={practiceAction.label} onPress={practiceAction.onPress} />
+      )}
       {selectedIds ? renderSelectAll(selectedIds) : renderSelect()}
     </View>
   );

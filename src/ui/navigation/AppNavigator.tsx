@@ -9,6 +9,7 @@ import { ListReviewScreen } from '../list-import/ListReviewScreen';
 import { PasteListScreen } from '../list-import/PasteListScreen';
 import { MatchSongScreen } from '../matches/MatchSongScreen';
 import { PlayerScreen } from '../player/PlayerScreen';
+import { PlaylistScreen } from '../player/PlaylistScreen';
 import { VideoResultsScreen } from '../player/VideoResultsScreen';
 import { QueueScreen } from '../queue/QueueScreen';
 import { InMyRangeScreen } from '../range/InMyRangeScreen';
@@ -42,6 +43,7 @@ export function AppNavigator(): ReactNode {
           <Stack.Screen name="MatchSong" component={MatchSongScreen} />
           <Stack.Screen name="Artist" component={ArtistScreen} />
           <Stack.Screen name="Player" component={PlayerScreen} />
+          <Stack.Screen name="Playlist" component={PlaylistScreen} />
           <Stack.Screen name="VideoResults" component={VideoResultsScreen} />
           <Stack.Screen name="Queue" component={QueueScreen} />
           <Stack.Screen name="History" component={HistoryScreen} />

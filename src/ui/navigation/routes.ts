@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReviewItem } from '../../list-import/review';
 import type { VideoRef } from '../../services/video-search';
 import type { SavedSong } from '../../songs/saved-song';
+import type { Playlist } from '../../videos/playlist';
 import type { VideoSource } from '../../videos/video-source';
 
 export type MainTabParamList = {
@@ -23,6 +24,7 @@ export type RootStackParamList = {
   Artist: { performerId: string; brand: string };
   /** `video` plays even if the list of `source` lacks it. Without one, the Player selects a video. */
   Player: { source: VideoSource; video?: VideoRef };
+  Playlist: { playlist: Playlist };
   VideoResults: { query: string };
   PasteList: undefined;
   /** Matches the text of the list draft. */

@@ -12,10 +12,11 @@ import { MIN_TARGET_SIZE, radii, spacing } from '../theme/metrics';
 interface FullScreenRailProps {
   keyLabel?: string;
   onExit: () => void;
+  children?: ReactNode;
 }
 
 /** The controls beside the full-screen video. They use the margin of a 16:9 picture on a phone. */
-export function FullScreenRail({ keyLabel, onExit }: FullScreenRailProps): ReactNode {
+export function FullScreenRail({ keyLabel, onExit, children }: FullScreenRailProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const padding = {
@@ -30,6 +31,7 @@ export function FullScreenRail({ keyLabel, onExit }: FullScreenRailProps): React
         onPress={onExit}
         style={styles.button}
       />
+      {children}
       {keyLabel && (
         <AppText
           variant="button"
@@ -46,7 +48,7 @@ export function FullScreenRail({ keyLabel, onExit }: FullScreenRailProps): React
 }
 
 const styles = StyleSheet.create({
-  rail: { gap: spacing.md, paddingRight: spacing.sm, backgroundColor: colors.videoBackground },
+  rail: { gap: spacing.sm, paddingRight: spacing.sm, backgroundColor: colors.videoBackground },
   button: { borderRadius: radii.capsule, backgroundColor: colors.surface },
   key: { width: MIN_TARGET_SIZE },
 });

@@ -12,7 +12,7 @@ interface MoreVideosProps {
   source: VideoSource;
   videoList: VideoList;
   playback: Playback;
-  onChangeSource: (source: VideoSource) => void;
+  onToggleOriginal: () => void;
 }
 
 /** The videos other than the playing one, and the switch between karaoke and the original. */
@@ -20,14 +20,14 @@ export function MoreVideos({
   source,
   videoList,
   playback: { video, playVideo },
-  onChangeSource,
+  onToggleOriginal,
 }: MoreVideosProps): ReactNode {
   const { t } = useTranslation();
   const { song, isOriginal } = source;
   const sourceSwitch = song && (
     <TextButton
       label={t(isOriginal ? 'videos.play' : 'videos.listenToOriginal')}
-      onPress={() => onChangeSource({ song, isOriginal: !isOriginal })}
+      onPress={onToggleOriginal}
     />
   );
 

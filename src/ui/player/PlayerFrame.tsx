@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -17,10 +16,11 @@ import { colors } from '../theme/colors';
 import { PlayerMessage } from './PlayerMessage';
 import type { VideoMessage } from './use-search-message';
 
-interface PlayerFrameProps {
+export interface PlayerFrameProps {
   playback: Playback;
   /** Replaces the video. */
   message?: VideoMessage;
+  onEnded?: () => void;
   style: StyleProp<ViewStyle>;
 }
 
@@ -28,11 +28,10 @@ interface PlayerFrameProps {
  * Platforms forbid anything in front of their player. The thumbnail and the spinner are therefore
  * behind it, and show through its page until that has loaded.
  */
-export function PlayerFrame({ playback, message, style }: PlayerFrameProps): ReactNode {
+export function PlayerFrame({ playback, message, onEnded, style }: PlayerFrameProps): ReactNode {
   const { t } = useTranslation();
   const { apiClient, VideoPlayer } = useServices();
-  const isFocused = useIsFocused();
-  const { video, status, handleStatusChange } = playback;
+  const { video, status, isSuspended, handleStatusChange } = playback;
 
   return (
     <View testID="player-frame" style={[styles.frame, style]}>
@@ -54,12 +53,13 @@ export function PlayerFrame({ playback, message, style }: PlayerFrameProps): Rea
           color={colors.primary}
         />
       )}
-      {video && !message && isFocused && (
+      {video && !message && !isSuspended && (
         <View style={StyleSheet.absoluteFill}>
           <VideoPlayer
             key={video.videoId}
             pageUrl={buildPlayerPageUrl(apiClient, video.videoId)}
             onStatusChange={handleStatusChange}
+            onEnded={onEnded}
           />
         </View>
       )}

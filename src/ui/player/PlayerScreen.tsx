@@ -6,11 +6,17 @@ import type { RootScreenProps } from '../navigation/routes';
 import { SourcePlayer } from './SourcePlayer';
 import { useFullScreen } from './use-full-screen';
 
-/** Holds what outlasts a song: full screen and the count of plays. New params change the song. */
+/** Holds full screen and the count of plays, which persist when new params change the source. */
 export function PlayerScreen({ navigation, route }: RootScreenProps<'Player'>): ReactNode {
   const { source, video } = route.params;
   const playCounter = useVideoPlayAds();
   const fullScreen = useFullScreen();
+
+  function toggleOriginal(): void {
+    if (source.song) {
+      navigation.replaceParams({ source: { song: source.song, isOriginal: !source.isOriginal } });
+    }
+  }
 
   return (
     <Screen isFullScreen={fullScreen.isFullScreen}>
@@ -20,7 +26,7 @@ export function PlayerScreen({ navigation, route }: RootScreenProps<'Player'>): 
         initialVideo={video}
         fullScreen={fullScreen}
         playCounter={playCounter}
-        onChangeSource={nextSource => navigation.replaceParams({ source: nextSource })}
+        onToggleOriginal={toggleOriginal}
       />
     </Screen>
   );

@@ -15,6 +15,7 @@ import { IconButton } from '../components/IconButton';
 import { MenuSheet, type MenuItem } from '../components/MenuSheet';
 import { useShareText } from '../components/use-share-text';
 import { useFormatSongLine } from '../favorites/use-format-song-line';
+import { usePracticeAction } from '../player/use-practice-action';
 import { SingersSheet } from './SingersSheet';
 import { useQueueEdit } from './use-queue-edit';
 
@@ -26,6 +27,7 @@ export function QueueMenu(): ReactNode {
   const editQueue = useQueueEdit();
   const shareText = useShareText();
   const formatSongLine = useFormatSongLine();
+  const buildPracticeAction = usePracticeAction();
   const [openSheet, setOpenSheet] = useState<'menu' | 'singers'>();
 
   function shareQueue(): void {
@@ -37,6 +39,7 @@ export function QueueMenu(): ReactNode {
   }
 
   const items: (MenuItem | false)[] = [
+    entries.length > 0 && buildPracticeAction({ name: t('queue.title'), entries }),
     {
       icon: UsersRound,
       label: t(singers.length > 0 ? 'queue.singers.title' : 'queue.singers.addFirst'),

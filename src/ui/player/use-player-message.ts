@@ -6,10 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/ServicesContext';
 import type { VideoRef } from '../../services/video-search';
 import type { Playback } from '../../videos/use-playback';
+import type { VideoList } from '../../videos/use-video-list';
 import { buildWatchPageUrl } from '../../videos/video-urls';
 import type { LabeledAction } from '../components/labeled-action';
 import { useOpenLink } from '../components/use-open-link';
-import type { VideoMessage } from './use-search-message';
+import { useSearchMessage, type VideoMessage } from './use-search-message';
 
 /** Returns a function that builds the "Open outside the app" action of a video. */
 export function useWatchAction(): (video: VideoRef) => LabeledAction {
@@ -22,17 +23,16 @@ export function useWatchAction(): (video: VideoRef) => LabeledAction {
   });
 }
 
-/** Explains why the video does not play. Returns `undefined` while it plays or loads. */
-export function usePlaybackMessage({
-  video,
-  status,
-  nextVideo,
-  playVideo,
-}: Playback): VideoMessage | undefined {
+/** Explains why no video plays. Returns `undefined` while one plays or loads. */
+export function usePlayerMessage(
+  videoList: VideoList,
+  { video, status, nextVideo, playVideo }: Playback,
+): VideoMessage | undefined {
   const { t } = useTranslation();
   const buildWatchAction = useWatchAction();
+  const searchMessage = useSearchMessage(videoList);
   if (!video) {
-    return undefined;
+    return searchMessage;
   }
   const nextAction = nextVideo && {
     label: t('videos.nextVideo'),
@@ -52,7 +52,9 @@ export function usePlaybackMessage({
       return {
         icon: VideoOff,
         title: t('videos.blocked'),
-        action: nextAction,
+        // A saved video can be the only one because the search was deferred or failed.
+        action: nextAction ?? searchMessage?.action,
+        detail: nextAction ? undefined : searchMessage?.detail,
         secondaryActions: [buildWatchAction(video)],
       };
     case 'failed':

@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useFavorite } from '../../favorites/FavoritesProvider';
+import { getMainTitle } from '../../songs/song';
+import { formatArtist } from '../../songs/song-display';
+import type { VideoSource } from '../../videos/video-source';
+import { BrandedNumber } from '../components/BrandedNumber';
+import { CapsuleHeader } from '../components/CapsuleHeader';
+import { formatChangedKey } from '../favorites/format-text';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, spacing } from '../theme/metrics';
+import { FullScreenRail } from './FullScreenRail';
+import { PlayerFrame, type PlayerFrameProps } from './PlayerFrame';
+import type { FullScreen } from './use-full-screen';
+
+const ASPECT_RATIO = 16 / 9;
+const MAX_WINDOW_HEIGHT_FRACTION = 0.45;
+
+interface PlayerLayoutProps extends Omit<PlayerFrameProps, 'style'> {
+  source: VideoSource;
+  /** Replaces the user's key in the header, because that would mislead another singer. */
+  singerName?: string;
+  fullScreen: FullScreen;
+  /** Follow the exit control in full screen. */
+  railControls?: ReactNode;
+  /** The scrolling details, under or beside the video. */
+  children: ReactNode;
+}
+
+/** The header, the video and its details. A rotation changes only styles, so the video plays on. */
+export function PlayerLayout({
+  source: { song, query },
+  singerName,
+  fullScreen: { isFullScreen, exitFullScreen },
+  railControls,
+  children,
+  ...frameProps
+}: PlayerLayoutProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const favorite = useFavorite(singerName === undefined ? song : undefined);
+  const keyLabel = formatChangedKey(t, favorite?.keyOffset);
+
+  const { width, height } = useWindowDimensions();
+  const inlineLayout = width > height ? sideBySideLayout : stackedLayout;
+  const layout = isFullScreen ? fullScreenLayout : inlineLayout;
+  const minHeight = Math.min(
+    Math.min(width, MAX_CONTENT_WIDTH) / ASPECT_RATIO,
+    height * MAX_WINDOW_HEIGHT_FRACTION,
+  );
+
+  return (
+    <>
+      {!isFullScreen && (
+        <CapsuleHeader
+          title={song ? getMainTitle(song) : query}
+          subtitle={song && formatArtist(song)}
+          subtitleSuffix={singerName ?? keyLabel}
+          onBack={navigation.goBack}
+        >
+          {song && <BrandedNumber song={song} style={styles.number} />}
+        </CapsuleHeader>
+      )}
+      <View style={layout.body}>
+        {isFullScreen && (
+          <FullScreenRail keyLabel={keyLabel} onExit={exitFullScreen}>
+            {railControls}
+          </FullScreenRail>
+        )}
+        <PlayerFrame {...frameProps} style={[layout.frame, { minHeight }]} />
+        {/* The details stay mounted, so that a rotation does not discard an open Folder Picker. */}
+        <View aria-hidden={isFullScreen} style={layout.details}>
+          {children}
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  number: { paddingLeft: spacing.xs, paddingRight: spacing.md },
+});
+
+const stackedLayout = StyleSheet.create({
+  body: { flex: 1 },
+  frame: { marginTop: spacing.md },
+  details: { flex: 1 },
+});
+
+const sideBySideLayout = StyleSheet.create({
+  body: { flex: 1, flexDirection: 'row' },
+  frame: { flex: 1, alignSelf: 'flex-start', marginTop: spacing.md, marginLeft: SCREEN_MARGIN },
+  details: { flex: 1 },
+});
+
+const fullScreenLayout = StyleSheet.create({
+  body: { flex: 1, flexDirection: 'row' },
+  frame: { flex: 1 },
+  details: { position: 'absolute', left: 0, right: 0, height: 0, overflow: 'hidden' },
+});
