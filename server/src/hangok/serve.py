@@ -24,6 +24,8 @@ from hangok.settings import Settings
 # Clients only listen on the WebSocket.
 MAX_WEBSOCKET_MESSAGE_BYTES = 1024
 SHUTDOWN_TIMEOUT_SECONDS = 20
+# Uvicorn's default of 5 s kills a worker that is still importing on a busy host, over and over.
+WORKER_HEALTH_CHECK_TIMEOUT_SECONDS = 60
 OPEN_FILE_LIMIT = 65_536
 
 logger = logging.getLogger(__name__)
@@ -55,6 +57,7 @@ def serve_api(
         proxy_headers=False,
         server_header=False,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=WORKER_HEALTH_CHECK_TIMEOUT_SECONDS,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         # Compression would cost each connection more memory than all of its messages have.
         ws_per_message_deflate=False,
