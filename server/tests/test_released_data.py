@@ -105,9 +105,13 @@ def test_sign_in_selects_the_existing_account(client, fake_mail_sender):
 
 
 def test_issued_token_stays_valid(client, settings):
-    claims = {"sub": BACKUP["userId"], "jti": SESSION_ID, "exp": datetime(2027, 4, 10, tzinfo=UTC)}
+    listing_counts = {
+        "sub": BACKUP["userId"],
+        "jti": SESSION_ID,
+        "exp": datetime(2027, 4, 10, tzinfo=UTC),
+    }
     key = jwt.Key.load(settings.jwt_secret.get_secret_value(), "HS256")
-    headers = {"Authorization": f"Bearer {jwt.encode(claims, key, 'HS256')}"}
+    headers = {"Authorization": f"Bearer {jwt.encode(listing_counts, key, 'HS256')}"}
 
     assert client.get("/backup", headers=headers).status_code == 200
 

@@ -61,7 +61,6 @@ def build_log_config() -> dict[str, Any]:
                 "filters": ["repeated_warnings"],
             }
         },
-        # At INFO, httpx logs each video search with its text and the provider's API key.
         "root": {"handlers": ["stderr"], "level": "WARNING"},
         "loggers": {
             "hangok": {"level": "INFO"},

@@ -36,9 +36,9 @@ def test_rejects_a_malformed_token(client):
 )
 def test_rejects_valid_claims_without_our_signature(client, fake_mail_sender, key, algorithm):
     token = sign_in(client, fake_mail_sender)["Authorization"].removeprefix("Bearer ")
-    claims = jwt.decode(token, options={"verify_signature": False})
+    listing_counts = jwt.decode(token, options={"verify_signature": False})
 
-    headers = {"Authorization": f"Bearer {jwt.encode(claims, key, algorithm)}"}
+    headers = {"Authorization": f"Bearer {jwt.encode(listing_counts, key, algorithm)}"}
 
     assert not is_authenticated(client, headers)
 

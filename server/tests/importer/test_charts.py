@@ -118,6 +118,20 @@ def test_new_dates_an_added_song_by_its_linked_song(importer):
     assert load_ranks(importer, "KY", "new") == {1: 1, 2: 500}
 
 
+def test_new_lists_the_most_popular_song_of_a_day_first(importer):
+    importer.import_songs("TJ", [(1, "2020-01-01"), (50, "2020-01-01")], "number,release_date")
+
+    assert load_ranks(importer, "TJ", "new") == {1: 1, 2: 50}
+
+
+def test_new_omits_an_old_number_whose_song_another_brand_has_just_added(importer):
+    rows = [(1, "2026-12-02"), (2, "2001-01-01"), (3, "2001-01-01")]
+
+    importer.import_songs("TJ", rows, "number,release_date")
+
+    assert load_ranks(importer, "KY", "new")[1] != 1
+
+
 def test_new_ignores_a_date_long_after_all_others(importer):
     rows = [(*row, "2022-09-01") for row in build_song_rows(110)]
     rows.append((6148, "女の意地", "西田佐知子", "2023-10-13"))

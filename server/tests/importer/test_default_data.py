@@ -116,6 +116,15 @@ def test_known_song_keeps_its_spelling(importer):
     assert importer.load_derived("tj-1").main_title is None
 
 
+def test_known_song_gives_its_spacing_to_the_other_brand(importer):
+    importer.write_default_data("known_songs.csv", [("밤편지", "아이유", 1)])
+    importer.import_songs("TJ", [(1, "밤편지", "아이유")])
+
+    importer.import_songs("KY", [(1, "밤 편지", "아이유")])
+
+    assert importer.load_derived("ky-1").main_title == "밤편지"
+
+
 def test_new_default_data_applies_without_an_import(importer):
     importer.import_songs("TJ", [(1, "봄날", "방탄소년단")])
     importer.write_default_data("title_aliases.csv", [("봄날", "방탄소년단", "Spring Day")])

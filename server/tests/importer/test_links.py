@@ -59,6 +59,7 @@ def test_links_two_spellings_of_one_song(importer, tj_song, ky_song):
         (("존재의 이유 2", "김종환"), ("존재의 이유 6", "김종환")),
         (("사랑해또행복해", "김종환"), ("사랑해 또 행복해 2", "김종환")),
         (("한 사람을...", "안성훈"), ("한 사람을 잃고서", "안성훈")),
+        (("소망(조용필)", "조용필"), ("조용필 (서울 서울 서울)", "조용필")),
         (("Step", "쥬얼리"), ("Step", "카라")),
         (("말하자면", "진보"), ("말하자면", "진보라")),
     ],
@@ -72,6 +73,12 @@ def test_does_not_link_a_cover_that_shares_a_singer_with_a_duet(importer):
     tj_songs = [("먼지가되어", "로이킴"), ("먼지가되어", "로이킴,정준영")]
 
     assert import_and_find_links(importer, tj_songs, ky_songs) == ()
+
+
+def test_links_a_differently_credited_original_beside_a_version(importer):
+    ky_songs = [("사랑.TWO", "윤도현"), ("사랑 TWO (Acoustic Ver.)", "윤도현밴드")]
+
+    assert import_and_find_links(importer, [("사랑 Two", "윤도현밴드")], ky_songs) == ("ky-1",)
 
 
 def test_does_not_link_namesakes_of_different_groups(importer):

@@ -75,6 +75,7 @@ def test_two_credits_of_one_artist_have_one_id(importer, artist_credits):
         ["박정현", "박정현[성인가요]"],
         ["이지(Izi)", "이지(EZ)"],
         ["백현(EXO)", "첸(EXO)"],
+        ["u's", "US"],
     ],
 )
 def test_credits_of_two_artists_have_two_ids(importer, artist_credits):
@@ -109,6 +110,32 @@ def test_names_that_share_most_titles_have_one_id(importer):
     importer.import_songs("KY", [(*title, "BTS") for title in titles])
 
     assert load_performer_ids(importer, "ky-1") == load_performer_ids(importer, "tj-1")
+
+
+class TestNamesThatSoundAlike:
+    @pytest.fixture(autouse=True)
+    def import_three_singers(self, importer):
+        rows = [(number, f"Anime song {number}", "LiSA") for number in range(1, 7)]
+        rows += [(number, f"발라드 {number}", "리사") for number in range(11, 17)]
+        importer.import_songs("TJ", [*rows, (21, "Rockstar", "LISA"), (22, "MONEY", "LISA")])
+        importer.import_songs(
+            "KY", [*rows, (21, "Rockstar", "리사(LISA)"), (22, "MONEY", "리사(LISA)")]
+        )
+
+    def test_a_few_shared_titles_do_not_join_them(self, importer):
+        ids = {load_performer_ids(importer, f"ky-{number}")[0] for number in (1, 11, 21)}
+
+        assert len(ids) == 3
+
+    def test_group_of_one_does_not_apply_to_the_name_alone(self, importer):
+        importer.import_songs(
+            "KY", [(23, "MONEY (Remix)", "리사(BLACKPINK)"), (24, "Shut Down", "BLACKPINK")]
+        )
+
+        assert load_performer_ids(importer, "ky-11") != load_performer_ids(importer, "ky-21")
+
+    def test_name_alone_follows_the_credit_that_has_both_names(self, importer):
+        assert load_performer_ids(importer, "tj-21") == load_performer_ids(importer, "ky-21")
 
 
 class TestNamesakes:

@@ -79,6 +79,14 @@ def test_version_or_duplicate_is_less_popular_than_the_original(importer, title)
     assert load_popularity(importer, "tj-9") < load_popularity(importer, "tj-2")
 
 
+def test_recording_credited_in_hangul_precedes_a_lower_number(importer):
+    importer.import_aliases([("소녀시대", "少女時代")])
+
+    importer.import_songs("TJ", [(8, "Gee", "少女時代"), (9, "Gee", "소녀시대")])
+
+    assert load_popularity(importer, "tj-9") > load_popularity(importer, "tj-8")
+
+
 def test_charted_version_is_less_popular_than_the_original(importer):
     importer.import_songs("TJ", [(9, "거짓말 MR", "빅뱅")])
 

@@ -1,6 +1,10 @@
 import pytest
 
-from hangok.importer.readings.names import list_readings
+from hangok.importer.readings.names import NameReader
+
+
+def list_readings(name):
+    return NameReader([name]).list_readings(name)
 
 
 @pytest.mark.parametrize(

@@ -49,6 +49,21 @@ def test_subtitle_is_shared_within_the_work(importer):
     assert importer.load_derived("tj-1").subtitle == "Freak"
 
 
+@pytest.mark.parametrize(
+    ("title", "artist", "expected_subtitle"),
+    [
+        ("Words(Bee Gees)", "Bee Gees", None),
+        ("My Girl(Temptation)", "The Temptations", None),
+        ("Climax(Team B)", "WIN(Team B)", None),
+        ("소녀시대(Girls' Generation)", "소녀시대(Girls' Generation)", "Girls' Generation"),
+    ],
+)
+def test_subtitle_does_not_repeat_the_credit(importer, title, artist, expected_subtitle):
+    importer.import_songs("TJ", [(1, title, artist)])
+
+    assert importer.load_derived("tj-1").subtitle == expected_subtitle
+
+
 def test_series_is_shared_within_the_work(importer):
     import_titles(importer, "응급실(쾌걸춘향OST)", '응급실 (드라마"쾌걸 춘..')
 

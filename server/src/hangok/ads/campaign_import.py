@@ -24,7 +24,7 @@ from hangok.importer.tables.cells import (
 )
 from hangok.importer.tables.table import read_table
 from hangok.importer.undo import UndoRecord, push_undo_record
-from hangok.importer.writer import count_import
+from hangok.importer.writer import increment_import_count
 from hangok.schemas import Language
 
 # GET /ads is not paged.
@@ -78,7 +78,7 @@ def import_campaigns(
             for campaign in stored_campaigns.values()
         ]
         with Session(context.engine) as database, database.begin():
-            count_import(database, state.import_count)
+            increment_import_count(database, state.import_count)
             write_campaigns(database, campaigns)
             record = UndoRecord(campaigns=stored_cells)
             push_undo_record(database, record, context.description, context.current_time)

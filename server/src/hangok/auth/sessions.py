@@ -41,8 +41,8 @@ class Principal:
 def issue_token(database: Session, user_id: UUID, *, secret: SecretStr, now: datetime) -> str:
     session = UserSession(id=uuid4(), user_id=user_id, expires_at=now + SESSION_LIFETIME)
     database.add(session)
-    claims = {"sub": str(user_id), "jti": str(session.id), "exp": session.expires_at}
-    return jwt.encode(claims, _load_key(secret), JWT_ALGORITHM)
+    listing_counts = {"sub": str(user_id), "jti": str(session.id), "exp": session.expires_at}
+    return jwt.encode(listing_counts, _load_key(secret), JWT_ALGORITHM)
 
 
 def authenticate_request(
@@ -82,7 +82,7 @@ def delete_expired_sessions(database: Session, now: datetime) -> None:
 def _decode_session_id(token: str, secret: SecretStr) -> UUID:
     try:
         # Expiry is checked on the session row, against the injected clock.
-        claims = jwt.decode(
+        listing_counts = jwt.decode(
             token,
             _load_key(secret),
             algorithms=[JWT_ALGORITHM],
@@ -90,7 +90,7 @@ def _decode_session_id(token: str, secret: SecretStr) -> UUID:
         )
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError from error
-    return UUID(claims["jti"])
+    return UUID(listing_counts["jti"])
 
 
 def _load_key(secret: SecretStr) -> jwt.Key:

@@ -12,7 +12,7 @@ from hangok.catalog.models import CorrectionAction
 from hangok.catalog.schemas import BRAND_PATTERN, Title
 from hangok.catalog.song_ids import build_song_id, parse_song_id
 from hangok.importer.derivation.credits import normalize_name
-from hangok.importer.errors import InvalidCellError, refuse_all
+from hangok.importer.errors import InvalidCellError, raise_import_errors
 from hangok.importer.pipeline import ImportContext, run_import
 from hangok.importer.records import CatalogEdit, Correction, StoredCatalog
 from hangok.importer.song_reference import build_unknown_song_error
@@ -85,7 +85,7 @@ def _read_corrections(
             for column, song_id in zip(("subject", "value"), correction.song_ids, strict=False)
             if song_id not in catalog.imported.songs
         ]
-    refuse_all(errors)
+    raise_import_errors(errors)
     return corrections
 
 

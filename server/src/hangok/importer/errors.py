@@ -20,7 +20,7 @@ class InvalidCellError(ImportRefusedError):
         super().__init__(f"Row {row_number}, column {column!r}, value {text!r}: {reason}")
 
 
-def refuse_all(errors: Sequence[object]) -> None:
+def raise_import_errors(errors: Sequence[object]) -> None:
     """Raise one error with a line for each of `errors`, if there are any."""
     if errors:
         raise ImportRefusedError("\n".join(map(str, errors)))

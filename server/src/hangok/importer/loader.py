@@ -29,7 +29,7 @@ READ_BATCH_SIZE = 1000
 
 def load_catalog(database: Session) -> StoredCatalog:
     # The state is read first. If another import commits during the later reads, `import_count` is
-    # outdated, and `count_import` refuses to write.
+    # outdated, and `increment_import_count` refuses to write.
     state = database.scalars(select(CatalogState)).one()
     songs: dict[str, ImportedSong] = {}
     removed_songs: dict[str, ImportedSong] = {}

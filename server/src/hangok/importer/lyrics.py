@@ -18,7 +18,7 @@ from hangok.importer.song_reference import SongReferenceRow, read_song_rows
 from hangok.importer.summary import ImportSummary, count_changes, group_changes
 from hangok.importer.tables.cells import parse_multiline_text
 from hangok.importer.undo import UndoRecord, push_undo_record
-from hangok.importer.writer import count_import, write_lyrics
+from hangok.importer.writer import increment_import_count, write_lyrics
 
 
 class LyricsRow(SongReferenceRow):
@@ -45,7 +45,7 @@ def import_lyrics(
     ]
     if changed_ids and not context.is_dry_run:
         with Session(context.engine) as database, database.begin():
-            count_import(database, state.import_count)
+            increment_import_count(database, state.import_count)
             write_lyrics(database, {song_id: lyrics.get(song_id) for song_id in changed_ids})
             record = UndoRecord(lyrics={key: stored_lyrics.get(key) for key in changed_ids})
             push_undo_record(database, record, context.description, context.current_time)

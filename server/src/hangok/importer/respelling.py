@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from itertools import product
 
-from hangok.importer.derivation.credits import Role, parse_credit, split_compound_name
+from hangok.importer.derivation.credits import Role, parse_credit, parse_leads, split_compound_name
 from hangok.importer.derivation.titles import parse_title
 from hangok.importer.derivation.transliteration import are_transliterations
 from hangok.importer.records import DerivedSong, ImportedSong
@@ -27,7 +27,7 @@ def is_same_song(stored_song: ImportedSong, derived: DerivedSong, song: Imported
     return has_same_title and _has_same_artist(stored_song, derived, song)
 
 
-def keep_omitted_facts(
+def retain_omitted_fields(
     stored_song: ImportedSong, song: ImportedSong, *, has_alias_column: bool
 ) -> ImportedSong:
     """Return `song`, a respelling of `stored_song`, with what only the previous spelling told."""
@@ -73,8 +73,7 @@ def _select_aliases(stored_song: ImportedSong, credit: str) -> tuple[str, ...]:
     An alias names the leads in order, so `싸이,아이유` would be wrong for `IU,싸이`.
     """
     stored_leads, leads = (
-        [mention.name for mention in parse_credit(text) if mention.role is Role.LEAD]
-        for text in (stored_song.artist, credit)
+        [mention.name for mention in parse_leads(text)] for text in (stored_song.artist, credit)
     )
     has_same_order = len(leads) == 1 or any(map(_is_same_name, stored_leads, leads))
     return (

@@ -4,7 +4,7 @@ from collections.abc import Collection, Container, Sequence
 from pathlib import Path
 
 from hangok.catalog.song_ids import build_song_id
-from hangok.importer.errors import ImportRefusedError, InvalidCellError, refuse_all
+from hangok.importer.errors import ImportRefusedError, InvalidCellError, raise_import_errors
 from hangok.importer.records import ImportedCatalog, ImportedSong
 from hangok.importer.tables.escaping import CONVERTIBLE_TEXT_PATTERN
 from hangok.importer.tables.grids import ends_within_line
@@ -24,7 +24,7 @@ def check_skipped_rows(errors: Sequence[InvalidCellError], song_count: int) -> N
             f"{len(errors):,} of {song_count + len(errors):,} numbers are not in the catalog. "
             "Check --brand, or pass --force to skip them."
         )
-        refuse_all([*errors[:MAX_LISTED_ERROR_COUNT], advice])
+        raise_import_errors([*errors[:MAX_LISTED_ERROR_COUNT], advice])
 
 
 def check_last_song(file_path: Path, song: ImportedSong, catalog: ImportedCatalog) -> None:

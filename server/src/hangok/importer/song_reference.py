@@ -7,7 +7,7 @@ from typing import TypeVar
 from pydantic import BaseModel
 
 from hangok.catalog.song_ids import build_song_id, parse_song_id
-from hangok.importer.errors import InvalidCellError, refuse_all
+from hangok.importer.errors import InvalidCellError, raise_import_errors
 from hangok.importer.tables.cells import BrandCell, PositiveIntegerCell
 from hangok.importer.tables.options import ReadOptions
 from hangok.importer.tables.table import read_table
@@ -35,7 +35,7 @@ def read_song_rows(
             yield row_number, row
         else:
             errors.append(build_unknown_song_error(row_number, "number", row.song_id))
-    refuse_all(errors)
+    raise_import_errors(errors)
 
 
 def build_unknown_song_error(row_number: int, column: str, song_id: str) -> InvalidCellError:

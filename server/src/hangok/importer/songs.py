@@ -10,7 +10,7 @@ from pydantic import BaseModel, BeforeValidator, Field
 
 from hangok.catalog.schemas import MAX_BRAND_COUNT, Artist, ArtworkUrl, Title
 from hangok.catalog.song_ids import build_song_id
-from hangok.importer.derivation.release_dates import find_stray_dated_songs
+from hangok.importer.derivation.release_dates import find_date_outliers
 from hangok.importer.errors import ImportRefusedError, InvalidCellError
 from hangok.importer.pipeline import ImportContext, run_import
 from hangok.importer.records import (
@@ -19,7 +19,7 @@ from hangok.importer.records import (
     ImportedSong,
     StoredCatalog,
 )
-from hangok.importer.respelling import is_same_song, keep_omitted_facts
+from hangok.importer.respelling import is_same_song, retain_omitted_fields
 from hangok.importer.song_checks import (
     check_converted_text,
     check_last_song,
@@ -94,7 +94,7 @@ def import_songs(
             reassigned_ids=reassigned_ids,
             warnings=(
                 *(f"{error}. Skipped." for error in errors),
-                *_describe_stray_dates(edited, brand),
+                *_describe_date_outliers(edited, brand),
             ),
         )
 
@@ -137,7 +137,7 @@ def _update_stored_song(
     if not is_same_song(stored_song, catalog.derived_songs[song_id], song):
         return None
     has_alias_column = "artist_aliases" in row.model_fields_set
-    return keep_omitted_facts(stored_song, song, has_alias_column=has_alias_column)
+    return retain_omitted_fields(stored_song, song, has_alias_column=has_alias_column)
 
 
 def _build_new_song(row: SongRow, song_id: str, catalog: ImportedCatalog) -> ImportedSong:
@@ -185,9 +185,9 @@ def _remove_references(catalog: ImportedCatalog, song_ids: frozenset[str]) -> Im
     )
 
 
-def _describe_stray_dates(catalog: ImportedCatalog, brand: str) -> tuple[str, ...]:
+def _describe_date_outliers(catalog: ImportedCatalog, brand: str) -> tuple[str, ...]:
     return tuple(
         f"{brand} {song.number}, {song.title!r}, has the release date {song.release_date}, "
         "long after the rest of its list. The New chart ignores that date."
-        for song in find_stray_dated_songs(catalog, brand)
+        for song in find_date_outliers(catalog, brand)
     )

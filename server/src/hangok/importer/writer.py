@@ -31,7 +31,7 @@ WRITE_BATCH_SIZE = 1000
 def write_catalog(database: Session, catalog_update: CatalogUpdate, current_time: datetime) -> None:
     current = catalog_update.current
     report_progress(f"Writing {len(catalog_update.changed_ids):,} songs")
-    count_import(database, current.import_count)
+    increment_import_count(database, current.import_count)
     database.execute(
         update(CatalogState).values(
             version=current.version,
@@ -50,7 +50,7 @@ def write_catalog(database: Session, catalog_update: CatalogUpdate, current_time
     _write_imported_tables(database, current.imported)
 
 
-def count_import(database: Session, loaded_import_count: int) -> None:
+def increment_import_count(database: Session, loaded_import_count: int) -> None:
     """Refuse the import if another one has committed since it read `loaded_import_count`."""
     result = database.connection().execute(
         update(CatalogState)

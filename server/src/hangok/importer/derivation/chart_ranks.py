@@ -13,10 +13,12 @@ DERIVED_CHART_SIZE = 100
 DERIVABLE_CHARTS = {"new", "classic"}
 
 
-def derive_chart_ranks(catalog: ImportedCatalog, links: Links) -> dict[Chart, RanksBySongId]:
+def derive_chart_ranks(
+    catalog: ImportedCatalog, links: Links, popularity: Mapping[str, int]
+) -> dict[Chart, RanksBySongId]:
     ranks_by_chart: dict[Chart, RanksBySongId] = {"new": {}, "popular": {}, "classic": {}}
     for chart, ranks in ranks_by_chart.items():
-        own_rankings = _rank_own_songs(catalog, chart, links)
+        own_rankings = _rank_own_songs(catalog, chart, links, popularity)
         for brand in catalog.brands:
             if (brand, chart) in catalog.charts:
                 ranks.update(catalog.charts[brand, chart])
@@ -32,15 +34,16 @@ def derive_chart_ranks(catalog: ImportedCatalog, links: Links) -> dict[Chart, Ra
 
 
 def _rank_own_songs(
-    catalog: ImportedCatalog, chart: Chart, links: Links
+    catalog: ImportedCatalog, chart: Chart, links: Links, popularity: Mapping[str, int]
 ) -> Mapping[str, list[str]]:
-    """Order each brand's song IDs by its chart file or, for New without one, by date."""
+    """Order each brand's song IDs by its chart file or, for New, by date and popularity."""
     rankings: dict[str, list[str]] = {brand: [] for brand in catalog.brands}
     if chart == "new":
-        dated_songs = estimate_release_dates(catalog, links)
-        for song, _ in sorted(
-            dated_songs, key=lambda pair: (pair[1], pair[0].number), reverse=True
-        ):
+        sort_keys = {
+            song: (release_date, popularity[song.id], song.number)
+            for song, release_date in estimate_release_dates(catalog, links)
+        }
+        for song in sorted(sort_keys, key=sort_keys.__getitem__, reverse=True):
             rankings[song.brand].append(song.id)
     for brand in catalog.brands:
         if ranks := catalog.charts.get((brand, chart)):

@@ -42,12 +42,12 @@ def correct_groups(
         first, second = listings[first_id], listings[second_id]
         if (index := indexes[first]) == indexes[second]:
             result.append([])
-            moved = _list_departing(result[index], first, second, linked_pairs)
+            moved = _list_separated(result[index], first, second, linked_pairs)
             move_listings(moved, index, len(result) - 1)
     return list(filter(None, result))
 
 
-def _list_departing(
+def _list_separated(
     group: Iterable[Listing],
     first: Listing,
     second: Listing,
@@ -58,14 +58,14 @@ def _list_departing(
     def list_linked_ids(listing: Listing) -> set[str]:
         return {song_id for pair in linked_pairs if listing.song.id in pair for song_id in pair}
 
-    def describe(listing: Listing) -> tuple[str, str, str]:
+    def build_key(listing: Listing) -> tuple[str, str, str]:
         return listing.song.brand, listing.title.key, listing.song.artist
 
-    staying_ids = {first.song.id, *list_linked_ids(first)} - {second.song.id}
-    departing_ids = list_linked_ids(second)
+    retained_ids = {first.song.id, *list_linked_ids(first)} - {second.song.id}
+    separated_ids = list_linked_ids(second)
     return [
         listing
         for listing in group
-        if (describe(listing) == describe(second) or listing.song.id in departing_ids)
-        and listing.song.id not in staying_ids
+        if (build_key(listing) == build_key(second) or listing.song.id in separated_ids)
+        and listing.song.id not in retained_ids
     ]

@@ -47,6 +47,8 @@ SOLO_PATTERN = re.compile(r"(?:solo|솔로)$", re.IGNORECASE)
 NAME_PREFIX_PATTERN = re.compile(r"^(?:(?:of|from) |(?:feat|rap|narr|vocal)\. ?|:)", re.IGNORECASE)
 # The article is optional unless the rest is short: The Beatles and Beatles, but The One and ONE.
 OPTIONAL_WORD_PATTERN = re.compile(r"^the (?=.{5})| and ", re.IGNORECASE)
+# An apostrophe is all that tells such a name from a word: u's and US.
+POSSESSIVE_LETTER_PATTERN = re.compile(r"([A-Za-z])['’][sS]")
 
 
 class Role(IntEnum):
@@ -69,6 +71,8 @@ class Mention(NamedTuple):
 
 
 def normalize_name(name: str) -> str:
+    if match := POSSESSIVE_LETTER_PATTERN.fullmatch(name):
+        return f"{match[1].lower()}'s"
     return normalize_text(OPTIONAL_WORD_PATTERN.sub("", name))
 
 
@@ -91,6 +95,10 @@ def parse_credit(credit: str) -> tuple[Mention, ...]:
     text = UNENCLOSED_GUEST_PATTERN.sub(r"\1(", OTHERS_PATTERN.sub("", credit))
     text = NAME_PARENTHESES_PATTERN.sub(r"⟮\1\2⟯", text)
     return tuple(_parse_names(text, Role.LEAD))
+
+
+def parse_leads(credit: str) -> list[Mention]:
+    return [mention for mention in parse_credit(credit) if mention.role is Role.LEAD]
 
 
 def parse_guests(segment: str) -> tuple[Mention, ...]:

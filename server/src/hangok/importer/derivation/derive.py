@@ -43,6 +43,8 @@ def derive_catalog(
     catalog = edit.imported
     listings = parse_listings(catalog, default_data)
     artists = identify_artists(catalog, default_data, listings)
+    # Its dictionary takes 90 MB until it returns, so it precedes the steps that keep more data.
+    reading_builder = ReadingBuilder(artists)
     works = group_works(listings, artists, catalog)
     repertoires = classify_artists(works, classify_listings(listings))
     work_ids = assign_work_ids(works, edit, previous)
@@ -54,11 +56,11 @@ def derive_catalog(
     song_builder = _SongBuilder(
         work_ids=work_ids,
         links=links,
-        ranks=derive_chart_ranks(catalog, links),
+        ranks=derive_chart_ranks(catalog, links, popularity),
         popularity=popularity,
-        title_builder=TitleFieldBuilder(listings, work_finder, default_data, catalog),
+        title_builder=TitleFieldBuilder(artists, work_finder, default_data, catalog),
         performer_builder=PerformerBuilder(artists),
-        reading_builder=ReadingBuilder(listings),
+        reading_builder=reading_builder,
     )
     return Derivation(
         songs=(pair for work in works for pair in song_builder.build_songs(work)),

@@ -55,7 +55,7 @@ def list_genres(
         ("j-pop-anime", "J-POP·애니", "J-pop and anime", filter_repertoire(Repertoire.JAPANESE)),
     ]
     return [
-        GenreList(list_id, name_ko, name_en, _spread_artists(list(works)))
+        GenreList(list_id, name_ko, name_en, _limit_songs_per_artist(list(works)))
         for list_id, name_ko, name_en, works in genres
     ]
 
@@ -73,7 +73,7 @@ def _is_from_drama_or_film(work: Work) -> bool:
     return bool(titles) and not any(map(OTHER_MEDIUM_PATTERN.search, titles))
 
 
-def _spread_artists(works: list[Work]) -> list[Work]:
+def _limit_songs_per_artist(works: list[Work]) -> list[Work]:
     """Return the first of `works`, with an artist's further songs moved to later pages."""
     selected_works: list[Work] = []
     while works and len(selected_works) < MAX_WORK_COUNT:

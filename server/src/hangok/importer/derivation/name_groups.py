@@ -14,8 +14,10 @@ from hangok.importer.derivation.name_pairs import (
 )
 from hangok.importer.text import are_spelling_variants, contains_hangul, is_japanese_or_chinese
 
-# Two names that each have this many titles on several brands, and share none, are two artists.
+# Two names that each have this many titles on several brands are two artists, unless the titles
+# that they share reach this ratio to the smaller count.
 MIN_CONFIRMED_TITLE_COUNT = 2
+MIN_SHARED_TITLE_RATIO = 0.5
 
 
 def group_names(pairs: Sequence[NamePair], index: NameIndex) -> DisjointSets[str]:
@@ -57,10 +59,14 @@ def _is_contradicted(
     if source in {Source.ALIAS_FILE, Source.DEFAULT_DATA}:
         return False
     keys, alias_keys = groups.list_members(key), groups.list_members(alias_key)
-    competitor_count = has_competitor(key, alias_keys) + has_competitor(alias_key, keys)
+    if _are_independent(keys, alias_keys, index):
+        return True
+    conflict_count = has_other_name_in_script(key, alias_keys) + has_other_name_in_script(
+        alias_key, keys
+    )
     if source is Source.SHARED_TITLES:
-        return competitor_count == 2 and not are_spelling_variants(key, alias_key)
-    return competitor_count > 0 or _are_independent(keys, alias_keys, index)
+        return conflict_count == 2 and not are_spelling_variants(key, alias_key)
+    return conflict_count > 0
 
 
 def _find_shared_aliases(pairs: Iterable[NamePair]) -> set[tuple[Source, str]]:
@@ -74,19 +80,23 @@ def _find_shared_aliases(pairs: Iterable[NamePair]) -> set[tuple[Source, str]]:
 
 def _are_independent(first_keys: list[str], second_keys: list[str], index: NameIndex) -> bool:
     """Return whether the brands agree on separate songs for both, as for 이브 and Eve."""
-    for keys in (first_keys, second_keys):
-        if sum(map(index.count_confirmed_titles, keys)) < MIN_CONFIRMED_TITLE_COUNT:
-            return False
+    confirmed_count = min(
+        sum(map(index.count_confirmed_titles, keys)) for keys in (first_keys, second_keys)
+    )
+    if confirmed_count < MIN_CONFIRMED_TITLE_COUNT:
+        return False
     first_titles, second_titles = (
         set().union(*map(index.list_titles, keys)) for keys in (first_keys, second_keys)
     )
-    return first_titles.isdisjoint(second_titles)
+    return len(first_titles & second_titles) < MIN_SHARED_TITLE_RATIO * confirmed_count
 
 
-def has_competitor(key: str, group_keys: list[str]) -> bool:
+def has_other_name_in_script(key: str, group_keys: list[str]) -> bool:
     """Return whether the group has another name in the script of `key`, as Izi is for EZ."""
-    competitors = [other for other in group_keys if _get_script(other) == _get_script(key)]
-    return bool(competitors) and not any(are_spelling_variants(key, other) for other in competitors)
+    same_script_keys = [other for other in group_keys if _get_script(other) == _get_script(key)]
+    return bool(same_script_keys) and not any(
+        are_spelling_variants(key, other) for other in same_script_keys
+    )
 
 
 def _get_script(key: str) -> str:

@@ -19,18 +19,21 @@ class NameIndex:
             for mention in listing.mentions:
                 self.listings_by_key[mention.key].append(listing)
         self.spellings_by_key: dict[str, str] = {}
-        # For EXO, the keys of 백현 and 첸, from the credits 백현(EXO) and 첸(EXO).
-        self.qualified_keys: defaultdict[str, set[str]] = defaultdict(set)
+        self._qualified_keys: defaultdict[str, set[str]] = defaultdict(set)
         spelling_counts: Counter[tuple[str, str]] = Counter()
         for mention, count in self.mention_counts.items():
             spelling_counts[mention.key, mention.name] += count
             for text in (*mention.qualifiers, *mention.tags):
-                self.qualified_keys[normalize_name(text)].add(mention.key)
+                self._qualified_keys[normalize_name(text)].add(mention.key)
         for (key, name), _ in spelling_counts.most_common():
             self.spellings_by_key.setdefault(key, name)
 
     def is_credited(self, key: str) -> bool:
         return key in self.spellings_by_key
+
+    def list_qualified_keys(self, key: str) -> set[str]:
+        """For EXO, return the keys of 백현 and 첸, from the credits 백현(EXO) and 첸(EXO)."""
+        return self._qualified_keys.get(key, set())
 
     def count_listings(self, key: str) -> int:
         return len(self.listings_by_key.get(key, ()))

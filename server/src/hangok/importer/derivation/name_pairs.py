@@ -125,12 +125,14 @@ def _infer_pairs_from_qualifiers(index: NameIndex, stated_keys: set[str]) -> Ite
         for qualifier in mention.qualifiers:
             key = normalize_name(qualifier)
             may_be_group = (
-                index.is_credited(key) or key in stated_keys or len(index.qualified_keys[key]) > 1
+                index.is_credited(key)
+                or key in stated_keys
+                or len(index.list_qualified_keys(key)) > 1
             )
             is_translation = (
                 contains_hangul(mention.name) != contains_hangul(qualifier)
                 and not may_be_group
-                and mention.key not in index.qualified_keys
+                and not index.list_qualified_keys(mention.key)
                 and listing_count >= MIN_TRANSLATION_SHARE * index.count_listings(mention.key)
             )
             if is_translation or are_similar_names(mention.name, qualifier):

@@ -9,10 +9,11 @@ from typing import NamedTuple
 from hangok.importer.derivation.credits import Mention, normalize_name
 from hangok.importer.derivation.disjoint_sets import DisjointSets
 from hangok.importer.derivation.listings import Listing
-from hangok.importer.derivation.name_groups import has_competitor
+from hangok.importer.derivation.name_groups import has_other_name_in_script
 from hangok.importer.derivation.name_index import NameIndex, count_titles_on_several_brands
 from hangok.importer.derivation.name_pairs import are_similar_names
 from hangok.importer.derivation.transliteration import are_transliterations
+from hangok.importer.text import contains_hangul
 
 Appearance = tuple[Listing, Mention]
 # More labels than this are not compared in pairs, since that takes quadratic time.
@@ -96,7 +97,7 @@ def _list_labels(
         qualifier
         for other in listing.mentions
         for qualifier in other.qualifiers
-        if mention.key in index.qualified_keys[normalize_name(qualifier)]
+        if mention.key in index.list_qualified_keys(normalize_name(qualifier))
     ]
     labels = (Label(_classify_text(text, mention, groups, index), text) for text in texts)
     return [label for label in labels if label.kind is not LabelKind.NONE]
@@ -107,15 +108,20 @@ def _classify_text(
 ) -> LabelKind:
     key = normalize_name(text)
     own_keys = groups.list_members(mention.key)
+    if key in own_keys:
+        return LabelKind.NONE
+    has_other_members = len(index.list_qualified_keys(key)) > 1
+    if are_transliterations(mention.name, text) and not has_other_members:
+        # A Latin spelling that is another artist's name: 리사(LISA) is neither 리사 nor LiSA.
+        is_taken = contains_hangul(mention.name) and index.count_confirmed_titles(key) > 0
+        is_distinction = is_taken or has_other_name_in_script(key, own_keys)
+        return LabelKind.DISTINCTION if is_distinction else LabelKind.NONE
     # SS501(형준) names a member: SS501 is the group in other credits, and has more songs.
-    is_member = mention.key in index.qualified_keys and (
+    is_member = index.list_qualified_keys(mention.key) and (
         index.count_listings(mention.key) > index.count_listings(key)
     )
-    if key in own_keys or (is_member and text in mention.qualifiers):
+    if is_member and text in mention.qualifiers:
         return LabelKind.NONE
-    has_other_members = len(index.qualified_keys[key]) > 1
-    if are_transliterations(mention.name, text) and not has_other_members:
-        return LabelKind.DISTINCTION if has_competitor(key, own_keys) else LabelKind.NONE
     if index.is_credited(key) or len(groups.list_members(key)) > 1:
         return LabelKind.GROUP
     return LabelKind.DISTINCTION if text in mention.tags else LabelKind.UNKNOWN
@@ -141,15 +147,21 @@ def _label_appearances(
             artists.join(first_label, label)
     distinct_labels = list(dict.fromkeys(label for _, label in labeled))
     for first, second in combinations(distinct_labels[:MAX_COMPARED_LABEL_COUNT], 2):
-        if _mean_one_group(first.text, second.text, groups, index):
+        if _are_same_group(first.text, second.text, groups, index):
             artists.join(first, second)
-    return {appearance: max(artists.list_members(label)) for appearance, label in labeled}
+    return {appearance: _merge_labels(artists.list_members(label)) for appearance, label in labeled}
 
 
-def _mean_one_group(first: str, second: str, groups: DisjointSets[str], index: NameIndex) -> bool:
+def _merge_labels(labels: Sequence[Label]) -> Label:
+    """Use the group's name. A distinction still says that the name alone means another artist."""
+    is_distinction = any(label.kind is LabelKind.DISTINCTION for label in labels)
+    return Label(LabelKind.DISTINCTION, max(labels).text) if is_distinction else max(labels)
+
+
+def _are_same_group(first: str, second: str, groups: DisjointSets[str], index: NameIndex) -> bool:
     """Recognize two spellings, a unit (NCT, NCT 127) and a renamed group (비스트, 하이라이트)."""
     keys = sorted(map(normalize_name, (first, second)), key=len)
-    first_members, second_members = (index.qualified_keys[key] for key in keys)
+    first_members, second_members = (index.list_qualified_keys(key) for key in keys)
     if groups.find_root(keys[0]) == groups.find_root(keys[1]) or keys[1].startswith(keys[0]):
         return True
     if all(map(index.is_credited, keys)):

@@ -7,8 +7,10 @@ from typing import NamedTuple
 
 from hangok.catalog.schemas import MAX_ALIAS_COUNT, MAX_TEXT_LENGTH
 from hangok.importer.defaults import DefaultData
+from hangok.importer.derivation.artists import ArtistsByListing
 from hangok.importer.derivation.listings import Listing
 from hangok.importer.derivation.series_names import SeriesNames
+from hangok.importer.derivation.subtitles import remove_credits
 from hangok.importer.derivation.titles import ParsedTitle, parse_title
 from hangok.importer.derivation.work_finder import WorkFinder
 from hangok.importer.derivation.works import Work
@@ -38,11 +40,13 @@ class TitleFields(NamedTuple):
 class TitleFieldBuilder:
     def __init__(
         self,
-        listings: Sequence[Listing],
+        artists: ArtistsByListing,
         work_finder: WorkFinder,
         default_data: DefaultData,
         catalog: ImportedCatalog,
     ) -> None:
+        listings = list(artists)
+        self._artists = artists
         self._series_names = SeriesNames(
             listings, default_data.series_aliases, catalog.list_corrections("remove_series_alias")
         )
@@ -78,22 +82,28 @@ class TitleFieldBuilder:
         with_series = next((title for title in titles if title.series_names), titles[0])
         for listing in work.listings:
             title = listing.title
-            main_title = title.main_title
-            if main_title not in self._confirmed_titles:
-                main_title = _add_spaces(_complete_title(title, titles), titles)
             series_names = title.series_names or with_series.series_names
             series, series_aliases = self._series_names.find_names(series_names)
             subtitles = _remove_titles(title.subtitles or subtitled.subtitles, title.key)
             if series:
                 subtitles = _remove_titles(subtitles, normalize_text(series))
+            subtitles = remove_credits(subtitles, listing, self._artists[listing])
             yield TitleFields(
-                main_title=main_title,
+                main_title=self._choose_main_title(title, titles),
                 subtitle=subtitles[0] if subtitles else None,
                 title_aliases=_remove_titles(_list_aliases(title, aliases, titles), *removed_keys),
                 korean_title=self._find_korean_title(title, aliases),
                 series=series,
                 series_aliases=series_aliases,
             )
+
+    def _choose_main_title(self, title: ParsedTitle, work_titles: Sequence[ParsedTitle]) -> str:
+        letters = title.main_title.replace(" ", "")
+        for other in (title, *work_titles):
+            is_confirmed = other.main_title in self._confirmed_titles
+            if is_confirmed and other.main_title.replace(" ", "") == letters:
+                return other.main_title
+        return _add_spaces(_complete_title(title, work_titles), work_titles)
 
     def _find_korean_title(self, title: ParsedTitle, aliases: Iterable[str]) -> str | None:
         if not is_japanese_or_chinese(title.main_title):

@@ -3,12 +3,7 @@
 from collections import defaultdict
 from collections.abc import Iterable
 
-from hangok.importer.derivation.credits import (
-    Role,
-    normalize_name,
-    parse_credit,
-    split_compound_name,
-)
+from hangok.importer.derivation.credits import normalize_name, parse_leads, split_compound_name
 from hangok.importer.derivation.titles import parse_title
 from hangok.importer.derivation.works import Work
 
@@ -22,7 +17,7 @@ class WorkFinder:
 
     def find_works(self, title: str, credit: str) -> list[Work]:
         """Return the works with this title proper whose leads best match `credit`, by any name."""
-        names = [mention.name for mention in parse_credit(credit) if mention.role is Role.LEAD]
+        names = [mention.name for mention in parse_leads(credit)]
         keys = {
             normalize_name(part) for name in names for part in [name, *split_compound_name(name)]
         }

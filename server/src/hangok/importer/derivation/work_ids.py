@@ -7,7 +7,7 @@ from collections.abc import Container, Mapping, Sequence
 from itertools import count
 from typing import NamedTuple
 
-from hangok.importer.derivation.credits import Role, parse_credit
+from hangok.importer.derivation.credits import parse_leads
 from hangok.importer.derivation.titles import parse_title
 from hangok.importer.derivation.works import Work
 from hangok.importer.records import CatalogEdit, ImportedSong, StoredCatalog
@@ -25,7 +25,7 @@ class WorkIds(NamedTuple):
 def assign_work_ids(works: Sequence[Work], edit: CatalogEdit, previous: StoredCatalog) -> WorkIds:
     """Keep the ID that most of a work's listings had; hash the title and lead of a new work."""
     previous_ids = _collect_previous_ids(edit, previous)
-    claims = Counter(
+    listing_counts = Counter(
         (work, previous_ids[listing.song.id][0])
         for work in works
         for listing in work.listings
@@ -33,7 +33,7 @@ def assign_work_ids(works: Sequence[Work], edit: CatalogEdit, previous: StoredCa
     )
     ids_by_work: dict[Work, str] = {}
     taken_ids: set[str] = set()
-    for (work, work_id), _ in claims.most_common():
+    for (work, work_id), _ in listing_counts.most_common():
         if work not in ids_by_work and work_id not in taken_ids:
             ids_by_work[work] = work_id
             taken_ids.add(work_id)
@@ -75,24 +75,24 @@ def _collect_previous_ids(edit: CatalogEdit, previous: StoredCatalog) -> dict[st
         if derived.work_id
     }
     vacated_ids = {
-        _describe_content(song): ids_by_song_id.pop(song_id)
+        _build_content_key(song): ids_by_song_id.pop(song_id)
         for song_id in sorted({*edit.reassigned_ids, *edit.imported.removed_songs})
         if song_id in ids_by_song_id and (song := previous.imported.find_song(song_id))
     }
     if vacated_ids:
         for song in edit.imported.songs.values():
-            if song.id not in ids_by_song_id and (ids := vacated_ids.get(_describe_content(song))):
+            if song.id not in ids_by_song_id and (ids := vacated_ids.get(_build_content_key(song))):
                 ids_by_song_id[song.id] = ids
     return ids_by_song_id
 
 
-def _describe_content(song: ImportedSong) -> str:
-    lead_keys = (mention.key for mention in parse_credit(song.artist) if mention.role is Role.LEAD)
+def _build_content_key(song: ImportedSong) -> str:
+    lead_keys = (mention.key for mention in parse_leads(song.artist))
     return "\n".join([parse_title(song.title).key, *sorted(lead_keys)])
 
 
 def _generate_id(song: ImportedSong, taken_ids: Container[str]) -> str:
-    content = _describe_content(song)
+    content = _build_content_key(song)
     digests = (hashlib.sha256(f"{content}\n{attempt}".encode()).digest() for attempt in count())
     ids = (b32encode(digest).decode()[:WORK_ID_LENGTH].lower() for digest in digests)
     return next(work_id for work_id in ids if work_id not in taken_ids)

@@ -1,7 +1,7 @@
 """Matches a song that two brands list with different wording. A wrong match is worse than none.
 
-Two groups of listings can match only if they have no brand in common: a brand that lists both
-regards them as two songs.
+Two groups of listings can match only if no brand lists both originals: such a brand regards them as
+two songs.
 """
 
 import re
@@ -15,6 +15,7 @@ from hangok.importer.derivation.artist_names import Artist
 from hangok.importer.derivation.artists import ArtistsByListing
 from hangok.importer.derivation.credits import Role, normalize_name
 from hangok.importer.derivation.listings import Listing
+from hangok.importer.derivation.subtitles import remove_credits
 from hangok.importer.derivation.titles import parse_title
 from hangok.importer.text import (
     are_spelling_variants,
@@ -58,7 +59,7 @@ class _Group:
         self.index = index
         self.listings = listings
         self.title = listings[0].title
-        self.brands = frozenset(listing.song.brand for listing in listings)
+        self.brands = _list_original_brands(listings)
         self.performers = artists[listings[0]]
         pairs = zip(listings[0].mentions, self.performers, strict=True)
         self.singers = [artist for mention, artist in pairs if mention.role is not Role.GUEST]
@@ -77,7 +78,8 @@ class _Group:
         ]
         for listing in self.listings:
             aliases = listing.song.imported_title_aliases
-            titles += [listing.song.title, *listing.title.subtitles]
+            titles.append(listing.song.title)
+            titles += remove_credits(listing.title.subtitles, listing, self.performers)
             titles += [parse_title(alias).main_title for alias in aliases]
         return set(map(_normalize_loosely, set(titles)))
 
@@ -90,7 +92,7 @@ def match_across_brands(
     groups = [
         _Group(index, listings, artists)
         for index, listings in enumerate(listing_groups)
-        if {listing.song.brand for listing in listings} != all_brands
+        if _list_original_brands(listings) != all_brands
     ]
     distances: defaultdict[tuple[int, frozenset[str]], dict[int, tuple[Match, int]]]
     distances = defaultdict(dict)
@@ -107,6 +109,12 @@ def match_across_brands(
         if len(best_indexes) == 1:
             best_pairs.add((index, best_indexes[0]))
     return sorted(pair for pair in best_pairs if pair[::-1] in best_pairs)
+
+
+def _list_original_brands(listings: Sequence[Listing]) -> frozenset[str]:
+    """Return the brands that list the original, or any version if no brand does."""
+    originals = [listing for listing in listings if not listing.title.version_label]
+    return frozenset(listing.song.brand for listing in originals or listings)
 
 
 def _match_by_singer(groups: Sequence[_Group]) -> Iterator[tuple[_Group, _Group, Match]]:

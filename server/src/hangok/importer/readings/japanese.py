@@ -1,7 +1,8 @@
 """Writes Japanese in Hangul as it sounds, with Sudachi's dictionary for the kanji."""
 
 import re
-from functools import cache
+from collections.abc import Iterable
+from contextlib import closing
 
 from sudachipy import Dictionary, Tokenizer
 
@@ -38,10 +39,16 @@ LONG_VOWEL = re.compile("(?<=[オコゴソゾトドノホボポモヨロョュ�
 KATAKANA_ONLY = re.compile("[ァ-ヶー]+")
 
 
-def read_japanese(text: str) -> str | None:
-    """Return, for example, 요루니 카케루 for 夜に駆ける, or None if a kanji is unknown."""
+def read_japanese(texts: Iterable[str]) -> dict[str, str | None]:
+    """Map, for example, 夜に駆ける to 요루니 카케루, and a text with an unknown kanji to None."""
+    with closing(Dictionary(dict="small")) as dictionary:
+        tokenizer = dictionary.tokenizer()
+        return {text: _read_text(text, tokenizer) for text in texts}
+
+
+def _read_text(text: str, tokenizer: Tokenizer) -> str | None:
     words: list[str] = []
-    for morpheme in _load_tokenizer().tokenize(text):
+    for morpheme in tokenizer.tokenize(text):
         surface, part_of_speech = morpheme.surface(), morpheme.part_of_speech()[0]
         spoken_forms = SPOKEN_PARTICLES if part_of_speech == "助詞" else SPOKEN_WORDS
         kana = spoken_forms.get(surface, morpheme.reading_form()).translate(KATAKANA_BY_HIRAGANA)
@@ -52,11 +59,6 @@ def read_japanese(text: str) -> str | None:
         else:
             words.append(kana if part_of_speech == "動詞" else LONG_VOWEL.sub("", kana))
     return " ".join("".join(map(_write_mora, MORA.finditer(word))) for word in words).strip()
-
-
-@cache
-def _load_tokenizer() -> Tokenizer:
-    return Dictionary(dict="small").tokenizer()
 
 
 def _write_mora(match: re.Match[str]) -> str:

@@ -1,6 +1,7 @@
 """Derives how a Korean would spell a foreign title or artist in Hangul."""
 
 import unicodedata
+from collections.abc import Iterable
 from functools import lru_cache
 
 import regex
@@ -36,24 +37,44 @@ CUSTOMARY_SPELLINGS = {
 }  # fmt: skip
 MAX_ACRONYM_LENGTH = 4
 MIN_FOREIGN_WORD_COUNT = 2
-CACHED_TOKEN_COUNT = 50_000
+CACHED_WORD_COUNT = 50_000
 
 
-def list_readings(name: str) -> tuple[str, ...]:
-    """Return the readings of `name` if it is English or Japanese, at least in part.
+class NameReader:
+    def __init__(self, names: Iterable[str]) -> None:
+        """`names` has each name whose Japanese text `list_readings` is to read."""
+        self._japanese_readings = read_japanese(
+            {token for name in names for token in JAPANESE.findall(_normalize_symbols(name))}
+        )
 
-    A name in capitals may be an acronym, so it has two: BAD is 배드 or 비에이디.
-    """
-    text = unicodedata.normalize("NFKC", name).replace("’", "'").replace("&", " and ")
-    words = LATIN_WORD.findall(text)
-    if not (words or JAPANESE.search(text)) or _is_other_language(words):
-        return ()
-    tokens = TOKEN.findall(text)
-    parts = [_read_token(token, is_english=bool(words)) for token in tokens]
-    if None in parts:
-        return ()
-    reading = " ".join(filter(None, parts))[:MAX_TEXT_LENGTH]
-    return tuple(dict.fromkeys(filter(None, [reading, _read_acronym(tokens)])))
+    def list_readings(self, name: str) -> tuple[str, ...]:
+        """Return the readings of `name` if it is English or Japanese, at least in part.
+
+        A name in capitals may be an acronym, so it has two: BAD is 배드 or 비에이디.
+        """
+        text = _normalize_symbols(name)
+        words = LATIN_WORD.findall(text)
+        if not (words or JAPANESE.search(text)) or _is_other_language(words):
+            return ()
+        tokens = TOKEN.findall(text)
+        parts = [self._read_token(token, is_english=bool(words)) for token in tokens]
+        if None in parts:
+            return ()
+        reading = " ".join(filter(None, parts))[:MAX_TEXT_LENGTH]
+        return tuple(dict.fromkeys(filter(None, [reading, _read_acronym(tokens)])))
+
+    def _read_token(self, token: str, *, is_english: bool) -> str | None:
+        if JAPANESE.fullmatch(token):
+            return self._japanese_readings.get(token)
+        if LATIN_WORD.fullmatch(token):
+            return _read_word(token)
+        if token.isdecimal() and len(token) <= 2 and is_english:
+            return _read_number(int(token))
+        return token if HANGUL_OR_DIGITS.fullmatch(token) else None
+
+
+def _normalize_symbols(name: str) -> str:
+    return unicodedata.normalize("NFKC", name).replace("’", "'").replace("&", " and ")
 
 
 def _is_other_language(words: list[str]) -> bool:
@@ -62,17 +83,7 @@ def _is_other_language(words: list[str]) -> bool:
     return unknown_count >= MIN_FOREIGN_WORD_COUNT and unknown_count * 2 > len(words)
 
 
-@lru_cache(maxsize=CACHED_TOKEN_COUNT)
-def _read_token(token: str, *, is_english: bool) -> str | None:
-    if JAPANESE.fullmatch(token):
-        return read_japanese(token)
-    if LATIN_WORD.fullmatch(token):
-        return _read_word(token)
-    if token.isdecimal() and len(token) <= 2 and is_english:
-        return _read_number(int(token))
-    return token if HANGUL_OR_DIGITS.fullmatch(token) else None
-
-
+@lru_cache(maxsize=CACHED_WORD_COUNT)
 def _read_word(token: str) -> str:
     word = token.lower()
     if word in CUSTOMARY_SPELLINGS:

@@ -99,7 +99,8 @@ def _describe_missing_header(
     if first_row is None:
         return "The file has no rows."
     cells = [repr(shorten_text(str(cell))) for cell in first_row[:MAX_DISPLAYED_CELL_COUNT]]
-    advice = [f"Name the columns in the file's order, as in --columns {_list_example(row_model)}."]
+    example_columns = ",".join(list(row_model.model_fields)[:3])
+    advice = [f"Name the columns in the file's order, as in --columns {example_columns}."]
     if len(cells) == 1:
         advice.insert(0, "If the row has several cells, pass their --delimiter.")
     option_fields = sorted({"brand", "chart"} & _list_required_fields(row_model, options))
@@ -109,10 +110,6 @@ def _describe_missing_header(
         f"The first row reads: {', '.join(cells)}\n"
         f"Expected the columns {_describe_columns(row_model, options)}.\n{' '.join(advice)}"
     )
-
-
-def _list_example(row_model: type[BaseModel]) -> str:
-    return ",".join(list(row_model.model_fields)[:3])
 
 
 def _describe_columns(row_model: type[BaseModel], options: ReadOptions) -> str:

@@ -8,7 +8,7 @@ from typing import TypeVar
 from pydantic import BaseModel, ValidationError
 
 from hangok.importer.console import report_progress
-from hangok.importer.errors import ImportRefusedError, InvalidCellError, refuse_all
+from hangok.importer.errors import ImportRefusedError, InvalidCellError, raise_import_errors
 from hangok.importer.tables.delimited import MalformedRow
 from hangok.importer.tables.escaping import unescape_cell
 from hangok.importer.tables.grids import Grid, Row, ends_within_line, read_grids
@@ -47,7 +47,7 @@ def read_table(
         if len(error_messages) == MAX_REPORTED_ERROR_COUNT:
             error_messages.append(f"Rows after row {row_number} were not checked.")
             break
-    refuse_all(error_messages)
+    raise_import_errors(error_messages)
 
 
 def _report_ignored_cells(header: Header, options: ReadOptions) -> None:
