@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { memoizeByIdentity } from '../services/memoize-by-identity';
 import { getNight } from '../services/night';
 import { createSavedSong, getSongId, savedSongSchema, type SavedSong } from '../songs/saved-song';
 import { indexBySong, type SongIdentity } from '../songs/song-identity';
@@ -9,7 +10,7 @@ import type { Versions } from '../storage/revert-records';
 const performanceSchema = z.object({
   /** In milliseconds since 1970. With its song, it identifies the performance on every phone. */
   sungAt: z.int(),
-  /** The result of `getNight` where it was sung, so that travel moves no song to another night. */
+  /** The result of `getNight` when it was sung, so that a later change of time zone cannot alter it. */
   night: z.iso.date(),
 });
 
@@ -29,13 +30,13 @@ export interface History {
 }
 
 // Rows read the index, so it is built once for each immutable list of songs.
-const indexesByList = new WeakMap<SungSong[], (song: SongIdentity) => SungSong[]>();
+const getSongIndex = memoizeByIdentity((songs: SungSong[]) =>
+  indexBySong(songs, record => record.song),
+);
 
 /** Returns several records only if an import linked their songs after they were sung. */
 export function findSungSongs({ songs }: History, song: SongIdentity): SungSong[] {
-  const index = indexesByList.get(songs) ?? indexBySong(songs, record => record.song);
-  indexesByList.set(songs, index);
-  return index(song);
+  return getSongIndex(songs)(song);
 }
 
 /** Returns the performances of `records`, oldest first, and each once. */
@@ -63,7 +64,8 @@ export function addPerformances(history: History, additions: SungSong[]): Histor
   const mergedByOriginal = new Map<SungSong, SungSong>();
   const newSongs: SungSong[] = [];
   for (const addition of additions) {
-    const [original] = findSungSongs(history, addition.song);
+    const records = findSungSongs(history, addition.song);
+    const original = records.find(({ id }) => id === addition.id) ?? records[0];
     if (original) {
       const record = mergedByOriginal.get(original) ?? original;
       const performances = mergePerformances([record, addition]);

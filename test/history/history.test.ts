@@ -35,6 +35,14 @@ describe('addPerformances', () => {
     expect(describeHistory(history)).toEqual({ '33962': [1], '62100': [2] });
   });
 
+  it('counts no performance twice when two records have become one song', () => {
+    const history = { songs: [createSungSong(TJ_SONG, 1), createSungSong(KY_SONG, 2)] };
+
+    const nextHistory = addPerformances(history, history.songs);
+
+    expect(describeHistory(nextHistory)).toEqual({ '33962': [1], '58259': [2] });
+  });
+
   it('joins two histories that share a part into the history of all performances', () => {
     const songs = fc.array(fc.constantFrom(TJ_SONG, KY_SONG, MR_SONG, OTHER_KY_SONG));
     fc.assert(
