@@ -2,7 +2,7 @@ import { MAX_KEY_OFFSET } from '../favorites/collection';
 
 export type KeySuggestion =
   | { status: 'in_range' | 'beyond_key_limit' }
-  /** `keyOffset` makes the song's highest note the user's. `saved` means that the user has that key. */
+  /** `keyOffset` transposes the song's highest note to the user's. `saved`: the favorite has that key. */
   | { status: 'offered' | 'saved'; keyOffset: number };
 
 /** A song in range gets a suggestion only if `savedKeyOffset` raises it out of the range. */

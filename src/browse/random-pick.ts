@@ -5,7 +5,7 @@ export type PickReason =
   | { kind: 'favorite'; lastNight: string | undefined }
   | { kind: 'sungArtist' | 'favoriteArtist'; artist: string }
   | { kind: 'popular' }
-  /** Every song of the list has come up tonight. */
+  /** Every song of the list was picked, queued or sung tonight. */
   | { kind: 'repeat' };
 
 export interface SongPick {
@@ -41,7 +41,10 @@ export function createListPicker<Item>(
   getSong: (item: Item) => SavedSong,
 ): SongPicker {
   function findSong(isAccepted: (song: SavedSong) => boolean): SavedSong | undefined {
-    return findRandomResult(items, item => [getSong(item)].find(isAccepted));
+    return findRandomResult(items, item => {
+      const song = getSong(item);
+      return isAccepted(song) ? song : undefined;
+    });
   }
 
   return (isRepeat, previousSong) => {

@@ -11,7 +11,7 @@ const RECENT_PERIOD_MS = 30 * DAY_MS;
 /** Of 78,000 TJ songs, about 1,700 reach it. */
 const MIN_HIT_POPULARITY = 350;
 const MAX_ROW_COUNT_PER_ARTIST = 10;
-/** A popular song is one of the first 100 rows, then of the next 100 once those are used up. */
+/** A popular song is one of the first 100 rows, then of the next 100 once none of those is eligible. */
 const POPULAR_PAGE_SIZE = 100;
 const MAX_POPULAR_ROW_COUNT = 2_000;
 
@@ -27,7 +27,8 @@ export interface SuggestionSources {
   getLastPerformance: (song: SavedSong) => Performance | undefined;
 }
 
-function isDue(
+/** False for a repeat of tonight, and for a song that was sung within `RECENT_PERIOD_MS`. */
+function isEligible(
   song: SavedSong,
   { isRepeat, getLastPerformance, nowMs }: SuggestionSources,
 ): boolean {
@@ -36,19 +37,19 @@ function isDue(
 
 function pickFavorite(sources: SuggestionSources): SongPick | undefined {
   return findRandomResult(sources.favorites, ({ songSnapshot: song }) =>
-    isDue(song, sources) && sources.isPlayable(song)
+    isEligible(song, sources) && sources.isPlayable(song)
       ? { song, reason: { kind: 'favorite', lastNight: sources.getLastPerformance(song)?.night } }
       : undefined,
   );
 }
 
-/** Returns the song of `row` if it is a well-known original that is due and not a favorite. */
+/** Returns the song of `row` if it is a well-known original that is eligible and not a favorite. */
 function findNewHit(row: number, sources: SuggestionSources): Song | undefined {
   const song = getRowSong(sources.brandIndex, row);
   const isOriginal =
     song.versionLabel === undefined && getOriginalRow(sources.brandIndex.index, row) === row;
   const isHit = song.popularity >= MIN_HIT_POPULARITY || song.chartTags.some(tag => tag !== 'new');
-  return isOriginal && isHit && isDue(song, sources) && !sources.isFavorite(song)
+  return isOriginal && isHit && isEligible(song, sources) && !sources.isFavorite(song)
     ? song
     : undefined;
 }

@@ -16,7 +16,7 @@ export function useBrowseLists(): BrowseList[] | undefined {
 }
 
 interface BrowseListState {
-  /** That of another brand if the selected one lacks it, so that its name is still known. */
+  /** Another brand's list if the selected brand lacks `listId`, so that the screen can show its name. */
   list: BrowseList | undefined;
   /** The selected brand's songs. Undefined while they are read from storage. */
   songs: Song[] | undefined;
@@ -40,7 +40,7 @@ export function useBrowseList(listId: string): BrowseListState {
   return { list, songs: isLoading ? undefined : songs };
 }
 
-/** Returns `null` for an incomplete catalog, each page of which would rebuild a requested index. */
+/** Returns `null` during the first download, when requesting an index rebuilds it after each page. */
 export function useCompleteIndex(): BrandIndex | null {
   const { selectedBrand } = useBrands();
   const { availability } = useCatalogStatus();

@@ -3,14 +3,9 @@ import { listNightEntries } from '../queue/queue-operations';
 import { useQueueStore } from '../queue/QueueProvider';
 import { getNight } from '../services/night';
 import { useSettingsStore } from '../settings/SettingsProvider';
-import { listSongIds, type SavedSong } from '../songs/saved-song';
-import type { SongIdentity } from '../songs/song-identity';
+import type { SavedSong } from '../songs/saved-song';
+import { listIdentityKeys } from '../songs/song-identity';
 import type { SongPicker, SongPick } from './random-pick';
-
-/** A song's other versions and its listings on other brands share one of its keys. */
-function listRepeatKeys(song: SongIdentity): string[] {
-  return listSongIds(song).concat(song.workId ?? [], song.formerWorkIds ?? []);
-}
 
 /** Returns a function that runs a `SongPicker`, and stores its pick until the night ends. */
 export function useNightPicks(): (
@@ -28,17 +23,17 @@ export function useNightPicks(): (
     const pickedKeys = nightPicks?.night === night ? nightPicks.songKeys : [];
     const nightEntries = [...entries, ...listNightEntries(sungEntries, night)];
     const usedKeys = new Set(
-      nightEntries.flatMap(({ song }) => listRepeatKeys(song)).concat(pickedKeys),
+      nightEntries.flatMap(({ song }) => listIdentityKeys(song)).concat(pickedKeys),
     );
 
     const pick = picker(
       song =>
-        listRepeatKeys(song).some(key => usedKeys.has(key)) ||
+        listIdentityKeys(song).some(key => usedKeys.has(key)) ||
         listPerformances(song).at(-1)?.night === night,
       previousSong,
     );
     if (pick) {
-      const songKeys = [...new Set(pickedKeys.concat(listRepeatKeys(pick.song)))];
+      const songKeys = [...new Set(pickedKeys.concat(listIdentityKeys(pick.song)))];
       updateSettings({ nightPicks: { night, songKeys } });
     }
     return pick;

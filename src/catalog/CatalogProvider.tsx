@@ -19,7 +19,7 @@ export const useCatalog = catalogContext.useSelector;
 
 /** Repeats a failed download with backoff. React Query pauses it while the phone is offline. */
 function useDownloadRetries(store: StoreApi<CatalogState>, isForeground: boolean): void {
-  // Space is not freed within seconds, and each attempt would download songs only to discard them.
+  // A `storage` failure means a full disk, so a retry would download songs only to discard them.
   const shouldRetry = useStore(
     store,
     ({ catalog, failure }) =>

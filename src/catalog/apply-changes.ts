@@ -9,10 +9,18 @@ interface CatalogChanges {
   removedSongIds: readonly string[];
 }
 
-function groupByShardIndex({ upsertedSongs, removedNumbers }: ShardChanges) {
-  const changesByIndex = new Map<number, { upsertedSongs: Song[]; removedNumbers: string[] }>();
+interface ChangeLists {
+  upsertedSongs: Song[];
+  removedNumbers: string[];
+}
 
-  function getChanges(number: string) {
+function groupByShardIndex({
+  upsertedSongs,
+  removedNumbers,
+}: ShardChanges): Map<number, ShardChanges> {
+  const changesByIndex = new Map<number, ChangeLists>();
+
+  function getChanges(number: string): ChangeLists {
     const shardIndex = getShardIndex(number);
     const changes = changesByIndex.get(shardIndex) ?? { upsertedSongs: [], removedNumbers: [] };
     changesByIndex.set(shardIndex, changes);

@@ -98,12 +98,15 @@ export function createCatalogStore({
   async function updateCatalog(signal: AbortSignal): Promise<void> {
     await loadCatalog(null);
     const { catalog, isUnreadable } = store.getState();
-    // Only a first download is stored page by page. Any other catalog may hold more songs.
+    // Only a first download is stored page by page: a partial catalog must not replace a larger one.
     const isFirstDownload = catalog
       ? catalog.summary.nextCursor !== null && !needsReplacement(catalog)
       : !isUnreadable;
 
-    async function onPage(progress: DownloadProgress, partialCatalog: Catalog | null) {
+    async function onPage(
+      progress: DownloadProgress,
+      partialCatalog: Catalog | null,
+    ): Promise<void> {
       if (isFirstDownload && partialCatalog) {
         await commitCatalog(partialCatalog);
       } else {

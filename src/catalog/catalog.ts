@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { memoizeByIdentity } from '../services/memoize-by-identity';
 import { parseSongId, type Song, type SongLookup } from '../songs/song';
 import type { BrandLists } from './browse-lists';
 import { findShardSong, listShardWorkSongs, type Shard } from './shard';
@@ -71,7 +72,7 @@ export function countSongs(shardsByBrand: ShardsByBrand): number {
 }
 
 function createSongLookup(shardsByBrand: ShardsByBrand): SongLookup {
-  // Finding a work scans the whole brand.
+  // Results are cached, because finding a work scans every shard of the brand.
   const songsByWork = new Map<string, Song[]>();
   return {
     findSong(songId) {
@@ -95,14 +96,8 @@ function createSongLookup(shardsByBrand: ShardsByBrand): SongLookup {
   };
 }
 
-const songLookups = new WeakMap<ShardsByBrand, SongLookup>();
-
 /** Returns the same lookup for as long as the songs are unchanged. */
-export function getSongLookup(shardsByBrand: ShardsByBrand): SongLookup {
-  const lookup = songLookups.get(shardsByBrand) ?? createSongLookup(shardsByBrand);
-  songLookups.set(shardsByBrand, lookup);
-  return lookup;
-}
+export const getSongLookup = memoizeByIdentity(createSongLookup);
 
 export function putBrandFirst(brands: readonly string[], firstBrand: string | null): string[] {
   return [

@@ -61,9 +61,10 @@ type SongFields = [
   ...optionalFields: unknown[],
 ];
 
+/** Replaces each falsy value and empty array with `EMPTY`, and drops the trailing ones. */
 function compactValues(values: unknown[]): unknown[] {
   const compacted = values.map(value =>
-    value && (value as unknown[]).length !== 0 ? value : EMPTY,
+    !value || (Array.isArray(value) && value.length === 0) ? EMPTY : value,
   );
   while (compacted[compacted.length - 1] === EMPTY) {
     compacted.pop();
@@ -71,7 +72,10 @@ function compactValues(values: unknown[]): unknown[] {
   return compacted;
 }
 
-function encodePerformer({ id, name, aliases, readings, isGuest }: Performer, artist: string) {
+function encodePerformer(
+  { id, name, aliases, readings, isGuest }: Performer,
+  artist: string,
+): unknown[] {
   return compactValues([name !== artist && name, aliases, readings, isGuest, id !== name && id]);
 }
 

@@ -22,7 +22,7 @@ async function findUnusedKeyPrefix(storage: KeyValueStorage): Promise<string> {
   return `${CATALOG_KEY_PREFIX}${Math.max(0, ...generations) + 1}/`;
 }
 
-async function commitCatalog(
+async function writePartsAndManifest(
   storage: KeyValueStorage,
   catalog: Catalog,
   previousKeys: KeysByPart,
@@ -70,7 +70,7 @@ export async function writeCatalog(
   catalog: Catalog,
   previousKeys: KeysByPart,
 ): Promise<KeysByPart> {
-  const keysByPart = await commitCatalog(storage, catalog, previousKeys).catch(error => {
+  const keysByPart = await writePartsAndManifest(storage, catalog, previousKeys).catch(error => {
     throw new CatalogStorageError(
       `Writing version=${catalog.summary.version} failed: ${String(error)}`,
     );

@@ -1,17 +1,17 @@
+import { memoizeByIdentity } from '../services/memoize-by-identity';
 import { getSourceSong } from '../songs/saved-song';
 import { indexBySong, isLinkedTo, isSameNumber, type SongIdentity } from '../songs/song-identity';
 import { findSongMatches, type SongMatch } from '../songs/song-matches';
 import type { Favorite } from './collection';
 
 // Every song row reads the index, so it is built once for each immutable list of favorites.
-const indexesByList = new WeakMap<Favorite[], (song: SongIdentity) => Favorite[]>();
+const getSongIndex = memoizeByIdentity((favorites: Favorite[]) =>
+  indexBySong(favorites, favorite => favorite.songSnapshot),
+);
 
 /** Returns the favorites of `song` on every brand and under every number. */
 export function listSongFavorites(favorites: Favorite[], song: SongIdentity): Favorite[] {
-  const index =
-    indexesByList.get(favorites) ?? indexBySong(favorites, favorite => favorite.songSnapshot);
-  indexesByList.set(favorites, index);
-  return index(song);
+  return getSongIndex(favorites)(song);
 }
 
 /** A duplicate on the same brand has a star of its own, so that the user can save either number. */

@@ -10,7 +10,11 @@ import {
   MAX_MEMO_LENGTH,
 } from './collection';
 import { assertWithinLimit } from './favorites-error';
-import { assignFolders, getEndSortOrder, repairFolderReferences } from './folder-membership';
+import {
+  assignFolders,
+  createEndSortOrderLookup,
+  repairFolderReferences,
+} from './folder-membership';
 import { computeSortOrdersAfterMove } from './sort-order';
 
 /** Identifies one row of one folder. */
@@ -46,22 +50,16 @@ export function updateFolderIds(
   getFolderIds: (currentFolderIds: string[]) => string[],
 ): FavoritesCollection {
   const offsetsById = new Map(favoriteIds.map((id, offset) => [id, offset]));
-  const endSortOrders = new Map<string, number>();
-
-  function getNewSortOrder(folderId: string, offset: number): number {
-    const endSortOrder =
-      endSortOrders.get(folderId) ?? getEndSortOrder(collection.favorites, folderId);
-    endSortOrders.set(folderId, endSortOrder);
-    return endSortOrder + offset;
-  }
-
+  const getEndSortOrder = createEndSortOrderLookup(collection.favorites);
   const favorites = collection.favorites
     .map(favorite => {
       const offset = offsetsById.get(favorite.id);
       return offset === undefined
         ? favorite
-        : assignFolders(favorite, getFolderIds(favorite.folderIds), folderId =>
-            getNewSortOrder(folderId, offset),
+        : assignFolders(
+            favorite,
+            getFolderIds(favorite.folderIds),
+            folderId => getEndSortOrder(folderId) + offset,
           );
     })
     .filter(favorite => favorite.folderIds.length > 0);

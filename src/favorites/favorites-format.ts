@@ -22,12 +22,11 @@ export const FOLDERS_KEY = 'favorites/folders';
 const FOLDER_FORMAT: DocumentFormat<Folder> = {
   schemaVersion: 1,
   schema: folderSchema,
-  migrations: {},
 };
 
 const FAVORITE_FORMAT: DocumentFormat<Favorite> = {
   schemaVersion: 2,
-  // Launch waits for this validation, and a phone without favorites does not compile it.
+  // Compiled because launch waits for this validation, and lazily because there can be no favorite.
   schema: z.lazy(() => z.compile(favoriteSchema)),
   // Version 2 adds optional fields to `songSnapshot`, which `refreshFavorites` fills in.
   migrations: { 1: favorite => favorite },

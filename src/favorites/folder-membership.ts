@@ -15,6 +15,16 @@ export function getEndSortOrder(favorites: Favorite[], folderId: string): number
   );
 }
 
+/** Returns `getEndSortOrder` for an edit of many songs. It scans `favorites` once for each folder. */
+export function createEndSortOrderLookup(favorites: Favorite[]): (folderId: string) => number {
+  const sortOrdersByFolderId = new Map<string, number>();
+  return folderId => {
+    const sortOrder = sortOrdersByFolderId.get(folderId) ?? getEndSortOrder(favorites, folderId);
+    sortOrdersByFolderId.set(folderId, sortOrder);
+    return sortOrder;
+  };
+}
+
 /** Returns `favorite` in exactly `folderIds`. It keeps its position in the folders it was in. */
 export function assignFolders(
   favorite: Favorite,

@@ -1,7 +1,7 @@
 import type { FavoriteSort } from '../settings/settings';
 import { normalizeText } from '../songs/normalize';
 import type { SavedSong } from '../songs/saved-song';
-import { getMainTitle } from '../songs/song';
+import { getLeadName, getMainTitle } from '../songs/song';
 import type { Favorite } from './collection';
 
 const STARTS_WITH_HANGUL = /^[가-힣]/;
@@ -20,9 +20,7 @@ function getTitleKey(song: SavedSong): string {
 }
 
 function getArtistKey(song: SavedSong): string {
-  // The lead's name joins the spellings of one artist, such as `IU` and `아이유`.
-  const artist = song.performers?.[0]?.name ?? song.artist;
-  return `${getNameKey(artist)} ${getTitleKey(song)}`;
+  return `${getNameKey(getLeadName(song))} ${getTitleKey(song)}`;
 }
 
 /** Sorts in ascending order of `getKey`. Equal keys keep their order. */

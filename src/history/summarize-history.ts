@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '../services/memoize-by-identity';
 import type { History, Performance, SungSong } from './history';
 
 export interface HistoryEntry {
@@ -18,15 +19,8 @@ export interface MonthSummary {
   performanceCount: number;
 }
 
-// The Favorites tab and the History screen both read the result for each immutable history.
-const nightsByHistory = new WeakMap<History, NightSummary[]>();
-
 /** Returns the nights that have a performance, latest first. */
-export function listNights(history: History): NightSummary[] {
-  const nights = nightsByHistory.get(history) ?? countByNight(history);
-  nightsByHistory.set(history, nights);
-  return nights;
-}
+export const listNights = memoizeByIdentity(countByNight);
 
 function countByNight({ songs }: History): NightSummary[] {
   const countsByNight = new Map<string, number>();

@@ -8,7 +8,7 @@ import {
 import { findFavorite } from '../favorites/favorite-lookup';
 import { truncateMemo } from '../favorites/favorite-operations';
 import { assertWithinLimit } from '../favorites/favorites-error';
-import { assignFolders, getEndSortOrder } from '../favorites/folder-membership';
+import { assignFolders, createEndSortOrderLookup } from '../favorites/folder-membership';
 import { findFolderNameError, isSameFolderName } from '../favorites/folder-name';
 import { createFolder } from '../favorites/folder-operations';
 import { createFavorite } from '../favorites/folder-selection';
@@ -40,7 +40,7 @@ export interface SavePlan {
   lines: { group: SongGroup; folderName?: string }[];
   /** The distinct songs of `lines`. */
   songCount: number;
-  /** The distinct songs that `MAX_FAVORITE_COUNT` leaves no room for. */
+  /** The distinct songs that exceed `MAX_FAVORITE_COUNT`. */
   omittedSongCount: number;
   newFolderNames: string[];
   /** The listed folders that cannot be created. Their songs go to the default folder. */
@@ -130,15 +130,8 @@ export function applySavePlan(
   const findFolderId = createFolderFinder(withFolders, plan.target);
   const favoritesById = new Map(collection.favorites.map(favorite => [favorite.id, favorite]));
   const newIdsByGroup = new Map<SongGroup, string>();
-  const endSortOrders = new Map<string, number>();
+  const getEndSortOrder = createEndSortOrderLookup(collection.favorites);
   const firstSortOrder = getNextSortOrder(collection.favorites.map(({ sortOrder }) => sortOrder));
-
-  function takeSortOrder(folderId: string): number {
-    const sortOrder =
-      endSortOrders.get(folderId) ?? getEndSortOrder(collection.favorites, folderId);
-    endSortOrders.set(folderId, sortOrder + 1);
-    return sortOrder;
-  }
 
   function addFavorite(group: SongGroup): Favorite {
     const { song, keyOffset = 0, memo = '' } = group.first;
@@ -147,13 +140,17 @@ export function applySavePlan(
     return { ...favorite, keyOffset, memo: truncateMemo(memo) };
   }
 
-  for (const { group, folderName } of plan.lines) {
+  for (const [index, { group, folderName }] of plan.lines.entries()) {
     const id = newIdsByGroup.get(group) ?? group.favoriteId ?? '';
     const favorite = favoritesById.get(id) ?? addFavorite(group);
     const folderId = findFolderId(folderName);
     if (!favorite.folderIds.includes(folderId)) {
       const folderIds = [...favorite.folderIds, folderId];
-      favoritesById.set(favorite.id, assignFolders(favorite, folderIds, takeSortOrder));
+      const sortOrder = getEndSortOrder(folderId) + index;
+      favoritesById.set(
+        favorite.id,
+        assignFolders(favorite, folderIds, () => sortOrder),
+      );
     }
   }
   assertWithinLimit('favoriteCount', favoritesById.size);

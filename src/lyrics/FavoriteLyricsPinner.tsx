@@ -44,7 +44,7 @@ export function FavoriteLyricsPinner(): null {
   const canDownload = isOnline && isForeground;
 
   useEffect(() => {
-    // Without either, songs would be missing from the set, which would unpin their lyrics.
+    // Until both are loaded, songs are missing from the pinned set, which would unpin their lyrics.
     if (!areFavoritesLoaded || !hasCatalog) {
       return undefined;
     }

@@ -22,7 +22,7 @@ export type Singer = z.infer<typeof singerSchema>;
 export interface Queue {
   /** In singing order. */
   entries: QueueEntry[];
-  /** What the other singers sang on their last night, oldest first. The history has the user's own. */
+  /** The other singers' songs of the latest night, oldest first. The history has the user's own. */
   sungEntries: SungEntry[];
   /** The singers other than the user. Their names are unique. */
   singers: Singer[];

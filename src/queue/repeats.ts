@@ -1,7 +1,7 @@
 import { getSongKey } from '../songs/song-identity';
 import type { QueueEntry } from './queue';
 
-/** `sung` repeats a song of tonight, and `queued` one that waits earlier in the queue. */
+/** `sung` repeats a song of tonight, and `queued` an earlier entry of the queue. */
 export type RepeatKind = 'queued' | 'sung';
 
 /** Returns, for each of `entries`, what it repeats. The other brand's listing is a repeat too. */

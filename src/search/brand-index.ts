@@ -1,15 +1,11 @@
 import { findSong, type BrandShards } from '../catalog/catalog';
 import { decodeShard } from '../catalog/shard';
+import { memoizeByIdentity } from '../services/memoize-by-identity';
 import type { Steps } from '../services/time-slice';
 import type { Song } from '../songs/song';
 import { buildIndex } from './index/build-index';
 import { scanColumn } from './index/scan';
-import {
-  getSongKey,
-  listPerformerRows,
-  listWorkRows,
-  type SearchIndex,
-} from './index/search-index';
+import { getRowKey, listPerformerRows, listWorkRows, type SearchIndex } from './index/search-index';
 import { createPattern } from './pattern';
 
 /** The index of one brand, with the songs that it was built from. Its song keys are their numbers. */
@@ -30,7 +26,7 @@ export function buildBrandIndex(shards: BrandShards): Steps<SearchIndex> {
 }
 
 export function getRowSong({ brand, index, shards }: BrandIndex, row: number): Song {
-  const number = String(getSongKey(index, row));
+  const number = String(getRowKey(index, row));
   const song = findSong(shards, number);
   if (song === undefined) {
     throw new Error(`The index of brand=${brand} has number=${number}, which the catalog lacks`);
@@ -38,12 +34,13 @@ export function getRowSong({ brand, index, shards }: BrandIndex, row: number): S
   return song;
 }
 
-const rowsByNumberByIndex = new WeakMap<SearchIndex, Map<string, number | undefined>>();
+const getRowCache = memoizeByIdentity<SearchIndex, Map<string, number | undefined>>(
+  () => new Map(),
+);
 
-/** Remembers its results, because the user's own songs are looked up again after each change. */
+/** Caches its results, because the user's own songs are looked up again after each change. */
 export function findNumberRow({ index }: BrandIndex, number: string): number | undefined {
-  const rowsByNumber = rowsByNumberByIndex.get(index) ?? new Map<string, number | undefined>();
-  rowsByNumberByIndex.set(index, rowsByNumber);
+  const rowsByNumber = getRowCache(index);
   if (!rowsByNumber.has(number)) {
     const occurrences = scanColumn(index.columns.number, createPattern(number), 'whole', {
       maxRowCount: 1,

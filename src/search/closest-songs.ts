@@ -1,5 +1,5 @@
 import type { SavedSong } from '../songs/saved-song';
-import { getMainTitle, type Song } from '../songs/song';
+import { getLeadName, getMainTitle, type Song } from '../songs/song';
 import { getRowSong } from './brand-index';
 import { findMatches } from './find-matches';
 import type { BrandSearch } from './search-songs';
@@ -11,7 +11,7 @@ const MAX_SONG_COUNT_PER_QUERY = 5;
  * search for each of its titles, with and then without its lead artist.
  */
 export function findClosestSongs(search: BrandSearch, song: SavedSong): Song[] {
-  const artist = song.performers?.[0]?.name ?? song.artist;
+  const artist = getLeadName(song);
   const titles = [getMainTitle(song)].concat(song.subtitle ?? [], song.koreanTitle ?? []);
   const queries = [...titles.map(title => `${artist} ${title}`), ...titles];
   const rows = queries.flatMap(query =>

@@ -98,7 +98,7 @@ function findWholeMatches(context: SearchContext, text: string): Match[] {
   );
 }
 
-/** In `남행열차김수희`, the listed title `남행 열차(김수희)` goes on after its title proper. */
+/** In `남행열차김수희`, the listed title `남행 열차(김수희)` continues after its title proper `남행 열차`. */
 function isAnnotatedTitle({ index }: SearchContext, { row }: Match, text: string): boolean {
   return getRowText(index.columns.title, row)
     .split(NAME_SEPARATOR)
@@ -106,7 +106,7 @@ function isAnnotatedTitle({ index }: SearchContext, { row }: Match, text: string
 }
 
 /** A few songs that only contain `text`, or only sound like it, may do so by coincidence. */
-function addOtherMeanings(context: SearchContext, text: string, matches: Match[]): Match[] {
+function addAlternativeMatches(context: SearchContext, text: string, matches: Match[]): Match[] {
   if (
     matches.length >= SCREEN_MATCH_COUNT ||
     matches.some(
@@ -142,7 +142,7 @@ function findTextMatches(context: SearchContext, typedText: string): Match[] {
     return fullTextMatches;
   }
   if (fullTextMatches.length > 0) {
-    return addOtherMeanings(context, fullText, fullTextMatches);
+    return addAlternativeMatches(context, fullText, fullTextMatches);
   }
   let shortestText = fullText;
   for (const text of removeSpokenWords(fullText)) {

@@ -1,3 +1,8 @@
+export const HANGUL_SYLLABLE = /[가-힣]/;
+export const HANGUL_CONSONANT = /[ㄱ-ㅎ]/;
+/** In 아이유의 좋은 날, it joins the artist to the title. */
+export const POSSESSIVE_PARTICLE = '의';
+
 const FIRST_SYLLABLE_CODE = 0xac00;
 const LAST_SYLLABLE_CODE = 0xd7a3;
 const FIRST_CONSONANT_CODE = 0x3131;

@@ -2,13 +2,12 @@ import { distance } from 'fastest-levenshtein';
 
 import { normalizeCodePoint, normalizeText } from '../songs/normalize';
 import { getMainTitle } from '../songs/song';
-import { encodeInitials } from './hangul';
+import { encodeInitials, HANGUL_SYLLABLE } from './hangul';
 import { isMatchAt, type Pattern } from './pattern';
 import type { Match, Term } from './ranking';
 import { listNames, type NameField, type SearchableSong } from './song-names';
 import { getConsonants, getSoundKey } from './sound-key';
 
-const HANGUL_SYLLABLE = /[가-힣]/;
 const MAX_DIFFERENT_CONSONANT_FRACTION = 0.5;
 
 /** UTF-16 offsets into a displayed string; `end` is exclusive. */

@@ -1,8 +1,6 @@
 import { disassemble, hasBatchim, removeLastCharacter } from 'es-hangul';
 
-import { encodeInitials, getLastCompletionCode, isConsonantCode } from './hangul';
-
-const CONSONANT = /[ㄱ-ㅎ]/;
+import { encodeInitials, getLastCompletionCode, HANGUL_CONSONANT, isConsonantCode } from './hangul';
 
 /** Normalized query text in which a lone consonant stands for any syllable that starts with it. */
 export interface Pattern {
@@ -15,7 +13,7 @@ export interface Pattern {
 }
 
 export function createPattern(text: string): Pattern {
-  const consonantIndex = text.search(CONSONANT);
+  const consonantIndex = text.search(HANGUL_CONSONANT);
   return {
     text,
     initials: encodeInitials(text),

@@ -25,7 +25,7 @@ export interface Match {
   tier: TierIndex;
   /** The query consists of whole names of the song. */
   isWhole: boolean;
-  /** How unlikely the match is. Each unit ranks it like a song twice as far down the popularity order. */
+  /** A penalty for inexactness. Adding 1 has the effect of doubling `row`; see `getUnlikeliness`. */
   cost: number;
   /** The song accounts for the query only in part, or only after a correction. */
   isApproximate: boolean;
@@ -41,7 +41,7 @@ export interface SearchContext {
   skipsFragments?: boolean;
 }
 
-/** Among the best-known songs, a difference of a few rows says little about what is meant. */
+/** Added to `row` before its logarithm, so that the best-known songs count as about equally likely. */
 const ROW_OFFSET = 50;
 /** A guess about a famous song should not displace a closer one about another song. */
 const INFERRED_COST_FACTOR = 1.7;
@@ -59,6 +59,7 @@ export function scanField(
   return scanColumn(index.columns[field], pattern, anchor, limit);
 }
 
+/** Combines the popularity rank and the `cost` of a match on one scale. Lower is likelier. */
 export function getUnlikeliness({ row, cost, tier }: Match): number {
   return Math.log2(row + ROW_OFFSET) + cost * (tier === Tier.inferred ? INFERRED_COST_FACTOR : 1);
 }

@@ -1,7 +1,7 @@
 import type { Steps } from '../services/time-slice';
 import { findMatches } from './find-matches';
 import { buildIndex } from './index/build-index';
-import { getSongKey } from './index/search-index';
+import { getRowKey } from './index/search-index';
 import type { Term } from './ranking';
 import type { SearchableSong } from './song-names';
 
@@ -29,6 +29,6 @@ export function* buildSongFilter<Item>(
   const context = { index, limit: { maxRowCount: Infinity }, ownRows: new Set<number>() };
   return query =>
     new Map(
-      findMatches(context, query).map(({ row, terms }) => [items[getSongKey(index, row)]!, terms]),
+      findMatches(context, query).map(({ row, terms }) => [items[getRowKey(index, row)]!, terms]),
     );
 }

@@ -100,11 +100,9 @@ function getLatinSounds(letters: string, nextLetter: string): string {
   if ((letters === 'r' || letters === 'h') && !isBeforeVowel && nextLetter !== 'w') {
     return '';
   }
-  if (
-    letters === 'z'
-      ? !isBeforeVowel
-      : letters === 'c' && isBeforeVowel && 'eiy'.includes(nextLetter)
-  ) {
+  // The c of city and the z of buzz sound as s.
+  const isSoftC = letters === 'c' && isBeforeVowel && 'eiy'.includes(nextLetter);
+  if (isSoftC || (letters === 'z' && !isBeforeVowel)) {
     return 's';
   }
   return LATIN_SOUNDS[letters] ?? letters;

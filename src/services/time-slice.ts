@@ -46,9 +46,18 @@ export function startInTimeSlices<Result>(
   onResult: (result: Result) => void,
 ): () => void {
   const controller = new AbortController();
-  runInTimeSlices(steps, controller.signal).then(
-    result => controller.signal.aborted || onResult(result),
-    error => controller.signal.aborted || logError(error),
+  const { signal } = controller;
+  runInTimeSlices(steps, signal).then(
+    result => {
+      if (!signal.aborted) {
+        onResult(result);
+      }
+    },
+    error => {
+      if (!signal.aborted) {
+        logError(error);
+      }
+    },
   );
   return () => controller.abort();
 }

@@ -1,5 +1,5 @@
 const MAX_RECENT_SEARCH_COUNT = 10;
-// Longer text is a paste accident, and would grow the settings document without a bound.
+// Bounds the size of the settings document. Search finds nothing for a longer query.
 const MAX_RECENT_SEARCH_LENGTH = 200;
 
 /** Returns `recentSearches` with `query` first and without an earlier occurrence of it. */

@@ -39,8 +39,8 @@ function listArtists({ artist, performers = [] }: NamedSong): Names {
   };
 }
 
-/** Two equal bracketed texts prove nothing: `백현(EXO)` is not `첸(EXO)`. */
-function shareName(first: Names, second: Names): boolean {
+/** Two equal bracketed texts are no match: `백현(EXO)` is not `첸(EXO)`. */
+function haveCommonName(first: Names, second: Names): boolean {
   return (
     first.main.some(name => second.main.includes(name) || second.bracketed.includes(name)) ||
     first.bracketed.some(name => second.main.includes(name))
@@ -52,7 +52,7 @@ export function haveSameNames(first: NamedSong, second: NamedSong): boolean {
   // A list can fill in a credit that was empty.
   const hasEmptyCredit = first.artist === '' || second.artist === '';
   return (
-    (first.title === second.title || shareName(listTitles(first), listTitles(second))) &&
-    (hasEmptyCredit || shareName(listArtists(first), listArtists(second)))
+    (first.title === second.title || haveCommonName(listTitles(first), listTitles(second))) &&
+    (hasEmptyCredit || haveCommonName(listArtists(first), listArtists(second)))
   );
 }

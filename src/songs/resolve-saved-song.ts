@@ -68,7 +68,7 @@ function findByWork(savedSong: SavedSong, brand: string, catalog: SongLookup): S
   return songs.find(song => song.workId === workId) ?? songs[0];
 }
 
-/** A song that lost its own number takes its current work ID from a linked song. */
+/** Copies the current work ID from a linked song, for a `savedSong` whose own number was removed. */
 function adoptLinkedWork(savedSong: SavedSong, catalog: SongLookup): SavedSong {
   const linkedSong = savedSong.equivalentSongs
     .map(link => findAtSavedNumber(savedSong, link.brand, catalog))
@@ -154,7 +154,7 @@ export function isPlayableOn({ status, song }: ResolvedSong, brand: string | nul
 }
 
 /**
- * Returns the value to store in place of `savedSong`: its current spelling, links, number and work
+ * Returns the value to store instead of `savedSong`: its current spelling, links, number and work
  * ID. Returns `savedSong` itself if none changed.
  */
 export function refreshSavedSong(savedSong: SavedSong, catalog: SongLookup): SavedSong {

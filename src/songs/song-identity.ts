@@ -7,7 +7,7 @@ export type WorkIdentity = NamedSong & Pick<Song, 'workId' | 'formerWorkIds'>;
 export type SongIdentity = SavedSong & WorkIdentity;
 
 /**
- * Tells a respelled song from another song that took its number. Without a `workId` on both sides
+ * True for a respelled song, and false for another song that was assigned its number. Without a `workId` on both sides
  * it compares names, which suffices only for songs that share a number or a link.
  */
 export function isSameWork(first: WorkIdentity, second: WorkIdentity): boolean {
@@ -47,7 +47,8 @@ export function isSameSong(first: SongIdentity, second: SongIdentity): boolean {
   const linkCount = Number(isLinkedTo(first, second)) + Number(isLinkedTo(second, first));
   const isRelated = linkCount > 0 || isSameNumber(first, second);
   if (first.workId === undefined || second.workId === undefined) {
-    // Each brand has its own spelling, and a reassigned number does not link back.
+    // Links in both directions suffice, since the brands can spell the names differently. A single
+    // link can point to a number that was reassigned, so the names must then agree.
     return linkCount === 2 || (isRelated && isSameWork(first, second));
   }
   return isSameWork(first, second) && (isRelated || isSameVersion(first, second));
@@ -68,18 +69,19 @@ export function indexBySong<Item>(
 ): (song: SongIdentity) => Item[] {
   const itemsByKey = new Map<string, Item[]>();
   for (const item of items) {
-    for (const key of listIndexKeys(getSong(item))) {
+    for (const key of listIdentityKeys(getSong(item))) {
       const keyItems = itemsByKey.get(key) ?? [];
       keyItems.push(item);
       itemsByKey.set(key, keyItems);
     }
   }
   return song => {
-    const candidates = new Set(listIndexKeys(song).flatMap(key => itemsByKey.get(key) ?? []));
+    const candidates = new Set(listIdentityKeys(song).flatMap(key => itemsByKey.get(key) ?? []));
     return Array.from(candidates).filter(item => isSameSong(getSong(item), song));
   };
 }
 
-function listIndexKeys(song: SongIdentity): string[] {
+/** Returns IDs of which every version of `song`, on any brand, has at least one. */
+export function listIdentityKeys(song: SongIdentity): string[] {
   return listSongIds(song).concat(song.workId ?? [], song.formerWorkIds ?? []);
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { StoreApi } from 'zustand';
 
 import type { KeyValueStorage } from '../services/key-value-storage';
+import { memoizeByIdentity } from '../services/memoize-by-identity';
 import type { CollectionFormat } from '../storage/collection-format';
 import { createCollectionStore, type CollectionState } from '../storage/collection-store';
 import { hashText } from '../storage/hash-text';
@@ -37,9 +38,10 @@ const MATCHES_FORMAT: CollectionFormat<MatchCollection> = {
   damageNoticeKey: 'song-matches/damage-notice',
 };
 
-type FindMatches = (song: SongIdentity) => SongMatch[];
-
-const indexesByList = new WeakMap<readonly SongMatch[], [FindMatches, FindMatches]>();
+const getMatchIndexes = memoizeByIdentity((matches: readonly SongMatch[]) => ({
+  listOutgoing: indexBySong(matches, match => match.song),
+  listIncoming: indexBySong(matches, match => match.matchedSong),
+}));
 
 interface FoundMatches {
   /** The matches whose `song` is the given song. */
@@ -52,12 +54,8 @@ export function findSongMatches(matches: readonly SongMatch[], song: SongIdentit
   if (matches.length === 0) {
     return { outgoing: [], incoming: [] };
   }
-  const indexes = indexesByList.get(matches) ?? [
-    indexBySong(matches, match => match.song),
-    indexBySong(matches, match => match.matchedSong),
-  ];
-  indexesByList.set(matches, indexes);
-  return { outgoing: indexes[0](song), incoming: indexes[1](song) };
+  const { listOutgoing, listIncoming } = getMatchIndexes(matches);
+  return { outgoing: listOutgoing(song), incoming: listIncoming(song) };
 }
 
 /** Returns one song of each brand that the user has matched with `song`, in either direction. */

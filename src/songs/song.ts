@@ -41,3 +41,8 @@ export function parseSongId(songId: string): { brand: string; number: string } {
 export function getMainTitle(song: Pick<Song, 'title' | 'mainTitle'>): string {
   return song.mainTitle ?? song.title;
 }
+
+/** Returns the lead performer's name, which is the same for credits such as `IU` and `아이유`. */
+export function getLeadName(song: Pick<SavedSong, 'artist' | 'performers'>): string {
+  return song.performers?.[0]?.name ?? song.artist;
+}

@@ -11,6 +11,10 @@ export class EditError<Code extends string = StorageErrorCode> extends Error {
   }
 }
 
+export function createNewerDocumentError(key: string, schemaVersion: number): EditError {
+  return new EditError('storage_newer', `key=${key} is above schemaVersion=${schemaVersion}`);
+}
+
 /** Returns the `code` of an `EditError`. Any other `error` counts as a failed write. */
 export function getErrorCode<Code = StorageErrorCode>(error: unknown): Code | StorageErrorCode {
   return error instanceof EditError ? error.code : 'write_failed';

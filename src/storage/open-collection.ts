@@ -12,7 +12,7 @@ import {
   type Table,
 } from './collection-format';
 import { createDamagedCopy } from './damaged-data';
-import { EditError } from './edit-error';
+import { createNewerDocumentError } from './edit-error';
 import { parseRecordList, type StoredRecord } from './record-list';
 
 export interface OpenCollection<Collection> {
@@ -42,10 +42,7 @@ export async function openCollection<Collection extends RecordLists<Collection>>
   function parseRecords(table: Table<StoredRecord>, key: string): void {
     const { status, records } = parseRecordList(table.format, textsByKey[key] ?? '');
     if (status === 'newer') {
-      throw new EditError(
-        'storage_newer',
-        `key=${key} is above schemaVersion=${table.format.schemaVersion}`,
-      );
+      throw createNewerDocumentError(key, table.format.schemaVersion);
     }
     if (status === 'damaged') {
       damagedKeys.add(key);

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../services/key-value-storage';
 import { createDamagedCopy } from './damaged-data';
-import { EditError } from './edit-error';
+import { createNewerDocumentError } from './edit-error';
 import { parseDocument, serializeDocument, type DocumentFormat } from './stored-document';
 
 /**
@@ -16,10 +16,7 @@ export async function updateUserDocument<Value>(
   const text = await storage.getItem(key);
   const document = parseDocument(format, text);
   if (document.status === 'newer') {
-    throw new EditError(
-      'storage_newer',
-      `key=${key} is above schemaVersion=${format.schemaVersion}`,
-    );
+    throw createNewerDocumentError(key, format.schemaVersion);
   }
   const value = updateValue(document.status === 'valid' ? document.value : undefined);
   const damagedCopies = text && document.status === 'invalid' ? [createDamagedCopy(key, text)] : [];

@@ -27,7 +27,7 @@ async function createOutdatedFixture() {
 afterEach(() => jest.useRealTimers());
 
 describe('a failed update', () => {
-  it.each([
+  describe.each([
     ['status 500', () => createErrorResponse(500, 'internal_error')],
     ['status 409 on every attempt', () => createErrorResponse(409, 'catalog_version_changed')],
     ['truncated JSON', () => new Response(JSON.stringify(PAGE).slice(0, -20))],
@@ -36,15 +36,25 @@ describe('a failed update', () => {
     ['an invalid song', () => createJsonResponse({ ...PAGE, songs: [{ id: 'tj-1' }] })],
     ['too few songs', () => createJsonResponse({ ...PAGE, songs: NEW_SONGS.slice(0, 2) })],
     ['pages without an end', () => createJsonResponse({ ...PAGE, nextCursor: '2:0' })],
-  ])('keeps the old catalog after %s', async (_description, createResponse) => {
-    const { api, storage, store, oldValues } = await createOutdatedFixture();
-    api.addRoute('GET', '/catalog/delta', createResponse);
+  ])('after %s', (_description, createResponse) => {
+    async function failUpdate() {
+      const fixture = await createOutdatedFixture();
+      fixture.api.addRoute('GET', '/catalog/delta', createResponse);
+      return { ...fixture, result: await fixture.store.getState().refreshCatalog() };
+    }
 
-    const result = await store.getState().refreshCatalog();
+    it('reports a server failure', async () => {
+      const { result } = await failUpdate();
 
-    expect(result).toEqual({ status: 'failed', failure: 'server' });
-    expect(listSongs(store)).toEqual(OLD_SONGS);
-    expect(storage.values).toEqual(oldValues);
+      expect(result).toEqual({ status: 'failed', failure: 'server' });
+    });
+
+    it('keeps the old catalog', async () => {
+      const { storage, store, oldValues } = await failUpdate();
+
+      expect(listSongs(store)).toEqual(OLD_SONGS);
+      expect(storage.values).toEqual(oldValues);
+    });
   });
 
   it('keeps the old catalog when the connection is lost between two pages', async () => {

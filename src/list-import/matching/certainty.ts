@@ -1,6 +1,6 @@
 // The rules for preselecting a song. They favor precision: the user decides every unclear line.
 
-import { getWeight } from '../../search/matchers/fragment-candidates';
+import { getTextWeight } from '../../search/text-weight';
 import { normalizeText } from '../../songs/normalize';
 import { getMainTitle } from '../../songs/song';
 import type { Comparison } from './compare-song';
@@ -58,13 +58,13 @@ function isMorePopular(best: Comparison, alternatives: Comparison[], factor: num
 }
 
 function isRecognizableTitle({ song, titleText, titleDifference }: Comparison): boolean {
-  const isDistinctive = getWeight(titleText) >= DISTINCTIVE_TITLE_WEIGHT;
+  const isDistinctive = getTextWeight(titleText) >= DISTINCTIVE_TITLE_WEIGHT;
   const isWellKnown = song.popularity >= WELL_KNOWN_POPULARITY;
   // A short English alias of a Korean title, such as `Gift`, is the title of many absent songs.
   const isTranslated =
     getScript(titleText) === 'latin' && getScript(normalizeText(getMainTitle(song))) !== 'latin';
   if (titleDifference > 0) {
-    return isWellKnown && getWeight(titleText) >= DISTINCTIVE_TITLE_WEIGHT / 2;
+    return isWellKnown && getTextWeight(titleText) >= DISTINCTIVE_TITLE_WEIGHT / 2;
   }
   return isTranslated ? isWellKnown && isDistinctive : isWellKnown || isDistinctive;
 }

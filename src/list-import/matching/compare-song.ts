@@ -1,3 +1,4 @@
+import { POSSESSIVE_PARTICLE } from '../../search/hangul';
 import { listNames, listPerformerNames } from '../../search/song-names';
 import { normalizeText } from '../../songs/normalize';
 import { getMainTitle, type Song } from '../../songs/song';
@@ -17,7 +18,6 @@ const FILLER =
   /^(?:by|x|and|with|의|제목|곡명|가수|노래방?|가사|(?:원|[남여]자?)키|title|artist|official|mv|lyrics?|ost|ver|version)$/;
 /** `Part 2` after a title makes it another song. */
 const SEQUEL = /^(?:part|pt|vol|파트)(?:\d+|i+|two)$|^i{2,3}$/;
-const POSSESSIVE_PARTICLE = '의';
 const VERSION_WORD = /\bver(?:sion)?\b/i;
 const MAX_TITLE_OCCURRENCE_COUNT = 4;
 

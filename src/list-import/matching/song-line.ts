@@ -1,3 +1,4 @@
+import { HANGUL_SYLLABLE } from '../../search/hangul';
 import { parseBrandName } from '../../search/query/brand-number';
 import { composeText, normalizeCodePoint, normalizeText } from '../../songs/normalize';
 import type { ListedNumber } from '../list-entry';
@@ -39,7 +40,6 @@ const TRAILING_NOTE =
   /^(?:with|duet|from|song by|vocal|narr)\b|\b(?:ver|version|remix|mix|edit|ost|live|audio|video|lyrics?|karaoke|explicit)\b|^(?:드라마|영화|웹툰|애니|뮤지컬)|(?:노래방|라이브|가사|버전)(?![가-힣])/i;
 /** A number with fewer digits than this belongs to a title, or to the list's numbering. */
 export const MIN_NUMBER_LENGTH = 3;
-const HANGUL = /[가-힣]/;
 const LATIN_ONLY = /^[\da-z]*$/;
 const NUMBER_WORD = /^(?:no)?(\d{1,9})번?$/;
 
@@ -170,7 +170,7 @@ export function listNumberWords(line: SongLine): (Span & { number: string })[] {
 
 /** Returns the script of the normalized `text`. Any Hangul makes it Korean. */
 export function getScript(text: string): 'hangul' | 'latin' | 'other' {
-  if (HANGUL.test(text)) {
+  if (HANGUL_SYLLABLE.test(text)) {
     return 'hangul';
   }
   return LATIN_ONLY.test(text) ? 'latin' : 'other';

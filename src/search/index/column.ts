@@ -11,7 +11,7 @@ const FIRST_ROW_MARKER_CODE = 0xe000;
 
 /**
  * The normalized names of one field of all rows. Hermes has no JIT, so rows are joined into blocks
- * that the native `indexOf` scans, and `blocksByGram` tells which blocks are worth scanning.
+ * that the native `indexOf` scans, and `blocksByGram` gives the blocks that can contain a match.
  */
 export interface Column {
   texts: readonly string[];

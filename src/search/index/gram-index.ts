@@ -6,7 +6,7 @@ const BITS_PER_INITIAL = 7;
 const TRIGRAM_MASK = (1 << (3 * BITS_PER_INITIAL)) - 1;
 const HASH_MULTIPLIER = 131;
 const HASH_MASK = 0x3fffff;
-/** With more buckets, fewer blocks are scanned in vain. A prime count spreads the grams evenly. */
+/** More buckets give fewer false positives. A prime count spreads the grams evenly. */
 const BUCKET_COUNTS = [61, 1_021, 2_039, 4_093, 8_191];
 const BUCKET_COUNT_PER_CHARACTER = 6;
 const MAX_GRAM_COUNT_PER_CHARACTER = 3;

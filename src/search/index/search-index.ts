@@ -32,7 +32,7 @@ export function countRows({ songKeys }: SearchIndex): number {
   return fullBlockCount * ROWS_PER_BLOCK + readIntegers(songKeys[fullBlockCount] ?? '').length;
 }
 
-export function getSongKey(index: SearchIndex, row: number): number {
+export function getRowKey(index: SearchIndex, row: number): number {
   return readRowInteger(index.songKeys, row);
 }
 

@@ -33,7 +33,7 @@ export function listEntryFlags(field: NameField, names: readonly string[]): stri
   const shownName = names[0] ?? '';
   const isShownInHangul = isHangul(shownName);
   const isShownInLatin = shownName.charCodeAt(0) <= LAST_ASCII_CODE;
-  // English is not spoken as it is spelled, so a Hangul reading takes the place of its letters.
+  // English is not spoken as it is spelled, so a Hangul reading replaces its letters.
   const hasReading = isShownInLatin && names.some(isHangul);
   const fieldBits = NAME_FIELDS.indexOf(field) << FLAG_BIT_COUNT;
   return names.map((name, nameIndex) => {

@@ -2,6 +2,7 @@ import { NAME_SEPARATOR } from '../index/column';
 import { scanColumn } from '../index/scan';
 import { createPattern } from '../pattern';
 import { Tier, type Match, type SearchContext } from '../ranking';
+import { NAME_FIELDS } from '../song-names';
 
 const ABBREVIATION = /^[가-힣]{2,6}$/;
 /** People abbreviate only well-known names. */
@@ -25,7 +26,7 @@ export function findAbbreviationMatches({ index }: SearchContext, text: string):
     return [];
   }
   const firstSyllable = createPattern(text.charAt(0));
-  return (['title', 'artist', 'series'] as const).flatMap(field =>
+  return NAME_FIELDS.flatMap(field =>
     scanColumn(index.columns[field], firstSyllable, 'prefix', CANDIDATE_LIMIT)
       .map(({ row, text: names, offset }) => ({
         row,

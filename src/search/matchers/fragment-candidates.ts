@@ -1,11 +1,11 @@
-import { LAST_ASCII_CODE } from '../hangul';
+import { HANGUL_CONSONANT } from '../hangul';
 import { scanColumn } from '../index/scan';
 import type { SearchIndex } from '../index/search-index';
 import { createPattern } from '../pattern';
 import { NAME_FIELDS, type NameField } from '../song-names';
+import { getTextWeight } from '../text-weight';
 import { listSameSounds, listSimilarSounds } from './sound';
 
-const CONSONANT = /[ㄱ-ㅎ]/;
 const MIN_NAME_WEIGHT = 2;
 const PROBE_WEIGHT = 4;
 const SAME_SOUND_COST = 0.5;
@@ -25,27 +25,19 @@ export interface Fragment {
 
 export type EdgeNames = Record<'leading' | 'trailing', Fragment[]>;
 
-/** A syllable or an ideograph says about as much as two Latin letters. */
-export function getWeight(text: string): number {
-  let weight = text.length;
-  for (let index = 0; index < text.length; index++) {
-    weight += text.charCodeAt(index) > LAST_ASCII_CODE ? 1 : 0;
-  }
-  return weight;
-}
-
 /** Returns the whole names that the part of `query` from `start` to `end` spells or sounds like. */
 function findNamesAt(index: SearchIndex, query: string, start: number, end: number): Fragment[] {
   const part = query.slice(start, end);
-  if (getWeight(part) < MIN_NAME_WEIGHT) {
+  if (getTextWeight(part) < MIN_NAME_WEIGHT) {
     return [];
   }
-  if (!CONSONANT.test(part)) {
+  if (!HANGUL_CONSONANT.test(part)) {
     return (
       listSameSounds(index, part)
         // A name that the query spells must not also take a silent letter of its neighbor.
         .filter(
-          ({ name }) => name === part || (getWeight(part) >= PROBE_WEIGHT && !query.includes(name)),
+          ({ name }) =>
+            name === part || (getTextWeight(part) >= PROBE_WEIGHT && !query.includes(name)),
         )
         .map(({ field, name }) => ({
           start,
@@ -92,7 +84,7 @@ export function findNameFragments(
   return leading.concat(
     trailing,
     longestNames
-      .filter(({ start, end }) => getWeight(query.slice(start, end)) >= PROBE_WEIGHT)
+      .filter(({ start, end }) => getTextWeight(query.slice(start, end)) >= PROBE_WEIGHT)
       .flatMap(fragment => findNamesBeside(index, query, fragment)),
   );
 }
@@ -108,7 +100,7 @@ function listProbes(query: string): string[] {
   const probes = [];
   let start = 0;
   for (let end = 1; end <= query.length; end++) {
-    if (getWeight(query.slice(start, end)) >= PROBE_WEIGHT) {
+    if (getTextWeight(query.slice(start, end)) >= PROBE_WEIGHT) {
       probes.push(query.slice(start, end));
       start += Math.ceil((end - start) / 2);
     }
@@ -129,10 +121,10 @@ export function findCandidateRows(
   }
 
   names.forEach(name =>
-    addVotes(listNameRows(index, name), getWeight(query.slice(name.start, name.end))),
+    addVotes(listNameRows(index, name), getTextWeight(query.slice(name.start, name.end))),
   );
   listProbes(query)
-    .filter(probe => !CONSONANT.test(probe))
+    .filter(probe => !HANGUL_CONSONANT.test(probe))
     .map(createPattern)
     .forEach(pattern =>
       NAME_FIELDS.forEach(field => {

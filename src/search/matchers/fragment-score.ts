@@ -1,4 +1,5 @@
-import { getWeight, type Fragment } from './fragment-candidates';
+import { getTextWeight } from '../text-weight';
+import type { Fragment } from './fragment-candidates';
 
 const INITIALS_ONLY = /^[ㄱ-ㅎ]+$/;
 /** One syllable occurs in most names by coincidence. */
@@ -41,7 +42,7 @@ function sumValues(
 }
 
 function isSignificant({ text, name }: RowFragment): boolean {
-  return text === name || getWeight(text) >= MIN_FRAGMENT_WEIGHT;
+  return text === name || getTextWeight(text) >= MIN_FRAGMENT_WEIGHT;
 }
 
 /** One word of a name accounts for one word of the query: `Last Dance` does not explain `dance dance`. */
@@ -65,7 +66,7 @@ function hasTitleAndArtist(query: string, fragments: readonly RowFragment[]): bo
   return (
     wholeNames.some(({ field }) => field === 'title') &&
     wholeNames.some(({ field }) => field === 'artist') &&
-    sumValues(wholeNames, ({ start, end }) => getWeight(query.slice(start, end))) >=
+    sumValues(wholeNames, ({ start, end }) => getTextWeight(query.slice(start, end))) >=
       MIN_IDENTIFYING_WEIGHT
   );
 }
@@ -98,7 +99,8 @@ export function scoreFragments(
       isSignificant(fragment) || (fragment.field === 'title' && titleName?.includes(fragment.text)),
   );
   const matchedFraction =
-    sumValues(fragments, ({ start, end }) => getWeight(query.slice(start, end))) / getWeight(query);
+    sumValues(fragments, ({ start, end }) => getTextWeight(query.slice(start, end))) /
+    getTextWeight(query);
   // A title with its artist identifies a song, whatever else a spoken sentence says.
   const queryCoverage = hasTitleAndArtist(query, fragments)
     ? Math.max(matchedFraction, IDENTIFIED_QUERY_COVERAGE)
@@ -118,7 +120,7 @@ export function scoreFragments(
       fragment =>
         fragment.cost <= MAX_EXACT_FRAGMENT_COST &&
         (fragment.name.startsWith(fragment.text) ||
-          getWeight(fragment.text) >= MIN_INNER_WORD_WEIGHT),
+          getTextWeight(fragment.text) >= MIN_INNER_WORD_WEIGHT),
     );
   const isWhole = isExact && fragments.every(({ text, name }) => text === name);
   // Most runs of initials spell the start of some artist and title by coincidence.

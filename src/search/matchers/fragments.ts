@@ -1,22 +1,19 @@
-import { encodeInitials } from '../hangul';
+import { encodeInitials, HANGUL_CONSONANT, POSSESSIVE_PARTICLE } from '../hangul';
 import { getRowText, NAME_SEPARATOR } from '../index/column';
 import type { SearchIndex } from '../index/search-index';
 import { createCompletionPatterns, createPattern, isMatchAt, type Pattern } from '../pattern';
 import { Tier, type Match, type SearchContext } from '../ranking';
 import { NAME_FIELDS, type NameField } from '../song-names';
+import { getTextWeight } from '../text-weight';
 import {
   findCandidateRows,
   findNameFragments,
-  getWeight,
   type EdgeNames,
   type Fragment,
 } from './fragment-candidates';
 import { scoreFragments, type RowFragment } from './fragment-score';
 
-const CONSONANT = /[ㄱ-ㅎ]/;
 const MIN_QUERY_WEIGHT = 4;
-/** In 아이유의 좋은 날, it joins the artist to the title. */
-const POSSESSIVE_PARTICLE = '의';
 
 interface Query {
   text: string;
@@ -104,7 +101,7 @@ function findLongestFragment(
       return;
     }
     const { field, text } = fragment;
-    if (CONSONANT.test(text)) {
+    if (HANGUL_CONSONANT.test(text)) {
       const name = findNameByPattern(rowTexts[field], createPattern(text));
       offerFragment(
         { ...fragment, text: name ?? text },
@@ -126,6 +123,12 @@ function findLongestFragment(
   return best;
 }
 
+/** One or two ASCII letters occur in most names, so they count only as a whole name. */
+function isUsableFragment({ start, end, text, name }: RowFragment): boolean {
+  const length = end - start;
+  return text === name || getTextWeight(text) > length || length > 2;
+}
+
 /** Covers `query` from left to right with the longest fragments of the names of `row`. */
 function coverQuery(index: SearchIndex, query: Query, row: number): RowFragment[] {
   const rowTexts = {
@@ -141,11 +144,9 @@ function coverQuery(index: SearchIndex, query: Query, row: number): RowFragment[
     const fragment = findLongestFragment(query, start, rowTexts, followsName);
     const length = (fragment?.end ?? start) - start;
     if (followsName && length <= 1 && query.text[start] === POSSESSIVE_PARTICLE) {
-      previous.end = ++start;
-    } else if (
-      fragment &&
-      (fragment.text === fragment.name || getWeight(fragment.text) > length || length > 2)
-    ) {
+      start++;
+      previous.end = start;
+    } else if (fragment && isUsableFragment(fragment)) {
       fragments.push(fragment);
       start = fragment.end;
     } else {
@@ -164,7 +165,7 @@ export function findFragmentMatches(
   text: string,
   edgeNames: EdgeNames,
 ): Match[] {
-  if (getWeight(text) < MIN_QUERY_WEIGHT) {
+  if (getTextWeight(text) < MIN_QUERY_WEIGHT) {
     return [];
   }
   const query = createQuery(index, text, edgeNames);

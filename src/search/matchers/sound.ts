@@ -1,6 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import { toRomaji } from 'wanakana';
 
+import { HANGUL_SYLLABLE } from '../hangul';
 import { getValue } from '../index/dictionary';
 import type { SearchIndex } from '../index/search-index';
 import { decodeSoundEntry, ENTRY_START, KEY_END, type SoundEntry } from '../index/sound-entries';
@@ -9,7 +10,6 @@ import { Tier, type Match, type SearchContext } from '../ranking';
 import { getConsonants, getSoundKey } from '../sound-key';
 import { findTermMatches } from './direct';
 
-const HANGUL = /[가-힣]/;
 const KANA = /[ぁ-ゖ]/;
 const CLOSED_SYLLABLE_U = /([^aeiou])u(?=[^aeiouwy](?:[^aeiou]|$))/g;
 const CONSONANTS = [...'kntlmpsj'];
@@ -42,7 +42,9 @@ function listSoundKeys(text: string): string[] {
 }
 
 function isOtherScript(text: string, entry: SoundEntry): boolean {
-  return HANGUL.test(text) ? entry.isAliasForHangul : entry.isAliasForLatin || KANA.test(text);
+  return HANGUL_SYLLABLE.test(text)
+    ? entry.isAliasForHangul
+    : entry.isAliasForLatin || KANA.test(text);
 }
 
 function listKeyEntries(index: SearchIndex, soundKey: string): SoundEntry[] {
