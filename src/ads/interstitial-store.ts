@@ -18,7 +18,7 @@ export interface InterstitialState {
   revokeVideoPlay: () => Promise<void>;
   /** Shows an ad after `PLAY_COUNT_PER_INTERSTITIAL` plays, unless the ad is still loading. */
   leavePlayer: () => Promise<void>;
-  /** Shows the same ad while the Player stays open, with no video playing. */
+  /** Shows a due ad between two songs of a playlist, while the Player stays open. */
   startAdBreak: () => Promise<void>;
   hideInterstitial: () => void;
 }

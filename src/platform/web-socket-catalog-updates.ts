@@ -13,7 +13,7 @@ const RECONNECTION_OPTIONS = {
 };
 
 export function createWebSocketCatalogUpdates(apiBaseUrl: string): CatalogUpdates {
-  const url = `${apiBaseUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/catalog/updates`;
+  const url = `${apiBaseUrl.replace(/^http/, 'ws')}/catalog/updates`;
   return {
     subscribe(listener) {
       const socket = new ReconnectingWebSocket(url, undefined, RECONNECTION_OPTIONS);

@@ -50,6 +50,10 @@ export function PurchaseProvider({ children }: { children: ReactNode }): ReactNo
   return <purchaseContext.Context value={store}>{children}</purchaseContext.Context>;
 }
 
+export function useIsPurchasing(): boolean {
+  return usePurchase(state => state.runningAction === 'purchase');
+}
+
 /** Returns the store's localized price of ad removal, or `null` while it is unknown. */
 export function usePrice(): string | null {
   const { billingClient } = useServices();

@@ -1,4 +1,4 @@
-// StoreKit lists no purchase that awaits approval and reports no refusal, so the app remembers it.
+// StoreKit lists no purchase that awaits approval and reports no refusal, so the app stores the request time.
 
 import { z } from 'zod';
 

@@ -22,7 +22,7 @@ export function VideosProvider({ children }: PropsWithChildren): ReactNode {
     store.getState().loadBlockedVideos();
   }, [store]);
 
-  // The first song's cached videos are already checked against the platform's maximum age.
+  // `loadSongVideos` needs the platform's `maxAgeDays` for the first song that is opened.
   useEffect(() => {
     queryClient.prefetchQuery(getPlatformQueryOptions(videoSearch));
   }, [queryClient, videoSearch]);

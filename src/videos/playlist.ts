@@ -97,8 +97,13 @@ export function restartPlaylist(state: PlaylistState): PlaylistState {
   return startSong(state, createPlaylistState(state.songCount).current);
 }
 
+/** Lets the last song play another video after the playlist has finished. */
+export function resumePlaylist(state: PlaylistState): PlaylistState {
+  return { ...state, isFinished: false };
+}
+
 /** Handles the end of `video`, which the current song was playing. */
-export function finishVideo(state: PlaylistState, video: VideoRef | undefined): PlaylistState {
+export function finishVideo(state: PlaylistState, video: VideoRef): PlaylistState {
   if (state.repeatMode === 'one') {
     const { index, isOriginal } = state.current;
     return startSong(state, { index, isAutomatic: true, isOriginal, video });

@@ -52,7 +52,7 @@ export function usePlayback(
   const isOnline = useIsOnline();
   const isActive = useIsForeground() && !isSuspended;
   const nextVideo = findPlayableVideo(videos, blockedVideos, video?.videoId);
-  // A mark can be outdated, and the error of a blocked video offers to open it outside the app.
+  // If all are in `blockedVideos`, the first is tried again, because that entry can be outdated.
   const firstVideo = nextVideo ?? (listStatus === 'pending' ? undefined : videos[0]);
 
   function loadVideo(videoToLoad: VideoRef): void {

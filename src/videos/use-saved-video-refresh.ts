@@ -37,7 +37,7 @@ export function useSavedVideoRefresh(
     }
   }
 
-  // `favorite` is no dependency, because the rollback of a failed write would repeat the refresh.
+  // `favorite` is not a dependency, because the rollback of a failed write would repeat the refresh.
   const refreshSavedVideos = useEffectEvent(async () => {
     const outdatedVideos = favorite?.savedVideos.filter(video => isOutdated(video, platform)) ?? [];
     const currentVideos = (await Promise.all(outdatedVideos.map(findCurrentVideo))).flat();

@@ -28,7 +28,7 @@ export interface VideoList {
   /** The videos that were saved when the caller mounted, followed by the search results. */
   videos: VideoRef[];
   status: 'pending' | 'success' | SearchFailure;
-  /** Searches as the user's tap, which a low budget does not refuse. */
+  /** Searches with `isAutomatic: false`, which a low budget does not refuse. */
   searchOnTap: () => void;
 }
 
@@ -62,7 +62,7 @@ export function useVideoList(
   const platform = useVideoPlatform();
   const song = getKaraokeSong(source);
   const savedVideos = useSavedVideos(song);
-  // A bookmark must not move its row, or a second tap would land on another video.
+  // A bookmark must not move its row, or a second tap would toggle another video.
   const [pinnedVideos] = useState(savedVideos);
   const { query, isQueryFinal } = useVideoQuery(source);
   const queryKey = ['videos', query];

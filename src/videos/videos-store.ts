@@ -19,7 +19,7 @@ const BLOCKED_VIDEOS_FORMAT: DocumentFormat<[videoId: string, blockedAt: string]
 export interface VideosState {
   /** Maps a `videoId` to the time at which the platform refused to play it. */
   blockedVideos: ReadonlyMap<string, string>;
-  /** Replaces the marks in memory with the stored ones. */
+  /** Replaces `blockedVideos` with the stored entries that have not expired. */
   loadBlockedVideos(): Promise<void>;
   setVideoBlocked(videoId: string, isBlocked: boolean): Promise<void>;
 }

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 
 import { PLAY_COUNT_FORMAT, PLAY_COUNT_KEY } from '../../src/ads/play-count-storage';
 import { serializeDocument } from '../../src/storage/stored-document';
-import { getPlaybackPosition, getVideoRows, waitForPlaybackPosition } from './video-locators';
+import { getVideoRows, waitForCountedPlay } from './video-locators';
 
 export const RECEIPT_VERIFICATION_ROUTE = '**/api/purchase/verify';
 
@@ -17,8 +17,6 @@ export function buildPlayCountEntries(playCount: number): Record<string, string>
 
 export async function playVideoAndGoBack(page: Page, t: TFunction): Promise<void> {
   await getVideoRows(page).first().click();
-  await page.getByLabel(t('videos.loadingVideo'), { exact: true }).waitFor({ state: 'hidden' });
-  // The app counts a play 5 s after the player's status has hidden the spinner.
-  await waitForPlaybackPosition(page, (await getPlaybackPosition(page)) + 6);
+  await waitForCountedPlay(page, t);
   await page.getByRole('button', { name: t('common.back'), exact: true }).click();
 }

@@ -52,14 +52,14 @@ it('lists the later songs before the earlier ones', () => {
 
 describe('at the end of a video', () => {
   it('starts the next song as automatic', () => {
-    expect(finishVideo(buildState(3), undefined).current).toMatchObject({
+    expect(finishVideo(buildState(3), buildVideo('a')).current).toMatchObject({
       index: 1,
       isAutomatic: true,
     });
   });
 
   it('finishes after the last song', () => {
-    expect(finishVideo(buildState(3, 2), undefined).isFinished).toBe(true);
+    expect(finishVideo(buildState(3, 2), buildVideo('a')).isFinished).toBe(true);
   });
 
   it('keeps the video of a repeated song', () => {
@@ -94,6 +94,6 @@ describe('without a playable video', () => {
   it('counts skipped songs from zero after a video has played', () => {
     const stateAfterSkips = skipSong(skipSong(skipSong(buildState(10))));
 
-    expect(listSkippedIndexes(finishVideo(stateAfterSkips, undefined))).toEqual([4, 5, 6, 7]);
+    expect(listSkippedIndexes(finishVideo(stateAfterSkips, buildVideo('a')))).toEqual([4, 5, 6, 7]);
   });
 });

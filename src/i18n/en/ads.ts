@@ -3,7 +3,7 @@ export const ads = {
   closeAd: 'Close ad',
   learnMore: 'Learn more',
   promotion: {
-    headline: 'Sing without ads, for good',
+    headline: 'Sing without ads',
     body: 'One purchase removes every banner and full-screen ad. No subscription.',
   },
   report: {

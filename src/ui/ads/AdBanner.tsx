@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useBannerAd } from '../../ads/ad-hooks';
-import { usePurchase } from '../../purchase/PurchaseProvider';
+import { useIsPurchasing } from '../../purchase/PurchaseProvider';
 import type { Ad } from '../../services/ad-provider';
 import { AppText } from '../components/AppText';
 import { Sheet } from '../components/Sheet';
@@ -13,12 +13,14 @@ import { useIsKeyboardVisible } from '../components/use-is-keyboard-visible';
 import { colors } from '../theme/colors';
 import { SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { surfaces } from '../theme/surfaces';
+import { useEffectiveWidth } from '../theme/TextScaleProvider';
 import { AdBadge } from './AdBadge';
 import { AdReportForm } from './AdReportForm';
 import { useAdContent } from './use-ad-content';
 
 // The banner does not scroll and is never cut, so its text must leave room for the songs.
 const MAX_FONT_SIZE_MULTIPLIER = 1.3;
+const MIN_WIDTH_FOR_LEADING_BADGE = 290;
 
 /** Occupies no space while there is no ad or the keyboard is open. */
 export function AdBanner(): ReactNode {
@@ -35,7 +37,9 @@ export function AdBanner(): ReactNode {
 function AdButton({ ad }: { ad: Ad }): ReactNode {
   const { t } = useTranslation();
   const { headline, action } = useAdContent(ad);
-  const isPurchasing = usePurchase(state => state.runningAction === 'purchase');
+  const isPurchasing = useIsPurchasing();
+  // The badge then moves beside the action label, which leaves the headline a whole line.
+  const isNarrow = useEffectiveWidth() < MIN_WIDTH_FOR_LEADING_BADGE;
   return (
     <Touchable
       role={ad.kind === 'campaign' ? 'link' : 'button'}
@@ -45,15 +49,16 @@ function AdButton({ ad }: { ad: Ad }): ReactNode {
       onPress={() => action.onPress()}
       style={styles.adButton}
     >
-      <AdBadge />
+      {!isNarrow && <AdBadge />}
       <View style={styles.text}>
         <AppText
           variant="caption"
           maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
-          style={styles.line}
+          style={isNarrow ? styles.fullLine : styles.line}
         >
           {headline}
         </AppText>
+        {isNarrow && <AdBadge />}
         <AppText
           variant="button"
           color="primary"
@@ -118,5 +123,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   line: { flexShrink: 1 },
+  fullLine: { width: '100%' },
   reportButton: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -12,6 +12,7 @@ import { Button } from '../components/Button';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { TextButton } from '../components/TextButton';
+import { useIsLandscape } from '../components/use-is-landscape';
 import { colors } from '../theme/colors';
 import { getArtworkGradient } from '../theme/get-artwork-gradient';
 import { radii, SCREEN_MARGIN, spacing } from '../theme/metrics';
@@ -39,6 +40,8 @@ export function InterstitialContent({
 }: InterstitialContentProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isLandscape = useIsLandscape();
+  const buttonStyle = isLandscape && styles.flexible;
   const [isReporting, setIsReporting] = useState(false);
   return (
     <Screen>
@@ -62,11 +65,28 @@ export function InterstitialContent({
           <AdReportForm ad={ad} onReported={onClose} />
         </ScrollView>
       ) : (
-        <AdMessage content={content} isPromotion={ad.kind === 'remove_ads_promotion'} />
+        <AdMessage
+          content={content}
+          isPromotion={ad.kind === 'remove_ads_promotion'}
+          isLandscape={isLandscape}
+        />
       )}
-      <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
-        {!isReporting && <Button label={content.action.label} onPress={onAccept} />}
-        <Button label={t('common.close')} variant="secondary" onPress={onClose} />
+      <View
+        style={[
+          styles.footer,
+          isLandscape && styles.row,
+          { paddingBottom: insets.bottom + spacing.md },
+        ]}
+      >
+        {!isReporting && (
+          <Button label={content.action.label} onPress={onAccept} style={buttonStyle} />
+        )}
+        <Button
+          label={t('common.close')}
+          variant="secondary"
+          onPress={onClose}
+          style={buttonStyle}
+        />
       </View>
     </Screen>
   );
@@ -75,27 +95,34 @@ export function InterstitialContent({
 interface AdMessageProps {
   content: AdContent;
   isPromotion: boolean;
+  isLandscape: boolean;
 }
 
 function AdMessage({
   content: { headline, body, imageUrl },
   isPromotion,
+  isLandscape,
 }: AdMessageProps): ReactNode {
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerStyle={[styles.content, isLandscape && styles.row]}
+    >
       <AdArtwork
         icon={isPromotion ? MicVocal : Megaphone}
         gradient={isPromotion ? PROMOTION_GRADIENT : getArtworkGradient(headline)}
         imageUrl={imageUrl}
       />
-      <AppText role="heading" variant="heading" isCentered style={styles.headline}>
-        {headline}
-      </AppText>
-      {body ? (
-        <AppText color="textSecondary" isCentered>
-          {body}
+      <View style={[styles.text, isLandscape && styles.flexible]}>
+        <AppText role="heading" variant="heading" isCentered>
+          {headline}
         </AppText>
-      ) : null}
+        {body ? (
+          <AppText color="textSecondary" isCentered>
+            {body}
+          </AppText>
+        ) : null}
+      </View>
     </ScrollView>
   );
 }
@@ -113,11 +140,13 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
+    gap: spacing.xxl,
     paddingHorizontal: spacing.xxxl,
     paddingVertical: spacing.lg,
   },
   form: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, padding: SCREEN_MARGIN },
-  headline: { marginTop: spacing.xl },
+  text: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
+  flexible: { flex: 1 },
   footer: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN },
 });

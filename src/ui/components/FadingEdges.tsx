@@ -6,7 +6,7 @@ import { interpolateColor } from 'react-native-reanimated';
 import { colors } from '../theme/colors';
 import { BACKGROUND_GRADIENT_HEIGHT, spacing } from '../theme/metrics';
 import { Gradient } from './Gradient';
-import { toastPlacementStore, type VerticalBounds } from './toast-placement';
+import { toastPlacementStore, type Bounds } from './toast-placement';
 
 export const TOP_FADE_HEIGHT = spacing.md;
 export const BOTTOM_FADE_HEIGHT = spacing.xxl;
@@ -23,7 +23,7 @@ function getBackgroundColor(windowY: number): string {
 }
 
 /** Confines toasts to `bodyBounds` whenever the screen is focused. */
-function useToastArea(bodyBounds: VerticalBounds | undefined): void {
+function useToastArea(bodyBounds: Bounds | undefined): void {
   // `useFocusEffect` throws on the error screen, which is outside the navigator.
   const navigation = useContext(NavigationContext);
   useEffect(() => {
@@ -40,12 +40,12 @@ function useToastArea(bodyBounds: VerticalBounds | undefined): void {
 /** Fills the free height of a `Screen` and fades the list in it into the background at both ends. */
 export function FadingEdges({ children }: { children: ReactNode }): ReactNode {
   const containerRef = useRef<View>(null);
-  const [bounds, setBounds] = useState<VerticalBounds>();
+  const [bounds, setBounds] = useState<Bounds>();
   useToastArea(bounds);
 
   function measureBounds(): void {
-    containerRef.current?.measure((_x, _y, _width, height, _pageX, pageY) => {
-      setBounds({ top: pageY, bottom: pageY + height });
+    containerRef.current?.measure((_x, _y, width, height, pageX, pageY) => {
+      setBounds({ top: pageY, bottom: pageY + height, left: pageX, width });
     });
   }
 

@@ -17,6 +17,10 @@ export function ModalQueueProvider({ children }: { children: ReactNode }): React
   return <modalQueue.Context value={store}>{children}</modalQueue.Context>;
 }
 
+export function useIsModalPresented(): boolean {
+  return modalQueue.useSelector(queue => queue.presentedModalId !== null);
+}
+
 interface ModalPresentation {
   /** True from this modal's turn in the queue until it is dismissed. */
   isMounted: boolean;

@@ -25,7 +25,7 @@ const TOAST_CONFIG: ToastConfig = { message: renderToast };
  */
 export function ToastHost({ isInSheet = false }: { isInSheet?: boolean }): ReactNode {
   const insets = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
   const bodyBounds = useStore(toastPlacementStore, state => (isInSheet ? null : state.bodyBounds));
   const edge = useStore(toastPlacementStore, state => (isInSheet ? 'top' : getToastEdge(state)));
   useEffect(() => transferVisibleToast, []);
@@ -33,8 +33,10 @@ export function ToastHost({ isInSheet = false }: { isInSheet?: boolean }): React
   const safeBottom = windowHeight - insets.bottom;
   const top = Math.min(bodyBounds?.top ?? insets.top, safeBottom - MIN_AREA_HEIGHT);
   const bottom = Math.min(bodyBounds?.bottom ?? safeBottom, safeBottom);
+  const height = Math.max(bottom - top, MIN_AREA_HEIGHT);
+  const { left = 0, width = windowWidth } = bodyBounds ?? {};
   return (
-    <View style={[styles.area, { top, height: Math.max(bottom - top, MIN_AREA_HEIGHT) }]}>
+    <View style={[styles.area, { top, height, left, width }]}>
       <Toast
         type="message"
         config={TOAST_CONFIG}
@@ -49,5 +51,5 @@ export function ToastHost({ isInSheet = false }: { isInSheet?: boolean }): React
 }
 
 const styles = StyleSheet.create({
-  area: { position: 'absolute', left: 0, right: 0, overflow: 'hidden', pointerEvents: 'box-none' },
+  area: { position: 'absolute', overflow: 'hidden', pointerEvents: 'box-none' },
 });

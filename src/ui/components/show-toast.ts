@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { createStore, useStore } from 'zustand';
 
 import type { LabeledAction } from './labeled-action';
 
@@ -25,7 +26,7 @@ export interface ToastProps extends ToastContent {
   earlierUndoCount: number;
 }
 
-let visibleToast: ToastContent | undefined;
+const toastStore = createStore<{ visibleToast?: ToastContent }>(() => ({}));
 /** The undoable toasts that a later toast replaced, oldest first. */
 let undoStack: ToastContent[] = [];
 
@@ -48,12 +49,12 @@ function presentToast(content: ToastContent, earlierToasts: ToastContent[]): voi
     props,
     visibilityTime: action || onUndo || detail ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS,
     onShow: () => {
-      visibleToast = content;
+      toastStore.setState({ visibleToast: content });
       undoStack = earlierToasts;
       AccessibilityInfo.announceForAccessibility(detail ? `${message}. ${detail}` : message);
     },
     onHide: () => {
-      visibleToast = undefined;
+      toastStore.setState({ visibleToast: undefined });
       if (onUndo) {
         undoStack = [];
       } else {
@@ -65,7 +66,7 @@ function presentToast(content: ToastContent, earlierToasts: ToastContent[]): voi
 
 function showEarlierToast(): void {
   const content = undoStack[undoStack.length - 1];
-  if (content && !visibleToast) {
+  if (content && !toastStore.getState().visibleToast) {
     const earlierToasts = undoStack.slice(0, -1);
     undoStack = [];
     presentToast(content, earlierToasts);
@@ -73,8 +74,13 @@ function showEarlierToast(): void {
 }
 
 export function showToast(content: ToastContent): void {
+  const { visibleToast } = toastStore.getState();
   const earlierToasts = visibleToast?.onUndo ? [...undoStack, visibleToast] : undoStack;
   presentToast(content, earlierToasts.slice(-MAX_UNDO_STACK_SIZE));
+}
+
+export function useIsToastVisible(): boolean {
+  return useStore(toastStore, state => state.visibleToast !== undefined);
 }
 
 export function hideToast(): void {
@@ -84,10 +90,10 @@ export function hideToast(): void {
 
 /** Shows the visible toast again in the topmost remaining host, after its own host unmounted. */
 export function transferVisibleToast(): void {
-  const content = visibleToast;
+  const content = toastStore.getState().visibleToast;
   const earlierToasts = undoStack;
   // They stay cleared if no host remains.
-  visibleToast = undefined;
+  toastStore.setState({ visibleToast: undefined });
   undoStack = [];
   if (content) {
     presentToast(content, earlierToasts);

@@ -1,14 +1,16 @@
 import { createStore } from 'zustand';
 
-/** A vertical span in window coordinates. */
-export interface VerticalBounds {
+/** A rectangle in window coordinates. */
+export interface Bounds {
   top: number;
   bottom: number;
+  left: number;
+  width: number;
 }
 
 interface ToastPlacementState {
   /** The scrolling body of the focused screen, which excludes its header and its bottom controls. */
-  bodyBounds: VerticalBounds | null;
+  bodyBounds: Bounds | null;
   /** Where the last control was pressed, which is the one that raises the next toast. */
   pressY: number | null;
 }

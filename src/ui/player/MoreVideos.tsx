@@ -12,6 +12,8 @@ interface MoreVideosProps {
   source: VideoSource;
   videoList: VideoList;
   playback: Playback;
+  /** False under a control that already names the list. */
+  showsLabel?: boolean;
   onToggleOriginal: () => void;
 }
 
@@ -20,6 +22,7 @@ export function MoreVideos({
   source,
   videoList,
   playback: { video, playVideo },
+  showsLabel = true,
   onToggleOriginal,
 }: MoreVideosProps): ReactNode {
   const { t } = useTranslation();
@@ -37,7 +40,11 @@ export function MoreVideos({
   }
   return (
     <>
-      <SectionLabel text={t('videos.moreVideos')}>{sourceSwitch}</SectionLabel>
+      {showsLabel ? (
+        <SectionLabel text={t('videos.moreVideos')}>{sourceSwitch}</SectionLabel>
+      ) : (
+        sourceSwitch
+      )}
       <VideoRows
         videoList={videoList}
         song={getKaraokeSong(source)}

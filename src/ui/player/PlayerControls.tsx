@@ -2,7 +2,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Maximize from 'lucide-react-native/icons/maximize';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { VideoRef } from '../../services/video-search';
 import type { SongSummary } from '../../songs/song';
@@ -13,12 +13,10 @@ import { Button } from '../components/Button';
 import { IconButton, RoundButton } from '../components/IconButton';
 import { useSavedVideoToggle } from '../favorites/use-saved-video-toggle';
 import { MIN_TARGET_SIZE, radii, spacing } from '../theme/metrics';
-import { useEffectiveWidth } from '../theme/TextScaleProvider';
+import { useIsNarrowPane } from './PlayerLayout';
 import { AdjacentSongButton, RepeatButton } from './PlaylistButtons';
 import { SaveVideoToggle } from './SaveVideoToggle';
-import { useWatchAction } from './use-player-message';
-
-const MIN_WIDTH_FOR_LABEL_IN_PLAYLIST = 360;
+import { useWatchAction } from './use-watch-action';
 
 interface PlayerControlsProps {
   /** Undefined while a song of a playlist has no video. */
@@ -44,8 +42,7 @@ export function PlayerControls({
   const platform = useVideoPlatform();
   const buildWatchAction = useWatchAction();
   const { toggleSavedVideo, folderPicker } = useSavedVideoToggle(song);
-  const { width, height } = useWindowDimensions();
-  const isNarrow = useEffectiveWidth() < MIN_WIDTH_FOR_LABEL_IN_PLAYLIST || width > height;
+  const isNarrow = useIsNarrowPane();
   const fullScreenAction = {
     icon: Maximize,
     label: t('videos.fullScreen'),

@@ -9,14 +9,23 @@ import { formatArtist } from '../../songs/song-display';
 import type { VideoSource } from '../../videos/video-source';
 import { BrandedNumber } from '../components/BrandedNumber';
 import { CapsuleHeader } from '../components/CapsuleHeader';
+import { useIsLandscape } from '../components/use-is-landscape';
 import { formatChangedKey } from '../favorites/format-text';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, spacing } from '../theme/metrics';
+import { useEffectiveWidth } from '../theme/TextScaleProvider';
 import { FullScreenRail } from './FullScreenRail';
 import { PlayerFrame, type PlayerFrameProps } from './PlayerFrame';
 import type { FullScreen } from './use-full-screen';
 
 const ASPECT_RATIO = 16 / 9;
 const MAX_WINDOW_HEIGHT_FRACTION = 0.45;
+const MIN_WIDTH_FOR_WIDE_PANE = 360;
+
+/** Returns whether the details have less room for text than on a common upright phone. */
+export function useIsNarrowPane(): boolean {
+  const isLandscape = useIsLandscape();
+  return useEffectiveWidth() < MIN_WIDTH_FOR_WIDE_PANE || isLandscape;
+}
 
 interface PlayerLayoutProps extends Omit<PlayerFrameProps, 'style'> {
   source: VideoSource;
@@ -44,7 +53,7 @@ export function PlayerLayout({
   const keyLabel = formatChangedKey(t, favorite?.keyOffset);
 
   const { width, height } = useWindowDimensions();
-  const inlineLayout = width > height ? sideBySideLayout : stackedLayout;
+  const inlineLayout = useIsLandscape() ? sideBySideLayout : stackedLayout;
   const layout = isFullScreen ? fullScreenLayout : inlineLayout;
   const minHeight = Math.min(
     Math.min(width, MAX_CONTENT_WIDTH) / ASPECT_RATIO,

@@ -9,7 +9,7 @@ import { colors } from '../theme/colors';
 import { MIN_TARGET_SIZE, radii, spacing } from '../theme/metrics';
 import type { VideoMessage } from './use-search-message';
 
-/** Takes the place of the video. */
+/** Replaces the video in the frame. */
 export function PlayerMessage({
   icon: Icon,
   title,

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { useAdBreak, useVideoPlayAds } from '../../ads/InterstitialProvider';
-import { usePurchase } from '../../purchase/PurchaseProvider';
+import { useIsPurchasing } from '../../purchase/PurchaseProvider';
 import { createPlaylistState } from '../../videos/playlist';
 import { Screen } from '../components/Screen';
 import type { RootScreenProps } from '../navigation/routes';
@@ -23,7 +23,7 @@ export function PlaylistScreen({ route }: RootScreenProps<'Playlist'>): ReactNod
   const [debouncedStartCount] = useDebounce(state.startCount, SONG_START_DELAY_MS);
   const isInAdBreak = useAdBreak(debouncedStartCount);
   // The interstitial can open the store's payment sheet.
-  const isPurchasing = usePurchase(({ runningAction }) => runningAction === 'purchase');
+  const isPurchasing = useIsPurchasing();
   const entry = playlist.entries[state.current.index];
 
   return (

@@ -1,11 +1,13 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useResolvedSong } from '../../catalog/use-saved-song';
+import type { VideoRef } from '../../services/video-search';
 import {
   finishVideo,
   listOtherIndexes,
+  resumePlaylist,
   toggleOriginal,
   type PlaylistController,
   type PlaylistEntry,
@@ -13,17 +15,21 @@ import {
 import { usePlayback, type PlayCounter } from '../../videos/use-playback';
 import { useVideoList } from '../../videos/use-video-list';
 import { getKaraokeSong } from '../../videos/video-source';
+import { useIsModalPresented } from '../components/ModalQueueProvider';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { SongList } from '../song/SongList';
 import { spacing } from '../theme/metrics';
 import { MoreVideos } from './MoreVideos';
 import { PlatformCredit } from './PlatformCredit';
 import { PlayerControls } from './PlayerControls';
-import { PlayerLayout } from './PlayerLayout';
+import { PlayerLayout, useIsNarrowPane } from './PlayerLayout';
 import { AdjacentSongButton, RepeatButton } from './PlaylistButtons';
 import { PlaylistRow } from './PlaylistRow';
 import type { FullScreen } from './use-full-screen';
 import { usePlaylistMessage } from './use-playlist-message';
+
+// A longer name would push the position out of its segment.
+const MAX_LABEL_NAME_LENGTH = 10;
 
 interface PlaylistSongPlayerProps {
   entry: PlaylistEntry;
@@ -55,11 +61,28 @@ export function PlaylistSongPlayer({
   });
   const playback = usePlayback(videoList, { initialVideo, playCounter, isSuspended });
   const message = usePlaylistMessage(controller, videoList, playback);
+
+  // The next song waits for an open sheet, because it would discard the Folder Picker's input.
+  const [endedVideo, setEndedVideo] = useState<VideoRef>();
+  const isModalPresented = useIsModalPresented();
+  useEffect(() => {
+    if (endedVideo && !isModalPresented) {
+      setEndedVideo(undefined);
+      updateState(currentState => finishVideo(currentState, endedVideo));
+    }
+  }, [endedVideo, isModalPresented, updateState]);
+
+  function playVideo(video: VideoRef): void {
+    updateState(resumePlaylist);
+    playback.playVideo(video);
+  }
+
   const rowIndexes = useMemo(
     () => (showsSongs ? listOtherIndexes(state) : []),
     [showsSongs, state],
   );
   const position = t('videos.playlist.position', { position: index + 1, total: state.songCount });
+  const showsName = !useIsNarrowPane() && playlist.name.length <= MAX_LABEL_NAME_LENGTH;
 
   return (
     <PlayerLayout
@@ -68,7 +91,7 @@ export function PlaylistSongPlayer({
       fullScreen={fullScreen}
       playback={playback}
       message={message}
-      onEnded={() => updateState(currentState => finishVideo(currentState, playback.video))}
+      onEnded={() => setEndedVideo(playback.video)}
       railControls={
         <>
           <AdjacentSongButton controller={controller} direction={-1} />
@@ -94,7 +117,7 @@ export function PlaylistSongPlayer({
             <SegmentedControl
               label={t('videos.playlist.lists')}
               options={[
-                { value: 'songs', label: `${playlist.name} · ${position}` },
+                { value: 'songs', label: showsName ? `${playlist.name} · ${position}` : position },
                 { value: 'videos', label: t('videos.moreVideos') },
               ]}
               selectedValue={selectedList}
@@ -110,7 +133,8 @@ export function PlaylistSongPlayer({
             <MoreVideos
               source={source}
               videoList={videoList}
-              playback={playback}
+              playback={{ ...playback, playVideo }}
+              showsLabel={false}
               onToggleOriginal={() => updateState(toggleOriginal)}
             />
           )

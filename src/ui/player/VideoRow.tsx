@@ -16,7 +16,7 @@ import { useThumbnailSize, VideoThumbnail } from './VideoThumbnail';
 
 interface VideoRowProps {
   video: VideoRef;
-  /** The titles from which this one must be told apart. */
+  /** The titles of the list, from which this row's title must be distinguishable. */
   listTitles: string[];
   /** The song with which `video` can be saved. */
   song?: SongSummary;

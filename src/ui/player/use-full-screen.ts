@@ -1,9 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { useEffect, useLayoutEffect, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
-import { hideToast } from '../components/show-toast';
+import { hideToast, useIsToastVisible } from '../components/show-toast';
+import { useIsLandscape } from '../components/use-is-landscape';
 
 export interface FullScreen {
   isFullScreen: boolean;
@@ -19,12 +19,13 @@ export interface FullScreen {
  */
 export function useFullScreen(): FullScreen {
   const navigation = useNavigation();
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   const [isFullScreen, setIsFullScreen] = useState(isLandscape);
   const [isLandscapeLocked, setIsLandscapeLocked] = useState(false);
+  const isToastVisible = useIsToastVisible();
 
   function enterFullScreen(): void {
+    hideToast();
     setIsFullScreen(true);
     setIsLandscapeLocked(true);
   }
@@ -55,5 +56,6 @@ export function useFullScreen(): FullScreen {
     }
   }, [isFullScreen]);
 
-  return { isFullScreen, enterFullScreen, exitFullScreen };
+  // A toast that appears later needs the details pane, so the layout shows that for its duration.
+  return { isFullScreen: isFullScreen && !isToastVisible, enterFullScreen, exitFullScreen };
 }

@@ -3,25 +3,10 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../../services/ServicesContext';
-import type { VideoRef } from '../../services/video-search';
 import type { Playback } from '../../videos/use-playback';
 import type { VideoList } from '../../videos/use-video-list';
-import { buildWatchPageUrl } from '../../videos/video-urls';
-import type { LabeledAction } from '../components/labeled-action';
-import { useOpenLink } from '../components/use-open-link';
 import { useSearchMessage, type VideoMessage } from './use-search-message';
-
-/** Returns a function that builds the "Open outside the app" action of a video. */
-export function useWatchAction(): (video: VideoRef) => LabeledAction {
-  const { t } = useTranslation();
-  const { apiClient } = useServices();
-  const openLink = useOpenLink();
-  return ({ videoId }) => ({
-    label: t('videos.openExternally'),
-    onPress: () => openLink(buildWatchPageUrl(apiClient, videoId)),
-  });
-}
+import { useWatchAction } from './use-watch-action';
 
 /** Explains why no video plays. Returns `undefined` while one plays or loads. */
 export function usePlayerMessage(

@@ -5,7 +5,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePurchase, usePrice } from '../../purchase/PurchaseProvider';
+import { useIsPurchasing, usePurchase, usePrice } from '../../purchase/PurchaseProvider';
 import { useSettings } from '../../settings/SettingsProvider';
 import { AppText } from '../components/AppText';
 import { RowCard } from '../components/Card';
@@ -44,7 +44,7 @@ function RemoveAdsRow(): ReactNode {
   const { t } = useTranslation();
   const price = usePrice();
   const status = usePurchase(state => state.status);
-  const isPurchasing = usePurchase(state => state.runningAction === 'purchase');
+  const isPurchasing = useIsPurchasing();
   const purchaseAdRemoval = usePurchaseAction('purchase');
   const isIncomplete = status === 'pending' || status === 'unverified';
   return (

@@ -7,15 +7,10 @@ import {
   BLOCKED_VIDEO_TITLE,
   getVideoRows,
   PLAYER_PAGE_ROUTE,
+  refuseSearches,
   VIDEO_SEARCH_ROUTE,
   waitForPlaybackPosition,
 } from '../video-locators';
-
-function refuseSearches(page: Page, status: number, code: string) {
-  return page.route(VIDEO_SEARCH_ROUTE, route =>
-    route.fulfill({ status, json: { code, message: code } }),
-  );
-}
 
 const SEARCH_STATES = {
   loading: (page: Page) => page.route(VIDEO_SEARCH_ROUTE, () => {}),

@@ -15,7 +15,7 @@ import {
   restartApp,
 } from '../../support/render-app';
 
-const PROMOTION_LABEL = 'AD, Sing without ads, for good, Remove ads';
+const PROMOTION_LABEL = 'AD, Sing without ads, Remove ads';
 const CAMPAIGN_LABEL = 'AD, Wireless microphones, Learn more';
 
 async function renderCampaignBanner() {

@@ -7,7 +7,7 @@ import { Button } from '../../../src/ui/components/Button';
 import { createTestEnvironment, type TestEnvironment } from '../../support/create-test-environment';
 import { changeConnection, pressButton, renderWithProviders } from '../../support/render-app';
 
-const HEADLINE = 'Sing without ads, for good';
+const HEADLINE = 'Sing without ads';
 
 function MinimalPlayer({ onBack }: { onBack: () => void }): ReactNode {
   const { recordPlay } = useVideoPlayAds();

@@ -1,6 +1,6 @@
 import { getToastEdge } from '../../../src/ui/components/toast-placement';
 
-const BODY_BOUNDS = { top: 120, bottom: 620 };
+const BODY_BOUNDS = { top: 120, bottom: 620, left: 0, width: 390 };
 
 it.each([
   { control: 'in the header', pressY: 90, expectedEdge: 'bottom' },

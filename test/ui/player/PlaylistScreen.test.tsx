@@ -38,7 +38,7 @@ import {
   selectVideo,
 } from './video-screens';
 
-const AD_HEADLINE = 'Sing without ads, for good';
+const AD_HEADLINE = 'Sing without ads';
 const SKIP_TIMEOUT_MS = 2_000;
 // The songs of Ballads, in order.
 const VIDEO_IDS_BY_TITLE = { 밤편지: 'ab', 잔소리: 'cd', 좋니: 'ef' };
@@ -218,6 +218,27 @@ describe('at the end of a video', () => {
 
     expect(getPlayingVideoId()).toBe('a');
   });
+
+  it('plays another video of the last song', async () => {
+    await openSong('좋니');
+    await waitUntilIdle();
+    await endVideo();
+
+    await pressControl('radio', 'More videos');
+    await selectVideo('f');
+
+    expect(getPlayingVideoId()).toBe('f');
+  });
+
+  it('waits until an open sheet is closed', async () => {
+    await pressButton('Actions for 좋니');
+    await endVideo();
+    const videoIdUnderSheet = getPlayingVideoId();
+
+    await changeSong('Close');
+
+    expect([videoIdUnderSheet, getPlayingVideoId()]).toEqual(['a', 'c']);
+  });
 });
 
 describe('a song that cannot play', () => {
@@ -289,6 +310,17 @@ describe('the search budget', () => {
     await practiceBallads({ firstFavorite });
 
     await reportPlayerStatus('unavailable');
+
+    expect(getPlayingVideoId()).toBe('a');
+  });
+
+  it('is used on Retry after a blocked saved video and a failed search', async () => {
+    const restoreSearch = failSearches(await openBallads({ firstFavorite }), 502, 'down');
+    await pressButton('Practice');
+    await reportPlayerStatus('unavailable');
+    restoreSearch();
+
+    await pressButton('Retry');
 
     expect(getPlayingVideoId()).toBe('a');
   });

@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import Check from 'lucide-react-native/icons/check';
 import { BackHandler, Dimensions } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 
+import { showToast } from '../../../src/ui/components/show-toast';
 import { PlayerScreen } from '../../../src/ui/player/PlayerScreen';
 import { buildSong } from '../../support/build-song';
 import { advanceTime, pressButton, waitUntilIdle } from '../../support/render-app';
@@ -118,6 +120,17 @@ it('hides a toast, which would cover the player', async () => {
   await resizeWindow(LANDSCAPE);
 
   expect(screen.queryByText('Video saved')).toBeNull();
+});
+
+it('leaves room beside the video for a later toast, until that hides', async () => {
+  await resizeWindow(LANDSCAPE);
+
+  act(() => showToast({ icon: Check, message: 'Ads removed' }));
+  await waitUntilIdle();
+  const isFullScreenDuringToast = isFullScreen();
+  await advanceTime(5_000);
+
+  expect([isFullScreenDuringToast, isFullScreen()]).toEqual([false, true]);
 });
 
 it('stays in full screen when the song changes', async () => {
