@@ -110,6 +110,12 @@ def test_title_survives_any_delimiter_and_encoding(tmp_path_factory, title, deli
     assert read_rows(file_path) == [(1, title, "", None)]
 
 
+def test_reads_utf8_that_is_also_valid_cp949(tmp_path):
+    text = "number,title,artist\n1,Déjà Vu,TJ\n2,Déjà Vu,TJ\n3,Déjà Vu,TJ\n"
+
+    assert read_rows(write_text(tmp_path, text))[0][1] == "Déjà Vu"
+
+
 def test_keeps_the_joiner_of_an_emoji(tmp_path):
     [(_, title, *_)] = read_rows(write_text(tmp_path, HEADER + "1,👩\u200d🎤,가수,"))
 

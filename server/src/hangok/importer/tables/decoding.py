@@ -24,7 +24,9 @@ def read_text(file_path: Path, encoding: str | None) -> str:
         except UnicodeError as error:
             raise ImportRefusedError(f"The file is not {encoding} text: {error}.") from error
     # threshold=1 keeps a valid decoding that mixes scripts and symbols, as song titles do.
-    match = charset_normalizer.from_path(file_path, cp_isolation=ENCODINGS, threshold=1).best()
+    matches = charset_normalizer.from_path(file_path, cp_isolation=ENCODINGS, threshold=1)
+    # Accented Latin letters in UTF-8 are also valid CP949, which the library can rank higher.
+    match = next((match for match in matches if match.encoding == "utf_8"), matches.best())
     if match is None or (match.encoding == "cp949" and _is_misread(str(match))):
         raise ImportRefusedError(
             "The file is not UTF-8, CP949 or UTF-16 text, or it is cut off within a character. "
