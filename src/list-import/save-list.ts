@@ -2,6 +2,7 @@ import {
   getDefaultFolderId,
   MAX_FAVORITE_COUNT,
   MAX_FOLDER_COUNT,
+  MAX_MEMO_LENGTH,
   type Favorite,
   type FavoritesCollection,
 } from '../favorites/collection';
@@ -42,6 +43,8 @@ export interface SavePlan {
   songCount: number;
   /** The distinct songs that exceed `MAX_FAVORITE_COUNT`. */
   omittedSongCount: number;
+  /** The new favorites whose memo exceeds `MAX_MEMO_LENGTH`. */
+  truncatedMemoCount: number;
   newFolderNames: string[];
   /** The listed folders that cannot be created. Their songs go to the default folder. */
   omittedFolderNames: string[];
@@ -84,16 +87,16 @@ export function planSave(
     return { group, folderName: listSong.folderName };
   });
   const groups = [...new Set(groupsById.values())];
-  const omittedGroups = new Set(
-    groups
-      .filter(({ favoriteId }) => favoriteId === undefined)
-      .slice(Math.max(MAX_FAVORITE_COUNT - collection.favorites.length, 0)),
-  );
+  const newGroups = groups.filter(({ favoriteId }) => favoriteId === undefined);
+  const freeCount = Math.max(MAX_FAVORITE_COUNT - collection.favorites.length, 0);
+  const omittedGroups = new Set(newGroups.slice(freeCount));
+  const newMemos = newGroups.slice(0, freeCount).map(({ first }) => first.memo?.trim() ?? '');
   return {
     target,
     lines: lines.filter(({ group }) => !omittedGroups.has(group)),
     songCount: groups.length - omittedGroups.size,
     omittedSongCount: omittedGroups.size,
+    truncatedMemoCount: newMemos.filter(memo => memo.length > MAX_MEMO_LENGTH).length,
     ...planFolders(collection, 'folderNames' in target ? target.folderNames : []),
   };
 }

@@ -55,6 +55,15 @@ describe('saving a list to a folder', () => {
     expect(collection.favorites).toMatchObject([{ keyOffset: -2, memo: '2절' }]);
   });
 
+  it('counts the memos beyond 100 characters before it saves them', () => {
+    const songs = [
+      { song: NEW_SONG, memo: '가'.repeat(101) },
+      { song: BALLAD_SONG, memo: '가'.repeat(100) },
+    ];
+
+    expect(planSave(buildCollection(), songs, TO_UNSORTED, []).truncatedMemoCount).toBe(1);
+  });
+
   it('keeps the key and memo of a song that is saved on another brand', () => {
     const favorites = [buildFavorite({ song: LINKED_TJ_SONG, keyOffset: 1, memo: '내 메모' })];
 

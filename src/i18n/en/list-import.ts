@@ -47,6 +47,10 @@ export const listImport = {
   queueLimit_one: 'The queue holds {{limit}} songs, so the last song does not fit.',
   queueLimit_other:
     'The queue holds {{limit}} songs, so the last {{count, number}} songs do not fit.',
+  memoLimit_one:
+    'A memo holds {{maxLength}} characters, so {{count, number}} memo will be shortened.',
+  memoLimit_other:
+    'A memo holds {{maxLength}} characters, so {{count, number}} memos will be shortened.',
   folderLimit:
     'You can have {{limit}} folders, with names of up to {{maxLength}} characters. The songs of these go to Unsorted: {{names}}',
 

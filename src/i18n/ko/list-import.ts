@@ -43,6 +43,7 @@ export const listImport: Translation<typeof english> = {
   favoriteLimit_other:
     '즐겨찾기는 {{limit, number}}곡까지라서 새 노래 중 마지막 {{count, number}}곡은 담을 수 없어요. 모든 노래에서 몇 곡을 빼면 모두 담을 수 있어요.',
   queueLimit_other: '부를 곡은 {{limit}}곡까지라서 마지막 {{count, number}}곡은 추가할 수 없어요.',
+  memoLimit_other: '메모는 {{maxLength}}자까지라서 메모 {{count, number}}개는 뒷부분이 잘려요.',
   folderLimit:
     '폴더는 {{limit}}개, 이름은 {{maxLength}}자까지예요. 다음 폴더의 노래는 미분류에 담아요: {{names}}',
 

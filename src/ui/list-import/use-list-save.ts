@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_FAVORITE_COUNT, MAX_FOLDER_COUNT } from '../../favorites/collection';
+import { MAX_FAVORITE_COUNT, MAX_FOLDER_COUNT, MAX_MEMO_LENGTH } from '../../favorites/collection';
 import { useFavorites } from '../../favorites/FavoritesProvider';
 import { MAX_FOLDER_NAME_LENGTH } from '../../favorites/folder-name';
 import { generateRecordIdentity } from '../../favorites/record-identity';
@@ -28,10 +28,12 @@ export interface ListSave {
 }
 
 function listLimitMessages(t: TFunction, plan: SavePlan): string[] {
-  const { omittedSongCount, omittedFolderNames } = plan;
+  const { omittedSongCount, truncatedMemoCount, omittedFolderNames } = plan;
   return [
     omittedSongCount > 0 &&
       t('listImport.favoriteLimit', { count: omittedSongCount, limit: MAX_FAVORITE_COUNT }),
+    truncatedMemoCount > 0 &&
+      t('listImport.memoLimit', { count: truncatedMemoCount, maxLength: MAX_MEMO_LENGTH }),
     omittedFolderNames.length > 0 &&
       t('listImport.folderLimit', {
         names: omittedFolderNames.join(', '),
