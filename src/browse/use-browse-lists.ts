@@ -4,9 +4,6 @@ import type { BrowseList } from '../catalog/browse-lists';
 import { findSong, putBrandFirst } from '../catalog/catalog';
 import { useCatalog } from '../catalog/CatalogProvider';
 import { useBrands } from '../catalog/use-brands';
-import { useCatalogStatus } from '../catalog/use-catalog-status';
-import type { BrandIndex } from '../search/brand-index';
-import { useBrandIndex } from '../search/SearchProvider';
 import type { Song } from '../songs/song';
 
 /** Returns the selected brand's lists, or `undefined` while the catalog has none stored. */
@@ -38,11 +35,4 @@ export function useBrowseList(listId: string): BrowseListState {
     [brandList, shards],
   );
   return { list, songs: isLoading ? undefined : songs };
-}
-
-/** Returns `null` during the first download, when requesting an index rebuilds it after each page. */
-export function useCompleteIndex(): BrandIndex | null {
-  const { selectedBrand } = useBrands();
-  const { availability } = useCatalogStatus();
-  return useBrandIndex(availability === 'complete' ? selectedBrand : null);
 }

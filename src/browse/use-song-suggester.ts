@@ -6,7 +6,7 @@ import { isPlayableOn } from '../songs/resolve-saved-song';
 import { useSongMatches } from '../songs/SongMatchesProvider';
 import type { SongPicker } from './random-pick';
 import { suggestSong } from './suggest-song';
-import { useCompleteIndex } from './use-browse-lists';
+import { useCompleteIndex } from './use-complete-index';
 
 /** Returns the picker of "Pick for me", or `null` until the search index and the history are read. */
 export function useSongSuggester(): SongPicker | null {

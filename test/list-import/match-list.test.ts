@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { matchList, type Progress } from '../../src/list-import/match-list';
-import { isListTooLong } from '../../src/list-import/reading/read-list';
+import { isListTooLong } from '../../src/list-import/reading/list-length';
 import { runToCompletion } from '../../src/services/time-slice';
 import { BRANDS, matchLines, matchText, TJ_CONTEXT } from './sample-catalog';
 

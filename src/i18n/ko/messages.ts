@@ -1,3 +1,5 @@
+import type { en } from '../en/messages';
+import type { Translation } from '../translation';
 import { account } from './account';
 import { ads } from './ads';
 import { browse } from './browse';
@@ -15,7 +17,7 @@ import { songActions } from './song-actions';
 import { videos } from './videos';
 import { voice } from './voice';
 
-export const ko = {
+export const ko: Translation<typeof en> = {
   account,
   ads,
   browse,

@@ -2,26 +2,17 @@ import { parseBrandName } from '../../search/query/brand-number';
 import type { Steps } from '../../services/time-slice';
 import { normalizeText } from '../../songs/normalize';
 import type { ListEntry, PastedList } from '../list-entry';
-import { groupSharedLines, isFolderOrMemoLine, parseSharedLine, unwrapQueue } from '../shared-text';
+import { groupSharedLines, parseSharedLine, unwrapQueue } from '../shared-text';
 import { isChatNotice, removeMessagePrefix, unwrapChatTable } from './chat';
+import { cleanText } from './clean-text';
 import { findNamedBrand } from './named-brand';
 import { removeNumbering } from './numbering';
 import { readTable, type TableContext } from './table';
 import { removeTimestamps } from './timestamps';
 
-export const MAX_LINE_COUNT = 2_000;
-/** Fits `MAX_LINE_COUNT` rows of a playlist export, which has some twenty columns. */
-export const MAX_TEXT_LENGTH = 1_000_000;
-/** No table has more columns than this, so each item of a line with more separators counts as a line. */
-const MAX_COLUMN_COUNT = 50;
-const ITEM_SEPARATOR = /[,，、/;|·\t]| \d{1,4}[.)]/;
 /** A longer line is neither a heading nor a notice, and is not tested for them. */
 const MAX_HEADING_LENGTH = 120;
 
-const LINE_BREAK = /\r\n?|[\u2028\u2029]/g;
-/** The byte order mark, and the direction mark that WhatsApp inserts. */
-const MARKS = /[\ufeff\u200e]/g;
-const SPECIAL_SPACES = /[\u00a0\u202f\u3000]/g;
 const LINK = /(?:https?:\/\/|www\.|youtu\.be\/|spotify:)[^\s)]+/gi;
 const LETTER_OR_DIGIT = /[\da-z\u00c0-\u1fff\u3040-\u30ff\u3400-\ud7a3\uff10-\uff9f]/i;
 /** `# 발라드`, `발라드:`, `[발라드]`, `== 발라드 ==` and `🎤 발라드 🎤`. */
@@ -30,57 +21,6 @@ const HEADING =
 /** `내 애창곡`, or the column names `번호 제목 가수`. */
 const LIST_NAME =
   /^[^-/]*(?:애창곡|리스트|목록|모음|플리|18번|(?:play|set|song) ?list|songs)[^a-z가-힣]*$|^(?:[ /|-]*(?:번호|제목|곡명|가수|title|artist))+$/i;
-
-function cleanText(text: string): string {
-  return text
-    .normalize('NFC')
-    .replace(MARKS, '')
-    .replace(SPECIAL_SPACES, ' ')
-    .replace(LINE_BREAK, '\n');
-}
-
-function listNonBlankLines(text: string): string[] {
-  return cleanText(text)
-    .split('\n')
-    .map(line => line.trim())
-    .filter(Boolean);
-}
-
-/** Returns the count of lines that are not blank. */
-export function countLines(text: string): number {
-  return listNonBlankLines(text).length;
-}
-
-function countItems(line: string): number {
-  const itemCount = line.split(ITEM_SEPARATOR).length;
-  return itemCount > MAX_COLUMN_COUNT ? itemCount : 1;
-}
-
-/**
- * Returns whether `text` is too long to read. Shared text counts by its distinct songs, so that a
- * full collection fits with its folders and memos.
- */
-export function isListTooLong(text: string, brands: readonly string[]): boolean {
-  if (text.length > MAX_TEXT_LENGTH) {
-    return true;
-  }
-  const lines = listNonBlankLines(text);
-  if (lines.length <= MAX_LINE_COUNT) {
-    return lines.reduce((itemCount, line) => itemCount + countItems(line), 0) > MAX_LINE_COUNT;
-  }
-  const [firstLine = ''] = lines;
-  const isSongLine = (line: string): boolean => parseSharedLine(line, brands) !== undefined;
-  // The first line can be the name of a folder.
-  const songLines = lines
-    .slice(isSongLine(firstLine) ? 0 : 1)
-    .filter(line => !isFolderOrMemoLine(line));
-  const distinctLines = [...new Set(songLines)];
-  return (
-    distinctLines.length > MAX_LINE_COUNT ||
-    distinctLines.length === 0 ||
-    !distinctLines.every(isSongLine)
-  );
-}
 
 function readLine(line: string, lineIndex: number, brands: readonly string[]): ListEntry {
   const text = removeMessagePrefix(line);

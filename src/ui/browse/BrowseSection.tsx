@@ -3,7 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useBrowseLists, useCompleteIndex } from '../../browse/use-browse-lists';
+import { useBrowseLists } from '../../browse/use-browse-lists';
+import { useCompleteIndex } from '../../browse/use-complete-index';
 import type { BrowseList } from '../../catalog/browse-lists';
 import { useCatalogStatus } from '../../catalog/use-catalog-status';
 import { hasHighestNotes } from '../../search/index/search-index';

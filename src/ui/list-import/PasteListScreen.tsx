@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 
 import { useBrands } from '../../catalog/use-brands';
 import { useListDraft } from '../../list-import/ListDraftProvider';
-import { isListTooLong } from '../../list-import/reading/read-list';
+import { isListTooLong } from '../../list-import/reading/list-length';
 import { AppText } from '../components/AppText';
 import { BottomBar } from '../components/BottomBar';
 import { Button } from '../components/Button';

@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 
 import { useBrands } from '../../catalog/use-brands';
 import { useListDraft } from '../../list-import/ListDraftProvider';
-import { countLines, isListTooLong } from '../../list-import/reading/read-list';
+import { countLines, isListTooLong } from '../../list-import/reading/list-length';
 import { findMatches } from '../../search/find-matches';
 import { createBrandSearch } from '../../search/search-songs';
 import { useBrandIndex } from '../../search/SearchProvider';

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { MAX_LINE_COUNT, MAX_TEXT_LENGTH } from '../../list-import/reading/read-list';
+import { MAX_LINE_COUNT, MAX_TEXT_LENGTH } from '../../list-import/reading/list-length';
 import { logError } from '../../logging/logger';
 import { useServices } from '../../services/ServicesContext';
 

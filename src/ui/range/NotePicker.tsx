@@ -2,13 +2,8 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
-import {
-  buildKeyboardLayout,
-  formatNote,
-  formatScientificName,
-  getSyllable,
-  type PianoKey,
-} from '../../browse/notes';
+import { formatNote, formatScientificName, getSyllable } from '../../browse/notes';
+import { buildKeyboardLayout, type PianoKey } from '../../browse/piano-layout';
 import { AppText } from '../components/AppText';
 import { Touchable } from '../components/Touchable';
 import { colors } from '../theme/colors';

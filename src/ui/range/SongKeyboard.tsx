@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { buildKeyboardLayout, type PianoKey } from '../../browse/notes';
+import { buildKeyboardLayout, type PianoKey } from '../../browse/piano-layout';
 import { AppText } from '../components/AppText';
 import { colors } from '../theme/colors';
 import { radii } from '../theme/metrics';

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatNote } from '../../browse/notes';
-import { useCompleteIndex } from '../../browse/use-browse-lists';
+import { useCompleteIndex } from '../../browse/use-complete-index';
 import { hasHighestNotes } from '../../search/index/search-index';
 import { useSettings } from '../../settings/SettingsProvider';
 import { RowCard } from '../components/Card';
