@@ -3,12 +3,13 @@
 import hashlib
 from base64 import b32encode
 from collections import Counter, defaultdict
-from collections.abc import Container, Mapping, Sequence
+from collections.abc import Container, Iterable, Mapping, Sequence
 from itertools import count
 from typing import NamedTuple
 
-from hangok.importer.derivation.credits import parse_leads
-from hangok.importer.derivation.titles import parse_title
+from hangok.importer.derivation.credits import Mention, Role, parse_credit
+from hangok.importer.derivation.listings import Listing
+from hangok.importer.derivation.titles import ParsedTitle, parse_title
 from hangok.importer.derivation.works import Work
 from hangok.importer.records import CatalogEdit, ImportedSong, StoredCatalog
 
@@ -39,7 +40,7 @@ def assign_work_ids(works: Sequence[Work], edit: CatalogEdit, previous: StoredCa
             taken_ids.add(work_id)
     for work in works:
         if work not in ids_by_work:
-            ids_by_work[work] = _generate_id(work.listings[0].song, taken_ids)
+            ids_by_work[work] = _generate_id(work.listings[0], taken_ids)
             taken_ids.add(ids_by_work[work])
 
     former_ids = {}
@@ -75,24 +76,28 @@ def _collect_previous_ids(edit: CatalogEdit, previous: StoredCatalog) -> dict[st
         if derived.work_id
     }
     vacated_ids = {
-        _build_content_key(song): ids_by_song_id.pop(song_id)
+        _parse_content_key(song): ids_by_song_id.pop(song_id)
         for song_id in sorted({*edit.reassigned_ids, *edit.imported.removed_songs})
         if song_id in ids_by_song_id and (song := previous.imported.find_song(song_id))
     }
     if vacated_ids:
         for song in edit.imported.songs.values():
-            if song.id not in ids_by_song_id and (ids := vacated_ids.get(_build_content_key(song))):
+            if song.id not in ids_by_song_id and (ids := vacated_ids.get(_parse_content_key(song))):
                 ids_by_song_id[song.id] = ids
     return ids_by_song_id
 
 
-def _build_content_key(song: ImportedSong) -> str:
-    lead_keys = (mention.key for mention in parse_leads(song.artist))
-    return "\n".join([parse_title(song.title).key, *sorted(lead_keys)])
+def _parse_content_key(song: ImportedSong) -> str:
+    return _build_content_key(parse_title(song.title), parse_credit(song.artist))
 
 
-def _generate_id(song: ImportedSong, taken_ids: Container[str]) -> str:
-    content = _build_content_key(song)
+def _build_content_key(title: ParsedTitle, mentions: Iterable[Mention]) -> str:
+    lead_keys = (mention.key for mention in mentions if mention.role is Role.LEAD)
+    return "\n".join([title.key, *sorted(lead_keys)])
+
+
+def _generate_id(listing: Listing, taken_ids: Container[str]) -> str:
+    content = _build_content_key(listing.title, listing.mentions)
     digests = (hashlib.sha256(f"{content}\n{attempt}".encode()).digest() for attempt in count())
     ids = (b32encode(digest).decode()[:WORK_ID_LENGTH].lower() for digest in digests)
     return next(work_id for work_id in ids if work_id not in taken_ids)
