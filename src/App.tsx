@@ -7,7 +7,9 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { AccountProvider } from './account/AccountProvider';
 import { InterstitialProvider } from './ads/InterstitialProvider';
+import { BackupProvider } from './backup/BackupProvider';
 import { CatalogProvider } from './catalog/CatalogProvider';
 import { FavoritesProvider } from './favorites/FavoritesProvider';
 import { HistoryProvider } from './history/HistoryProvider';
@@ -108,7 +110,11 @@ function DomainProviders({ children }: { children: ReactNode }): ReactNode {
                   <PurchaseProvider>
                     <InterstitialProvider>
                       <HistoryProvider>
-                        <QueueProvider>{children}</QueueProvider>
+                        <AccountProvider>
+                          <BackupProvider>
+                            <QueueProvider>{children}</QueueProvider>
+                          </BackupProvider>
+                        </AccountProvider>
                       </HistoryProvider>
                     </InterstitialProvider>
                   </PurchaseProvider>

@@ -11,7 +11,7 @@ import { fetchWhileOnline, previewNetworkMonitor } from './stand-ins/network';
 import { previewShareSheet } from './stand-ins/share';
 import { previewMicrophonePermission, previewSpeechRecognizer } from './stand-ins/speech';
 import { previewStorage } from './stand-ins/storage';
-import { previewTokenStore } from './stand-ins/token-store';
+import { createPreviewTokenStore } from './stand-ins/token-store';
 
 export function createPreviewServices(): Services {
   const apiUrl = `${location.origin}/api`;
@@ -27,8 +27,9 @@ export function createPreviewServices(): Services {
     microphonePermission: previewMicrophonePermission,
     networkMonitor: previewNetworkMonitor,
     shareSheet: previewShareSheet,
+    signedOutTokenStore: createPreviewTokenStore('preview/signed-out-tokens'),
     speechRecognizer: previewSpeechRecognizer,
-    tokenStore: previewTokenStore,
+    tokenStore: createPreviewTokenStore('preview/token'),
     VideoPlayer: IframeVideoPlayer,
     videoSearch: createVideoSearch(apiClient),
   };

@@ -1,138 +1,233 @@
-import type { StoreApi } from 'zustand';
-
-import type { AccountClient } from '../account/account-client';
-import { ApiError } from '../api/api-error';
-import { getBackup, getBackupMeta, putBackup } from '../api/generated/sdk.gen';
-import type { BackupBlob, BackupMeta } from '../api/generated/types.gen';
-import { readResponse } from '../api/read-response';
-import type { EditResult, FavoritesState } from '../favorites/favorites-store';
-import type { SettingsState } from '../settings/settings-store';
-import { addSongMatches, type SongMatchesState } from '../songs/song-matches';
+import { hasOtherAccountData, type AccountClient } from '../account/account-client';
+import type { BackupMeta } from '../api/generated/types.gen';
+import type { EditResult } from '../favorites/favorites-store';
+import { NO_BACKUP_SETTINGS, type Settings } from '../settings/settings';
+import { createTaskQueue } from '../storage/task-queue';
+import { hashContent, type BackupContent } from './backup-content';
+import { BACKUP_VERSION } from './backup-format';
 import {
-  BACKUP_VERSION,
-  convertFromBackup,
-  convertMatchesFromBackup,
-  convertToBackup,
-} from './backup-format';
+  createReview,
+  getRestoredContent,
+  isReviewCurrent,
+  type BackupReview,
+  type ReviewDecision,
+} from './backup-review';
+import { findDifference, isEmptyDifference, isLargeLoss } from './compare-content';
+import {
+  getPhoneContent,
+  hasDamageNotice,
+  loadPhoneContent,
+  replacePhoneContent,
+  type PhoneStores,
+} from './phone-content';
+import { createRemoteBackup, type StoredBackup } from './remote-backup';
 
-/** Once the user confirms, the caller repeats its call with `backup` as `confirmedBackup`. */
-interface ConfirmationRequired {
-  status: 'confirmation_required';
-  backup: BackupMeta;
-}
+// An attempt is repeated when another phone uploads during it.
+const MAX_ATTEMPT_COUNT = 3;
 
-type BackupResult =
-  ConfirmationRequired | { status: 'no_favorites' } | { status: 'uploaded'; createdAt: string };
+export type BackupQuestion =
+  /** The caller repeats its call with the user's `ReviewDecision`. */
+  | { status: 'review_required'; review: BackupReview }
+  /** The phone can hold another person's data. The caller repeats its call after `confirmAccount`. */
+  | { status: 'other_account' };
 
-type RestoreResult =
-  ConfirmationRequired | EditResult | { status: 'not_found' } | { status: 'newer_version' };
+export type BackupResult =
+  | BackupQuestion
+  | EditResult
+  | { status: 'uploaded'; createdAt: string }
+  | { status: 'unchanged' | 'no_favorites' | 'not_found' | 'newer_version' | 'unreadable' };
 
-/** If the server's backup is no longer `confirmedBackup`, a method asks for confirmation again. */
+/** Its calls run one at a time. */
 export interface BackupClient {
-  uploadBackup(confirmedBackup?: BackupMeta): Promise<BackupResult>;
-  restoreBackup(confirmedBackup?: BackupMeta): Promise<RestoreResult>;
+  /** Resolves to null if the server has no backup. */
+  fetchStatus(): Promise<BackupMeta | null>;
+  uploadBackup(decision?: ReviewDecision): Promise<BackupResult>;
+  /** For automatic backup. It sends nothing without changes, and accepts the loss of a few records. */
+  uploadChanges(): Promise<BackupResult>;
+  restoreBackup(decision?: ReviewDecision): Promise<BackupResult>;
+  confirmAccount(): Promise<void>;
 }
 
-interface BackupDependencies {
-  accountClient: AccountClient;
-  favoritesStore: StoreApi<FavoritesState>;
-  matchesStore: StoreApi<SongMatchesState>;
-  settingsStore: StoreApi<SettingsState>;
+/** Resolves to null if the backup changed during the call, which is then repeated. */
+type Operation = (
+  backup: StoredBackup | null,
+  phone: BackupContent,
+) => Promise<BackupResult | null>;
+
+/** Returns the settings that record a backup which this phone made or restored. */
+function describeOwnBackup({ meta, content }: StoredBackup): Partial<Settings> {
+  return { lastBackupAt: meta.createdAt, backupHash: hashContent(content), uploadHash: null };
 }
 
-/** `lastBackupAt` holds the server's `createdAt` of the backup that this phone made or restored. */
-export function createBackupClient({
-  accountClient: { sendAuthorized },
-  favoritesStore,
-  matchesStore,
-  settingsStore,
-}: BackupDependencies): BackupClient {
-  const { updateSettings } = settingsStore.getState();
+export function createBackupClient(
+  accountClient: AccountClient,
+  stores: PhoneStores,
+): BackupClient {
+  const remoteBackup = createRemoteBackup(accountClient);
+  const enqueueTask = createTaskQueue();
+  const getSettings = stores.settingsStore.getState;
+  const { updateSettings } = getSettings();
 
-  async function fetchBackupMeta(): Promise<BackupMeta | null> {
-    try {
-      return await sendAuthorized(options => readResponse(getBackupMeta(options)));
-    } catch (error) {
-      // A 404 from a proxy does not prove that no backup exists.
-      if (error instanceof ApiError && error.code === 'backup_not_found') {
-        return null;
-      }
-      throw error;
+  async function fetchStatus(): Promise<BackupMeta | null> {
+    const meta = await remoteBackup.fetchMeta();
+    const { lastBackupAt, backupHash } = getSettings();
+    if (meta === null && (lastBackupAt !== null || backupHash !== null)) {
+      // The account was deleted, and automatic backup must not upload its data again.
+      await updateSettings(NO_BACKUP_SETTINGS);
     }
+    return meta;
   }
 
-  function isSafeToOverwrite(backup: BackupMeta, localFavoriteCount: number): boolean {
-    return (
-      backup.createdAt === settingsStore.getState().lastBackupAt &&
-      backup.favorites <= localFavoriteCount
-    );
+  /** Recognizes the upload of this phone whose response was lost. */
+  async function downloadBackup(meta: BackupMeta): Promise<StoredBackup | null> {
+    const backup = await remoteBackup.download(meta);
+    const { uploadHash } = getSettings();
+    if (backup && uploadHash !== null && uploadHash === hashContent(backup.content)) {
+      await updateSettings(describeOwnBackup(backup));
+    }
+    return backup;
   }
 
-  async function uploadBackup(confirmedBackup?: BackupMeta): Promise<BackupResult> {
-    const { collection } = favoritesStore.getState();
-    const favoriteCount = collection.favorites.length;
-    if (favoriteCount === 0) {
+  /** `operation` gets the phone's content as it is after the download, with the edits meanwhile. */
+  async function runOnBothSides(operation: Operation): Promise<BackupResult> {
+    if (!(await loadPhoneContent(stores))) {
+      return { status: 'unreadable' };
+    }
+    for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
+      const meta = await fetchStatus();
+      if (meta && meta.version > BACKUP_VERSION) {
+        return { status: 'newer_version' };
+      }
+      const backup = meta && (await downloadBackup(meta));
+      const result = meta && !backup ? null : await operation(backup, getPhoneContent(stores));
+      if (result) {
+        return result;
+      }
+    }
+    throw new Error(`The backup changed during each of attemptCount=${MAX_ATTEMPT_COUNT} attempts`);
+  }
+
+  function isOwnBackup({ meta, content, hasHistory }: StoredBackup): boolean {
+    const { lastBackupAt, backupHash } = getSettings();
+    // Release 1.0.0 stored no hash, and the history in its backup is that of another phone.
+    const isLastBackup = meta.createdAt === lastBackupAt && (backupHash !== null || !hasHistory);
+    return isLastBackup || backupHash === hashContent(content);
+  }
+
+  function requireReview(
+    direction: BackupReview['direction'],
+    backup: StoredBackup,
+    phone: BackupContent,
+  ): BackupResult {
+    const isFromOtherPhone = getSettings().backupHash !== null && !isOwnBackup(backup);
+    const review = createReview({ direction, backup, phone, isFromOtherPhone });
+    return { status: 'review_required', review };
+  }
+
+  function isSafeToReplace(backup: StoredBackup, phone: BackupContent): boolean {
+    const onlyInBackup = findDifference(backup.content, phone);
+    if (!isOwnBackup(backup)) {
+      return [onlyInBackup, findDifference(phone, backup.content)].every(isEmptyDifference);
+    }
+    return hasDamageNotice(stores)
+      ? isEmptyDifference(onlyInBackup)
+      : !isLargeLoss(onlyInBackup, backup.content, phone);
+  }
+
+  function hasFewerRecords({ collection }: BackupContent, { meta }: StoredBackup): boolean {
+    return collection.favorites.length < meta.favorites || collection.folders.length < meta.folders;
+  }
+
+  async function upload(
+    content: BackupContent,
+    backup: StoredBackup | null,
+  ): Promise<BackupResult | null> {
+    if (content.collection.favorites.length === 0) {
       return { status: 'no_favorites' };
     }
-    const backup = await fetchBackupMeta();
-    if (
-      backup &&
-      backup.createdAt !== confirmedBackup?.createdAt &&
-      !isSafeToOverwrite(backup, favoriteCount)
-    ) {
-      return { status: 'confirmation_required', backup };
+    const uploadHash = hashContent(content);
+    await updateSettings({ uploadHash });
+    const meta = await remoteBackup.upload(content, backup?.meta ?? null);
+    if (meta === null) {
+      return null;
     }
-    // Repeats a read that failed at launch.
-    await matchesStore.getState().loadCollection();
-    const body = convertToBackup(collection, matchesStore.getState().collection.matches);
-    const { createdAt } = await sendAuthorized(options =>
-      readResponse(putBackup({ ...options, body })),
-    );
-    await updateSettings({ lastBackupAt: createdAt });
-    return { status: 'uploaded', createdAt };
+    await updateSettings({
+      lastBackupAt: meta.createdAt,
+      backupHash: uploadHash,
+      uploadHash: null,
+    });
+    return { status: 'uploaded', createdAt: meta.createdAt };
   }
 
-  async function replaceFavorites(blob: BackupBlob): Promise<EditResult> {
-    const collection = convertFromBackup(blob);
-    const previousBackupAt = settingsStore.getState().lastBackupAt;
-    await matchesStore.getState().loadCollection();
-    // The matches of other songs stay, because the backup has only those of favorites.
-    const matchesResult = await matchesStore
-      .getState()
-      .applyEdit(matches => addSongMatches(matches, convertMatchesFromBackup(blob)));
-    if (matchesResult.status === 'failed') {
-      return matchesResult;
-    }
-    const result = await favoritesStore.getState().applyEdit(() => collection);
-    if (result.status === 'failed') {
-      await matchesResult.undo();
-      return result;
-    }
-    await updateSettings({ lastBackupAt: blob.createdAt });
-    return {
-      status: 'saved',
-      undo: async () => {
-        await updateSettings({ lastBackupAt: previousBackupAt });
-        await matchesResult.undo();
-        return result.undo();
-      },
-    };
+  function keepBoth({ backup, merge }: BackupReview): Promise<EditResult> {
+    return replacePhoneContent(stores, merge.content, describeOwnBackup(backup));
   }
 
-  async function restoreBackup(confirmedBackup?: BackupMeta): Promise<RestoreResult> {
-    const backup = await fetchBackupMeta();
-    if (backup === null) {
-      return { status: 'not_found' };
+  async function uploadBackup(decision?: ReviewDecision): Promise<BackupResult> {
+    if (getSettings().userId !== null && hasOtherAccountData(getSettings())) {
+      return { status: 'other_account' };
     }
-    if (backup.version > BACKUP_VERSION) {
-      return { status: 'newer_version' };
+    const { loadStatus, collection } = stores.favoritesStore.getState();
+    if (!decision && loadStatus === 'loaded' && collection.favorites.length === 0) {
+      return { status: 'no_favorites' };
     }
-    if (backup.createdAt !== confirmedBackup?.createdAt) {
-      return { status: 'confirmation_required', backup };
-    }
-    const blob = await sendAuthorized(options => readResponse(getBackup(options)));
-    return blob.createdAt === backup.createdAt ? replaceFavorites(blob) : restoreBackup();
+    return runOnBothSides(async (backup, phone) => {
+      if (decision && isReviewCurrent(decision.review, backup, phone)) {
+        const result = decision.choice === 'keepBoth' ? await keepBoth(decision.review) : undefined;
+        return result?.status === 'failed' ? result : upload(getPhoneContent(stores), backup);
+      }
+      return backup && (hasFewerRecords(phone, backup) || !isSafeToReplace(backup, phone))
+        ? requireReview('upload', backup, phone)
+        : upload(phone, backup);
+    });
   }
 
-  return { uploadBackup, restoreBackup };
+  async function uploadChanges(): Promise<BackupResult> {
+    const isLoaded = await loadPhoneContent(stores);
+    const { backupHash, uploadHash } = getSettings();
+    if (isLoaded && uploadHash === null && hashContent(getPhoneContent(stores)) === backupHash) {
+      return { status: 'unchanged' };
+    }
+    if (hasOtherAccountData(getSettings())) {
+      return { status: 'other_account' };
+    }
+    return runOnBothSides(async (backup, phone) => {
+      if (getSettings().automaticBackup !== 'on') {
+        return { status: 'unchanged' };
+      }
+      return backup && !isSafeToReplace(backup, phone)
+        ? requireReview('upload', backup, phone)
+        : upload(phone, backup);
+    });
+  }
+
+  function replaceWithBackup(backup: StoredBackup, phone: BackupContent): Promise<EditResult> {
+    const keepsHistory = !backup.hasHistory && phone.history.songs.length > 0;
+    return replacePhoneContent(stores, getRestoredContent(backup, phone), {
+      ...describeOwnBackup(backup),
+      ...(!keepsHistory && { previousAccountHashes: [] }),
+    });
+  }
+
+  function restoreBackup(decision?: ReviewDecision): Promise<BackupResult> {
+    return runOnBothSides(async (backup, phone) => {
+      if (backup === null) {
+        return { status: 'not_found' };
+      }
+      if (!decision || !isReviewCurrent(decision.review, backup, phone)) {
+        return requireReview('restore', backup, phone);
+      }
+      return decision.choice === 'keepBoth'
+        ? keepBoth(decision.review)
+        : replaceWithBackup(backup, phone);
+    });
+  }
+
+  return {
+    fetchStatus: () => enqueueTask(fetchStatus),
+    uploadBackup: decision => enqueueTask(() => uploadBackup(decision)),
+    uploadChanges: () => enqueueTask(uploadChanges),
+    restoreBackup: decision => enqueueTask(() => restoreBackup(decision)),
+    confirmAccount: () => updateSettings({ previousAccountHashes: [] }),
+  };
 }

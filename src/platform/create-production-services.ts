@@ -33,6 +33,7 @@ export function createProductionServices({ apiUrl, storageName }: ProductionOpti
     microphonePermission: createMicrophonePermission(),
     networkMonitor: createNetworkMonitor(apiUrl),
     shareSheet: systemShareSheet,
+    signedOutTokenStore: createKeychainTokenStore(`${storageName}.signed-out`),
     speechRecognizer: createSpeechRecognizer(),
     tokenStore: createKeychainTokenStore(storageName),
     VideoPlayer: WebViewVideoPlayer,

@@ -25,6 +25,8 @@ export interface Services {
   microphonePermission: MicrophonePermission;
   networkMonitor: NetworkMonitor;
   shareSheet: ShareSheet;
+  /** Holds the tokens of ended sessions until the server has revoked them. */
+  signedOutTokenStore: TokenStore;
   speechRecognizer: SpeechRecognizer;
   tokenStore: TokenStore;
   VideoPlayer: VideoPlayer;

@@ -26,7 +26,14 @@ const settingsSchema = z.object({
   adsRemoved: z.boolean().catch(false),
   userId: z.string().nullable().catch(null),
   userEmail: z.string().nullable().catch(null),
+  /** A hash of each address that was signed in with this phone's data, the latest last. */
+  previousAccountHashes: z.array(z.int()).catch([]),
+  /** The server's `createdAt` of the backup that this phone last made or restored. */
   lastBackupAt: z.iso.datetime({ offset: true }).nullable().catch(null),
+  /** The result of `hashContent` for that backup, and for an upload that has had no response. */
+  backupHash: z.string().nullable().catch(null),
+  uploadHash: z.string().nullable().catch(null),
+  automaticBackup: z.enum(['unasked', 'off', 'on']).catch('unasked'),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -41,3 +48,10 @@ export const SETTINGS_FORMAT: DocumentFormat<Settings> = {
   migrations: { 1: settings => settings },
 };
 export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
+
+export const NO_BACKUP_SETTINGS = {
+  lastBackupAt: null,
+  backupHash: null,
+  uploadHash: null,
+  automaticBackup: 'unasked',
+} satisfies Partial<Settings>;

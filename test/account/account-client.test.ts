@@ -1,14 +1,22 @@
-import { SignInRequiredError } from '../../src/account/account-client';
+import { hasOtherAccountData, SignInRequiredError } from '../../src/account/account-client';
+import { getBackupMeta } from '../../src/api/generated/sdk.gen';
+import { readResponse } from '../../src/api/read-response';
 import { createAccountFixture, EMAIL } from './create-account-fixture';
 
 const LAST_BACKUP_AT = '2027-01-01T00:00:00Z';
+
+function fetchBackupMeta(options: Parameters<typeof getBackupMeta<false>>[0]) {
+  return readResponse(getBackupMeta(options));
+}
 
 async function createExpiredFixture() {
   const fixture = await createAccountFixture();
   await fixture.signIn();
   await fixture.settingsStore.getState().updateSettings({ lastBackupAt: LAST_BACKUP_AT });
   fixture.accounts.emailsByToken.clear();
-  await expect(fixture.accountClient.deleteAccount()).rejects.toThrow(SignInRequiredError);
+  await expect(fixture.accountClient.sendAuthorized(fetchBackupMeta)).rejects.toThrow(
+    SignInRequiredError,
+  );
   return fixture;
 }
 
@@ -81,4 +89,71 @@ it('deletes the token when signing out offline', async () => {
   await accountClient.signOut();
 
   expect(await services.tokenStore.readToken()).toBeNull();
+});
+
+it('keeps the next session if a request of the previous one is rejected late', async () => {
+  const { accountClient, api, settingsStore, signIn } = await createAccountFixture();
+  await signIn();
+  api.addRoute('GET', '/backup/meta', async (_request, callNextRoute) => {
+    await accountClient.signOut();
+    await signIn('other@example.com');
+    return callNextRoute();
+  });
+
+  await expect(accountClient.sendAuthorized(fetchBackupMeta)).rejects.toThrow(SignInRequiredError);
+
+  expect(settingsStore.getState().userId).not.toBeNull();
+});
+
+it.each([
+  [[EMAIL], false],
+  [[EMAIL, EMAIL], false],
+  [['other@example.com', EMAIL], true],
+  [[EMAIL, 'other@example.com', EMAIL], true],
+])('after sessions of %j, hasOtherAccountData is %s', async (emails, expected) => {
+  const { accountClient, settingsStore, signIn } = await createAccountFixture();
+
+  for (const email of emails) {
+    await accountClient.signOut();
+    await signIn(email);
+  }
+
+  expect(hasOtherAccountData(settingsStore.getState())).toBe(expected);
+});
+
+describe('a token that was signed out offline', () => {
+  async function signOutOffline() {
+    const fixture = await createAccountFixture();
+    await fixture.signIn();
+    const token = await fixture.services.tokenStore.readToken();
+    fixture.setOnline(false);
+    await fixture.accountClient.signOut();
+    await fixture.accountClient.revokeSignedOutTokens();
+    fixture.setOnline(true);
+    return { ...fixture, token };
+  }
+
+  it('stays out of the key-value storage', async () => {
+    const { services, token } = await signOutOffline();
+
+    expect([...services.keyValueStorage.values.values()].join()).not.toContain(token);
+  });
+
+  it('is revoked without the session that followed it', async () => {
+    const { accountClient, accounts, services, signIn } = await signOutOffline();
+    await signIn();
+
+    await accountClient.revokeSignedOutTokens();
+
+    expect([...accounts.emailsByToken.keys()]).toEqual([await services.tokenStore.readToken()]);
+  });
+
+  it('is deleted once the server no longer knows it', async () => {
+    const { accountClient, accounts, services } = await signOutOffline();
+    accounts.emailsByToken.clear();
+
+    await accountClient.revokeSignedOutTokens();
+
+    expect(await services.signedOutTokenStore.readToken()).toBeNull();
+  });
 });

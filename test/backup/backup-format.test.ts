@@ -1,5 +1,6 @@
 import { convertFromBackup, convertToBackup } from '../../src/backup/backup-format';
 import { buildCollection, buildFavorite } from '../favorites/build-collection';
+import { buildContent } from './build-content';
 
 const FAVORITE = buildFavorite();
 const EXTENDED_COLLECTION = buildCollection({
@@ -7,11 +8,15 @@ const EXTENDED_COLLECTION = buildCollection({
 });
 
 it('uploads no field that the API lacks', () => {
-  expect(convertToBackup(EXTENDED_COLLECTION, []).favorites).toEqual([FAVORITE]);
+  expect(
+    convertToBackup(buildContent({ favorites: EXTENDED_COLLECTION.favorites })).favorites,
+  ).toEqual([FAVORITE]);
 });
 
 it('restores no field that the app lacks', () => {
   const metadata = { userId: 'user-1', version: 1, createdAt: FAVORITE.addedAt, sizeBytes: 1 };
 
-  expect(convertFromBackup({ ...EXTENDED_COLLECTION, ...metadata }).favorites).toEqual([FAVORITE]);
+  expect(convertFromBackup({ ...EXTENDED_COLLECTION, ...metadata }).collection.favorites).toEqual([
+    FAVORITE,
+  ]);
 });

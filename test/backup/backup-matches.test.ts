@@ -7,15 +7,14 @@ const SONG = unlinkSong(TJ_SONG);
 
 /** Backs up a matched favorite, removes the match, and restores the backup. */
 async function restoreMatchedFavorite() {
-  const { matchesStore, uploadBackup, restoreBackup } = await createBackupFixture(
+  const { matchesStore, uploadBackup, confirmRestore } = await createBackupFixture(
     buildCollection({ favorites: [buildFavorite({ song: SONG })] }),
   );
   const { applyEdit } = matchesStore.getState();
   await applyEdit(matches => setSongMatch(matches, SONG, OTHER_KY_SONG));
   await uploadBackup();
   await applyEdit(matches => removeSongMatch(matches, SONG, 'KY'));
-  const confirmation = await restoreBackup();
-  const result = await restoreBackup('backup' in confirmation ? confirmation.backup : undefined);
+  const result = await confirmRestore('replace');
   const listNumbers = () =>
     listMatchedSongs(matchesStore.getState().collection.matches, SONG).map(song => song.number);
   return { result, listNumbers };

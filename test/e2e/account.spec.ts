@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { AccountDriver } from './account/account-driver';
 import { FAVORITES_ENTRIES } from './account/favorites-entries';
-import type { AppDriver } from './support/app-driver';
+import { AppDriver } from './support/app-driver';
 import { test as appTest, expect } from './support/fixtures';
 
 const test = appTest.extend<{ account: AccountDriver }>({
@@ -35,7 +35,7 @@ test('acceptance 10: three favorites and their folders return after the app data
   await app.openTab('Settings');
   await account.pressRow('Restore');
   await account.completeSignIn();
-  await expect(page.getByText('Replace local favorites (3 songs, 3 folders)?')).toBeVisible();
+  await expect(page.getByText('Replace local favorites (0 songs, 1 folder)?')).toBeVisible();
   await account.pressSheetButton('Replace');
   await expect(page.getByText('Favorites restored')).toBeVisible();
 
@@ -47,6 +47,56 @@ test('acceptance 10: three favorites and their folders return after the app data
     await expect(app.getSongRows()).toContainText([title]);
     await page.getByRole('button', { name: 'Back', exact: true }).click();
   }
+});
+
+test('two phones keep both, and automatic backup asks before it replaces the other', async ({
+  account,
+  app,
+  browser,
+  page,
+  t,
+}) => {
+  await app.open();
+  await starSong(app, page, '사랑했지만', 'Ballads');
+  await app.openSongActions('사랑했지만');
+  await account.pressSheetButton(t('songActions.markSung'));
+  await app.openTab('Settings');
+  await account.signIn();
+  await account.uploadBackup();
+  await page.clock.install();
+  await app.pressButton('Turn on');
+
+  const otherPage = await browser.newPage();
+  const otherApp = new AppDriver(otherPage, t, 'M');
+  const otherAccount = new AccountDriver(otherPage, t, account.email);
+  await otherApp.open();
+  await starSong(otherApp, otherPage, '밤편지', 'ballads');
+  await otherApp.openTab('Settings');
+  await otherAccount.pressRow('Back up now');
+  await otherAccount.completeSignIn();
+  await expect(otherPage.getByText(/^사랑 ?했지만 · 1 history entry$/)).toBeVisible();
+  await otherAccount.pressSheetButton('Keep both (2 songs)');
+  await expect(otherPage.getByText('Everything is backed up')).toBeVisible();
+
+  await starSong(app, page, '잔소리');
+  await page.clock.fastForward('00:31');
+  await app.pressButton('Review');
+  await expect(page.getByText(/^It was made on another phone/)).toBeVisible();
+  await account.pressSheetButton('Keep both (3 songs)');
+  await expect(page.getByText(/^Backed up today/).last()).toBeVisible();
+
+  await otherAccount.pressRow('Restore');
+  await expect(otherPage.getByRole('button', { name: /^Only in the backup/ })).toContainText(
+    '잔소리',
+  );
+  await otherAccount.pressSheetButton('Replace');
+  await expect(otherPage.getByText('Favorites restored')).toBeVisible();
+  await otherApp.restart();
+  await otherApp.openTab('Favorites');
+  await expect(otherPage.getByRole('button', { name: 'All songs, 3 songs' })).toBeVisible();
+  await expect(otherPage.getByRole('button', { name: 'ballads, 2 songs' })).toBeVisible();
+  await expect(otherPage.getByRole('button', { name: /^History.*1 night/ })).toBeVisible();
+  await otherPage.close();
 });
 
 test.describe('with a backup', () => {

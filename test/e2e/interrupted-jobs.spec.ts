@@ -49,11 +49,11 @@ test('a collector moves favorites to a new phone', async ({ app, page, t }) => {
 
   await app.deleteAppData();
   await app.openTab('Settings');
+  await page.route('**/api/backup', route => route.abort(), { times: 1 });
   await account.pressRow('Restore');
   await account.completeSignIn();
-  await page.route('**/api/backup', route => route.abort(), { times: 1 });
-  await account.pressSheetButton('Replace');
   await page.getByRole('button', { name: 'Try again' }).click();
+  await account.pressSheetButton('Replace');
   await page.getByText('Favorites restored').waitFor();
   await app.restart();
   await app.openTab('Favorites');

@@ -7,12 +7,13 @@ import type {
   ErrorResponse,
 } from '../../src/api/generated/types.gen';
 import { zBackupBlob, zCodeRequest, zCodeSubmission } from '../../src/api/generated/zod.gen';
-import type { FavoritesCollection } from '../../src/favorites/collection';
 import { createErrorResponse, createJsonResponse, type FakeApi } from './fake-api';
 
 const FIRST_CODE = 100_001;
 const MAX_ATTEMPT_COUNT = 5;
-const uploadSchema = zBackupBlob.pick({ version: true, folders: true, favorites: true });
+const uploadSchema = zBackupBlob.omit({ userId: true, createdAt: true, sizeBytes: true });
+
+type BackupFields = Omit<BackupBlob, 'userId' | 'version' | 'createdAt' | 'sizeBytes'>;
 
 interface SentMail {
   email: string;
@@ -27,7 +28,7 @@ interface FakeAccounts {
   backupsByEmail: Map<string, BackupBlob>;
   getLatestCode(): string;
   /** Stores a backup as another phone would. */
-  storeBackup(email: string, collection: FavoritesCollection, version?: number): BackupMeta;
+  storeBackup(email: string, fields: BackupFields, version?: number): BackupMeta;
 }
 
 function buildMeta({ version, createdAt, sizeBytes, folders, favorites }: BackupBlob): BackupMeta {
@@ -68,15 +69,15 @@ export function addFakeAccountRoutes(api: FakeApi): FakeAccounts {
     return userId;
   }
 
-  function storeBackup(email: string, collection: FavoritesCollection, version = 1): BackupMeta {
+  function storeBackup(email: string, fields: BackupFields, version = 1): BackupMeta {
     backupCount += 1;
     const blob = {
-      ...collection,
+      ...fields,
       version,
       userId: getOrCreateUserId(email),
       // The offset keeps timestamps distinct under fake timers.
       createdAt: new Date(Date.now() + backupCount).toISOString(),
-      sizeBytes: Buffer.byteLength(JSON.stringify(collection)),
+      sizeBytes: Buffer.byteLength(JSON.stringify(fields)),
     };
     backupsByEmail.set(email, blob);
     return buildMeta(blob);
@@ -141,8 +142,10 @@ export function addFakeAccountRoutes(api: FakeApi): FakeAccounts {
     return createEmptyResponse();
   });
 
-  addPrivateRoute('DELETE', '/account', ({ email, token }) => {
-    emailsByToken.delete(token);
+  addPrivateRoute('DELETE', '/account', ({ email }) => {
+    emailsByToken.forEach(
+      (tokenEmail, token) => tokenEmail === email && emailsByToken.delete(token),
+    );
     userIdsByEmail.delete(email);
     backupsByEmail.delete(email);
     return createEmptyResponse();

@@ -18,7 +18,11 @@ interface FakeRequest extends RecordedRequest {
   body: unknown;
 }
 
-type RouteHandler = (request: FakeRequest) => Response | Promise<Response>;
+/** `callNextRoute` passes the request to the route that this one replaced. */
+type RouteHandler = (
+  request: FakeRequest,
+  callNextRoute: () => Promise<Response>,
+) => Response | Promise<Response>;
 
 interface Route {
   method: HttpMethod;
@@ -81,23 +85,24 @@ export function createFakeApi(): FakeApi {
     const query = Object.fromEntries(searchParams);
     requests.push({ method, path, query });
 
-    const route = routes.find(
+    const matchingRoutes = routes.filter(
       candidate => candidate.method === method && candidate.pathPattern.test(path),
     );
-    if (route === undefined) {
-      return createErrorResponse(404, 'not_found');
-    }
-    const pathParameters = { ...route.pathPattern.exec(path)?.groups };
     const hasJsonBody = headers.get('Content-Type') === 'application/json';
     const body: unknown = hasJsonBody ? await request.json() : undefined;
-    return route.handleRequest({
-      method,
-      path,
-      query,
-      pathParameters,
-      headers,
-      body,
-    });
+
+    async function callRoute(index: number): Promise<Response> {
+      const route = matchingRoutes[index];
+      if (route === undefined) {
+        return createErrorResponse(404, 'not_found');
+      }
+      const pathParameters = { ...route.pathPattern.exec(path)?.groups };
+      return route.handleRequest({ method, path, query, pathParameters, headers, body }, () =>
+        callRoute(index + 1),
+      );
+    }
+
+    return callRoute(0);
   }
 
   async function fetchResponse(request: Request): Promise<Response> {

@@ -51,6 +51,7 @@ export function createTestEnvironment({
     microphonePermission: createFakeMicrophonePermission(),
     networkMonitor: createFakeNetworkMonitor(),
     shareSheet: { shareText: jest.fn(async (_text: string) => {}) },
+    signedOutTokenStore: createFakeTokenStore(),
     speechRecognizer: createFakeSpeechRecognizer(),
     tokenStore: createFakeTokenStore(),
     VideoPlayer: FakeVideoPlayer,

@@ -36,7 +36,8 @@ export const settings = {
     },
     backup: {
       title: 'Account and backup',
-      detail: 'We keep your email address and your latest backup until you delete your account.',
+      detail:
+        'We keep your email address and your latest backup, with your favorites, memos, history and highest note, until you delete your account.',
     },
     videos: {
       title: 'Lyrics and videos',

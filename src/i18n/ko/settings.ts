@@ -39,7 +39,8 @@ export const settings: Translation<typeof english> = {
     },
     backup: {
       title: '계정과 백업',
-      detail: '이메일 주소와 마지막 백업을 계정을 삭제할 때까지 보관해요.',
+      detail:
+        '이메일 주소와 마지막 백업(즐겨찾기, 메모, 부른 기록, 내 최고음)을 계정을 삭제할 때까지 보관해요.',
     },
     videos: {
       title: '가사와 영상',

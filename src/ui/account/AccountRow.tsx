@@ -42,7 +42,8 @@ export function AccountRow({ email }: { email: string | null }): ReactNode {
         title={t('account.signOut')}
         detail={email}
         showsChevron={false}
-        onPress={isTaskRunning ? undefined : signOut}
+        isDisabled={isTaskRunning}
+        onPress={signOut}
       />
     );
   }

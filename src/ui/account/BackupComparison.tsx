@@ -1,98 +1,62 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import type { BackupMeta } from '../../api/generated/types.gen';
-import { useFavorites } from '../../favorites/FavoritesProvider';
-import { useDateFormatter } from '../../i18n/use-date-formatter';
+import type { BackupReview } from '../../backup/backup-review';
+import { isEmptyDifference } from '../../backup/compare-content';
 import { AppText } from '../components/AppText';
-import { colors } from '../theme/colors';
-import { spacing } from '../theme/metrics';
-import { surfaces } from '../theme/surfaces';
-import { useEffectiveWidth } from '../theme/TextScaleProvider';
+import { RowCard } from '../components/Card';
+import { CardRow } from '../components/CardRow';
+import { summarizeDifference } from './review-text';
 
-// Below this width, the two summaries fit side by side only in their compact form.
-const MIN_FULL_SIZE_WIDTH = 340;
-const ICON_BY_COPY = { backup: Cloud, phone: Smartphone };
+const SIDES = [
+  { side: 'onlyInBackup', icon: Cloud },
+  { side: 'onlyOnPhone', icon: Smartphone },
+] as const;
 
-type Copy = keyof typeof ICON_BY_COPY;
+export type Side = (typeof SIDES)[number]['side'];
 
 interface BackupComparisonProps {
-  backup: BackupMeta;
-  replacedCopy: Copy;
+  review: BackupReview;
+  onOpenSide: (side: Side) => void;
 }
 
-/** The backup's date, and its counts beside those of this phone. */
-export function BackupComparison({ backup, replacedCopy }: BackupComparisonProps): ReactNode {
+/** A row for each side that has something of its own, and one for the songs of both. */
+export function BackupComparison({ review, onOpenSide }: BackupComparisonProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDateAndTime } = useDateFormatter();
-  const { favorites, folders } = useFavorites(state => state.collection);
+  const sharedCount =
+    review.phone.collection.favorites.length - review.onlyOnPhone.favorites.length;
   return (
-    <>
-      <AppText color="textSecondary">
-        {t('account.backup.done', { time: formatDateAndTime(backup.createdAt) })}
-      </AppText>
-      <View style={styles.copies}>
-        <CopySummary
-          copy="backup"
-          songCount={backup.favorites}
-          folderCount={backup.folders}
-          isReplaced={replacedCopy === 'backup'}
-        />
-        <CopySummary
-          copy="phone"
-          songCount={favorites.length}
-          folderCount={folders.length}
-          isReplaced={replacedCopy === 'phone'}
-        />
-      </View>
-    </>
-  );
-}
-
-interface CopySummaryProps {
-  copy: Copy;
-  songCount: number;
-  folderCount: number;
-  isReplaced: boolean;
-}
-
-function CopySummary({ copy, songCount, folderCount, isReplaced }: CopySummaryProps): ReactNode {
-  const { t } = useTranslation();
-  const Icon = ICON_BY_COPY[copy];
-  const isCompact = useEffectiveWidth() < MIN_FULL_SIZE_WIDTH;
-  return (
-    <View accessible testID={`${copy}-summary`} style={[surfaces.row, styles.summary]}>
-      <View style={styles.heading}>
-        {!isCompact && <Icon size={18} color={colors.primary} />}
-        <AppText
-          variant={isCompact ? 'caption' : 'button'}
-          color="textSecondary"
-          style={styles.label}
+    <RowCard>
+      {SIDES.filter(({ side }) => !isEmptyDifference(review[side])).map(({ side, icon }) => (
+        <CardRow
+          key={side}
+          icon={icon}
+          title={t(`account.comparison.${side}`)}
+          detail={summarizeDifference(t, review[side])}
+          onPress={() => onOpenSide(side)}
         >
-          {t(`account.comparison.${copy}`)}
-        </AppText>
-      </View>
-      <View>
-        <AppText variant={isCompact ? 'title' : 'number'}>
-          {t('common.songCount', { count: songCount })}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {t('favorites.folderCount', { count: folderCount })}
-        </AppText>
-      </View>
-      <AppText variant="caption" color={isReplaced ? 'error' : 'success'}>
-        {t(`account.comparison.${isReplaced ? 'replaced' : 'kept'}`)}
-      </AppText>
-    </View>
+          <SongCount count={review[side].favorites.length} />
+        </CardRow>
+      ))}
+      {sharedCount > 0 && (
+        <CardRow icon={CheckCheck} title={t('account.comparison.inBoth')}>
+          <SongCount count={sharedCount} />
+        </CardRow>
+      )}
+    </RowCard>
   );
 }
 
-const styles = StyleSheet.create({
-  copies: { flexDirection: 'row', gap: spacing.sm },
-  summary: { flex: 1, gap: spacing.xs, padding: spacing.md },
-  label: { flexShrink: 1 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-});
+function SongCount({ count }: { count: number }): ReactNode {
+  const { t, i18n } = useTranslation();
+  return (
+    count > 0 && (
+      <AppText variant="title" aria-label={t('common.songCount', { count })}>
+        {count.toLocaleString(i18n.language)}
+      </AppText>
+    )
+  );
+}

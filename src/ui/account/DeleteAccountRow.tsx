@@ -14,7 +14,7 @@ export function DeleteAccountRow({ email }: { email: string }): ReactNode {
   const { t } = useTranslation();
   const accountClient = useAccountClient();
   const settingsStore = useSettingsStore();
-  const { isRunning, startTask } = useAccountTask('deletion');
+  const { isRunning, isBlocked, startTask } = useAccountTask('deletion');
   const [isConfirming, setIsConfirming] = useState(false);
 
   function startDeletion(): void {
@@ -35,6 +35,7 @@ export function DeleteAccountRow({ email }: { email: string }): ReactNode {
         title={t('account.deletion.action')}
         isDestructive
         isBusy={isRunning}
+        isDisabled={isBlocked}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet

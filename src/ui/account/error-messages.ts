@@ -1,11 +1,17 @@
 import type { TFunction } from 'i18next';
 
-import { ApiError } from '../../api/api-error';
+import { ApiError, hasHttpStatus } from '../../api/api-error';
 
 const SECONDS_PER_MINUTE = 60;
 const SECONDS_PER_HOUR = 3600;
 
 export function describeFailureCause(t: TFunction, error: unknown): string {
+  if (hasHttpStatus(error, 413)) {
+    return t('account.failureCause.tooLarge');
+  }
+  if (error instanceof ApiError && error.code === 'rate_limited') {
+    return describeRateLimit(t, error.retryAfterSeconds);
+  }
   const isConnectionFailure = error instanceof ApiError && error.kind !== 'http';
   return t(`account.failureCause.${isConnectionFailure ? 'connection' : 'other'}`);
 }

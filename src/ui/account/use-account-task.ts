@@ -8,6 +8,8 @@ import { describeFailureCause } from './error-messages';
 
 interface AccountTaskRunner {
   isRunning: boolean;
+  /** Another task is running, so `startTask` would be ignored. */
+  isBlocked: boolean;
   /** Asks for sign-in if `runOperation` requires it, and offers "Try again" if it fails. */
   startTask: (runOperation: AccountTask['runOperation']) => void;
 }
@@ -15,7 +17,8 @@ interface AccountTaskRunner {
 export function useAccountTask(name: AccountTask['name']): AccountTaskRunner {
   const { t } = useTranslation();
   const runTask = useAccountTasks(state => state.runTask);
-  const isRunning = useAccountTasks(state => state.runningTaskName === name);
+  const runningTaskName = useAccountTasks(state => state.runningTaskName);
+  const isRunning = runningTaskName === name;
 
   function startTask(runOperation: AccountTask['runOperation']): void {
     runTask({
@@ -30,5 +33,5 @@ export function useAccountTask(name: AccountTask['name']): AccountTaskRunner {
     });
   }
 
-  return { isRunning, startTask };
+  return { isRunning, isBlocked: runningTaskName !== null && !isRunning, startTask };
 }

@@ -11,13 +11,14 @@ const VARIANT_COLORS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
   secondary: { background: 'outline', foreground: 'textPrimary' },
   destructive: { background: 'error', foreground: 'onPrimary' },
+  secondaryDestructive: { background: 'outline', foreground: 'error' },
   disabled: { background: 'outline', foreground: 'textSecondary' },
 } as const;
 
 interface ButtonProps {
   label: string;
   onPress: () => void;
-  variant?: 'primary' | 'secondary' | 'destructive';
+  variant?: 'primary' | 'secondary' | 'destructive' | 'secondaryDestructive';
   icon?: LucideIcon;
   iconColor?: ColorName;
   isIconFilled?: boolean;

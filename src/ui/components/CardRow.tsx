@@ -19,6 +19,9 @@ interface CardRowProps {
   isDestructive?: boolean;
   /** Makes the row a radio button. */
   isChecked?: boolean;
+  /** Makes a row that has `isChecked` a switch instead. Its `children` show the state. */
+  isSwitch?: boolean;
+  isDisabled?: boolean;
   /** Replaces the chevron with a spinner and ignores presses. */
   isBusy?: boolean;
   /** Content at the trailing edge. */
@@ -33,6 +36,8 @@ export function CardRow({
   showsChevron = onPress !== undefined,
   isDestructive = false,
   isChecked,
+  isSwitch = false,
+  isDisabled = false,
   isBusy = false,
   children,
 }: CardRowProps): ReactNode {
@@ -50,20 +55,21 @@ export function CardRow({
         ) : null}
       </View>
       {children}
-      {isChecked && <Check size={20} color={colors.primary} />}
+      {isChecked && !isSwitch && <Check size={20} color={colors.primary} />}
       {isBusy && <ActivityIndicator aria-hidden color={colors.primary} />}
       {showsChevron && !isBusy && <ChevronRight size={20} color={colors.textSecondary} />}
     </>
   );
 
+  const checkableRole = isSwitch ? 'switch' : 'radio';
   return onPress ? (
     <Touchable
-      role={isChecked === undefined ? 'button' : 'radio'}
+      role={isChecked === undefined ? 'button' : checkableRole}
       aria-checked={isChecked}
       aria-busy={isBusy}
-      disabled={isBusy}
+      disabled={isBusy || isDisabled}
       onPress={() => onPress()}
-      style={styles.row}
+      style={[styles.row, isDisabled && styles.disabled]}
     >
       {content}
     </Touchable>
@@ -74,5 +80,6 @@ export function CardRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  disabled: { opacity: 0.5 },
   text: { flex: 1, gap: 1, paddingVertical: spacing.sm },
 });

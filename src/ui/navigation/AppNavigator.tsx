@@ -2,6 +2,7 @@ import { DarkTheme, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { AccountOverlays } from '../account/AccountOverlays';
 import { BrowseListScreen } from '../browse/BrowseListScreen';
 import { HistoryScreen } from '../history/HistoryScreen';
 import { ListLineScreen } from '../list-import/ListLineScreen';
@@ -56,6 +57,7 @@ export function AppNavigator(): ReactNode {
           <Stack.Screen name="ListLine" component={ListLineScreen} />
         </Stack.Navigator>
       </SongActionsProvider>
+      <AccountOverlays />
     </RestoredNavigationContainer>
   );
 }

@@ -5,11 +5,10 @@ import type { TFunction } from 'i18next';
 
 /** Operates the account section of Settings as a user with an address of their own. */
 export class AccountDriver {
-  readonly email = `kim${randomInt(1_000_000)}@example.com`;
-
   constructor(
     private readonly page: Page,
     private readonly t: TFunction,
+    readonly email = `kim${randomInt(1_000_000)}@example.com`,
   ) {}
 
   getCodeField(): Locator {
@@ -50,8 +49,18 @@ export class AccountDriver {
     await this.completeSignIn();
   }
 
+  async uploadFromOtherPhone(backup: object): Promise<void> {
+    const { email, page } = this;
+    await page.request.post('/api/auth/request', { data: { email } });
+    const verification = await page.request.post('/api/auth/verify', {
+      data: { email, code: await this.readMailedCode() },
+    });
+    const headers = { Authorization: `Bearer ${(await verification.json()).token}` };
+    await expect(await page.request.put('/api/backup', { headers, data: backup })).toBeOK();
+  }
+
   async uploadBackup(): Promise<void> {
-    const upload = this.page.waitForResponse('**/api/backup');
+    const upload = this.page.waitForResponse(response => response.request().method() === 'PUT');
     await this.pressRow(this.t('account.backup.action'));
     await upload;
     await expect(this.page.getByText(this.t('account.backup.running'))).toBeHidden();

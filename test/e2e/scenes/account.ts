@@ -1,5 +1,5 @@
 import { AccountDriver } from '../account/account-driver';
-import { FAVORITES_ENTRIES } from '../account/favorites-entries';
+import { OTHER_PHONE_BACKUP, PHONE_ENTRIES } from '../account/two-phones';
 import { defineScene } from '../support/define-scene';
 import { expect, test } from '../support/fixtures';
 
@@ -8,7 +8,7 @@ type ShowScene = (context: SceneContext & { account: AccountDriver }) => Promise
 
 function defineSettingsScene(name: string, showScene: ShowScene): void {
   defineScene(`account-${name}`, async context => {
-    await context.app.open({ storageEntries: FAVORITES_ENTRIES });
+    await context.app.open({ storageEntries: PHONE_ENTRIES });
     await context.app.openTab('Settings');
     await showScene({ ...context, account: new AccountDriver(context.page, context.t) });
   });
@@ -25,6 +25,24 @@ function defineBackupScene(name: string, showScene?: ShowScene): void {
   defineSettingsScene(name, async context => {
     await context.account.signIn();
     await context.account.uploadBackup();
+    await showScene?.(context);
+  });
+}
+
+/** Another phone replaces the backup with `OTHER_PHONE_BACKUP` before `showScene`. */
+function defineTwoPhoneScene(name: string, showScene: ShowScene): void {
+  defineBackupScene(name, async context => {
+    await context.account.uploadFromOtherPhone(OTHER_PHONE_BACKUP);
+    await showScene(context);
+  });
+}
+
+function defineReviewScene(name: string, showScene?: ShowScene): void {
+  defineTwoPhoneScene(name, async context => {
+    await context.account.pressRow(context.t('account.backup.action'));
+    await expect(context.page.getByText(context.t('account.backup.warning'))).toBeInViewport({
+      ratio: 1,
+    });
     await showScene?.(context);
   });
 }
@@ -88,16 +106,48 @@ defineBackupScene('backup-failed', async ({ account, app, t }) => {
   await account.pressRow(t('account.backup.action'));
 });
 
-defineBackupScene('backup-confirmation', async ({ account, page, t }) => {
-  await account.pressRow(t('account.signOut'));
-  await account.pressRow(t('account.backup.action'));
-  await account.completeSignIn();
-  await expect(page.getByText(t('account.backup.confirmTitle'))).toBeVisible();
+defineReviewScene('backup-review');
+
+defineReviewScene('backup-review-side', ({ account, t }) =>
+  account.pressRow(t('account.comparison.onlyInBackup')),
+);
+
+defineReviewScene('keep-both-conflicts', ({ page, t }) =>
+  page.getByRole('button', { name: t('account.keepBoth.confirm') }).click(),
+);
+
+defineTwoPhoneScene('restore-review', async ({ account, page, t }) => {
+  await account.pressRow(t('account.restore.action'));
+  await expect(page.getByText(t('account.restore.warning'))).toBeInViewport({ ratio: 1 });
 });
 
-defineBackupScene('restore-confirmation', async ({ account, page, t }) => {
+defineBackupScene('restore-on-new-phone', async ({ account, app, page, t }) => {
+  await app.deleteAppData();
+  await app.open();
+  await app.openTab('Settings');
   await account.pressRow(t('account.restore.action'));
-  await expect(page.getByTestId('backup-summary')).toBeVisible();
+  await account.completeSignIn();
+  await expect(page.getByText(t('account.comparison.onlyInBackup'))).toBeVisible();
+});
+
+defineBackupScene('automatic-on', ({ app, t }) => app.pressButton(t('account.automatic.accept')));
+
+defineTwoPhoneScene('automatic-paused', async ({ app, page, t }) => {
+  await app.pressButton(t('account.automatic.accept'));
+  await page.clock.install();
+  await app.searchSongs('잔소리');
+  await app.openSongActions('잔소리');
+  await app.pressButton(t('songActions.markSung'));
+  await app.openTab('Settings');
+  await page.clock.fastForward('00:31');
+  await expect(page.getByText(t('account.automatic.paused'))).toBeVisible();
+});
+
+defineBackupScene('other-account', async ({ account, page, t }) => {
+  await account.pressRow(t('account.signOut'));
+  await account.pressRow(t('account.backup.action'));
+  await new AccountDriver(page, t).completeSignIn();
+  await expect(page.getByText(t('account.otherAccount.title'))).toBeVisible();
 });
 
 defineBackupScene('restored', async ({ account, page, t }) => {

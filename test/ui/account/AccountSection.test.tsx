@@ -4,7 +4,11 @@ import { EMAIL } from '../../account/create-account-fixture';
 import { buildCollectionOfSize } from '../../backup/create-backup-fixture';
 import { readStoredCollection } from '../../support/read-stored-collection';
 import { changeConnection, pressButton } from '../../support/render-app';
-import { completeSignIn, renderAccountSection } from './render-account-section';
+import {
+  completeSignIn,
+  renderAccountSection,
+  restartAccountSection,
+} from './render-account-section';
 
 async function deleteAccount(): Promise<void> {
   await pressButton('Delete account');
@@ -18,6 +22,17 @@ describe('sign-out', () => {
     await pressButton(/^Sign out/);
 
     expect(accounts.emailsByToken.size).toBe(0);
+  });
+
+  it('revokes the token once online, also after a restart', async () => {
+    const environment = await renderAccountSection();
+    await changeConnection(environment, false);
+    await pressButton(/^Sign out/);
+    await restartAccountSection(environment);
+
+    await changeConnection(environment, true);
+
+    expect(environment.accounts.emailsByToken.size).toBe(0);
   });
 
   it('keeps the local favorites', async () => {
@@ -70,3 +85,16 @@ describe('account deletion', () => {
     expect(environment.accounts.backupsByEmail.has(email)).toBe(hasBackup);
   });
 });
+
+it.each([/^Delete account/, /^Back up now/, /^Sign out/])(
+  'disables %s during a restore',
+  async name => {
+    const { accounts, api } = await renderAccountSection();
+    accounts.storeBackup(EMAIL, buildCollectionOfSize(1));
+    api.addRoute('GET', '/backup', () => new Promise(() => {}));
+
+    await pressButton('Restore');
+
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  },
+);

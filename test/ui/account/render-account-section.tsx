@@ -1,3 +1,8 @@
+import { act, screen } from '@testing-library/react-native';
+
+import type { FavoritesCollection } from '../../../src/favorites/collection';
+import { useFavoritesStore } from '../../../src/favorites/FavoritesProvider';
+import { AccountOverlays } from '../../../src/ui/account/AccountOverlays';
 import { AccountSection } from '../../../src/ui/account/AccountSection';
 import { createAccountFixture, EMAIL } from '../../account/create-account-fixture';
 import { buildCollectionOfSize } from '../../backup/create-backup-fixture';
@@ -9,6 +14,35 @@ import {
   typeText,
   waitUntilIdle,
 } from '../../support/render-app';
+
+export const BACKUP_BUTTON = /^Back up now/;
+
+let favoritesStore: ReturnType<typeof useFavoritesStore>;
+
+function AccountScreen() {
+  favoritesStore = useFavoritesStore();
+  return (
+    <>
+      <AccountSection />
+      <AccountOverlays />
+    </>
+  );
+}
+
+/** Edits the favorites as another screen would. */
+export async function setFavorites(collection: FavoritesCollection): Promise<void> {
+  await act(() => favoritesStore.getState().applyEdit(() => collection));
+  await waitUntilIdle();
+}
+
+export async function restartAccountSection(environment: TestEnvironment): Promise<void> {
+  screen.unmount();
+  await renderWithProviders(<AccountScreen />, environment);
+}
+
+export function getBackupRow() {
+  return screen.getByRole('button', { name: BACKUP_BUTTON });
+}
 
 export async function renderAccountSection({
   isSignedIn = true,
@@ -22,7 +56,7 @@ export async function renderAccountSection({
     const { signIn } = await createAccountFixture(environment);
     await Promise.all([signIn(), waitUntilIdle()]);
   }
-  return renderWithProviders(<AccountSection />, environment);
+  return renderWithProviders(<AccountScreen />, environment);
 }
 
 export async function submitEmail(email = EMAIL): Promise<void> {
