@@ -13,10 +13,12 @@ import { Button } from '../components/Button';
 import { IconButton, RoundButton } from '../components/IconButton';
 import { useSavedVideoToggle } from '../favorites/use-saved-video-toggle';
 import { MIN_TARGET_SIZE, radii, spacing } from '../theme/metrics';
-import { useIsNarrowPane } from './PlayerLayout';
+import { useEffectiveWidth } from '../theme/TextScaleProvider';
 import { AdjacentSongButton, RepeatButton } from './PlaylistButtons';
 import { SaveVideoToggle } from './SaveVideoToggle';
 import { useWatchAction } from './use-watch-action';
+
+const MIN_WIDTH_FOR_LABEL_IN_PLAYLIST = 360;
 
 interface PlayerControlsProps {
   /** Undefined while a song of a playlist has no video. */
@@ -42,7 +44,7 @@ export function PlayerControls({
   const platform = useVideoPlatform();
   const buildWatchAction = useWatchAction();
   const { toggleSavedVideo, folderPicker } = useSavedVideoToggle(song);
-  const isNarrow = useIsNarrowPane();
+  const isNarrow = useEffectiveWidth() < MIN_WIDTH_FOR_LABEL_IN_PLAYLIST;
   const fullScreenAction = {
     icon: Maximize,
     label: t('videos.fullScreen'),

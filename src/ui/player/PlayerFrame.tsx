@@ -20,6 +20,8 @@ export interface PlayerFrameProps {
   playback: Playback;
   /** Replaces the video. */
   message?: VideoMessage;
+  /** What `message` is about, where no header says so. */
+  subject?: string;
   onEnded?: () => void;
   style: StyleProp<ViewStyle>;
 }
@@ -28,7 +30,13 @@ export interface PlayerFrameProps {
  * Platforms forbid anything in front of their player. The thumbnail and the spinner are therefore
  * behind it, and show through its page until that has loaded.
  */
-export function PlayerFrame({ playback, message, onEnded, style }: PlayerFrameProps): ReactNode {
+export function PlayerFrame({
+  playback,
+  message,
+  subject,
+  onEnded,
+  style,
+}: PlayerFrameProps): ReactNode {
   const { t } = useTranslation();
   const { apiClient, VideoPlayer } = useServices();
   const { video, status, isSuspended, handleStatusChange } = playback;
@@ -43,7 +51,7 @@ export function PlayerFrame({ playback, message, onEnded, style }: PlayerFramePr
           style={[StyleSheet.absoluteFill, message ? styles.errorPoster : styles.loadingPoster]}
         />
       ) : null}
-      {message && <PlayerMessage {...message} />}
+      {message && <PlayerMessage {...message} subject={subject} />}
       {!message && status === 'loading' && (
         <ActivityIndicator
           accessible

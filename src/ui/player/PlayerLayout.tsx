@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFavorite } from '../../favorites/FavoritesProvider';
 import { getMainTitle } from '../../songs/song';
@@ -12,22 +13,17 @@ import { CapsuleHeader } from '../components/CapsuleHeader';
 import { useIsLandscape } from '../components/use-is-landscape';
 import { formatChangedKey } from '../favorites/format-text';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, spacing } from '../theme/metrics';
-import { useEffectiveWidth } from '../theme/TextScaleProvider';
+import { PaneWidthContext } from '../theme/TextScaleProvider';
 import { FullScreenRail } from './FullScreenRail';
 import { PlayerFrame, type PlayerFrameProps } from './PlayerFrame';
 import type { FullScreen } from './use-full-screen';
 
 const ASPECT_RATIO = 16 / 9;
 const MAX_WINDOW_HEIGHT_FRACTION = 0.45;
-const MIN_WIDTH_FOR_WIDE_PANE = 360;
+// Holds the five controls of a playlist.
+const MIN_PANE_WIDTH = 300;
 
-/** Returns whether the details have less room for text than on a common upright phone. */
-export function useIsNarrowPane(): boolean {
-  const isLandscape = useIsLandscape();
-  return useEffectiveWidth() < MIN_WIDTH_FOR_WIDE_PANE || isLandscape;
-}
-
-interface PlayerLayoutProps extends Omit<PlayerFrameProps, 'style'> {
+interface PlayerLayoutProps extends Omit<PlayerFrameProps, 'subject' | 'style'> {
   source: VideoSource;
   /** Replaces the user's key in the header, because that would mislead another singer. */
   singerName?: string;
@@ -50,21 +46,23 @@ export function PlayerLayout({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const favorite = useFavorite(singerName === undefined ? song : undefined);
+  const title = song ? getMainTitle(song) : query;
   const keyLabel = formatChangedKey(t, favorite?.keyOffset);
 
   const { width, height } = useWindowDimensions();
-  const inlineLayout = useIsLandscape() ? sideBySideLayout : stackedLayout;
+  const insets = useSafeAreaInsets();
+  const isLandscape = useIsLandscape();
+  const contentWidth = Math.min(width - insets.left - insets.right, MAX_CONTENT_WIDTH);
+  const paneWidth = isLandscape ? Math.max(contentWidth / 2, MIN_PANE_WIDTH) : undefined;
+  const inlineLayout = isLandscape ? sideBySideLayout : stackedLayout;
   const layout = isFullScreen ? fullScreenLayout : inlineLayout;
-  const minHeight = Math.min(
-    Math.min(width, MAX_CONTENT_WIDTH) / ASPECT_RATIO,
-    height * MAX_WINDOW_HEIGHT_FRACTION,
-  );
+  const minHeight = Math.min(contentWidth / ASPECT_RATIO, height * MAX_WINDOW_HEIGHT_FRACTION);
 
   return (
     <>
       {!isFullScreen && (
         <CapsuleHeader
-          title={song ? getMainTitle(song) : query}
+          title={title}
           subtitle={song && formatArtist(song)}
           subtitleSuffix={singerName ?? keyLabel}
           onBack={navigation.goBack}
@@ -78,10 +76,14 @@ export function PlayerLayout({
             {railControls}
           </FullScreenRail>
         )}
-        <PlayerFrame {...frameProps} style={[layout.frame, { minHeight }]} />
+        <PlayerFrame
+          {...frameProps}
+          subject={isFullScreen ? title : undefined}
+          style={[layout.frame, { minHeight }]}
+        />
         {/* The details stay mounted, so that a rotation does not discard an open Folder Picker. */}
-        <View aria-hidden={isFullScreen} style={layout.details}>
-          {children}
+        <View aria-hidden={isFullScreen} style={[layout.details, { width: paneWidth }]}>
+          <PaneWidthContext value={paneWidth}>{children}</PaneWidthContext>
         </View>
       </View>
     </>
@@ -94,14 +96,20 @@ const styles = StyleSheet.create({
 
 const stackedLayout = StyleSheet.create({
   body: { flex: 1 },
-  frame: { marginTop: spacing.md },
+  frame: { maxHeight: '70%', marginTop: spacing.md },
   details: { flex: 1 },
 });
 
 const sideBySideLayout = StyleSheet.create({
   body: { flex: 1, flexDirection: 'row' },
-  frame: { flex: 1, alignSelf: 'flex-start', marginTop: spacing.md, marginLeft: SCREEN_MARGIN },
-  details: { flex: 1 },
+  frame: {
+    flex: 1,
+    alignSelf: 'flex-start',
+    marginTop: spacing.md,
+    marginLeft: SCREEN_MARGIN,
+    maxHeight: '90%',
+  },
+  details: {},
 });
 
 const fullScreenLayout = StyleSheet.create({

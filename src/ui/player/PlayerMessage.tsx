@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
@@ -16,10 +16,21 @@ export function PlayerMessage({
   detail,
   action,
   secondaryActions,
-}: VideoMessage): ReactNode {
+  subject,
+}: VideoMessage & { subject?: string }): ReactNode {
   useAnnouncement(title);
   return (
-    <View style={styles.panel}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      indicatorStyle="white"
+      style={styles.scrollView}
+      contentContainerStyle={styles.panel}
+    >
+      {subject ? (
+        <AppText variant="bodyStrong" color="textSecondary" numberOfLines={1}>
+          {subject}
+        </AppText>
+      ) : null}
       <View style={styles.iconRing}>
         <Icon size={24} color={colors.primary} />
       </View>
@@ -39,11 +50,12 @@ export function PlayerMessage({
           <TextButton key={secondaryAction.label} {...secondaryAction} />
         ))}
       </View>
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0 },
   panel: { alignItems: 'center', gap: spacing.md, padding: spacing.lg },
   iconRing: {
     padding: spacing.md,

@@ -1,6 +1,4 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useResolvedSong } from '../../catalog/use-saved-song';
 import type { VideoRef } from '../../services/video-search';
@@ -16,20 +14,16 @@ import { usePlayback, type PlayCounter } from '../../videos/use-playback';
 import { useVideoList } from '../../videos/use-video-list';
 import { getKaraokeSong } from '../../videos/video-source';
 import { useIsModalPresented } from '../components/ModalQueueProvider';
-import { SegmentedControl } from '../components/SegmentedControl';
 import { SongList } from '../song/SongList';
-import { spacing } from '../theme/metrics';
 import { MoreVideos } from './MoreVideos';
 import { PlatformCredit } from './PlatformCredit';
 import { PlayerControls } from './PlayerControls';
-import { PlayerLayout, useIsNarrowPane } from './PlayerLayout';
+import { PlayerLayout } from './PlayerLayout';
 import { AdjacentSongButton, RepeatButton } from './PlaylistButtons';
 import { PlaylistRow } from './PlaylistRow';
+import { PlaylistTabs, type PlaylistTab } from './PlaylistTabs';
 import type { FullScreen } from './use-full-screen';
 import { usePlaylistMessage } from './use-playlist-message';
-
-// A longer name would push the position out of its segment.
-const MAX_LABEL_NAME_LENGTH = 10;
 
 interface PlaylistSongPlayerProps {
   entry: PlaylistEntry;
@@ -48,11 +42,10 @@ export function PlaylistSongPlayer({
   playCounter,
   isSuspended,
 }: PlaylistSongPlayerProps): ReactNode {
-  const { t } = useTranslation();
-  const { playlist, state, updateState } = controller;
-  const { index, isAutomatic, isOriginal, video: initialVideo } = state.current;
-  const [selectedList, selectList] = useState<'songs' | 'videos'>('songs');
-  const showsSongs = selectedList === 'songs';
+  const { state, updateState } = controller;
+  const { isAutomatic, isOriginal, video: initialVideo } = state.current;
+  const [selectedTab, selectTab] = useState<PlaylistTab>('songs');
+  const showsSongs = selectedTab === 'songs';
   const source = { song: useResolvedSong(entry.song).song, isOriginal };
   const videoList = useVideoList(source, {
     isAutomatic: isAutomatic && showsSongs,
@@ -81,8 +74,6 @@ export function PlaylistSongPlayer({
     () => (showsSongs ? listOtherIndexes(state) : []),
     [showsSongs, state],
   );
-  const position = t('videos.playlist.position', { position: index + 1, total: state.songCount });
-  const showsName = !useIsNarrowPane() && playlist.name.length <= MAX_LABEL_NAME_LENGTH;
 
   return (
     <PlayerLayout
@@ -114,16 +105,7 @@ export function PlaylistSongPlayer({
               controller={controller}
               onEnterFullScreen={fullScreen.enterFullScreen}
             />
-            <SegmentedControl
-              label={t('videos.playlist.lists')}
-              options={[
-                { value: 'songs', label: showsName ? `${playlist.name} · ${position}` : position },
-                { value: 'videos', label: t('videos.moreVideos') },
-              ]}
-              selectedValue={selectedList}
-              onSelect={selectList}
-              style={styles.lists}
-            />
+            <PlaylistTabs controller={controller} selectedTab={selectedTab} onSelect={selectTab} />
           </>
         }
         ListFooterComponent={
@@ -143,7 +125,3 @@ export function PlaylistSongPlayer({
     </PlayerLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  lists: { marginBottom: spacing.sm },
-});

@@ -8,6 +8,9 @@ import { TEXT_SCALE_MULTIPLIERS } from './typography';
 // The error screen renders without the settings, so it takes the size that every user can read.
 const TextScaleContext = createContext<number>(TEXT_SCALE_MULTIPLIERS.L);
 
+/** The width of the pane that contains a component, where that is narrower than the screen. */
+export const PaneWidthContext = createContext<number | undefined>(undefined);
+
 export function TextScaleProvider({ children }: { children: ReactNode }): ReactNode {
   const multiplier = useSettings(settings => TEXT_SCALE_MULTIPLIERS[settings.textScale]);
   return <TextScaleContext value={multiplier}>{children}</TextScaleContext>;
@@ -24,5 +27,6 @@ export function useTextScale(): number {
  */
 export function useEffectiveWidth(): number {
   const { width, fontScale } = useWindowDimensions();
-  return Math.min(width, MAX_CONTENT_WIDTH) / (useTextScale() * fontScale);
+  const contentWidth = useContext(PaneWidthContext) ?? Math.min(width, MAX_CONTENT_WIDTH);
+  return contentWidth / (useTextScale() * fontScale);
 }
