@@ -56,7 +56,7 @@ export const videos: Translation<typeof english> = {
     earlierSongs: '앞의 곡',
     noVideo: '아직 영상이 없어요',
     skipping: '이 곡은 건너뛸게요…',
-    finished: '마지막 곡까지 다 불렀어요',
+    finished: '마지막 곡까지 재생했어요',
     restart: '처음부터 다시',
     leave: '연습 끝내기',
   },
