@@ -26,6 +26,11 @@ body {
   scrollbar-width: none;
 }
 
+/* An icon keeps its size beside long text, as every view does on a phone. */
+svg {
+  flex-shrink: 0;
+}
+
 /* A multiline input grows with its text on a phone. */
 textarea {
   field-sizing: content;

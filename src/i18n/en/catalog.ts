@@ -41,6 +41,7 @@ export const catalog = {
     machineNumber: 'Machine number · {{brand}}',
     allSongsBy: 'All songs by {{artist}}',
     series: '{{series}} OST',
+    otherNames: 'Also known as',
     otherVersions: 'Other versions',
     missingTitle: "This song isn't in the catalog",
     missingMessage: 'It may have been removed from the machine.',

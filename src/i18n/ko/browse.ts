@@ -8,7 +8,7 @@ export const browse: Translation<typeof english> = {
   notDownloaded: '곡 목록을 새로 받으면 둘러보기 목록이 나와요.',
   missingList: {
     title: '{{brand}}에는 이 목록이 없어요',
-    message: '반주기를 바꾸거나 다른 목록을 골라 보세요.',
+    message: '노래방 기기를 바꾸거나 다른 목록을 골라 보세요.',
     action: '다른 목록 보기',
   },
   pick: {

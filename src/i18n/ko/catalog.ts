@@ -43,6 +43,7 @@ export const catalog: Translation<typeof english> = {
     machineNumber: '곡 번호 · {{brand}}',
     allSongsBy: '{{artist}} 노래 모두 보기',
     series: '{{series}} OST',
+    otherNames: '다른 이름',
     otherVersions: '다른 버전',
     missingTitle: '목록에 없는 곡이에요',
     missingMessage: '노래방 기기에서 빠진 곡일 수 있어요.',

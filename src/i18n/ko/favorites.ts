@@ -5,7 +5,7 @@ export const favorites: Translation<typeof english> = {
   unsorted: '미분류',
   folderCount_other: '폴더 {{count, number}}개',
   emptyTitle: '별을 눌러 노래를 담아 보세요',
-  emptyMessage: '담아 둔 노래와 번호는 인터넷 없이도 볼 수 있어요.',
+  emptyMessage: '인터넷 없이도 번호를 볼 수 있어요.',
   emptyFolderMessage: '여기서 검색해 여러 곡을 바로 담을 수도 있어요.',
   allSongs: '모든 노래',
   addSongs: '노래 추가',

@@ -18,7 +18,7 @@ export const history: Translation<typeof english> = {
   nthTime_ordinal_other: '{{count, number}}번째',
   times_other: '{{count, number}}번',
   sungOn_other: '{{count, number}}번 불렀어요 · 최근 {{date}}',
-  sungTonight_other: '{{count, number}}번 불렀어요 · 최근 오늘',
+  sungTonight_other: '오늘까지 {{count, number}}번 불렀어요',
 
   remove: '기록에서 삭제',
   removeAll: '{{count, number}}번의 기록 모두 삭제',

@@ -42,7 +42,7 @@ export const range: Translation<typeof english> = {
   },
   noNotes: {
     title: '{{brand}}에는 최고음 정보가 없어요',
-    message: '이 반주기의 곡에는 아직 최고음이 등록되지 않았어요.',
+    message: '이 기기의 곡에는 아직 최고음이 등록되지 않았어요.',
     action: '돌아가기',
   },
 };

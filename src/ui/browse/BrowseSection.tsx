@@ -21,9 +21,16 @@ import { PickForMeButton } from './PickForMeButton';
 /** "In my range" is the last tile that a phone shows without scrolling. */
 const RANGE_TILE_INDEX = 5;
 const SKELETON_TILE_KEYS = [0, 1, 2, 3, 4, 5];
-/** In effective points. A narrower column would break a name such as "Company night" in a word. */
-const MIN_COLUMN_WIDTH = 145;
-const MAX_COLUMN_COUNT = 3;
+/** In effective points. With one more column, a name such as "Company night" would break in a word. */
+const MIN_WIDTH_FOR_TWO_COLUMNS = 240;
+const MIN_WIDTH_FOR_THREE_COLUMNS = 435;
+
+function getColumnCount(effectiveWidth: number): number {
+  if (effectiveWidth >= MIN_WIDTH_FOR_THREE_COLUMNS) {
+    return 3;
+  }
+  return effectiveWidth >= MIN_WIDTH_FOR_TWO_COLUMNS ? 2 : 1;
+}
 
 /** The tiles of the browse lists and "Pick for me", on Search while it has no query. */
 export function BrowseSection(): ReactNode {
@@ -82,8 +89,7 @@ export function BrowseSection(): ReactNode {
 }
 
 function TileGrid({ tiles }: { tiles: ReactElement[] }): ReactNode {
-  const fittingCount = Math.floor(useEffectiveWidth() / MIN_COLUMN_WIDTH);
-  const columnCount = Math.max(Math.min(fittingCount, MAX_COLUMN_COUNT), 1);
+  const columnCount = getColumnCount(useEffectiveWidth());
   return (
     <View style={styles.grid}>
       {tiles.map(tile => (

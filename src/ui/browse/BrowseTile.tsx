@@ -6,6 +6,7 @@ import { HighlightedText } from '../components/HighlightedText';
 import { Touchable } from '../components/Touchable';
 import { colors } from '../theme/colors';
 import { radii, spacing } from '../theme/metrics';
+import { useEffectiveWidth } from '../theme/TextScaleProvider';
 import type { ListAppearance } from './list-appearance';
 
 export const TILE_HEIGHT = 80;
@@ -13,6 +14,7 @@ const RING_SIZES = [116, 84, 52];
 /** The distance of the icon's center from the right and bottom edges. */
 const ICON_CENTER = { right: 30, bottom: 28 };
 const ICON_SIZE = 24;
+const MIN_WIDTH_FOR_NAME_BESIDE_ICON = 290;
 
 interface BrowseTileProps extends ListAppearance {
   name: string;
@@ -26,12 +28,17 @@ function getCenteredFrame(size: number) {
 
 export function BrowseTile({ name, icon: Icon, gradient, onPress }: BrowseTileProps): ReactNode {
   const [lightColor, darkColor] = gradient;
+  const isNameBesideIcon = useEffectiveWidth() >= MIN_WIDTH_FOR_NAME_BESIDE_ICON;
   return (
     <Touchable
       testID="browse-tile"
       aria-label={name}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: darkColor }]}
+      style={[
+        styles.tile,
+        isNameBesideIcon ? styles.nameBesideIcon : styles.nameAboveIcon,
+        { backgroundColor: darkColor },
+      ]}
     >
       <Gradient
         startColor={lightColor}
@@ -58,10 +65,11 @@ const styles = StyleSheet.create({
     minHeight: TILE_HEIGHT,
     padding: spacing.md,
     paddingLeft: 14,
-    paddingRight: ICON_CENTER.right + ICON_SIZE / 2,
     borderRadius: radii.row,
     overflow: 'hidden',
   },
+  nameBesideIcon: { paddingRight: ICON_CENTER.right + ICON_SIZE / 2 },
+  nameAboveIcon: { paddingRight: spacing.sm, paddingBottom: ICON_CENTER.bottom + ICON_SIZE / 2 },
   ring: { position: 'absolute', borderRadius: radii.capsule, backgroundColor: colors.surfaceRow },
   icon: { position: 'absolute' },
 });

@@ -9,6 +9,7 @@ import { AppText } from '../components/AppText';
 import { BrandSwitch } from '../components/BrandSwitch';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { IconButton } from '../components/IconButton';
+import { useIsKeyboardVisible } from '../components/use-is-keyboard-visible';
 import type { SongItems } from '../song/FilteredSongList';
 import { SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { useEffectiveWidth } from '../theme/TextScaleProvider';
@@ -30,6 +31,7 @@ export function ListHeader<Item>({ title, subtitle, songs }: ListHeaderProps<Ite
   const { t } = useTranslation();
   const navigation = useNavigation();
   const randomPick = useRandomPick();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const hasHeaderSwitch = useEffectiveWidth() >= MIN_WIDTH_FOR_HEADER_SWITCH;
 
   function pickSong({ items, getSong }: SongItems<Item>): void {
@@ -52,7 +54,7 @@ export function ListHeader<Item>({ title, subtitle, songs }: ListHeaderProps<Ite
           />
         )}
       </CapsuleHeader>
-      {!hasHeaderSwitch && (
+      {!hasHeaderSwitch && !isKeyboardVisible && (
         <View style={styles.toolbar}>
           <AppText variant="caption" color="textSecondary" style={styles.subtitle}>
             {subtitle}

@@ -14,11 +14,11 @@ import { AppText } from '../components/AppText';
 import { Artwork, useShowsArtwork } from '../components/Artwork';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
-import { formatCredit, joinCaption } from '../components/format-caption';
+import { formatReadableCredit, joinCaption } from '../components/format-caption';
 import { MachineNumber } from '../components/MachineNumber';
 import { Notice } from '../components/Notice';
 import { Sheet } from '../components/Sheet';
-import { SongTitle } from '../components/SongTitle';
+import { hasLongTitle, SongTitle } from '../components/SongTitle';
 import { TextButton } from '../components/TextButton';
 import { useBrandName } from '../components/use-brand-name';
 import { formatChangedKey } from '../favorites/format-text';
@@ -108,7 +108,7 @@ interface PickedSongCardProps {
 }
 
 function PickedSongCard({ savedSong, onOpen }: PickedSongCardProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const getBrandName = useBrandName();
   const showsArtwork = useShowsArtwork();
   const favorite = useFavorite(savedSong);
@@ -125,9 +125,12 @@ function PickedSongCard({ savedSong, onOpen }: PickedSongCardProps): ReactNode {
       <View aria-live="polite" style={styles.song}>
         {showsArtwork && <Artwork song={song} size={ARTWORK_SIZE} />}
         <View style={styles.flexible}>
-          <SongTitle song={song} variant={showsArtwork ? 'heading' : 'title'} />
+          <SongTitle
+            song={song}
+            variant={showsArtwork && !hasLongTitle(song) ? 'heading' : 'title'}
+          />
           <AppText color="textSecondary" numberOfLines={1}>
-            {formatCredit(t, song)}
+            {formatReadableCredit(t, song, i18n.language)}
           </AppText>
         </View>
       </View>

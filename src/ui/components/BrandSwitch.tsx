@@ -7,6 +7,7 @@ import { colors } from '../theme/colors';
 import { radii, spacing } from '../theme/metrics';
 import { useEffectiveWidth } from '../theme/TextScaleProvider';
 import { AppText } from './AppText';
+import { SectionLabel } from './SectionLabel';
 import { Touchable } from './Touchable';
 import { useBrandName } from './use-brand-name';
 
@@ -18,10 +19,14 @@ export function useHasHeaderSwitch(): boolean {
   return useEffectiveWidth() >= MIN_WIDTH_FOR_HEADER_SWITCH;
 }
 
-/** Shows the switch above a list if the header has no room for it. */
-export function BrandSwitchRow(): ReactNode {
-  return useHasHeaderSwitch() ? null : (
+/** The row above a list: its `label`, if any, and the switch if the header has no room for it. */
+export function BrandSwitchRow({ label }: { label?: string }): ReactNode {
+  const labelElement = label !== undefined && <SectionLabel text={label} />;
+  return useHasHeaderSwitch() ? (
+    labelElement
+  ) : (
     <View style={styles.row}>
+      <View style={styles.label}>{labelElement}</View>
       <BrandSwitch />
     </View>
   );
@@ -65,7 +70,8 @@ export function BrandSwitch(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-end', marginBottom: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.sm },
+  label: { flex: 1 },
   track: {
     flexDirection: 'row',
     paddingHorizontal: spacing.xs,

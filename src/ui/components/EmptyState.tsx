@@ -17,6 +17,8 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   action?: LabeledAction;
+  /** Draws a smaller illustration, for a state that shares the screen with other content. */
+  isCompact?: boolean;
   /** Content under the action. */
   children?: ReactNode;
 }
@@ -39,6 +41,7 @@ export function EmptyStateContent({
   title,
   message,
   action,
+  isCompact = false,
   children,
 }: EmptyStateProps): ReactNode {
   const { height } = useWindowDimensions();
@@ -47,9 +50,9 @@ export function EmptyStateContent({
   return (
     <View style={styles.content}>
       {showsIllustration && (
-        <View style={[styles.ring, styles.outerRing]}>
+        <View style={[!isCompact && styles.ring, styles.outerRing]}>
           <View style={styles.ring}>
-            <View style={[styles.ring, styles.innerRing]}>
+            <View style={[styles.ring, !isCompact && styles.innerRing]}>
               <Icon size={36} color={colors.primary} />
             </View>
           </View>
@@ -76,7 +79,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.sm,
+    padding: spacing.sm,
   },
   outerRing: { marginBottom: spacing.md },
   ring: {

@@ -21,7 +21,7 @@ export interface SheetPanelProps {
   subtitle?: string;
   /** Replaces `title` and `subtitle`. */
   heading?: ReactNode;
-  /** Scrolls to the end of `children` whenever their height changes, as when an item is appended. */
+  /** Scrolls to the end of `children` when an item is appended or the keyboard opens. */
   revealsEnd?: boolean;
   /** Content that stays visible under the scrolling `children`. */
   footer?: ReactNode;
@@ -54,6 +54,12 @@ export function SheetPanel({
     paddingBottom: Math.max(isKeyboardVisible ? 0 : insets.bottom + spacing.xs, spacing.lg),
   };
 
+  function revealEnd(): void {
+    if (revealsEnd) {
+      scrollRef.current?.scrollToEnd();
+    }
+  }
+
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.container, !isVisible && styles.inert]}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
@@ -81,7 +87,11 @@ export function SheetPanel({
                 </AppText>
               ) : null}
               {subtitle ? (
-                <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+                <AppText
+                  variant="caption"
+                  color="textSecondary"
+                  numberOfLines={isKeyboardVisible ? 1 : 2}
+                >
                   {subtitle}
                 </AppText>
               ) : null}
@@ -89,7 +99,8 @@ export function SheetPanel({
           </GestureDetector>
           <ScrollView
             ref={scrollRef}
-            onContentSizeChange={() => revealsEnd && scrollRef.current?.scrollToEnd()}
+            onContentSizeChange={revealEnd}
+            onLayout={revealEnd}
             alwaysBounceVertical={false}
             indicatorStyle="white"
             keyboardShouldPersistTaps="handled"

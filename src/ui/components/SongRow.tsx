@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Term } from '../../search/ranking';
 import { getMainTitle, type SongSummary } from '../../songs/song';
-import { formatArtist, getDistinctSubtitle } from '../../songs/song-display';
+import { getDistinctSubtitle } from '../../songs/song-display';
 import { colors } from '../theme/colors';
 import { ROW_HEIGHT, spacing } from '../theme/metrics';
 import { surfaces } from '../theme/surfaces';
@@ -16,6 +16,7 @@ import { BrandedNumber } from './BrandedNumber';
 import { formatCredit } from './format-caption';
 import { MachineNumber } from './MachineNumber';
 import type { MenuItem } from './MenuSheet';
+import { getReadableArtist } from './readable-names';
 import { useOpenSongActions } from './song-actions-context';
 import { SongCaption } from './SongCaption';
 import { SongMenuButton } from './SongMenuButton';
@@ -24,7 +25,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 import { useBrandName } from './use-brand-name';
 
 const MIN_WIDTH_FOR_NUMBER_COLUMN = 220;
-const MIN_WIDTH_FOR_NUMBER_COLUMN_WITH_TRAILING = 280;
+const MIN_WIDTH_FOR_NUMBER_COLUMN_WITH_TRAILING = 270;
 /** A card grows less than its text, so that about six fit on a phone at Large text. */
 const SCALED_CARD_HEIGHT = 62;
 
@@ -90,7 +91,7 @@ export function SongRow({
   style,
   ...touchableProps
 }: SongRowProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const brandName = useBrandName()(song.brand);
   const isCard = variant === 'card';
   const isInline = variant === 'inline';
@@ -116,6 +117,8 @@ export function SongRow({
     accessibilityDetail,
   ];
   const hasCaption = showsArtist || detail !== undefined;
+  // A crowded row omits the series, unless the query may have matched it.
+  const showsSeries = terms.length > 0 || !(detail || tag || trailing);
   const star = isFavorite && <Star size={13} color={colors.primary} fill={colors.primary} />;
 
   function openActions(): void {
@@ -152,7 +155,7 @@ export function SongRow({
                   <SongTitle
                     song={song}
                     terms={terms}
-                    annotation={isInline ? formatArtist(song) : undefined}
+                    annotation={isInline ? getReadableArtist(song, i18n.language) : undefined}
                   />
                 )}
               </View>
@@ -162,7 +165,12 @@ export function SongRow({
                 {tag}
                 {star}
                 {showsArtist ? (
-                  <SongCaption song={song} terms={terms} detail={detail} />
+                  <SongCaption
+                    song={song}
+                    terms={terms}
+                    detail={detail}
+                    showsSeries={showsSeries}
+                  />
                 ) : (
                   <AppText
                     variant="caption"

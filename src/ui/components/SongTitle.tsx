@@ -5,17 +5,25 @@ import { StyleSheet, View } from 'react-native';
 import { findMatchedName, findRanges } from '../../search/highlights';
 import type { Term } from '../../search/ranking';
 import { getMainTitle } from '../../songs/song';
-import { getDistinctSubtitle, getTitleReading, type DisplayedSong } from '../../songs/song-display';
+import { getDistinctSubtitle, type DisplayedSong } from '../../songs/song-display';
 import { colors } from '../theme/colors';
 import { radii } from '../theme/metrics';
 import type { TextVariant } from '../theme/typography';
 import { AppText } from './AppText';
 import { HighlightedText } from './HighlightedText';
+import { findReadableTitle } from './readable-names';
+
+const MAX_SHORT_TITLE_LENGTH = 16;
+
+/** Returns whether the title needs the next smaller text variant wherever it is set large. */
+export function hasLongTitle(song: DisplayedSong): boolean {
+  return getMainTitle(song).length > MAX_SHORT_TITLE_LENGTH;
+}
 
 interface SongTitleProps {
   song: DisplayedSong;
   variant?: TextVariant;
-  /** A heading shows each annotation whole; a row limits each to one line. */
+  /** A heading limits each annotation to two lines, and a row to one. */
   isHeading?: boolean;
   /** What a query matched, to highlight. */
   terms?: readonly Term[];
@@ -34,15 +42,15 @@ export function SongTitle({
   const { i18n } = useTranslation();
   const title = getMainTitle(song);
   const subtitle = getDistinctSubtitle(song);
-  const reading = getTitleReading(song, i18n.language);
+  const reading = findReadableTitle(song, i18n.language);
   const matchedTitle = findMatchedName(song, terms, 'title', [title, subtitle, reading]);
 
   function renderAnnotation(text: string | undefined): ReactNode {
     return text ? (
       <HighlightedText
-        variant={isHeading ? 'body' : 'caption'}
+        variant="caption"
         color="textSecondary"
-        numberOfLines={isHeading ? undefined : 1}
+        numberOfLines={isHeading ? 2 : 1}
         text={text}
         ranges={findRanges(text, terms, 'title')}
         style={styles.part}

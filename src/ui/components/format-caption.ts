@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { formatArtist, type DisplayedSong } from '../../songs/song-display';
+import { getReadableArtist } from './readable-names';
 
 /** Joins the parts that are present, as in `아이유 · Key −2`. Returns undefined if none is. */
 export function joinCaption(...parts: (string | false | undefined)[]): string | undefined {
@@ -10,4 +11,9 @@ export function joinCaption(...parts: (string | false | undefined)[]): string | 
 /** Returns the performers of `song`, or "Unknown artist" if it credits none. */
 export function formatCredit(t: TFunction, song: DisplayedSong): string {
   return formatArtist(song) || t('catalog.unknownArtist');
+}
+
+/** Returns `formatCredit` in a script that a reader of `language` knows, where the catalog has it. */
+export function formatReadableCredit(t: TFunction, song: DisplayedSong, language: string): string {
+  return getReadableArtist(song, language) || t('catalog.unknownArtist');
 }

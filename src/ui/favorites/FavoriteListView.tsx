@@ -14,6 +14,7 @@ import { CapsuleHeader } from '../components/CapsuleHeader';
 import { EmptyState } from '../components/EmptyState';
 import { FilterBar } from '../components/FilterBar';
 import { RoundButton } from '../components/IconButton';
+import { useIsKeyboardVisible } from '../components/use-is-keyboard-visible';
 import { usePracticeAction } from '../player/use-practice-action';
 import { NoFilterResults } from '../song/NoFilterResults';
 import type { FavoritesNavigation } from './favorites-routes';
@@ -38,10 +39,13 @@ export function FavoriteListView({ folder }: { folder?: Folder }): ReactNode {
   const browseChartsAction = useBrowseChartsAction();
   const buildPracticeAction = usePracticeAction();
   const hasHeaderSwitch = useHasHeaderSwitch();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const { favorites, listedFavorites, filter, sortControl } = useFavoriteList(folderId);
   const selection = useSelection();
   const { selectedIds, endSelection } = selection;
   const selectedFavorites = selectedIds ? favorites.filter(({ id }) => selectedIds.has(id)) : [];
+  // The keyboard leaves room for few rows, so only "Select all" stays above them.
+  const showsToolbar = favorites.length > 0 && (!isKeyboardVisible || selectedIds !== null);
   const [menuTarget, setMenuTarget] = useState<MenuTarget>();
   const [transfer, setTransfer] = useState<Transfer>();
 
@@ -116,7 +120,7 @@ export function FavoriteListView({ folder }: { folder?: Folder }): ReactNode {
           <FolderMenuButton target={{ folder, favorites }} onPress={setMenuTarget} />
         </CapsuleHeader>
       )}
-      {favorites.length > 0 && (
+      {showsToolbar && (
         <ListToolbar
           sortControl={sortControl}
           selection={selection}

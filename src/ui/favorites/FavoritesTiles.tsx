@@ -5,22 +5,25 @@ import Library from 'lucide-react-native/icons/library';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFavorites } from '../../favorites/FavoritesProvider';
 import { useHistory } from '../../history/HistoryProvider';
 import { listNights } from '../../history/summarize-history';
 import { AppText } from '../components/AppText';
+import { HighlightedText } from '../components/HighlightedText';
 import { Touchable } from '../components/Touchable';
 import { usePushScreen } from '../navigation/use-push-screen';
 import { colors } from '../theme/colors';
 import { radii, spacing } from '../theme/metrics';
 import { surfaces } from '../theme/surfaces';
-import { useTextScale } from '../theme/TextScaleProvider';
+import { useEffectiveWidth, useTextScale } from '../theme/TextScaleProvider';
 import type { FavoritesNavigation } from './favorites-routes';
 
-// Three tiles fit in one row at this width, and wrap at Large text.
-const MIN_TILE_WIDTH = 104;
+// In a narrower row the tiles omit their details, so that the folders stay on the screen.
+const MIN_WIDTH_FOR_DETAILS = 360;
+// A longer word than this width holds would break, so the row wraps instead.
+const MIN_TILE_WIDTH = 68;
 
 interface TileProps {
   icon: LucideIcon;
@@ -30,20 +33,31 @@ interface TileProps {
 }
 
 function Tile({ icon: Icon, title, detail, onPress }: TileProps): ReactNode {
-  const flexBasis = MIN_TILE_WIDTH * useTextScale();
+  const showsDetail = useEffectiveWidth() >= MIN_WIDTH_FOR_DETAILS;
+  const flexBasis = MIN_TILE_WIDTH * useTextScale() * useWindowDimensions().fontScale;
   return (
     <Touchable
       aria-label={`${title}, ${detail}`}
       onPress={() => onPress()}
-      style={[surfaces.translucent, styles.tile, { flexBasis }]}
+      style={[
+        surfaces.translucent,
+        styles.tile,
+        showsDetail ? styles.detailedTile : styles.compactTile,
+        { flexBasis },
+      ]}
     >
       <Icon size={22} color={colors.primary} />
-      <AppText variant="title" style={styles.title}>
-        {title}
-      </AppText>
-      <AppText variant="caption" color="textSecondary">
-        {detail}
-      </AppText>
+      <HighlightedText
+        text={title}
+        variant={showsDetail ? 'title' : 'button'}
+        isCentered={!showsDetail}
+        style={showsDetail && styles.title}
+      />
+      {showsDetail && (
+        <AppText variant="caption" color="textSecondary">
+          {detail}
+        </AppText>
+      )}
     </Touchable>
   );
 }
@@ -91,6 +105,12 @@ export function FavoritesTiles(): ReactNode {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.md },
-  tile: { flexGrow: 1, gap: 2, padding: 14, paddingRight: spacing.sm, borderRadius: radii.row },
+  tile: { flexGrow: 1, gap: 2, borderRadius: radii.row },
+  detailedTile: { padding: 14, paddingRight: spacing.xs },
+  compactTile: {
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
   title: { marginTop: spacing.sm },
 });

@@ -41,6 +41,8 @@ export function FolderListScreen({ navigation }: FavoritesScreenProps<'FolderLis
   const listRef = useRef<ReorderableListHandle>(null);
   const [isCreatingFolder, setIsCreatingFolder] = useState(false);
 
+  const isReorderable = folders.length > 1;
+
   const getFolderName = useCallback((folder: FolderSummary) => formatFolderName(t, folder), [t]);
 
   const moveFolder = useCallback(
@@ -61,14 +63,15 @@ export function FolderListScreen({ navigation }: FavoritesScreenProps<'FolderLis
             setMenuTarget({ folder, favorites: listFolderFavorites(folder.favorites, folder.id) })
           }
         />
-        {dragHandle}
+        {isReorderable && dragHandle}
       </FolderRow>
     ),
-    [navigation],
+    [navigation, isReorderable],
   );
 
   const emptyState = (
     <EmptyStateContent
+      isCompact
       icon={Star}
       title={t('favorites.emptyTitle')}
       message={t('favorites.emptyMessage')}

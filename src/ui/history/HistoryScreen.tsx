@@ -91,14 +91,15 @@ function HistoryList(): ReactNode {
       ListHeaderComponent={
         <View style={order === 'byNight' ? styles.headerAboveNight : styles.header}>
           <DamageNotice name="history" useCollection={useHistory} />
-          <BrandSwitchRow />
           <HistorySummary history={history} />
+          <View style={styles.brandSwitch}>
+            <BrandSwitchRow />
+          </View>
           <SegmentedControl
             label={t('favorites.sortBy')}
             options={ORDERS.map(value => ({ value, label: t(`history.orders.${value}`) }))}
             selectedValue={order}
             onSelect={setOrder}
-            style={styles.orders}
           />
         </View>
       }
@@ -147,5 +148,5 @@ const styles = StyleSheet.create({
   emptyContent: { flexGrow: 1 },
   header: { marginBottom: spacing.md },
   headerAboveNight: { marginBottom: spacing.xs },
-  orders: { marginTop: spacing.md },
+  brandSwitch: { marginTop: spacing.md },
 });

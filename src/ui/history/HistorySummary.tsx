@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { History } from '../../history/history';
 import { countPerformances, listNights, listRecentMonths } from '../../history/summarize-history';
@@ -8,19 +8,23 @@ import { AppText } from '../components/AppText';
 import { Card } from '../components/Card';
 import { colors } from '../theme/colors';
 import { spacing } from '../theme/metrics';
-import { useEffectiveWidth } from '../theme/TextScaleProvider';
+import { useEffectiveWidth, useTextScale } from '../theme/TextScaleProvider';
 import { useCurrentNight } from './use-night';
 
 const MONTH_COUNT = 6;
 const MAX_BAR_HEIGHT = 60;
 const MIN_BAR_HEIGHT = 3;
 const MIN_WIDTH_FOR_LARGE_TOTALS = 340;
+/** Wraps a caption of two words, so that the three totals stay in one row. */
+const NARROW_CAPTION_WIDTH = 56;
 
 /** The totals, and a bar chart of the recent months. */
 export function HistorySummary({ history }: { history: History }): ReactNode {
   const { t, i18n } = useTranslation();
   const currentNight = useCurrentNight();
+  const { fontScale } = useWindowDimensions();
   const isWide = useEffectiveWidth() >= MIN_WIDTH_FOR_LARGE_TOTALS;
+  const narrowCaption = { maxWidth: NARROW_CAPTION_WIDTH * useTextScale() * fontScale };
   const nights = listNights(history);
   const months = useMemo(
     () => listRecentMonths(nights, currentNight, MONTH_COUNT),
@@ -42,7 +46,7 @@ export function HistorySummary({ history }: { history: History }): ReactNode {
             <AppText variant={isWide ? 'display' : 'heading'}>
               {t('history.number', { value: count })}
             </AppText>
-            <AppText variant="caption" color="textSecondary">
+            <AppText variant="caption" color="textSecondary" style={!isWide && narrowCaption}>
               {t(`history.totals.${name}`, { count })}
             </AppText>
           </View>

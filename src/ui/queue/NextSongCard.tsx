@@ -9,12 +9,12 @@ import { formatSongName } from '../../songs/song-display';
 import { AppText } from '../components/AppText';
 import { Artwork, useShowsArtwork } from '../components/Artwork';
 import { Card } from '../components/Card';
-import { formatCredit } from '../components/format-caption';
+import { formatReadableCredit } from '../components/format-caption';
 import { MachineNumber } from '../components/MachineNumber';
 import type { MenuItem } from '../components/MenuSheet';
 import { useOpenSongActions } from '../components/song-actions-context';
 import { SongMenuButton } from '../components/SongMenuButton';
-import { SongTitle } from '../components/SongTitle';
+import { hasLongTitle, SongTitle } from '../components/SongTitle';
 import { Touchable } from '../components/Touchable';
 import { useBrandName } from '../components/use-brand-name';
 import { formatChangedKey } from '../favorites/format-text';
@@ -31,7 +31,7 @@ interface NextSongCardProps {
 
 /** The first song of the queue, with a number that can be read from across the room. */
 export function NextSongCard({ entry, repeat, listItems }: NextSongCardProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const getBrandName = useBrandName();
   const openSongActions = useOpenSongActions();
   const showsArtwork = useShowsArtwork();
@@ -83,9 +83,9 @@ export function NextSongCard({ entry, repeat, listItems }: NextSongCardProps): R
         <View style={showsArtwork ? styles.song : styles.stackedSong}>
           {showsArtwork && <Artwork song={song} />}
           <View style={showsArtwork && styles.flexible}>
-            <SongTitle song={song} variant="heading" />
+            <SongTitle song={song} variant={hasLongTitle(song) ? 'title' : 'heading'} />
             <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-              {formatCredit(t, song)}
+              {formatReadableCredit(t, song, i18n.language)}
             </AppText>
           </View>
           {keyBadge}

@@ -11,9 +11,9 @@ import { assignSinger, moveEntry, removeEntry } from '../../queue/queue-operatio
 import { useQueue } from '../../queue/QueueProvider';
 import { listRepeats } from '../../queue/repeats';
 import { getMainTitle } from '../../songs/song';
+import { BrandSwitchRow } from '../components/BrandSwitch';
 import type { MenuItem } from '../components/MenuSheet';
 import { ReorderableList } from '../components/ReorderableList';
-import { SectionLabel } from '../components/SectionLabel';
 import { SwipeableCard, type OpenCardRef } from '../components/SwipeableCard';
 import { spacing } from '../theme/metrics';
 import { NextSongCard } from './NextSongCard';
@@ -132,7 +132,9 @@ export function QueueList({ sungTonight, header, footer }: QueueListProps): Reac
                 />
               </View>
             )}
-            {laterEntries.length > 0 && <SectionLabel text={t('queue.then')} />}
+            {nextEntry && (
+              <BrandSwitchRow label={laterEntries.length > 0 ? t('queue.then') : undefined} />
+            )}
           </>
         }
         footer={footer}

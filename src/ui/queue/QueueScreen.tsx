@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useHistory } from '../../history/HistoryProvider';
 import { useQueue } from '../../queue/QueueProvider';
-import { BrandSwitch, BrandSwitchRow, useHasHeaderSwitch } from '../components/BrandSwitch';
+import { BrandSwitch, useHasHeaderSwitch } from '../components/BrandSwitch';
 import { Button } from '../components/Button';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { EmptyStateContent } from '../components/EmptyState';
@@ -67,12 +67,7 @@ function QueueContent({ onAddSongs }: { onAddSongs: () => void }): ReactNode {
     <>
       <QueueList
         sungTonight={sungTonight}
-        header={
-          <>
-            <DamageNotice name="queue" useCollection={useQueue} />
-            {!isEmpty && <BrandSwitchRow />}
-          </>
-        }
+        header={<DamageNotice name="queue" useCollection={useQueue} />}
         footer={
           <>
             {isEmpty ? (

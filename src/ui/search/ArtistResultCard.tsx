@@ -6,10 +6,10 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import type { ArtistCard } from '../../search/artist-card';
 import { getRowSong, type BrandIndex } from '../../search/brand-index';
 import { useIsIndexIncomplete } from '../../search/SearchProvider';
-import { listTrueAliases } from '../../songs/song-display';
 import { AppText } from '../components/AppText';
 import { PerformerArtwork, useShowsArtwork } from '../components/Artwork';
 import { RowCard } from '../components/Card';
+import { findMainAlias } from '../components/readable-names';
 import { Touchable } from '../components/Touchable';
 import { usePushScreen } from '../navigation/use-push-screen';
 import { CatalogSongRow } from '../song/CatalogSongRow';
@@ -27,7 +27,7 @@ interface ArtistResultCardProps {
 
 export function ArtistResultCard({ brandIndex, card, onOpen }: ArtistResultCardProps): ReactNode {
   const { performer, matchedName, songCount } = card;
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const pushScreen = usePushScreen();
   const showsArtwork = useShowsArtwork();
   const isIncomplete = useIsIndexIncomplete(brandIndex.brand);
@@ -35,7 +35,7 @@ export function ArtistResultCard({ brandIndex, card, onOpen }: ArtistResultCardP
   const isAliasMatched = matchedName !== performer.name;
   const alias = isAliasMatched
     ? matchedName
-    : songs.flatMap(song => listTrueAliases(performer, song))[0];
+    : songs.map(song => findMainAlias(performer, song, i18n.language)).find(Boolean);
 
   function openArtist(): void {
     Keyboard.dismiss();

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useRecentSongs } from '../../history/HistoryProvider';
-import { useSettings } from '../../settings/SettingsProvider';
+import { addRecentSearch } from '../../settings/recent-searches';
+import { useSettings, useSettingsStore } from '../../settings/SettingsProvider';
 import { Chip, ChipRow } from '../components/Chip';
 import { SectionLabel } from '../components/SectionLabel';
+import { showToast } from '../components/show-toast';
 import { TextButton } from '../components/TextButton';
 import { StarredSongRow } from '../song/StarredSongRow';
 import { ROW_GAP, SCREEN_MARGIN, spacing } from '../theme/metrics';
@@ -17,7 +19,7 @@ const COLLAPSED_SONG_COUNT = 3;
 export function RecentSearches({ onSelect }: { onSelect: (query: string) => void }): ReactNode {
   const { t } = useTranslation();
   const recentSearches = useSettings(settings => settings.recentSearches);
-  const updateSettings = useSettings(settings => settings.updateSettings);
+  const settingsStore = useSettingsStore();
   const songs = useRecentSongs(state => state.collection.songs);
   const editSongs = useRecentSongs(state => state.applyEdit);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -26,9 +28,23 @@ export function RecentSearches({ onSelect }: { onSelect: (query: string) => void
     return null;
   }
 
-  function clearAll(): void {
+  async function clearAll(): Promise<void> {
+    const { updateSettings } = settingsStore.getState();
     updateSettings({ recentSearches: [] });
-    editSongs(() => ({ songs: [] }));
+    const result = await editSongs(() => ({ songs: [] }));
+    showToast({
+      icon: History,
+      message: t('search.recentCleared'),
+      onUndo: () => {
+        const newerSearches = settingsStore.getState().recentSearches;
+        updateSettings({
+          recentSearches: newerSearches.reduceRight(addRecentSearch, recentSearches),
+        });
+        if (result.status === 'saved') {
+          result.undo();
+        }
+      },
+    });
   }
 
   return (

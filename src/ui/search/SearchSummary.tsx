@@ -45,7 +45,9 @@ export function SearchSummary(props: SearchSummaryProps): ReactNode {
 
   return (
     <View aria-live="polite" style={styles.summary}>
-      <SectionLabel text={describeResults(props, t)}>
+      <SectionLabel
+        text={artistCard && !isApproximate ? t('search.artist') : describeResults(props, t)}
+      >
         {!isOnline && (
           <View style={styles.offlineMark}>
             <WifiOff size={14} color={colors.primary} />

@@ -8,14 +8,15 @@ import { formatSongTitle } from '../../songs/song-display';
 import { AppText } from '../components/AppText';
 import { Artwork, useShowsArtwork } from '../components/Artwork';
 import { BrandedNumber } from '../components/BrandedNumber';
-import { formatCredit } from '../components/format-caption';
+import { formatReadableCredit } from '../components/format-caption';
 import { MachineNumber } from '../components/MachineNumber';
+import { hasLongTitle } from '../components/SongTitle';
 import { spacing } from '../theme/metrics';
 
 const ARTWORK_SIZE = 56;
 
 export function SongSheetHeading({ song }: { song: SongSummary }): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const showsArtwork = useShowsArtwork();
   const { selectedBrand } = useBrands();
   return (
@@ -24,14 +25,14 @@ export function SongSheetHeading({ song }: { song: SongSummary }): ReactNode {
       <View style={styles.text}>
         <AppText
           role="heading"
-          variant={showsArtwork ? 'heading' : 'title'}
+          variant={showsArtwork && !hasLongTitle(song) ? 'heading' : 'title'}
           numberOfLines={2}
           maxFontSizeMultiplier={1.3}
         >
           {formatSongTitle(song)}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-          {formatCredit(t, song)}
+          {formatReadableCredit(t, song, i18n.language)}
         </AppText>
       </View>
       {song.brand === selectedBrand ? (

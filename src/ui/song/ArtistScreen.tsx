@@ -7,16 +7,19 @@ import { useBrandIndex, useIsIndexIncomplete } from '../../search/SearchProvider
 import type { Song } from '../../songs/song';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { EmptyState } from '../components/EmptyState';
+import { joinCaption } from '../components/format-caption';
+import { findMainAlias } from '../components/readable-names';
 import { Screen } from '../components/Screen';
 import { SongListSkeleton } from '../components/SongListSkeleton';
 import { useBrandName } from '../components/use-brand-name';
 import type { RootScreenProps } from '../navigation/routes';
+import { CatalogSongRow } from './CatalogSongRow';
 import { FilteredSongList, getDecodedSong } from './FilteredSongList';
 import { IncompleteListNotice } from './IncompleteListNotice';
 
 export function ArtistScreen({ navigation, route }: RootScreenProps<'Artist'>): ReactNode {
   const { performerId, brand } = route.params;
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const brandName = useBrandName()(brand);
   const brandIndex = useBrandIndex(brand);
   const isIncomplete = useIsIndexIncomplete(brand);
@@ -24,7 +27,8 @@ export function ArtistScreen({ navigation, route }: RootScreenProps<'Artist'>): 
     () => brandIndex && listPerformerSongs(brandIndex, performerId),
     [brandIndex, performerId],
   );
-  const performer = songs?.[0]?.performers.find(({ id }) => id === performerId);
+  const firstSong = songs?.[0];
+  const performer = firstSong?.performers.find(({ id }) => id === performerId);
   const countKey = isIncomplete ? 'catalog.songCountSoFar' : 'common.songCount';
 
   function renderSongs(performerSongs: Song[]): ReactNode {
@@ -38,7 +42,17 @@ export function ArtistScreen({ navigation, route }: RootScreenProps<'Artist'>): 
         }}
       />
     ) : (
-      <FilteredSongList items={performerSongs} getSong={getDecodedSong} />
+      <FilteredSongList
+        items={performerSongs}
+        getSong={getDecodedSong}
+        renderRow={(song, terms) => (
+          <CatalogSongRow
+            song={song}
+            terms={terms}
+            showsArtist={song.performers.length > 1 || Boolean(song.series)}
+          />
+        )}
+      />
     );
   }
 
@@ -46,7 +60,8 @@ export function ArtistScreen({ navigation, route }: RootScreenProps<'Artist'>): 
     <Screen>
       <CapsuleHeader
         title={performer?.name}
-        subtitle={performer && `${brandName} · ${t(countKey, { count: songs?.length })}`}
+        subtitle={firstSong && performer && findMainAlias(performer, firstSong, i18n.language)}
+        subtitleSuffix={performer && joinCaption(brandName, t(countKey, { count: songs?.length }))}
         onBack={navigation.goBack}
       />
       {isIncomplete && <IncompleteListNotice />}

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Performer } from '../../songs/song';
-import { listTrueAliases, type DisplayedSong } from '../../songs/song-display';
+import { type DisplayedSong } from '../../songs/song-display';
 import { AppText } from '../components/AppText';
+import { findMainAlias } from '../components/readable-names';
 import { Touchable } from '../components/Touchable';
 import { usePushScreen } from '../navigation/use-push-screen';
 import { colors } from '../theme/colors';
@@ -17,20 +18,14 @@ const MAX_LINE_COUNT = 3;
 interface PerformerLinkProps {
   performer: Performer;
   song: DisplayedSong;
-  maxAliasCount?: number;
   style: StyleProp<ViewStyle>;
 }
 
-/** A performer's names, which open their songs on the brand of `song`. */
-export function PerformerLink({
-  performer,
-  song,
-  maxAliasCount,
-  style,
-}: PerformerLinkProps): ReactNode {
-  const { t } = useTranslation();
+/** A performer's name and main alias, which open their songs on the brand of `song`. */
+export function PerformerLink({ performer, song, style }: PerformerLinkProps): ReactNode {
+  const { t, i18n } = useTranslation();
   const pushScreen = usePushScreen();
-  const aliases = listTrueAliases(performer, song).slice(0, maxAliasCount);
+  const alias = findMainAlias(performer, song, i18n.language);
   return (
     <Touchable
       accessibilityHint={t('catalog.song.allSongsBy', { artist: performer.name })}
@@ -40,7 +35,7 @@ export function PerformerLink({
     >
       <AppText variant="bodyStrong" numberOfLines={MAX_LINE_COUNT} style={styles.names}>
         {performer.name}
-        <AppText color="textSecondary">{aliases.map(alias => ` · ${alias}`).join('')}</AppText>
+        {alias ? <AppText color="textSecondary">{` · ${alias}`}</AppText> : null}
       </AppText>
       <ChevronRight size={16} color={colors.primary} />
     </Touchable>
@@ -61,7 +56,6 @@ export function PerformerChips({ song }: { song: DisplayedSong }): ReactNode {
           key={performer.id}
           performer={performer}
           song={song}
-          maxAliasCount={1}
           style={[surfaces.translucent, styles.chip]}
         />
       ))}

@@ -17,6 +17,7 @@ import { HighestNoteSection } from '../range/HighestNoteSection';
 import { spacing } from '../theme/metrics';
 import { LyricsSection } from './LyricsSection';
 import { MachineNumberCard } from './MachineNumberCard';
+import { OtherNamesSection } from './OtherNamesSection';
 import { OtherVersionsSection } from './OtherVersionsSection';
 import { SongHeading } from './SongHeading';
 
@@ -65,6 +66,7 @@ export function SongDetail({ song, isRemoved = false }: SongDetailProps): ReactN
         <HighestNoteSection song={song} />
         <KeyAndMemoSection song={song} />
         <OtherVersionsSection song={song} />
+        <OtherNamesSection song={song} />
         <LyricsSection song={song} isRemoved={isRemoved} />
         <SongVideoSection song={song} />
       </ScreenScrollView>

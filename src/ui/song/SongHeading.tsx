@@ -3,51 +3,41 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useDateFormatter } from '../../i18n/use-date-formatter';
-import { getMainTitle, type SongSummary } from '../../songs/song';
-import { getTitleReading } from '../../songs/song-display';
+import { type SongSummary } from '../../songs/song';
 import { AppText } from '../components/AppText';
 import { Artwork, useShowsArtwork } from '../components/Artwork';
 import { formatCredit } from '../components/format-caption';
-import { SongTitle } from '../components/SongTitle';
+import { getReadableSeries } from '../components/readable-names';
+import { hasLongTitle, SongTitle } from '../components/SongTitle';
 import { SungLine } from '../history/SungLine';
 import { spacing } from '../theme/metrics';
 import { PerformerChips, PerformerLink } from './PerformerLinks';
 
 const ARTWORK_SIZE = 88;
-const MAX_DISPLAY_TITLE_LENGTH = 16;
-const MAX_ALIAS_LINE_COUNT = 2;
 
 export function SongHeading({ song }: { song: SongSummary }): ReactNode {
   const { t, i18n } = useTranslation();
   const { formatDate } = useDateFormatter();
   const showsArtwork = useShowsArtwork();
-  const { performers = [], titleAliases = [], series, releaseDate } = song;
+  const { performers = [], releaseDate } = song;
   const [firstPerformer] = performers;
-  const displayedTitles = [song.subtitle, getTitleReading(song, i18n.language)];
-  const otherTitles = titleAliases.filter(alias => !displayedTitles.includes(alias));
+  const series = getReadableSeries(song, i18n.language);
 
   return (
     <>
       <View style={styles.heading}>
         {showsArtwork && <Artwork song={song} size={ARTWORK_SIZE} />}
         <View style={styles.text}>
-          <SongTitle
-            song={song}
-            isHeading
-            variant={getMainTitle(song).length > MAX_DISPLAY_TITLE_LENGTH ? 'heading' : 'display'}
-          />
-          {series ? (
-            <AppText color="textSecondary">{t('catalog.song.series', { series })}</AppText>
-          ) : null}
-          {otherTitles.length > 0 && (
-            <AppText variant="caption" color="textSecondary" numberOfLines={MAX_ALIAS_LINE_COUNT}>
-              {otherTitles.join(' · ')}
-            </AppText>
-          )}
+          <SongTitle song={song} isHeading variant={hasLongTitle(song) ? 'heading' : 'display'} />
           {!firstPerformer && <AppText variant="bodyStrong">{formatCredit(t, song)}</AppText>}
           {firstPerformer && performers.length === 1 && (
             <PerformerLink performer={firstPerformer} song={song} style={styles.performerLink} />
           )}
+          {series ? (
+            <AppText variant="caption" color="textSecondary">
+              {t('catalog.song.series', { series })}
+            </AppText>
+          ) : null}
           {releaseDate ? (
             <AppText variant="caption" color="textSecondary">
               {t('catalog.song.released', { date: formatDate(releaseDate) })}

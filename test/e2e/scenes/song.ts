@@ -1,5 +1,6 @@
 import releasedStorage from '../../fixtures/release-1.0.0/phone-storage.json';
 import { SETTINGS_KEY } from '../../../src/settings/settings';
+import { buildSong } from '../../support/build-song';
 import { addSongs, SIX_DIGIT_SONG } from '../add-songs';
 import { defineScene } from '../support/define-scene';
 
@@ -49,6 +50,24 @@ defineScene('song-versions', async ({ app, page, t }) => {
   await app.open();
   await app.openSong('응급실');
   await page.getByText(t('catalog.song.otherVersions'), { exact: true }).scrollIntoViewIfNeeded();
+});
+
+defineScene('song-other-names', async ({ app, page, t }) => {
+  await addSongs(page, [
+    buildSong({
+      number: '99997',
+      title: '残酷な天使のテーゼ',
+      koreanTitle: '잔코쿠나 텐시노 테제',
+      titleAliases: ['잔혹한 천사의 테제', 'Zankoku na Tenshi no Thesis', "A Cruel Angel's Thesis"],
+      artist: '高橋洋子',
+      artistAliases: ['타카하시 요코', 'Yoko Takahashi'],
+      series: '新世紀エヴァンゲリオン',
+      seriesAliases: ['신세기 에반게리온', 'Evangelion'],
+    }),
+  ]);
+  await app.open();
+  await app.openSong('99997');
+  await page.getByText(t('catalog.song.otherNames')).evaluate(label => label.scrollIntoView());
 });
 
 defineScene('song-six-digits', async ({ app, page }) => {

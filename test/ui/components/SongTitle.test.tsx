@@ -50,3 +50,9 @@ it('lets a line break only between words', async () => {
   const expectedText = Platform.OS === 'android' ? '좋\u2060은\u2060 날\u2060' : '좋은 날';
   expect(screen.getByText(expectedText)).toHaveProp('lineBreakStrategyIOS', 'hangul-word');
 });
+
+it('shows the Latin alias of a Japanese title in the English interface', async () => {
+  await renderTitle({ title: '雪の華', titleAliases: ['유키노 하나', 'Yuki no Hana'] });
+
+  expect(screen.getByText('Yuki no Hana')).toBeOnTheScreen();
+});

@@ -30,6 +30,14 @@ describe('the folder list', () => {
     expect(screen.getByRole('button', { name: 'All songs, 4 songs' })).toBeOnTheScreen();
   });
 
+  it('has no drag handle while Unsorted is the only folder', async () => {
+    await renderApp();
+
+    await openTab('Favorites');
+
+    expect(screen.queryByTestId('drag-handle')).not.toBeOnTheScreen();
+  });
+
   it('names Unsorted in the language of the app', async () => {
     await renderApp(await createFavoritesEnvironment({ deviceLocale: 'ko-KR' }));
 

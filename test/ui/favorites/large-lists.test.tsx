@@ -17,6 +17,7 @@ import {
 import { buildHistory } from '../../history/build-history';
 import { buildSong } from '../../support/build-song';
 import type { TestEnvironment } from '../../support/create-test-environment';
+import { showKeyboard } from '../../support/keyboard';
 import { readStoredCollection } from '../../support/read-stored-collection';
 import {
   getSongRowLabels,
@@ -304,5 +305,24 @@ describe('Add songs', () => {
     expect(
       screen.getByText('You can keep 2,000 songs. Remove some in All songs to add more.'),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('with the keyboard open', () => {
+  it('hides the sort and Select buttons', async () => {
+    await renderFolder('Ballads');
+
+    showKeyboard();
+
+    expect(screen.queryByRole('button', { name: /^Sort by/ })).not.toBeOnTheScreen();
+  });
+
+  it('keeps Select all during a selection', async () => {
+    await renderFolder('Ballads');
+    await pressButton('Select');
+
+    showKeyboard();
+
+    expect(screen.getByRole('button', { name: 'Select all' })).toBeOnTheScreen();
   });
 });

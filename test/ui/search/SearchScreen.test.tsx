@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../fakes/fake-api';
 import { buildSong } from '../../support/build-song';
 import { createTestEnvironment } from '../../support/create-test-environment';
+import { showKeyboard } from '../../support/keyboard';
 import {
   advanceTime,
   changeConnection,
@@ -78,16 +78,10 @@ describe('typing', () => {
 
   it('hides the tab bar while the keyboard is open', async () => {
     await renderSearch();
-    const event = { endCoordinates: { screenY: 500, height: 344 } };
 
-    act(() => {
-      DeviceEventEmitter.emit('keyboardWillShow', event);
-      DeviceEventEmitter.emit('keyboardDidShow', event);
-    });
-    const tabs = screen.queryAllByRole('tab');
-    act(() => DeviceEventEmitter.emit('keyboardDidHide', event));
+    showKeyboard();
 
-    expect(tabs).toEqual([]);
+    expect(screen.queryAllByRole('tab')).toEqual([]);
   });
 });
 
@@ -141,6 +135,14 @@ describe('results', () => {
     await typeQuery('밤편지');
 
     expect(screen.getByText('offline results')).toBeOnTheScreen();
+  });
+
+  it('gives an artist card no second song count while offline', async () => {
+    await changeConnection(await renderSearch(), false);
+
+    await typeQuery('아이유');
+
+    expect(screen.getByRole('heading', { name: 'Artist' })).toBeOnTheScreen();
   });
 
   it('shows a skeleton until the first page is downloaded', async () => {

@@ -113,3 +113,13 @@ it('clears the songs with the queries', async () => {
 
   expectRecentItems([], []);
 });
+
+it('brings back cleared searches and songs on Undo', async () => {
+  await renderSearch();
+  await readResults('밤편지');
+  await pressButton('Clear');
+
+  await pressButton('Undo');
+
+  expectRecentItems(['밤편지'], ['밤편지']);
+});

@@ -44,6 +44,21 @@ it('shows the artist with their aliases', async () => {
   expect(screen.getByText('아이유 · IU')).toBeOnTheScreen();
 });
 
+it('lists the other titles under Also known as', async () => {
+  const songs = [{ ...NIGHT_LETTER, titleAliases: ['Through the Night', '밤편'] }];
+  await renderApp(createTestEnvironment({ songs }));
+
+  await openSong('밤편지');
+
+  expect(screen.getByText('Through the Night · 밤편')).toBeOnTheScreen();
+});
+
+it('has no Also known as section if the heading shows every name', async () => {
+  await renderSongDetail();
+
+  expect(screen.queryByText('Also known as')).not.toBeOnTheScreen();
+});
+
 it('shows the release date', async () => {
   await renderSongDetail();
 
