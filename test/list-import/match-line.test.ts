@@ -41,6 +41,7 @@ describe('a title with its artist', () => {
     ['a sequel', '버즈 - 가시 (Part 2)'],
     ['the artist as a guest', '박효신 - 가시 (feat. 버즈)'],
     ["a song that is named after the line's artist", '매드클라운(Mad Clown) - Tic Toc'],
+    ["a reading of a cover's subtitle", '없는 노래 - 바이브, 장혜진'],
     ['a title in a note', '아이유 - 없는 노래 (드라마 "호텔")'],
     ['a title in brackets beside another title', '아이유 - 없는 노래 (밤편지)'],
   ])('preselects nothing for %s', (_description, line) => {

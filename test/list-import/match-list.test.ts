@@ -31,10 +31,14 @@ describe("a list's numbering", () => {
 
 describe('a time', () => {
   it.each([
-    ['before each song', ['15:20 밤편지', '[1:02:11] 고해']],
-    ['after each song', ['밤편지 4:13', '고해 (5:03)']],
+    ['before each song', ['15:20 밤편지', '19:33 고해', '[1:02:11] 가시']],
+    ['after each song', ['밤편지 4:13', '고해 (5:03)', '가시 3:59']],
   ])('is removed %s', (_description, lines) => {
-    expect(matchLines(...lines)).toEqual([NIGHT_LETTER, CONFESSION]);
+    expect(matchLines(...lines)).toEqual([NIGHT_LETTER, CONFESSION, THORN]);
+  });
+
+  it('is skipped on a line of its own', () => {
+    expect(matchLines('밤편지', '4:13', '고해', '5:03', '가시', '3:59')[1]).toBe('skipped');
   });
 
   it('stays as the title of a single line', () => {
@@ -153,6 +157,10 @@ describe('a line of several songs', () => {
     '밤편지, Good Day - 아이유',
   ])('gives each title the one artist of %s', line => {
     expect(matchLines(line)).toEqual([NIGHT_LETTER, 'found TJ 33393']);
+  });
+
+  it('offers the titles after a name that is no artist of theirs', () => {
+    expect(matchLines('민수 - 가시, 고해')).toEqual(['doubtful TJ 14684', 'doubtful TJ 9033']);
   });
 
   it('keeps a title that has a comma', () => {

@@ -65,6 +65,7 @@ export const LIST_SONGS = [
   buildListing('TJ 70006', '그라데이션', '10cm', { artistAliases: ['십센치'] }),
   buildListing('TJ 91936', '흔들리는 꽃들 속에서 네 샴푸향이 느껴진거야', '장범준'),
   buildListing('TJ 70007', '노래방에서', '장범준'),
+  buildListing('TJ 70008', '술이야', '장혜진', { subtitle: 'VIBE', titleReadings: ['바이브'] }),
   buildListing('TJ 101', '백한 번째 노래', '무명'),
   buildListing('TJ 102', '백두 번째 노래', '무명'),
   buildListing('KY 7777', '금영에만 있는 노래', '무명'),

@@ -76,9 +76,11 @@ function findSongOccurrences(line: SongLine, song: Song, findName: NameFinder): 
       segment => segment.kind === 'note' && segment.start > 0 && isOverlapping(segment, span),
     );
   const { versionLabel } = song;
+  // A Hangul title needs no reading, so these are of its other names, such as `바이브` for `(VIBE)`.
+  const subtitleReadings = isForeignTitle ? [] : (song.titleReadings ?? []);
   return {
     titles: findNames([song.title, ...listNames(song, 'title')], isForeignTitle),
-    subtitles: findNames(song.subtitle ? [song.subtitle] : []),
+    subtitles: findNames(song.subtitle ? [song.subtitle, ...subtitleReadings] : []),
     leads: leadOccurrences.filter(lead => !isGuestOfLine(lead)),
     guests: findNames(guests.flatMap(listPerformerNames)).concat(
       leadOccurrences.filter(isGuestOfLine),

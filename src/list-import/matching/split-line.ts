@@ -46,6 +46,10 @@ function isOneSong({ evidence, isComplete }: LineMatch): boolean {
   return evidence !== undefined && isComplete;
 }
 
+function isSongItem({ evidence, isComplete, isArtistName }: LineMatch): boolean {
+  return evidence !== undefined || (isComplete && !isArtistName);
+}
+
 function splitItems(songText: string): string[] {
   for (const { pattern, minItemCount } of ITEM_SEPARATORS) {
     const items = songText.split(pattern).filter(item => item.trim() !== '');
@@ -128,11 +132,23 @@ function* matchSeparateSongs(
     text => ({ ...entry, text, songText: text, brand }),
     context,
   );
-  return acceptItems(
-    items,
-    ({ evidence, isComplete, isArtistName }) =>
-      evidence !== undefined || (isComplete && !isArtistName),
+  return acceptItems(items, isSongItem);
+}
+
+/** In `민수: 가시, 고해` the name can be a friend or an absent artist, so no title is preselected. */
+function* matchTitlesOfUnknownName(
+  entry: ListEntry,
+  context: MatchContext,
+): Steps<MatchedEntry[] | undefined> {
+  const items = yield* matchItems(
+    splitTitles(entry.songText)?.titles ?? [],
+    text => ({ ...entry, text, songText: text }),
+    context,
   );
+  return acceptItems(items, isSongItem)?.map(item => ({
+    ...item,
+    match: { ...item.match, evidence: undefined },
+  }));
 }
 
 /** Matches `entry` as one song, or else as several if most of its items are songs. */
@@ -143,6 +159,7 @@ export function* matchEntrySongs(entry: ListEntry, context: MatchContext): Steps
   }
   return (
     (yield* matchTitlesOfArtist(entry, context)) ??
-    (yield* matchSeparateSongs(entry, context)) ?? [whole]
+    (yield* matchSeparateSongs(entry, context)) ??
+    (yield* matchTitlesOfUnknownName(entry, context)) ?? [whole]
   );
 }

@@ -1,8 +1,8 @@
 const TIMESTAMP = '[([]?(?:\\d{1,2}:)?\\d{1,2}:[0-5]\\d[)\\]]?';
 /** The offset of a song in a video, and the duration of a track. */
-const TIMESTAMP_PATTERNS = [new RegExp(`^${TIMESTAMP}\\s`), new RegExp(`\\s${TIMESTAMP}$`)];
-/** A single value can be a title, such as `11:11`. */
-const MIN_DISTINCT_COUNT = 2;
+const TIMESTAMP_PATTERNS = [new RegExp(`^${TIMESTAMP}(?:\\s|$)`), new RegExp(`\\s${TIMESTAMP}$`)];
+/** Fewer values can be titles, such as `11:11` and `4:44`. */
+const MIN_DISTINCT_COUNT = 3;
 
 function removeRepeatedPattern(lines: string[], pattern: RegExp): string[] {
   const timestamps = new Set(lines.flatMap(line => pattern.exec(line)?.[0] ?? []));
