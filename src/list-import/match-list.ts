@@ -12,7 +12,7 @@ import {
   matchSharedSong,
   type SharedSongMatch,
 } from './matching/match-shared-song';
-import { matchEntrySongs, type MatchedEntry } from './matching/split-line';
+import { matchEntrySongs, type MatchedEntry } from './matching/match-entry';
 import { readList } from './reading/read-list';
 import type { TableContext } from './reading/table';
 

@@ -2,7 +2,7 @@
 
 import type { Steps } from '../../services/time-slice';
 import { matchLine, type LineMatch, type MatchContext } from './match-line';
-import type { MatchedEntry } from './split-line';
+import type { MatchedEntry } from './match-entry';
 
 /** Receives the entries of one list in order, and updates them in place. */
 type ArtistLineLinker = (current: MatchedEntry) => Steps<void>;

@@ -2,26 +2,10 @@ import type { Steps } from '../../services/time-slice';
 import type { ListEntry } from '../list-entry';
 import { extractKeyOffset } from '../reading/key-offset';
 import { findNamedBrand } from '../reading/named-brand';
-import { removeNumbering } from '../reading/numbering';
+import { splitItems, splitTitles } from '../reading/split-line';
 import { matchLine, type LineMatch, type MatchContext } from './match-line';
 
-/** Each is a separator outside brackets. Those that also separate a title from its artist need 3 items. */
-const ITEM_SEPARATORS = [
-  // The space before the `2.` of `1. 밤편지 2. 고해`.
-  { pattern: / (?=\d{1,3}[.)] ?[^\d\s])(?![^([]{0,80}\])/, minItemCount: 3 },
-  { pattern: /[,，、](?![^([]{0,80}[)\]])/, minItemCount: 2 },
-  { pattern: /[/;|·\t](?![^([]{0,80}[)\]])/, minItemCount: 3 },
-];
-const COMMA = /[,，、]/;
-/** `버즈 - 가시, 겁쟁이` or `버즈: 가시, 겁쟁이`. */
-const ARTIST_THEN_TITLES = /^([^,，、]{1,60}?)(?: [-–—] |:)(.+)$/;
-/** `버즈 (가시, 겁쟁이)`. */
-const ARTIST_THEN_BRACKET = /^([^,，、(]{1,60})\(([^()]+)\)$/;
-/** `가시, 겁쟁이 - 버즈`. */
-const TITLES_THEN_ARTIST = /^(.+) [-–—] ([^,，、]{1,60})$/;
 const BARE_NUMBER = /^\s*\d{3,9}번?\s*$/;
-const ARTIST_SEPARATOR = / [-–—] /;
-const MAX_ARTIST_COUNT = 3;
 
 export interface MatchedEntry {
   entry: ListEntry;
@@ -48,33 +32,6 @@ function isOneSong({ evidence, isComplete }: LineMatch): boolean {
 
 function isSongItem({ evidence, isComplete, isArtistName }: LineMatch): boolean {
   return evidence !== undefined || (isComplete && !isArtistName);
-}
-
-function splitItems(songText: string): string[] {
-  for (const { pattern, minItemCount } of ITEM_SEPARATORS) {
-    const items = songText.split(pattern).filter(item => item.trim() !== '');
-    // In `로이킴, 정준영 - 먼지가 되어` the comma is part of the credit.
-    const isCredit =
-      items.length <= MAX_ARTIST_COUNT &&
-      items.filter(item => ARTIST_SEPARATOR.test(item)).length === 1;
-    if (items.length >= minItemCount && !isCredit) {
-      return removeNumbering(items);
-    }
-  }
-  return [];
-}
-
-/** Reads `songText` as one artist with several titles. It can also be a title with several artists. */
-function splitTitles(songText: string): { artist: string; titles: string[] } | undefined {
-  const leading = ARTIST_THEN_TITLES.exec(songText) ?? ARTIST_THEN_BRACKET.exec(songText);
-  const trailing = TITLES_THEN_ARTIST.exec(songText);
-  const [artist, titlesText = ''] = leading
-    ? [leading[1], leading[2]]
-    : [trailing?.[2], trailing?.[1]];
-  const titles = titlesText.split(COMMA).flatMap(title => title.trim() || []);
-  return artist && titles.length > 1 && !ARTIST_SEPARATOR.test(titlesText)
-    ? { artist, titles }
-    : undefined;
 }
 
 /** Matches each of `texts`, and joins two that are one song, such as `스물다섯, 스물하나`. */
