@@ -50,7 +50,7 @@ export const videos = {
     next: 'Next song',
     repeat: { off: 'Repeat: off', all: 'Repeat: all songs', one: 'Repeat: this song' },
     lists: 'Songs or videos',
-    position: '{{position}} of {{total}}',
+    position: '{{position, number}} of {{total, number}}',
     earlierSongs: 'Earlier songs',
     noVideo: 'No video yet',
     skipping: 'Skipping this song…',

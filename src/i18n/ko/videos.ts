@@ -52,7 +52,7 @@ export const videos: Translation<typeof english> = {
     next: '다음 곡',
     repeat: { off: '반복 안 함', all: '전체 반복', one: '한 곡 반복' },
     lists: '곡 목록 또는 영상 목록',
-    position: '{{position}}/{{total}}',
+    position: '{{position, number}}/{{total, number}}',
     earlierSongs: '앞의 곡',
     noVideo: '아직 영상이 없어요',
     skipping: '이 곡은 건너뛸게요…',

@@ -142,6 +142,20 @@ describe('a folder', () => {
   });
 });
 
+it('returns to karaoke videos for the song after an original', async () => {
+  const environment = await practiceBallads();
+  await pressControl('radio', 'More videos');
+  await pressButton('Listen to the original');
+
+  await endVideo();
+
+  expect(
+    listSearches(environment)
+      .slice(1)
+      .map(({ q }) => q),
+  ).toEqual(['밤편지 IU', '잔소리 아이유, 임슬옹 노래방']);
+});
+
 describe('the queue', () => {
   it('plays in its order, with the name of another singer', async () => {
     const { api } = await renderQueue({ queuedSongs: [[BALLAD_SONG, '민지'], LINKED_TJ_SONG] });
