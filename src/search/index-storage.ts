@@ -26,7 +26,7 @@ export function getIndexFingerprint({
   return [INDEX_VERSION, catalogId, version, songFieldsVersion, downloadedAt].join('/');
 }
 
-function getKey(brand: string, name: 'header' | number | ''): string {
+export function getIndexKey(brand: string, name: 'header' | number | ''): string {
   return `${CACHE_KEY_PREFIX}search/${brand}/${name}`;
 }
 
@@ -36,12 +36,12 @@ export async function readIndex(
   brand: string,
   fingerprint: string,
 ): Promise<SearchIndex | null> {
-  const header = await readDocument(storage, getKey(brand, 'header'), HEADER_FORMAT);
+  const header = await readDocument(storage, getIndexKey(brand, 'header'), HEADER_FORMAT);
   if (header.status !== 'valid' || header.value.fingerprint !== fingerprint) {
     return null;
   }
   const { layout } = header.value;
-  const keys = layout.valueLengths.flat().map((_, valueIndex) => getKey(brand, valueIndex));
+  const keys = layout.valueLengths.flat().map((_, valueIndex) => getIndexKey(brand, valueIndex));
   const values = await readLargeValues(storage, keys);
   return openIndex({ layout, values: values.map(value => value ?? '') });
 }
@@ -53,12 +53,15 @@ export async function writeIndex(
   fingerprint: string,
   index: SearchIndex,
 ): Promise<void> {
-  await storage.removeItem(getKey(brand, 'header'));
-  await removeKeys(storage, key => key.startsWith(getKey(brand, '')));
+  await storage.removeItem(getIndexKey(brand, 'header'));
+  await removeKeys(storage, key => key.startsWith(getIndexKey(brand, '')));
   const { layout, values } = serializeIndex(index);
   await writeLargeValues(
     storage,
-    values.map((value, valueIndex) => [getKey(brand, valueIndex), value]),
+    values.map((value, valueIndex) => [getIndexKey(brand, valueIndex), value]),
   );
-  await writeDocument(storage, getKey(brand, 'header'), HEADER_FORMAT, { fingerprint, layout });
+  await writeDocument(storage, getIndexKey(brand, 'header'), HEADER_FORMAT, {
+    fingerprint,
+    layout,
+  });
 }
