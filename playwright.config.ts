@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './test/e2e/support/find-chromium';
+import type { AppOptions } from './test/e2e/support/fixtures';
 import { API_PORT, getLoopbackUrl, PREVIEW_PORT } from './test/e2e/support/server-addresses';
 
 const apiUrl = getLoopbackUrl(API_PORT);
@@ -8,7 +9,30 @@ const previewUrl = getLoopbackUrl(PREVIEW_PORT);
 const reuseExistingServer = process.env.HANGOK_E2E_REUSE_SERVERS === '1';
 const SERVER_START_TIMEOUT_MS = 300_000;
 
-export default defineConfig({
+export const SCENE_FILES = 'scenes/*.ts';
+
+export const SMALL_PHONE_PROJECT = {
+  name: 'small',
+  use: { viewport: { width: 320, height: 568 }, textScale: 'L' },
+} as const;
+
+// Every test run audits these scenes. `npm run capture:screenshots` audits all of them.
+const MAIN_SCENE_NAMES = [
+  'charts-popular',
+  'search-empty',
+  'search-artist',
+  'browse-list',
+  'song-detail',
+  'player',
+  'favorites',
+  'folder',
+  'list-review',
+  'evening-queue',
+  'evening-history',
+  'settings',
+];
+
+export default defineConfig<AppOptions>({
   testDir: 'test/e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
@@ -26,6 +50,14 @@ export default defineConfig({
     // Phones do not hint fonts, and hinting changes the width of text.
     launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
   },
+  projects: [
+    { name: 'flows' },
+    {
+      ...SMALL_PHONE_PROJECT,
+      testMatch: SCENE_FILES,
+      grep: MAIN_SCENE_NAMES.map(name => new RegExp(` ${name}$`)),
+    },
+  ],
   webServer: [
     {
       name: 'api',
