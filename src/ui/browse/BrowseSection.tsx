@@ -49,7 +49,7 @@ export function BrowseSection(): ReactNode {
         onPress={() => pushScreen('BrowseList', { listId: list.id })}
       />
     ));
-    // The tile holds its position while the index is read, so that the others do not move.
+    // The tile is listed while the index is read, so that the others do not move.
     if (brandIndex === null || hasHighestNotes(brandIndex.index)) {
       tiles.splice(
         RANGE_TILE_INDEX,

@@ -23,6 +23,7 @@ import { TextButton } from '../components/TextButton';
 import { useBrandName } from '../components/use-brand-name';
 import { formatChangedKey } from '../favorites/format-text';
 import { useAddToQueue } from '../queue/use-add-to-queue';
+import { SongNotes } from '../song/SongNotes';
 import { useDisplayedSong } from '../song/use-displayed-song';
 import { colors } from '../theme/colors';
 import { spacing } from '../theme/metrics';
@@ -141,11 +142,7 @@ function PickedSongCard({ savedSong, onOpen }: PickedSongCardProps): ReactNode {
         <TextButton label={t('browse.pick.openSong')} onPress={closeAndOpenSong} />
       </View>
       <MachineNumber number={song.number} size="large" />
-      {notes.map(({ text, color }) => (
-        <AppText key={color} color={color}>
-          {text}
-        </AppText>
-      ))}
+      <SongNotes notes={notes} />
     </Card>
   );
 }

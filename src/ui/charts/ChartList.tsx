@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { RefreshControl } from 'react-native';
 import { useCatalogStatus } from '../../catalog/use-catalog-status';
 import type { ChartTag, Song } from '../../songs/song';
 import { EmptyState } from '../components/EmptyState';
+import { useTabAction } from '../navigation/use-tab-action';
 import { SongList } from '../song/SongList';
 import { colors } from '../theme/colors';
 import { ChartRow } from './ChartRow';
@@ -19,7 +19,7 @@ interface ChartListProps {
 
 export function ChartList({ chartTag, songs }: ChartListProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const searchAction = useTabAction('Search');
   const { isRefreshing, startRefresh } = useManualRefresh();
   const isComplete = useCatalogStatus().availability === 'complete';
   const refreshControl = (
@@ -39,10 +39,7 @@ export function ChartList({ chartTag, songs }: ChartListProps): ReactNode {
         icon={ListMusic}
         title={t('catalog.emptyChart.title')}
         message={isComplete ? t('catalog.emptyChart.message') : t('catalog.incomplete')}
-        action={{
-          label: t('catalog.searchSongs'),
-          onPress: () => navigation.navigate('Main', { screen: 'Search' }),
-        }}
+        action={searchAction}
         refreshControl={refreshControl}
       />
     );

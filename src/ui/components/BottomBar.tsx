@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 
-/** The row of controls under the body of a `Screen`. It clears the home indicator if it is above it. */
+/** The row of controls under the body of a `Screen`. It adds the bottom inset where needed. */
 export function BottomBar({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;

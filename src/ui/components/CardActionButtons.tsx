@@ -7,10 +7,9 @@ import type { MenuItem } from './MenuSheet';
 import { Touchable } from './Touchable';
 import { colors } from '../theme/colors';
 import { radii, spacing } from '../theme/metrics';
-import { useTextScale } from '../theme/TextScaleProvider';
 
-const LABEL_WIDTH = 54;
-const MIN_ACTION_WIDTH = 76;
+/** Two wider buttons would move the number off a 320 pt screen. */
+const ACTION_WIDTH = 76;
 
 interface CardActionButtonsProps {
   actions: MenuItem[];
@@ -26,11 +25,7 @@ export function CardActionButtons({
   translation,
   isRevealed,
 }: CardActionButtonsProps): ReactNode {
-  const actionWidth = Math.max(
-    Math.round(LABEL_WIDTH * useTextScale()) + spacing.md,
-    MIN_ACTION_WIDTH,
-  );
-  const width = actions.length * actionWidth;
+  const width = actions.length * ACTION_WIDTH;
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: width + translation.get() }],
   }));
@@ -47,7 +42,7 @@ export function CardActionButtons({
               style={[styles.action, isDestructive && styles.destructiveAction]}
             >
               <Icon size={22} color={colors[color]} />
-              <AppText variant="button" color={color} maxFontSizeMultiplier={1.1}>
+              <AppText variant="badge" color={color} isCentered maxFontSizeMultiplier={1.1}>
                 {label}
               </AppText>
             </Touchable>

@@ -27,6 +27,6 @@ export function SongMenuButton({ song, onPress, style }: SongMenuButtonProps): R
 }
 
 const styles = StyleSheet.create({
-  // The target is 44 pt wide and overlaps the number, so that only the icon takes from the title.
+  // The target is 44 pt wide and overlaps the number, so that it narrows the title by only 24 pt.
   button: { alignItems: 'flex-end', marginLeft: -20 },
 });

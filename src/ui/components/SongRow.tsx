@@ -24,8 +24,8 @@ import { SongTitle } from './SongTitle';
 import { Touchable, type TouchableProps } from './Touchable';
 import { useBrandName } from './use-brand-name';
 
-const MIN_WIDTH_FOR_NUMBER_COLUMN = 220;
-const MIN_WIDTH_FOR_NUMBER_COLUMN_WITH_TRAILING = 270;
+/** In a narrower row the title takes the whole width, and the number moves under it. */
+const MIN_WIDTHS_FOR_NUMBER_COLUMN = { titleOnly: 220, withCaption: 260, withTrailing: 310 };
 /** A card grows less than its text, so that about six fit on a phone at Large text. */
 const SCALED_CARD_HEIGHT = 62;
 
@@ -97,11 +97,10 @@ export function SongRow({
   const isInline = variant === 'inline';
   const showsArtwork = useShowsArtwork() && isCard;
   const cardHeight = Math.max(ROW_HEIGHT, SCALED_CARD_HEIGHT * useTextScale());
+  const hasCaption = showsArtist || detail !== undefined;
+  const contentKind = hasCaption ? 'withCaption' : 'titleOnly';
   const hasNumberColumn =
-    useEffectiveWidth() >=
-    (trailing || isInline
-      ? MIN_WIDTH_FOR_NUMBER_COLUMN_WITH_TRAILING
-      : MIN_WIDTH_FOR_NUMBER_COLUMN);
+    useEffectiveWidth() >= MIN_WIDTHS_FOR_NUMBER_COLUMN[trailing ? 'withTrailing' : contentKind];
   const openSongActions = useOpenSongActions();
   // A checkbox or radio row is one target; its actions open by a long press.
   const hasMenuButton = onPress !== undefined && touchableProps.role === undefined;
@@ -116,10 +115,33 @@ export function SongRow({
     detail,
     accessibilityDetail,
   ];
-  const hasCaption = showsArtist || detail !== undefined;
   // A crowded row omits the series, unless the query may have matched it.
   const showsSeries = terms.length > 0 || !(detail || tag || trailing);
   const star = isFavorite && <Star size={13} color={colors.primary} fill={colors.primary} />;
+
+  const caption = hasCaption && (
+    <View style={[styles.line, styles.captionLine]}>
+      {tag}
+      {star}
+      {showsArtist ? (
+        <SongCaption song={song} terms={terms} detail={detail} showsSeries={showsSeries} />
+      ) : (
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={isInline ? 2 : undefined}
+          style={styles.flexible}
+        >
+          {detail}
+        </AppText>
+      )}
+    </View>
+  );
+  const number = showsBrand ? (
+    <BrandedNumber song={song} isInline={!hasNumberColumn} />
+  ) : (
+    <MachineNumber number={song.number} />
+  );
 
   function openActions(): void {
     onOpenActions?.();
@@ -144,8 +166,8 @@ export function SongRow({
       >
         {leading}
         {showsArtwork && <Artwork song={song} />}
-        <View style={[styles.flexible, hasNumberColumn && styles.horizontalColumns]}>
-          <View style={hasNumberColumn && styles.flexible}>
+        <View style={[styles.flexible, styles.horizontalColumns]}>
+          <View style={styles.flexible}>
             <View style={styles.line}>
               {!hasCaption && star}
               <View style={styles.flexible}>
@@ -160,36 +182,17 @@ export function SongRow({
                 )}
               </View>
             </View>
-            {hasCaption && (
-              <View style={[styles.line, styles.captionLine]}>
-                {tag}
-                {star}
-                {showsArtist ? (
-                  <SongCaption
-                    song={song}
-                    terms={terms}
-                    detail={detail}
-                    showsSeries={showsSeries}
-                  />
-                ) : (
-                  <AppText
-                    variant="caption"
-                    color="textSecondary"
-                    numberOfLines={isInline ? 2 : undefined}
-                    style={styles.flexible}
-                  >
-                    {detail}
-                  </AppText>
-                )}
+            {hasNumberColumn ? (
+              caption
+            ) : (
+              <View style={styles.captionAndNumber}>
+                <View style={styles.captionBesideNumber}>{caption}</View>
+                {number}
               </View>
             )}
             {children}
           </View>
-          {showsBrand ? (
-            <BrandedNumber song={song} isInline={!hasNumberColumn} />
-          ) : (
-            <MachineNumber number={song.number} />
-          )}
+          {hasNumberColumn && number}
         </View>
       </Touchable>
       {hasMenuButton && (
@@ -220,4 +223,13 @@ const styles = StyleSheet.create({
   horizontalColumns: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   captionLine: { marginTop: 1 },
+  // Without its own column the number ends the caption's line, or the next if the caption needs it.
+  captionAndNumber: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  captionBesideNumber: { flexGrow: 1, flexBasis: 96 },
 });

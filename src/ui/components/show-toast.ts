@@ -8,7 +8,7 @@ import type { LabeledAction } from './labeled-action';
 const TOAST_DURATION_MS = 3_500;
 const LONG_TOAST_DURATION_MS = 7_000;
 const MAX_UNDO_STACK_SIZE = 20;
-// The second tap of a double tap must not land on the Undo of the earlier toast.
+// The second tap of a double tap must not press the Undo of the earlier toast.
 const EARLIER_TOAST_DELAY_MS = 400;
 
 export interface ToastContent {

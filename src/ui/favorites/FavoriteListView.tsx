@@ -15,6 +15,7 @@ import { EmptyState } from '../components/EmptyState';
 import { FilterBar } from '../components/FilterBar';
 import { RoundButton } from '../components/IconButton';
 import { useIsKeyboardVisible } from '../components/use-is-keyboard-visible';
+import { useTabAction } from '../navigation/use-tab-action';
 import { usePracticeAction } from '../player/use-practice-action';
 import { NoFilterResults } from '../song/NoFilterResults';
 import type { FavoritesNavigation } from './favorites-routes';
@@ -25,7 +26,6 @@ import { formatFolderName } from './format-text';
 import { ListToolbar } from './ListToolbar';
 import { MoveSongSheet, type Transfer } from './MoveSongSheet';
 import { SelectionBar, SelectionHeader } from './SelectionControls';
-import { useBrowseChartsAction } from './use-browse-charts-action';
 import { useCollectionEdit } from './use-collection-edit';
 import { useFavoriteList } from './use-favorite-list';
 import { useSelection } from './use-selection';
@@ -36,7 +36,7 @@ export function FavoriteListView({ folder }: { folder?: Folder }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<FavoritesNavigation>();
   const editCollection = useCollectionEdit();
-  const browseChartsAction = useBrowseChartsAction();
+  const browseChartsAction = useTabAction('Charts');
   const buildPracticeAction = usePracticeAction();
   const hasHeaderSwitch = useHasHeaderSwitch();
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -44,7 +44,7 @@ export function FavoriteListView({ folder }: { folder?: Folder }): ReactNode {
   const selection = useSelection();
   const { selectedIds, endSelection } = selection;
   const selectedFavorites = selectedIds ? favorites.filter(({ id }) => selectedIds.has(id)) : [];
-  // The keyboard leaves room for few rows, so only "Select all" stays above them.
+  // The keyboard leaves room for few rows, so of the list's controls only "Select all" stays.
   const showsToolbar = favorites.length > 0 && (!isKeyboardVisible || selectedIds !== null);
   const [menuTarget, setMenuTarget] = useState<MenuTarget>();
   const [transfer, setTransfer] = useState<Transfer>();
@@ -132,7 +132,7 @@ export function FavoriteListView({ folder }: { folder?: Folder }): ReactNode {
         />
       )}
       {renderSongs()}
-      {selectedIds && (
+      {selectedIds && !isKeyboardVisible && (
         <SelectionBar
           favorites={selectedFavorites}
           onTransfer={setTransfer}

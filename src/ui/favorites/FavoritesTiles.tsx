@@ -22,7 +22,7 @@ import type { FavoritesNavigation } from './favorites-routes';
 
 // In a narrower row the tiles omit their details, so that the folders stay on the screen.
 const MIN_WIDTH_FOR_DETAILS = 360;
-// A longer word than this width holds would break, so the row wraps instead.
+// In a narrower tile a title would break inside a word, so the row wraps instead.
 const MIN_TILE_WIDTH = 68;
 
 interface TileProps {

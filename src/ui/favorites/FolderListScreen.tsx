@@ -19,6 +19,7 @@ import { SectionLabel } from '../components/SectionLabel';
 import { TextButton } from '../components/TextButton';
 import { usePushScreen } from '../navigation/use-push-screen';
 import { DamageNotice } from '../components/StorageStates';
+import { useTabAction } from '../navigation/use-tab-action';
 import { QueueButton } from '../queue/QueueButton';
 import type { FavoritesScreenProps } from './favorites-routes';
 import { FavoritesTiles } from './FavoritesTiles';
@@ -27,7 +28,6 @@ import { FolderMenuButton } from './FolderMenuButton';
 import { FolderNameSheet } from './FolderNameSheet';
 import { FolderRow } from './FolderRow';
 import { formatFolderName } from './format-text';
-import { useBrowseChartsAction } from './use-browse-charts-action';
 import { useCollectionEdit } from './use-collection-edit';
 
 export function FolderListScreen({ navigation }: FavoritesScreenProps<'FolderList'>): ReactNode {
@@ -35,7 +35,7 @@ export function FolderListScreen({ navigation }: FavoritesScreenProps<'FolderLis
   const folders = useFolderSummaries();
   const favoriteCount = useFavorites(state => state.collection.favorites.length);
   const editCollection = useCollectionEdit();
-  const browseChartsAction = useBrowseChartsAction();
+  const browseChartsAction = useTabAction('Charts');
   const pushScreen = usePushScreen();
   const [menuTarget, setMenuTarget] = useState<MenuTarget>();
   const listRef = useRef<ReorderableListHandle>(null);

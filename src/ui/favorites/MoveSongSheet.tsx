@@ -1,4 +1,3 @@
-import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,10 +7,8 @@ import { copyToFolder, moveToFolder } from '../../favorites/favorite-operations'
 import { useFolderSummaries } from '../../favorites/FavoritesProvider';
 import { formatSongName } from '../../songs/song-display';
 import { AppText } from '../components/AppText';
-import { Button } from '../components/Button';
-import { Sheet } from '../components/Sheet';
 import { ROW_GAP } from '../theme/metrics';
-import { FolderNameSheet } from './FolderNameSheet';
+import { FolderChoiceSheet } from './FolderChoiceSheet';
 import { FolderRow } from './FolderRow';
 import { formatFolderName } from './format-text';
 import { useCollectionEdit } from './use-collection-edit';
@@ -39,7 +36,6 @@ export function MoveSongSheet({
 }: MoveSongSheetProps): ReactNode {
   const { t } = useTranslation();
   const editCollection = useCollectionEdit();
-  const [isCreatingFolder, setIsCreatingFolder] = useState(false);
   // The `transfer` during which a folder was created.
   const [extendedTransfer, setExtendedTransfer] = useState<Transfer>();
   const { kind, favorites = [] } = transfer ?? {};
@@ -60,34 +56,20 @@ export function MoveSongSheet({
   }
 
   return (
-    <>
-      <Sheet
-        isVisible={transfer !== undefined && !isCreatingFolder}
-        title={t(kind === 'copy' ? 'favorites.copyToFolder' : 'favorites.moveToFolder')}
-        subtitle={
-          firstFavorite && favorites.length === 1
-            ? formatSongName(firstFavorite.songSnapshot)
-            : t('common.songCount', { count: favorites.length })
-        }
-        revealsEnd={transfer === extendedTransfer}
-        footer={
-          <Button
-            icon={FolderPlus}
-            label={t('favorites.newFolder')}
-            variant="secondary"
-            onPress={() => setIsCreatingFolder(true)}
-          />
-        }
-        onClose={onClose}
-      >
-        <TargetFolderRows sourceFolderId={sourceFolderId} onSelect={transferSongs} />
-      </Sheet>
-      <FolderNameSheet
-        isVisible={isCreatingFolder}
-        onSaved={() => setExtendedTransfer(transfer)}
-        onClose={() => setIsCreatingFolder(false)}
-      />
-    </>
+    <FolderChoiceSheet
+      isVisible={transfer !== undefined}
+      title={t(kind === 'copy' ? 'favorites.copyToFolder' : 'favorites.moveToFolder')}
+      subtitle={
+        firstFavorite && favorites.length === 1
+          ? formatSongName(firstFavorite.songSnapshot)
+          : t('common.songCount', { count: favorites.length })
+      }
+      revealsEnd={transfer === extendedTransfer}
+      onFolderCreated={() => setExtendedTransfer(transfer)}
+      onClose={onClose}
+    >
+      <TargetFolderRows sourceFolderId={sourceFolderId} onSelect={transferSongs} />
+    </FolderChoiceSheet>
   );
 }
 

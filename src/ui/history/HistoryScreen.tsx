@@ -26,7 +26,7 @@ import { HistorySummary } from './HistorySummary';
 import { useHistoryEdit } from './use-history-edit';
 
 const ORDERS = ['byNight', 'mostSung'] as const;
-/** The list grows by this many nights as it scrolls, so opening it does not lay out ten years. */
+/** The list grows by this many nights as it scrolls, so opening it does not build every item. */
 const PAGE_NIGHT_COUNT = 30;
 
 export function HistoryScreen({ navigation }: RootScreenProps<'History'>): ReactNode {

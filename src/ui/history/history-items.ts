@@ -12,7 +12,7 @@ export interface NightItem {
 export interface SongItem {
   kind: 'song';
   key: string;
-  /** Has only the performances that the row stands for. */
+  /** Has only the performances that the row represents. */
   record: SungSong;
   /** Set in a night, where it is 1 for the first performance of the song. */
   ordinal?: number;

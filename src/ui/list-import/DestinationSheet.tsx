@@ -1,17 +1,14 @@
 import Folder from 'lucide-react-native/icons/folder';
-import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Folders from 'lucide-react-native/icons/folders';
 import ListMusic from 'lucide-react-native/icons/list-music';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { sortFolders } from '../../favorites/collection';
 import { useFavoritesStore, useFolderSummaries } from '../../favorites/FavoritesProvider';
-import { Button } from '../components/Button';
 import { RowCard } from '../components/Card';
 import { CardRow } from '../components/CardRow';
-import { Sheet } from '../components/Sheet';
-import { FolderNameSheet } from '../favorites/FolderNameSheet';
+import { FolderChoiceSheet } from '../favorites/FolderChoiceSheet';
 import { formatDestination, type Destination } from './use-destination';
 
 export const DESTINATION_ICONS = { queue: ListMusic, folder: Folder, listedFolders: Folders };
@@ -39,7 +36,6 @@ export function DestinationSheet({
   const { t } = useTranslation();
   const store = useFavoritesStore();
   const folders = useFolderSummaries();
-  const [isCreatingFolder, setIsCreatingFolder] = useState(false);
 
   function chooseDestination(option: Destination): void {
     onChoose(option);
@@ -68,39 +64,25 @@ export function DestinationSheet({
   }
 
   return (
-    <>
-      <Sheet
-        isVisible={isVisible && !isCreatingFolder}
-        title={t('listImport.saveTo')}
-        footer={
-          <Button
-            icon={FolderPlus}
-            label={t('favorites.newFolder')}
-            variant="secondary"
-            onPress={() => setIsCreatingFolder(true)}
-          />
-        }
-        onClose={onClose}
-      >
-        <RowCard>
-          {folderNames.length > 0 &&
-            renderOption({ kind: 'listedFolders', folderNames }, t('listImport.asInList'))}
-          {renderOption({ kind: 'queue' })}
-        </RowCard>
-        <RowCard>
-          {folders.map(folder =>
-            renderOption(
-              { kind: 'folder', folder },
-              t('common.songCount', { count: folder.favorites.length }),
-            ),
-          )}
-        </RowCard>
-      </Sheet>
-      <FolderNameSheet
-        isVisible={isCreatingFolder}
-        onSaved={chooseNewFolder}
-        onClose={() => setIsCreatingFolder(false)}
-      />
-    </>
+    <FolderChoiceSheet
+      isVisible={isVisible}
+      title={t('listImport.saveTo')}
+      onFolderCreated={chooseNewFolder}
+      onClose={onClose}
+    >
+      <RowCard>
+        {folderNames.length > 0 &&
+          renderOption({ kind: 'listedFolders', folderNames }, t('listImport.asInList'))}
+        {renderOption({ kind: 'queue' })}
+      </RowCard>
+      <RowCard>
+        {folders.map(folder =>
+          renderOption(
+            { kind: 'folder', folder },
+            t('common.songCount', { count: folder.favorites.length }),
+          ),
+        )}
+      </RowCard>
+    </FolderChoiceSheet>
   );
 }

@@ -11,9 +11,12 @@ import { Sheet } from '../components/Sheet';
 import { Touchable } from '../components/Touchable';
 import { colors } from '../theme/colors';
 import { CONTROL_HEIGHT, radii, spacing } from '../theme/metrics';
+import { useEffectiveWidth } from '../theme/TextScaleProvider';
 import { DESTINATION_ICONS, DestinationSheet } from './DestinationSheet';
 import { formatDestination, type Destination } from './use-destination';
 import { useListSave } from './use-list-save';
+
+const MIN_WIDTH_FOR_ICON = 340;
 
 interface SaveBarProps {
   items: readonly ReviewItem[];
@@ -39,6 +42,7 @@ export function SaveBar({
   const [isSaving, setIsSaving] = useState(false);
   const labelKey = destination.kind === 'queue' ? 'listImport.queueSongs' : 'listImport.saveSongs';
   const destinationName = formatDestination(t, destination);
+  const showsIcon = useEffectiveWidth() >= MIN_WIDTH_FOR_ICON;
   const DestinationIcon = DESTINATION_ICONS[destination.kind];
   const closeSheet = (): void => setOpenSheet(undefined);
 
@@ -59,7 +63,7 @@ export function SaveBar({
         onPress={() => setOpenSheet('destination')}
         style={styles.destination}
       >
-        <DestinationIcon size={20} color={colors.textPrimary} />
+        {showsIcon && <DestinationIcon size={20} color={colors.textPrimary} />}
         <AppText variant="title" numberOfLines={1} style={styles.destinationName}>
           {destinationName}
         </AppText>
@@ -100,12 +104,13 @@ export function SaveBar({
 
 const styles = StyleSheet.create({
   destination: {
-    maxWidth: '46%',
+    maxWidth: '50%',
     minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
     borderRadius: radii.row,
     backgroundColor: colors.outline,
   },

@@ -17,7 +17,7 @@ interface LaunchState {
 
 const LaunchStateContext = createContext<LaunchState | undefined>(undefined);
 
-/** Reads the screen to return to while `children` read their own data, so launch waits no longer. */
+/** Reads the stored navigation state concurrently with the stores of `children`. */
 export function LaunchStateProvider({ children }: { children: ReactNode }): ReactNode {
   const { keyValueStorage } = useServices();
   const [launchState, setLaunchState] = useState<LaunchState>();
@@ -48,7 +48,7 @@ export function RestoredNavigationContainer(props: RestoredNavigationContainerPr
     }
   });
 
-  // The time counts from leaving the app, since one screen can stay open all evening.
+  // Renews `savedAt` when the app leaves the foreground, so that the TTL starts then.
   useEffect(() => {
     const subscription = AppState.addEventListener('change', saveState);
     return () => subscription.remove();

@@ -8,7 +8,7 @@ import { readDocument, writeDocument, type DocumentFormat } from '../../storage/
 const OPEN_SCREEN_KEY = 'open-screen';
 const OPEN_SCREEN_TTL_MS = 6 * 60 * 60 * 1_000;
 
-// Only these screens return. A song, a video or a half-finished form does not.
+// A relaunch restores only these routes, which excludes Song Detail, the Player and forms.
 const tabSchema = z.enum(['Charts', 'Search', 'Favorites', 'Settings']);
 const favoritesRouteSchema = z.union([
   z.object({ name: z.literal('AllSongs') }),

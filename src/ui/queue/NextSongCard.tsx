@@ -18,6 +18,7 @@ import { hasLongTitle, SongTitle } from '../components/SongTitle';
 import { Touchable } from '../components/Touchable';
 import { useBrandName } from '../components/use-brand-name';
 import { formatChangedKey } from '../favorites/format-text';
+import { SongNotes } from '../song/SongNotes';
 import { useDisplayedSong } from '../song/use-displayed-song';
 import { colors } from '../theme/colors';
 import { radii, spacing } from '../theme/metrics';
@@ -29,7 +30,7 @@ interface NextSongCardProps {
   listItems: MenuItem[];
 }
 
-/** The first song of the queue, with a number that can be read from across the room. */
+/** The first entry of the queue, with its number in the largest size. */
 export function NextSongCard({ entry, repeat, listItems }: NextSongCardProps): ReactNode {
   const { t, i18n } = useTranslation();
   const getBrandName = useBrandName();
@@ -56,6 +57,7 @@ export function NextSongCard({ entry, repeat, listItems }: NextSongCardProps): R
     openSongActions({ song, listItems });
   }
 
+  const isKeyBesideTitle = showsArtwork && !hasLongTitle(song);
   const keyBadge = keyText && (
     <View style={styles.key}>
       <AppText variant="bodyStrong" color="primary">
@@ -80,21 +82,25 @@ export function NextSongCard({ entry, repeat, listItems }: NextSongCardProps): R
           <SingerTag singerName={entry.singerName} />
         </View>
         <MachineNumber number={song.number} size="huge" />
-        <View style={showsArtwork ? styles.song : styles.stackedSong}>
+        <View style={styles.row}>
           {showsArtwork && <Artwork song={song} />}
-          <View style={showsArtwork && styles.flexible}>
+          <View style={styles.flexible}>
             <SongTitle song={song} variant={hasLongTitle(song) ? 'title' : 'heading'} />
-            <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-              {formatReadableCredit(t, song, i18n.language)}
-            </AppText>
+            <View style={styles.row}>
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={2}
+                style={styles.flexible}
+              >
+                {formatReadableCredit(t, song, i18n.language)}
+              </AppText>
+              {!isKeyBesideTitle && keyBadge}
+            </View>
           </View>
-          {keyBadge}
+          {isKeyBesideTitle && keyBadge}
         </View>
-        {notes.map(({ text, color }) => (
-          <AppText key={color} color={color} style={styles.note}>
-            {text}
-          </AppText>
-        ))}
+        <SongNotes notes={notes} style={styles.note} />
         {repeatText && (
           <AppText variant="caption" color="textSecondary" style={styles.note}>
             {repeatText}
@@ -111,11 +117,8 @@ const styles = StyleSheet.create({
   content: { padding: spacing.lg + 2 },
   flexible: { flex: 1 },
   labels: { minHeight: 18, flexDirection: 'row', alignItems: 'center', marginRight: spacing.xxl },
-  song: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  stackedSong: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   key: {
-    alignSelf: 'baseline',
-    marginVertical: 'auto',
     paddingHorizontal: 14,
     paddingVertical: 7,
     borderRadius: radii.capsule,

@@ -16,7 +16,7 @@ import { spacing } from '../theme/metrics';
 import { useMarkSung } from './use-mark-sung';
 import { useQueueEdit } from './use-queue-edit';
 
-/** The bar stays when the queue empties, so that a second tap cannot land on the toast's Undo. */
+/** The bar stays when the queue empties, so that a second tap cannot press the toast's Undo. */
 export function QueueControls({ onAddSongs }: { onAddSongs: () => void }): ReactNode {
   const { t } = useTranslation();
   const entries = useQueue(state => state.collection.entries);

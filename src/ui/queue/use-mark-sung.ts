@@ -36,7 +36,7 @@ export function useMarkSung(): MarkSung {
       return;
     }
 
-    // The queue advances even if the history cannot be written, so that the evening can go on.
+    // A failed history write does not roll back the queue edit; the toast reports it.
     const record = createSungSong(entry.song, sungAt);
     const historyResult = await applyHistoryEdit(history => addPerformances(history, [record]));
     const undo: typeof result.undo = async () => {

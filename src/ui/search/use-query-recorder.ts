@@ -21,8 +21,8 @@ function isTypedBefore(query: string, longerQuery: string): boolean {
 }
 
 /**
- * Records `query` and `song` once they have stood for `IDLE_TIMEOUT_MS` with results, and replaces
- * them if the user then types on. Returns the function to call when the user acts on a result.
+ * Records `query` and `song` once they are unchanged for `IDLE_TIMEOUT_MS` with results, and replaces
+ * them if `query` is then extended. Returns the function to call when the user acts on a result.
  */
 export function useQueryRecorder({ query, song }: Lookup, hasResults: boolean): () => void {
   const recordSearch = useRecordSearch();

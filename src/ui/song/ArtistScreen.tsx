@@ -13,6 +13,7 @@ import { Screen } from '../components/Screen';
 import { SongListSkeleton } from '../components/SongListSkeleton';
 import { useBrandName } from '../components/use-brand-name';
 import type { RootScreenProps } from '../navigation/routes';
+import { useTabAction } from '../navigation/use-tab-action';
 import { CatalogSongRow } from './CatalogSongRow';
 import { FilteredSongList, getDecodedSong } from './FilteredSongList';
 import { IncompleteListNotice } from './IncompleteListNotice';
@@ -20,6 +21,7 @@ import { IncompleteListNotice } from './IncompleteListNotice';
 export function ArtistScreen({ navigation, route }: RootScreenProps<'Artist'>): ReactNode {
   const { performerId, brand } = route.params;
   const { t, i18n } = useTranslation();
+  const searchAction = useTabAction('Search');
   const brandName = useBrandName()(brand);
   const brandIndex = useBrandIndex(brand);
   const isIncomplete = useIsIndexIncomplete(brand);
@@ -33,14 +35,7 @@ export function ArtistScreen({ navigation, route }: RootScreenProps<'Artist'>): 
 
   function renderSongs(performerSongs: Song[]): ReactNode {
     return performerSongs.length === 0 ? (
-      <EmptyState
-        icon={MicVocal}
-        title={t('catalog.artist.noSongs')}
-        action={{
-          label: t('catalog.searchSongs'),
-          onPress: () => navigation.popTo('Main', { screen: 'Search' }),
-        }}
-      />
+      <EmptyState icon={MicVocal} title={t('catalog.artist.noSongs')} action={searchAction} />
     ) : (
       <FilteredSongList
         items={performerSongs}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import type { SavedSong } from '../../songs/saved-song';
-import { AppText } from '../components/AppText';
 import { SongRow, type SongRowProps } from '../components/SongRow';
+import { SongNotes } from './SongNotes';
 import { useDisplayedSong } from './use-displayed-song';
 
 export interface SavedSongRowProps extends Omit<SongRowProps, 'song' | 'showsBrand' | 'children'> {
@@ -29,11 +29,7 @@ export function SavedSongRow({
       onPress={onPress ?? openSong}
       {...rowProps}
     >
-      {notes.map(({ text, color }) => (
-        <AppText key={color} variant="caption" color={color} numberOfLines={2}>
-          {text}
-        </AppText>
-      ))}
+      <SongNotes notes={notes} variant="caption" numberOfLines={2} />
     </SongRow>
   );
 }

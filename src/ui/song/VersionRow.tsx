@@ -15,7 +15,7 @@ function joinPerformerIds({ performers = [] }: DisplayedSong): string {
   return performers.map(({ id }) => id).join();
 }
 
-/** Shows only what tells a version from `parentSong`: its label and any other performers. */
+/** Shows only what distinguishes a version from `parentSong`: its label and any other performers. */
 export function VersionRow({ song, parentSong, onOpen }: VersionRowProps): ReactNode {
   return (
     <CatalogSongRow

@@ -317,6 +317,15 @@ describe('with the keyboard open', () => {
     expect(screen.queryByRole('button', { name: /^Sort by/ })).not.toBeOnTheScreen();
   });
 
+  it('hides the actions of a selection', async () => {
+    await renderFolder('Ballads');
+    await pressButton('Select');
+
+    showKeyboard();
+
+    expect(screen.queryByRole('button', { name: 'Move' })).not.toBeOnTheScreen();
+  });
+
   it('keeps Select all during a selection', async () => {
     await renderFolder('Ballads');
     await pressButton('Select');
