@@ -1,9 +1,9 @@
 import asyncio
 from collections.abc import AsyncIterator
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
-from anyio import CapacityLimiter
 from anyio.to_thread import current_default_thread_limiter
 from fastapi import FastAPI
 
@@ -68,7 +68,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.services = services
     app.state.session_factory = session_factory
     app.state.pool_semaphore = asyncio.Semaphore(pool_size)
-    app.state.backup_encoding_limiter = CapacityLimiter(1)
+    app.state.backup_encoding_executor = ThreadPoolExecutor(max_workers=1)
     app.state.catalog_page_cache = PageCache(session_factory)
     app.state.catalog_update_notifier = CatalogUpdateNotifier(
         session_factory, settings.max_websocket_connections

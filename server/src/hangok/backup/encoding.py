@@ -16,7 +16,7 @@ from hangok.errors import BodyTooLargeError, InvalidRequestError, describe_valid
 # The parser builds every value before any is validated, so its memory and time follow these counts
 # and not the size in bytes. 2,000 favorites with 5 videos and 50 folders each have about
 # 45,000 and 390,000, and the longest history adds about 90,000 and 150,000.
-MAX_OPENING_BRACKET_COUNT = 300_000
+MAX_OPENING_BRACKET_COUNT = 200_000
 MAX_COMMA_COUNT = 1_500_000
 # Level 9 is several times slower on repetitive text.
 GZIP_LEVEL = 6

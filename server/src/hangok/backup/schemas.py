@@ -176,15 +176,23 @@ class BackupUpload(FavoritesCollection):
                 raise ValueError(f"folderIds of favorite id={favorite.id} names a missing folder")
         return self
 
-    @model_validator(mode="after")
-    def check_history(self) -> Self:
-        if self.history is None and self.highest_note is not None:
-            raise ValueError("highestNote requires history, which may be empty")
-        performance_count = sum(len(song.performances) for song in self.history or [])
+    @field_validator("history", mode="before")
+    @classmethod
+    def check_performance_count(cls, history: object) -> object:
+        """Count the raw values, because a model for each would take several times their memory."""
+        songs = history if isinstance(history, list) else []
+        lists = [song.get("performances") for song in songs if isinstance(song, dict)]
+        performance_count = sum(len(items) for items in lists if isinstance(items, list))
         if performance_count > MAX_PERFORMANCE_COUNT:
             raise ValueError(
                 f"expected at most {MAX_PERFORMANCE_COUNT} performances, got {performance_count}"
             )
+        return history
+
+    @model_validator(mode="after")
+    def check_highest_note(self) -> Self:
+        if self.history is None and self.highest_note is not None:
+            raise ValueError("highestNote requires history, which may be empty")
         return self
 
 

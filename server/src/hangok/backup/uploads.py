@@ -4,12 +4,13 @@ FastAPI parses a declared body before it runs any dependency, which would let an
 have megabytes parsed. These routes therefore declare none, and describe it to OpenAPI here.
 """
 
+import asyncio
+from concurrent.futures import Executor
 from datetime import datetime, timedelta
 from tempfile import SpooledTemporaryFile
 from typing import IO, Annotated, Any
 from uuid import UUID
 
-from anyio import to_thread
 from fastapi import Depends, Request
 from starlette.datastructures import UploadFile
 
@@ -67,9 +68,12 @@ FileUpload = Annotated[Backup, Depends(read_file_part)]
 async def _encode_in_thread(
     request: Request, file: IO[bytes], user_id: UUID, now: datetime
 ) -> Backup:
-    """Encode one upload at a time, so that parallel uploads do not multiply the parser's memory."""
-    limiter = request.app.state.backup_encoding_limiter
-    return await to_thread.run_sync(encode_backup, file, user_id, now, limiter=limiter)
+    """Encode one upload at a time, so that parallel uploads do not multiply the parser's memory.
+
+    It is always the same thread, because the allocator keeps freed memory for each thread.
+    """
+    executor: Executor = request.app.state.backup_encoding_executor
+    return await asyncio.wrap_future(executor.submit(encode_backup, file, user_id, now))
 
 
 def describe_json_body() -> dict[str, Any]:
