@@ -55,3 +55,8 @@ textarea {
 #root div:has(+ div [role='tablist']) {
   overflow: clip;
 }
+
+/* react-native-web ignores `thumbColor` while a Switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #f4efe6 !important;
+}

@@ -124,14 +124,18 @@ export function createBackupClient(
     return { status: 'review_required', review };
   }
 
-  function isSafeToReplace(backup: StoredBackup, phone: BackupContent): boolean {
+  function isSafeToReplace(
+    backup: StoredBackup,
+    phone: BackupContent,
+    allowsSmallLoss = true,
+  ): boolean {
     const onlyInBackup = findDifference(backup.content, phone);
     if (!isOwnBackup(backup)) {
       return [onlyInBackup, findDifference(phone, backup.content)].every(isEmptyDifference);
     }
-    return hasDamageNotice(stores)
-      ? isEmptyDifference(onlyInBackup)
-      : !isLargeLoss(onlyInBackup, backup.content, phone);
+    return allowsSmallLoss && !hasDamageNotice(stores)
+      ? !isLargeLoss(onlyInBackup, backup.content, phone)
+      : isEmptyDifference(onlyInBackup);
   }
 
   function hasFewerRecords({ collection }: BackupContent, { meta }: StoredBackup): boolean {
@@ -176,7 +180,10 @@ export function createBackupClient(
         const result = decision.choice === 'keepBoth' ? await keepBoth(decision.review) : undefined;
         return result?.status === 'failed' ? result : upload(getPhoneContent(stores), backup);
       }
-      return backup && (hasFewerRecords(phone, backup) || !isSafeToReplace(backup, phone))
+      // An outdated "Keep both" must not end as a replacement.
+      const allowsSmallLoss = decision === undefined;
+      return backup &&
+        (hasFewerRecords(phone, backup) || !isSafeToReplace(backup, phone, allowsSmallLoss))
         ? requireReview('upload', backup, phone)
         : upload(phone, backup);
     });

@@ -14,11 +14,13 @@ export type BackupStatus =
   | { state: 'upToDate' | 'hasChanges' | 'mayDiffer'; createdAt: string };
 
 /**
- * Asks the server each time that `isVisible` becomes true, and after each account task. Until it
- * answers, the status is that of the backup which this phone last made or restored.
+ * Asks the server each time that `isVisible` becomes true, after each account task, and when
+ * automatic backup pauses. Until it answers,
+ * the status is that of the backup which this phone last made or restored.
  */
 export function useBackupStatus(isVisible: boolean): BackupStatus {
   const client = useBackup(state => state.client);
+  const isPaused = useBackup(state => state.isPaused);
   const userId = useSettings(settings => settings.userId);
   const lastBackupAt = useSettings(settings => settings.lastBackupAt);
   const backupHash = useSettings(settings => settings.backupHash);
@@ -26,7 +28,7 @@ export function useBackupStatus(isVisible: boolean): BackupStatus {
   const isActive = isVisible && userId !== null;
   const isForeground = useIsForeground();
   const { data: meta } = useQuery({
-    queryKey: ['backupMeta', userId, lastBackupAt],
+    queryKey: ['backupMeta', userId, lastBackupAt, isPaused],
     queryFn: client.fetchStatus,
     enabled: isActive && isForeground && isIdle,
     gcTime: 0,

@@ -127,6 +127,18 @@ it('uploads the result of Keep both', async () => {
   );
 });
 
+it('asks again if a song is starred between the review and Keep both', async () => {
+  const { setFavorites, uploadBackup } = await createBackupFixture(buildCollectionOfSize(20));
+  await uploadBackup();
+  await setFavorites(buildCollection({ favorites: buildFavorites(20).slice(1) }));
+  const review = getReview(await uploadBackup());
+  await setFavorites(buildCollection({ favorites: buildFavorites(21).slice(1) }));
+
+  expect(await uploadBackup({ review, choice: 'keepBoth' })).toMatchObject({
+    status: 'review_required',
+  });
+});
+
 it('uploads the latest 25,000 performances', async () => {
   const fixture = await createBackupFixture(buildCollectionOfSize(1));
   await fixture.historyStore.getState().applyEdit(() => buildLongHistory(26, 1000));

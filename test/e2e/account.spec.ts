@@ -56,6 +56,7 @@ test('two phones keep both, and automatic backup asks before it replaces the oth
   page,
   t,
 }) => {
+  await page.clock.install();
   await app.open();
   await starSong(app, page, '사랑했지만', 'Ballads');
   await app.openSongActions('사랑했지만');
@@ -63,7 +64,6 @@ test('two phones keep both, and automatic backup asks before it replaces the oth
   await app.openTab('Settings');
   await account.signIn();
   await account.uploadBackup();
-  await page.clock.install();
   await app.pressButton('Turn on');
 
   const otherPage = await browser.newPage();
@@ -74,7 +74,7 @@ test('two phones keep both, and automatic backup asks before it replaces the oth
   await otherApp.openTab('Settings');
   await otherAccount.pressRow('Back up now');
   await otherAccount.completeSignIn();
-  await expect(otherPage.getByText(/^사랑 ?했지만 · 1 history entry$/)).toBeVisible();
+  await expect(otherPage.getByText(/^사랑 ?했지만\s1 history entry$/)).toBeVisible();
   await otherAccount.pressSheetButton('Keep both (2 songs)');
   await expect(otherPage.getByText('Everything is backed up')).toBeVisible();
 

@@ -53,7 +53,7 @@ export const account = {
   otherAccount: {
     title: 'Are these your favorites?',
     message:
-      'Another account was signed in on this phone. Backing up sends all its favorites, memos and history to {{email}}.',
+      'Another account was signed in on this phone. Backing up sends all the favorites, memos and history here to {{email}}.',
     confirm: 'Back up to my account',
   },
   automatic: {
@@ -91,8 +91,8 @@ export const account = {
     songs: 'Songs',
     folders: 'Folders',
     edits: 'Folders, keys, memos or videos of these songs',
-    editCount_one: 'Details of {{count, number}} song',
-    editCount_other: 'Details of {{count, number}} songs',
+    editCount_one: '{{count, number}} edited song',
+    editCount_other: '{{count, number}} edited songs',
     performanceCount_one: '{{count, number}} history entry',
     performanceCount_other: '{{count, number}} history entries',
     more: 'and {{count, number}} more',

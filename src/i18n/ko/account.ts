@@ -92,7 +92,7 @@ export const account: Translation<typeof english> = {
     songs: '노래',
     folders: '폴더',
     edits: '이 노래들의 폴더, 키, 메모, 영상',
-    editCount_other: '{{count, number}}곡의 세부 내용',
+    editCount_other: '수정한 노래 {{count, number}}곡',
     performanceCount_other: '부른 기록 {{count, number}}개',
     more: '외 {{count, number}}개',
   },

@@ -3,6 +3,7 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { BackupReview } from '../../backup/backup-review';
 import { isEmptyDifference } from '../../backup/compare-content';
@@ -44,6 +45,7 @@ export function BackupComparison({ review, onOpenSide }: BackupComparisonProps):
       {sharedCount > 0 && (
         <CardRow icon={CheckCheck} title={t('account.comparison.inBoth')}>
           <SongCount count={sharedCount} />
+          <View style={styles.chevronSpace} />
         </CardRow>
       )}
     </RowCard>
@@ -60,3 +62,7 @@ function SongCount({ count }: { count: number }): ReactNode {
     )
   );
 }
+
+const styles = StyleSheet.create({
+  chevronSpace: { width: 20 },
+});

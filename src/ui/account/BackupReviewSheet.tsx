@@ -9,11 +9,14 @@ import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { ConfirmSheet } from '../components/ConfirmSheet';
 import { Sheet } from '../components/Sheet';
+import { useEffectiveWidth } from '../theme/TextScaleProvider';
 import { BackupComparison, type Side } from './BackupComparison';
 import { describeConflicts, describeDifference, formatReviewTitle } from './review-text';
 import { TextGroupCards } from './TextGroupCards';
 import { useBackupActions } from './use-backup-actions';
 
+// Below this width, a subtitle would leave too little room for the comparison.
+const MIN_WIDTH_FOR_SUBTITLE = 290;
 const TEXT_NAMES = { upload: 'backup', restore: 'restore' } as const;
 
 /** False if "Keep both" could only do what Replace does: nothing differs, or a blank phone restores. */
@@ -33,6 +36,7 @@ export function BackupReviewSheet(): ReactNode {
   const backupStore = useBackupStore();
   const question = useBackup(state => state.question);
   const { startBackup, startRestore } = useBackupActions();
+  const isNarrow = useEffectiveWidth() < MIN_WIDTH_FOR_SUBTITLE;
   const [openSide, setOpenSide] = useState<Side>();
   const [showsConflicts, setShowsConflicts] = useState(false);
   const review = question?.status === 'review_required' ? question.review : undefined;
@@ -56,12 +60,13 @@ export function BackupReviewSheet(): ReactNode {
     });
   }
 
+  const originText = review && describeOrigin(review);
   return (
     <>
       <Sheet
         isVisible={review !== undefined && !openSide && !showsConflicts}
         title={review && formatReviewTitle(t, review)}
-        subtitle={review && describeOrigin(review)}
+        subtitle={isNarrow ? undefined : originText}
         onClose={closeReview}
         footer={
           review && (
@@ -81,6 +86,11 @@ export function BackupReviewSheet(): ReactNode {
           <AppText color="error">{t(`account.${TEXT_NAMES[review.direction]}.warning`)}</AppText>
         )}
         {review && <BackupComparison review={review} onOpenSide={setOpenSide} />}
+        {isNarrow && (
+          <AppText variant="caption" color="textSecondary">
+            {originText}
+          </AppText>
+        )}
       </Sheet>
       <Sheet
         isVisible={openSide !== undefined}

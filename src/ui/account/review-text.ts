@@ -47,12 +47,11 @@ export function formatReviewTitle(t: TFunction, review: BackupReview): string {
   return t(hasOtherSongs ? 'account.backup.otherSongsTitle' : 'account.backup.confirmTitle');
 }
 
-/** Returns, for example, `야생화, 체념, 고해… · 2 folders · 31 history entries`. */
-export function summarizeDifference(t: TFunction, difference: Difference): string | undefined {
+/** Returns up to two lines, such as `야생화, 체념, 고해…` and `2 folders · 31 history entries`. */
+export function summarizeDifference(t: TFunction, difference: Difference): string {
   const { favorites, editedFavorites, folders, history, highestNote } = difference;
   const titles = favorites.slice(0, PREVIEW_TITLE_COUNT).map(formatTitle).join(', ');
-  return joinCaption(
-    favorites.length > PREVIEW_TITLE_COUNT ? `${titles}…` : titles,
+  const otherItems = joinCaption(
     folders.length > 0 && t('favorites.folderCount', { count: folders.length }),
     editedFavorites.length > 0 &&
       t('account.comparison.editCount', { count: editedFavorites.length }),
@@ -60,6 +59,8 @@ export function summarizeDifference(t: TFunction, difference: Difference): strin
       t('account.comparison.performanceCount', { count: countPerformances(history) }),
     highestNote !== null && t('range.userNote'),
   );
+  const ellipsis = favorites.length > PREVIEW_TITLE_COUNT ? '…' : '';
+  return [titles + ellipsis, otherItems].filter(Boolean).join('\n');
 }
 
 export function describeDifference(t: TFunction, difference: Difference): TextGroup[] {

@@ -40,7 +40,7 @@ export class AccountDriver {
   async completeSignIn(): Promise<void> {
     await this.submitEmail();
     await expect(this.getCodeField()).toBeFocused();
-    await this.page.keyboard.type(await this.readMailedCode());
+    await this.getCodeField().fill(await this.readMailedCode());
     await expect(this.getCodeField()).toBeHidden();
   }
 

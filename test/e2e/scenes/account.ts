@@ -135,6 +135,7 @@ defineBackupScene('automatic-on', ({ app, t }) => app.pressButton(t('account.aut
 defineTwoPhoneScene('automatic-paused', async ({ app, page, t }) => {
   await app.pressButton(t('account.automatic.accept'));
   await page.clock.install();
+  await app.restart();
   await app.searchSongs('잔소리');
   await app.openSongActions('잔소리');
   await app.pressButton(t('songActions.markSung'));

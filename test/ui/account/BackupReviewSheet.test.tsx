@@ -57,7 +57,7 @@ it('lists the songs of a side', async () => {
 it('shows a memo that only the backup has', async () => {
   await openReview(BACKUP_BUTTON, { memo: '1절만' });
 
-  expect(screen.getByText(/Details of 2 songs/)).toBeOnTheScreen();
+  expect(screen.getByText(/2 edited songs/)).toBeOnTheScreen();
 });
 
 it('undoes Keep both after Restore', async () => {
