@@ -1,7 +1,8 @@
 import type { FavoriteSort } from '../settings/settings';
 import { normalizeText } from '../songs/normalize';
+import { getReadableLeadName } from '../songs/readable-names';
 import type { SavedSong } from '../songs/saved-song';
-import { getLeadName, getMainTitle } from '../songs/song';
+import { getMainTitle } from '../songs/song';
 import type { Favorite } from './collection';
 
 const STARTS_WITH_HANGUL = /^[가-힣]/;
@@ -19,8 +20,8 @@ function getTitleKey(song: SavedSong): string {
   return getNameKey(getMainTitle(song));
 }
 
-function getArtistKey(song: SavedSong): string {
-  return `${getNameKey(getLeadName(song))} ${getTitleKey(song)}`;
+function getArtistKey(song: SavedSong, language: string): string {
+  return `${getNameKey(getReadableLeadName(song, language))} ${getTitleKey(song)}`;
 }
 
 /** Sorts in ascending order of `getKey`. Equal keys keep their order. */
@@ -36,10 +37,11 @@ function sortByKey(
     .map(entry => entry.favorite);
 }
 
-/** Returns `favorites`, which are in their manual order, in the order to display. */
+/** Returns `favorites`, which are in their manual order, in the order to display in `language`. */
 export function sortFavorites(
   favorites: Favorite[],
   sort: FavoriteSort,
+  language: string,
   countPerformances: (song: SavedSong) => number,
 ): Favorite[] {
   switch (sort) {
@@ -48,7 +50,7 @@ export function sortFavorites(
     case 'title':
       return sortByKey(favorites, favorite => getTitleKey(favorite.songSnapshot));
     case 'artist':
-      return sortByKey(favorites, favorite => getArtistKey(favorite.songSnapshot));
+      return sortByKey(favorites, favorite => getArtistKey(favorite.songSnapshot, language));
     case 'dateAdded':
       return sortByKey(favorites, favorite => -Date.parse(favorite.addedAt));
     case 'mostSung':

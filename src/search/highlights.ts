@@ -105,10 +105,12 @@ export function isSoundMatch(song: SearchableSong, match: Match, query: string):
   const isSameScript =
     normalizeText(query).includes(title) ||
     (HANGUL_SYLLABLE.test(query) && HANGUL_SYLLABLE.test(title));
+  const isSubtitle = term.pattern.text === normalizeText(song.subtitle ?? '');
   // The term may also be a translation or an abbreviation, which sounds different.
   const spellings = [title].concat(song.koreanTitle ?? [], song.titleReadings ?? []);
   return (
     !isSameScript &&
+    !isSubtitle &&
     spellings.some(spelling => haveSimilarSounds(normalizeText(spelling), term.pattern.text))
   );
 }

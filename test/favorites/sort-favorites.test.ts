@@ -2,7 +2,7 @@ import { sortFavorites } from '../../src/favorites/sort-favorites';
 import { buildSong } from '../support/build-song';
 import { buildFavorite } from './build-collection';
 
-const IU = [{ id: '아이유', name: '아이유' }];
+const IU = [{ id: '아이유', name: '아이유', aliases: ['IU'] }];
 
 const FAVORITES = [
   { title: 'tears', artist: '소찬휘', addedAt: '2026-03-01T00:00:00Z' },
@@ -20,7 +20,15 @@ it.each([
   ['dateAdded', ['Dynamite', '좋은 날', 'tears', '"밤편지"']],
   ['mostSung', ['Dynamite', 'tears', '좋은 날', '"밤편지"']],
 ] as const)('orders by %s as %j', (sort, expectedTitles) => {
-  const favorites = sortFavorites(FAVORITES, sort, song => (song.title === 'Dynamite' ? 3 : 0));
+  const favorites = sortFavorites(FAVORITES, sort, 'ko', song =>
+    song.title === 'Dynamite' ? 3 : 0,
+  );
 
   expect(favorites.map(favorite => favorite.songSnapshot.title)).toEqual(expectedTitles);
+});
+
+it('orders artists by their Latin names in English', () => {
+  const favorites = sortFavorites(FAVORITES.slice(0, 3), 'artist', 'en', () => 0);
+
+  expect(favorites.map(favorite => favorite.songSnapshot.artist)).toEqual(['소찬휘', 'BTS', 'IU']);
 });

@@ -119,6 +119,11 @@ it.each([
     query: 'spring day',
     fields: { title: '봄날', titleAliases: ['Spring Day'] },
   },
+  {
+    kind: 'a subtitle',
+    query: 'love scenario',
+    fields: { title: '사랑을 했다', subtitle: 'Love Scenario', titleReadings: ['러브 시나리오'] },
+  },
 ])('does not count $kind as a match by sound', ({ query, fields }) => {
   const { song, match } = findMatch(fields, query);
 

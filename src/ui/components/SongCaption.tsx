@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { findMatchedName, findRanges, findSeriesRanges } from '../../search/highlights';
 import type { Term } from '../../search/ranking';
+import { getReadableSeries } from '../../songs/readable-names';
 import { type DisplayedSong } from '../../songs/song-display';
 import { colors } from '../theme/colors';
 import { radii } from '../theme/metrics';
 import { formatReadableCredit, joinCaption } from './format-caption';
 import { HighlightedText } from './HighlightedText';
-import { getReadableSeries } from './readable-names';
 
 const CAPTION = { variant: 'caption', color: 'textSecondary' } as const;
 const SEPARATOR_WIDTH = 10;

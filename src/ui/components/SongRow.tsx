@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Term } from '../../search/ranking';
+import { getReadableArtist } from '../../songs/readable-names';
 import { getMainTitle, type SongSummary } from '../../songs/song';
 import { getDistinctSubtitle } from '../../songs/song-display';
 import { colors } from '../theme/colors';
@@ -16,7 +17,6 @@ import { BrandedNumber } from './BrandedNumber';
 import { formatCredit } from './format-caption';
 import { MachineNumber } from './MachineNumber';
 import type { MenuItem } from './MenuSheet';
-import { getReadableArtist } from './readable-names';
 import { useOpenSongActions } from './song-actions-context';
 import { SongCaption } from './SongCaption';
 import { SongMenuButton } from './SongMenuButton';

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { findMatchedName, findRanges } from '../../search/highlights';
 import type { Term } from '../../search/ranking';
+import { findReadableTitle } from '../../songs/readable-names';
 import { getMainTitle } from '../../songs/song';
 import { getDistinctSubtitle, type DisplayedSong } from '../../songs/song-display';
 import { colors } from '../theme/colors';
@@ -11,7 +12,6 @@ import { radii } from '../theme/metrics';
 import type { TextVariant } from '../theme/typography';
 import { AppText } from './AppText';
 import { HighlightedText } from './HighlightedText';
-import { findReadableTitle } from './readable-names';
 
 const MAX_SHORT_TITLE_LENGTH = 16;
 

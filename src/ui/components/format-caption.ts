@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
+import { getReadableArtist } from '../../songs/readable-names';
 import { formatArtist, type DisplayedSong } from '../../songs/song-display';
-import { getReadableArtist } from './readable-names';
 
 /** Joins the parts that are present, as in `아이유 · Key −2`. Returns undefined if none is. */
 export function joinCaption(...parts: (string | false | undefined)[]): string | undefined {

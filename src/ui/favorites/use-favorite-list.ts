@@ -1,4 +1,5 @@
 import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useSongResolver } from '../../catalog/use-saved-song';
@@ -45,6 +46,7 @@ function useSortControl(folderId: string | undefined): SortControl {
 
 /** Returns the sorted and filtered favorites of `folderId`, or all favorites without it. */
 export function useFavoriteList(folderId: string | undefined): FavoriteListState {
+  const { i18n } = useTranslation();
   const allFavorites = useFavorites(state => state.collection.favorites);
   const sortControl = useSortControl(folderId);
   const { sort } = sortControl;
@@ -54,9 +56,10 @@ export function useFavoriteList(folderId: string | undefined): FavoriteListState
       sortFavorites(
         folderId ? listFolderFavorites(allFavorites, folderId) : allFavorites,
         sort,
+        i18n.language,
         song => listPerformances(song).length,
       ),
-    [allFavorites, folderId, sort, listPerformances],
+    [allFavorites, folderId, sort, i18n.language, listPerformances],
   );
 
   // A drag or a new memo keeps this list, and with it the filter's index.

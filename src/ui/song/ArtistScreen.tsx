@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { listPerformerSongs } from '../../search/brand-index';
 import { useBrandIndex, useIsIndexIncomplete } from '../../search/SearchProvider';
+import { findMainAlias } from '../../songs/readable-names';
 import type { Song } from '../../songs/song';
 import { CapsuleHeader } from '../components/CapsuleHeader';
 import { EmptyState } from '../components/EmptyState';
 import { joinCaption } from '../components/format-caption';
-import { findMainAlias } from '../components/readable-names';
 import { Screen } from '../components/Screen';
 import { SongListSkeleton } from '../components/SongListSkeleton';
 import { useBrandName } from '../components/use-brand-name';

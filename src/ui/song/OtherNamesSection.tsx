@@ -4,12 +4,12 @@ import Music from 'lucide-react-native/icons/music';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { findMainAlias, findReadableTitle, getReadableSeries } from '../../songs/readable-names';
 import { getMainTitle } from '../../songs/song';
 import { listTrueAliases, type DisplayedSong } from '../../songs/song-display';
 import { RowCard } from '../components/Card';
 import { CardRow } from '../components/CardRow';
 import { joinCaption } from '../components/format-caption';
-import { findMainAlias, findReadableTitle, getReadableSeries } from '../components/readable-names';
 import { Section } from '../components/Section';
 
 /** The aliases that `SongHeading` omits, because they would push the number off a small screen. */

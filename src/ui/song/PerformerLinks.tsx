@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { findMainAlias } from '../../songs/readable-names';
 import type { Performer } from '../../songs/song';
 import { type DisplayedSong } from '../../songs/song-display';
 import { AppText } from '../components/AppText';
-import { findMainAlias } from '../components/readable-names';
 import { Touchable } from '../components/Touchable';
 import { usePushScreen } from '../navigation/use-push-screen';
 import { colors } from '../theme/colors';

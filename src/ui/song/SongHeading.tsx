@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useDateFormatter } from '../../i18n/use-date-formatter';
+import { getReadableSeries } from '../../songs/readable-names';
 import { type SongSummary } from '../../songs/song';
 import { AppText } from '../components/AppText';
 import { Artwork, useShowsArtwork } from '../components/Artwork';
 import { formatCredit } from '../components/format-caption';
-import { getReadableSeries } from '../components/readable-names';
 import { hasLongTitle, SongTitle } from '../components/SongTitle';
 import { SungLine } from '../history/SungLine';
 import { spacing } from '../theme/metrics';

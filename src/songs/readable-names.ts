@@ -1,10 +1,6 @@
-import { getMainTitle, type Performer } from '../../songs/song';
-import {
-  formatArtist,
-  getTitleReading,
-  listTrueAliases,
-  type DisplayedSong,
-} from '../../songs/song-display';
+import type { SavedSong } from './saved-song';
+import { getLeadName, getMainTitle, type Performer } from './song';
+import { formatArtist, getTitleReading, listTrueAliases, type DisplayedSong } from './song-display';
 
 const KANA_OR_HAN = /[\u3040-\u30ff\u3400-\u9fff]/;
 const HANGUL_SYLLABLE = /[가-힣]/;
@@ -44,6 +40,12 @@ export function getReadableArtist(song: DisplayedSong, language: string): string
   return song.performers
     .map(({ name, aliases }) => findReadableAlias(name, aliases, language) ?? name)
     .join(', ');
+}
+
+/** Returns the readable name of the lead performer, which is the same for each of their credits. */
+export function getReadableLeadName(song: SavedSong, language: string): string {
+  const name = getLeadName(song);
+  return findReadableAlias(name, song.performers?.[0]?.aliases, language) ?? name;
 }
 
 export function getReadableSeries(song: DisplayedSong, language: string): string | undefined {
