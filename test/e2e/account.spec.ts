@@ -56,7 +56,6 @@ test('two phones keep both, and automatic backup asks before it replaces the oth
   page,
   t,
 }) => {
-  await page.clock.install();
   await app.open();
   await starSong(app, page, '사랑했지만', 'Ballads');
   await app.openSongActions('사랑했지만');
@@ -79,7 +78,7 @@ test('two phones keep both, and automatic backup asks before it replaces the oth
   await expect(otherPage.getByText('Everything is backed up')).toBeVisible();
 
   await starSong(app, page, '잔소리');
-  await page.clock.fastForward('00:31');
+  await account.leaveAndReturn();
   await app.pressButton('Review');
   await expect(page.getByText(/^It was made on another phone/)).toBeVisible();
   await account.pressSheetButton('Keep both (3 songs)');

@@ -49,6 +49,21 @@ export class AccountDriver {
     await this.completeSignIn();
   }
 
+  /** Sends the app to the background and back, which starts an automatic backup without its delay. */
+  async leaveAndReturn(): Promise<void> {
+    const request = this.page.waitForRequest('**/api/backup/meta');
+    await this.setVisibility('hidden');
+    await request;
+    await this.setVisibility('visible');
+  }
+
+  private setVisibility(state: DocumentVisibilityState): Promise<void> {
+    return this.page.evaluate(value => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, state);
+  }
+
   async uploadFromOtherPhone(backup: object): Promise<void> {
     const { email, page } = this;
     await page.request.post('/api/auth/request', { data: { email } });

@@ -132,15 +132,13 @@ defineBackupScene('restore-on-new-phone', async ({ account, app, page, t }) => {
 
 defineBackupScene('automatic-on', ({ app, t }) => app.pressButton(t('account.automatic.accept')));
 
-defineTwoPhoneScene('automatic-paused', async ({ app, page, t }) => {
+defineTwoPhoneScene('automatic-paused', async ({ account, app, page, t }) => {
   await app.pressButton(t('account.automatic.accept'));
-  await page.clock.install();
-  await app.restart();
   await app.searchSongs('잔소리');
   await app.openSongActions('잔소리');
   await app.pressButton(t('songActions.markSung'));
   await app.openTab('Settings');
-  await page.clock.fastForward('00:31');
+  await account.leaveAndReturn();
   await expect(page.getByText(t('account.automatic.paused'))).toBeVisible();
 });
 
