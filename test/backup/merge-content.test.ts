@@ -31,7 +31,7 @@ import {
 const NEW_ID = buildUuid('new');
 const DUETS = buildFolder({ name: 'Duets' });
 
-function merge(phone: ContentFields, backup: ContentFields) {
+function mergeSides(phone: ContentFields, backup: ContentFields) {
   const { content, conflicts } = mergeContent(
     buildContent(phone),
     buildContent(backup),
@@ -42,7 +42,7 @@ function merge(phone: ContentFields, backup: ContentFields) {
 
 /** Merges one song that the phone saved on TJ and the backup on KY. */
 function mergeSong(phoneFields: Partial<Favorite>, backupFields: Partial<Favorite>) {
-  return merge(
+  return mergeSides(
     { favorites: [buildFavorite({ song: TJ_SONG, ...phoneFields })] },
     { favorites: [buildFavorite({ song: KY_SONG, ...backupFields })] },
   );
@@ -53,14 +53,14 @@ describe('folders', () => {
     const otherFolder = buildFolder({ name: 'DUETS' });
     const favorites = [buildFavorite({ folderIds: [otherFolder.id] })];
 
-    expect(merge({ folders: [DUETS] }, { folders: [otherFolder], favorites })).toMatchObject({
+    expect(mergeSides({ folders: [DUETS] }, { folders: [otherFolder], favorites })).toMatchObject({
       folders: [UNSORTED_FOLDER, DUETS],
       favorites: [{ folderIds: [DUETS.id] }],
     });
   });
 
   it('stay under both names after a rename', () => {
-    const { folders } = merge({ folders: [{ ...DUETS, name: '듀엣' }] }, { folders: [DUETS] });
+    const { folders } = mergeSides({ folders: [{ ...DUETS, name: '듀엣' }] }, { folders: [DUETS] });
 
     expect(folders.slice(1)).toMatchObject([
       { id: DUETS.id, name: '듀엣' },
@@ -73,7 +73,10 @@ describe('folders', () => {
     const movedToTop = { ...second, folderSortOrders: { [UNSORTED_FOLDER.id]: 0 } };
     const movedDown = { ...first, folderSortOrders: { [UNSORTED_FOLDER.id]: 1 } };
 
-    const { favorites } = merge({ favorites: [third] }, { favorites: [movedDown, movedToTop] });
+    const { favorites } = mergeSides(
+      { favorites: [third] },
+      { favorites: [movedDown, movedToTop] },
+    );
 
     expect(
       listFolderFavorites(favorites, UNSORTED_FOLDER.id).map(item => item.songSnapshot.title),
@@ -83,7 +86,9 @@ describe('folders', () => {
   it('above the limit are reported, and their songs go to Unsorted', () => {
     const favorites = [buildFavorite({ folderIds: [DUETS.id] })];
 
-    expect(merge({ folders: buildFolders(49) }, { folders: [DUETS], favorites })).toMatchObject({
+    expect(
+      mergeSides({ folders: buildFolders(49) }, { folders: [DUETS], favorites }),
+    ).toMatchObject({
       favorites: [{ folderIds: [UNSORTED_FOLDER.id] }],
       conflicts: { folders: [DUETS] },
     });
@@ -97,7 +102,7 @@ describe('songs', () => {
     ['as an MR', 2, MR_SONG],
     ['under a second number of the brand', 2, relistSong(unlinkSong(TJ_SONG), '99')],
   ])('a work %s gives %i favorites', (_description, expectedCount, song) => {
-    const { favorites } = merge(
+    const { favorites } = mergeSides(
       { favorites: [buildFavorite({ song: TJ_SONG })] },
       { favorites: [buildFavorite({ song: { ...song, artworkUrl: undefined } })] },
     );
@@ -106,7 +111,7 @@ describe('songs', () => {
   });
 
   it('above the limit are reported', () => {
-    const { conflicts } = merge(
+    const { conflicts } = mergeSides(
       { favorites: buildFavorites(2000) },
       { favorites: [buildFavorite({ song: TJ_SONG })] },
     );
@@ -149,7 +154,7 @@ describe('songs', () => {
     const song = unlinkSong(TJ_SONG);
     const matches = [createSongMatch(song, OTHER_KY_SONG)];
 
-    expect(merge({ matches }, { matches: [createSongMatch(song, KY_SONG)] }).matches).toEqual(
+    expect(mergeSides({ matches }, { matches: [createSongMatch(song, KY_SONG)] }).matches).toEqual(
       matches,
     );
   });
@@ -160,14 +165,14 @@ it.each([
   [69, null, 69, null],
   [71, 69, 71, 69],
 ])('the highest notes %s and %s give %s and report %s', (phoneNote, backupNote, kept, reported) => {
-  expect(merge({ highestNote: phoneNote }, { highestNote: backupNote })).toMatchObject({
+  expect(mergeSides({ highestNote: phoneNote }, { highestNote: backupNote })).toMatchObject({
     highestNote: kept,
     conflicts: { highestNote: reported },
   });
 });
 
 it('reports the performances that a backup cannot hold', () => {
-  const { conflicts } = merge({ history: buildLongHistory(2, 12_502) }, {});
+  const { conflicts } = mergeSides({ history: buildLongHistory(2, 12_502) }, {});
 
   expect(conflicts.excessPerformanceCount).toBe(4);
 });

@@ -77,7 +77,7 @@ const contentArbitrary = foldersArbitrary.chain(folders =>
     .map(fields => buildContent({ ...fields, folders })),
 );
 
-function merge(phone: BackupContent, backup: BackupContent): ContentMerge {
+function mergeSides(phone: BackupContent, backup: BackupContent): ContentMerge {
   let idCount = 0;
   return mergeContent(phone, backup, () => buildUuid(`new ${idCount++}`));
 }
@@ -86,7 +86,7 @@ function assertOnMerges(
   checkMerge: (result: ContentMerge, phone: BackupContent, backup: BackupContent) => void,
 ): void {
   const property = fc.property(contentArbitrary, contentArbitrary, (phone, backup) =>
-    checkMerge(merge(phone, backup), phone, backup),
+    checkMerge(mergeSides(phone, backup), phone, backup),
   );
   fc.assert(property, RUN_PARAMETERS);
 }
@@ -156,13 +156,13 @@ it('loses nothing of the backup that it does not report', () => {
 
 it('changes nothing when it is repeated', () => {
   assertOnMerges(({ content }, _phone, backup) => {
-    expect(merge(content, backup).content).toEqual(content);
+    expect(mergeSides(content, backup).content).toEqual(content);
   });
 });
 
 it('changes nothing when both sides are equal', () => {
   assertOnMerges((_result, phone) => {
-    expect(merge(phone, phone).content).toEqual(phone);
+    expect(mergeSides(phone, phone).content).toEqual(phone);
   });
 });
 

@@ -8,6 +8,7 @@ export const TEST_PLATFORM: VideoPlatform = {
   searchPageUrl: 'https://platform.test/results?q={query}',
   maxAgeDays: 30,
   supportsLookup: true,
+  reportsEnd: true,
 };
 
 /** Answers every video search with `videos`. */

@@ -19,6 +19,7 @@ def test_platform_is_described_by_the_provider_file(client):
         "searchPageUrl": "https://platform.test/results?q={query}",
         "maxAgeDays": 14,
         "supportsLookup": True,
+        "reportsEnd": False,
     }
 
 
@@ -30,7 +31,13 @@ def test_unnamed_platform_is_called_by_its_host(client):
         "searchPageUrl": None,
         "maxAgeDays": 30,
         "supportsLookup": False,
+        "reportsEnd": False,
     }
+
+
+@pytest.mark.parametrize("provider_options", [{"player_toml": "ended_pattern = 'ended'"}])
+def test_platform_with_an_ended_pattern_reports_the_end(client):
+    assert client.get("/videos/platform").json()["reportsEnd"] is True
 
 
 def test_lookup_returns_the_current_metadata(client, provider_server):

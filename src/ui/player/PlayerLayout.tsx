@@ -5,8 +5,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFavorite } from '../../favorites/FavoritesProvider';
+import { getReadableArtist } from '../../songs/readable-names';
 import { getMainTitle } from '../../songs/song';
-import { formatArtist } from '../../songs/song-display';
 import type { VideoSource } from '../../videos/video-source';
 import { BrandedNumber } from '../components/BrandedNumber';
 import { CapsuleHeader } from '../components/CapsuleHeader';
@@ -43,7 +43,7 @@ export function PlayerLayout({
   children,
   ...frameProps
 }: PlayerLayoutProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const favorite = useFavorite(singerName === undefined ? song : undefined);
   const title = song ? getMainTitle(song) : query;
@@ -63,7 +63,7 @@ export function PlayerLayout({
       {!isFullScreen && (
         <CapsuleHeader
           title={title}
-          subtitle={song && formatArtist(song)}
+          subtitle={song && getReadableArtist(song, i18n.language)}
           subtitleSuffix={singerName ?? keyLabel}
           onBack={navigation.goBack}
         >

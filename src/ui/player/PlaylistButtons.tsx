@@ -13,6 +13,7 @@ import {
   type Direction,
   type PlaylistController,
 } from '../../videos/playlist';
+import { useVideoPlatform } from '../../videos/video-platform';
 import { IconButton } from '../components/IconButton';
 import { colors } from '../theme/colors';
 import { MIN_TARGET_SIZE, radii } from '../theme/metrics';
@@ -36,9 +37,13 @@ export function AdjacentSongButton({ controller, direction }: AdjacentSongButton
   );
 }
 
+/** Absent if the platform's player does not report the end of a video. */
 export function RepeatButton({ controller }: { controller: PlaylistController }): ReactNode {
   const { t } = useTranslation();
   const { repeatMode } = controller.state;
+  if (useVideoPlatform()?.reportsEnd === false) {
+    return null;
+  }
   return (
     <IconButton
       icon={repeatMode === 'one' ? RepeatOne : Repeat}

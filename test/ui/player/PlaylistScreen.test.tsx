@@ -4,7 +4,7 @@ import { Dimensions } from 'react-native';
 import { writePlayCount } from '../../../src/ads/play-count-storage';
 import type { Favorite } from '../../../src/favorites/collection';
 import { createErrorResponse, createJsonResponse } from '../../fakes/fake-api';
-import { addFakeVideoRoutes } from '../../fakes/fake-video-routes';
+import { addFakeVideoRoutes, TEST_PLATFORM } from '../../fakes/fake-video-routes';
 import {
   BALLAD_SONG,
   LINKED_FAVORITE,
@@ -48,6 +48,7 @@ interface FolderOptions {
   firstFavorite?: Partial<Favorite>;
   playCount?: number;
   isBudgetLow?: boolean;
+  reportsEnd?: boolean;
 }
 
 async function openBallads(options: FolderOptions = {}): Promise<TestEnvironment> {
@@ -58,7 +59,9 @@ async function openBallads(options: FolderOptions = {}): Promise<TestEnvironment
     collection: { ...SAMPLE_COLLECTION, favorites },
   });
   const videoIds = new Map(Object.entries({ ...VIDEO_IDS_BY_TITLE, ...options.videoIdsByTitle }));
-  addFakeVideoRoutes(environment.api, []);
+  environment.api.addRoute('GET', '/videos/platform', () =>
+    createJsonResponse({ ...TEST_PLATFORM, reportsEnd: options.reportsEnd ?? true }),
+  );
   environment.api.addRoute('GET', '/videos', ({ query: { q = '', automatic } }) =>
     options.isBudgetLow && automatic
       ? createErrorResponse(429, 'video_budget_low')
@@ -397,4 +400,10 @@ describe('the interstitial', () => {
 
     expect(screen.queryByText(AD_HEADLINE)).toBeNull();
   });
+});
+
+it('offers no Repeat if the player does not report the end of a video', async () => {
+  await practiceBallads({ reportsEnd: false });
+
+  expect(screen.queryByRole('button', { name: 'Repeat: off' })).toBeNull();
 });

@@ -100,6 +100,7 @@ async def get_video_platform(provider: ProviderDependency) -> VideoPlatform:
         search_page_url=config.search_page_url,
         max_age_days=config.max_age_days,
         supports_lookup=config.lookup is not None,
+        reports_end=config.player.ended_pattern is not None,
     )
 
 

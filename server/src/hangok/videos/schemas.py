@@ -35,6 +35,7 @@ class VideoPlatform(ApiModel):
     )
     max_age_days: int = Field(description="The age at which a stored VideoRef is refreshed.")
     supports_lookup: bool = Field(description="Whether GET /videos/{video_id}/metadata works.")
+    reports_end: bool = Field(description="Whether the player reports the end of a video.")
 
 
 class EmbedStatus(ApiModel):
