@@ -1,8 +1,9 @@
 from typing import Literal
 
 from fastapi import APIRouter, Response
+from sqlalchemy import select
 
-from hangok.catalog.service import read_catalog_meta
+from hangok.catalog.models import CatalogState
 from hangok.dependencies import DatabaseDependency
 from hangok.errors import DatabaseUnavailableError, document_errors
 from hangok.schemas import ApiModel
@@ -26,6 +27,6 @@ async def get_health(response: Response) -> Health:
 @router.head("/ready", include_in_schema=False)
 def get_readiness(response: Response, database: DatabaseDependency) -> Health:
     """Report that the database answers too. For load balancers and monitoring."""
-    read_catalog_meta(database)
+    database.execute(select(CatalogState.version))
     response.headers["Cache-Control"] = "no-store"
     return Health(status="ok")
