@@ -7,6 +7,7 @@ import { expect, test } from './fixtures';
 
 // Longer than the app's longest transition (250 ms) plus its search debounce (250 ms).
 const TRANSITION_TIMEOUT_MS = 600;
+const AUDIT_TIMEOUT_MS = 20_000;
 
 export interface SceneContext {
   app: AppDriver;
@@ -23,10 +24,12 @@ export function defineScene(
     await showScene({ app, page, t });
     await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
 
-    const screenshot = await page.screenshot({
-      path: `screenshots/${testInfo.project.name}/${name}.png`,
-    });
-
-    expect(await auditScreen(page, screenshot), 'audit violations').toEqual([]);
+    // Content that arrives between the screenshot and its audit moves the text off its pixels.
+    await expect(async () => {
+      const screenshot = await page.screenshot({
+        path: `screenshots/${testInfo.project.name}/${name}.png`,
+      });
+      expect(await auditScreen(page, screenshot), 'audit violations').toEqual([]);
+    }).toPass({ timeout: AUDIT_TIMEOUT_MS });
   });
 }
